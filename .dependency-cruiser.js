@@ -1,0 +1,51 @@
+const only = (folder, allowed) => ({
+  name: `${folder}-imports`,
+  severity: 'error',
+  from: { path: `^src/${folder}/` },
+  to: { pathNot: ['^node_modules/', `^src/${folder}/`, ...allowed] },
+});
+
+/** The table in docs/architecture.md. */
+module.exports = {
+  forbidden: [
+    only('types', []),
+    only('theme', ['^src/types/']),
+    only('utils', ['^src/types/', '^data/']),
+    only('hooks', ['^src/(utils|theme|types)/']),
+    only('components', ['^src/(theme|types)/', '^src/utils/(money|text|i18n)/']),
+    only('views', [
+      '^src/(components|hooks|theme|types)/',
+      '^src/utils/(?!radar/|storage/)',
+      '^package.json$',
+    ]),
+    {
+      name: 'types-stand-alone',
+      severity: 'error',
+      from: { path: '^src/types/' },
+      to: { path: '^node_modules/' },
+    },
+    {
+      name: 'no-react-in-utils',
+      severity: 'error',
+      from: { path: '^src/utils/' },
+      to: { path: '^node_modules/(@types/)?(react|react-dom|react-native|zustand|styled-components)/' },
+    },
+    {
+      name: 'no-state-in-components',
+      severity: 'error',
+      from: { path: '^src/components/' },
+      to: { path: '^node_modules/(zustand|@tanstack|@react-navigation|@react-native-async-storage)/' },
+    },
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '\\.test\\.tsx?$' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+      mainFields: ['main', 'module'],
+    },
+  },
+};

@@ -1,0 +1,21 @@
+import type { LngLat } from './geo';
+import type { Fares, NightFares } from './tolls';
+
+export interface Terminal {
+  name: string;
+  position: LngLat;
+}
+
+export interface FerryLine {
+  id: string;
+  operator: string;
+  a: Terminal;
+  /** The island, on a line that sells return tickets. */
+  b: Terminal;
+  isInAtlas: boolean;
+  isReturnTicket: boolean;
+  isConfirmed: boolean;
+  validFrom?: string;
+  fares: Fares;
+  night?: NightFares;
+}

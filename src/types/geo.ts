@@ -1,0 +1,25 @@
+export type LngLat = [lng: number, lat: number];
+
+export type Bounds = [west: number, south: number, east: number, north: number];
+
+/** A circle that a line can touch or, with a bearing, a gate that it must cross in that direction. */
+export interface Marker<Subject> {
+  subject: Subject;
+  position: LngLat;
+  reach: number;
+  bearing?: number;
+}
+
+export interface Hit<Subject> {
+  subject: Subject;
+  /** Metres along the line. */
+  at: number;
+  /** Metres between the line and the marker. */
+  gap: number;
+}
+
+export interface MarkerGrid<Subject> {
+  /** For each cell, its place in `buckets`. 0 is the empty bucket. */
+  cells: Uint16Array;
+  buckets: Marker<Subject>[][];
+}

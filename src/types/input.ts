@@ -1,0 +1,6 @@
+export type NumberProblem = 'blank' | 'notANumber' | 'ambiguous';
+
+export type Quantity = 'litres' | 'kwh' | 'price' | 'passengers' | 'tollClass';
+
+/** Why typed text was refused. A quantity's name means that it is out of that quantity's range. */
+export type InputProblem = NumberProblem | Quantity | 'nicknameBlank' | 'nicknameLong';

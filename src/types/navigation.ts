@@ -1,0 +1,10 @@
+import type { TripEnd } from './trip';
+
+export type Screens = {
+  Home: undefined;
+  PlaceSearch: { end: TripEnd };
+  TripOptions: undefined;
+  VehiclePicker: { tab?: 'garage' | 'catalogue' };
+  VehicleForm: { vehicleId?: string; carId?: string };
+  About: undefined;
+};

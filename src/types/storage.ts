@@ -1,0 +1,19 @@
+import type { OwnPrice, OwnPrices, SoldFuel } from './fuel';
+import type { TripOptions } from './trip';
+import type { GarageVehicle } from './vehicles';
+
+/** A record's key decides its value's type. */
+export type StoredRecords = { options: TripOptions; 'default-vehicle': string } & {
+  [key: `vehicle/${string}`]: GarageVehicle;
+} & Record<`price/${SoldFuel}`, OwnPrice>;
+
+export interface SavedState {
+  /** Oldest first. */
+  vehicles: GarageVehicle[];
+  defaultVehicleId?: string;
+  options?: TripOptions;
+  ownPrices: OwnPrices;
+  unreadableCount: number;
+}
+
+export type StorageNotice = { kind: 'writeFailed' | 'readFailed' } | { kind: 'unreadable'; items: number };

@@ -1,0 +1,16 @@
+import type { Atlas } from './atlas';
+import type { FuelPriceTable } from './fuel';
+import type { Gazetteer } from './places';
+import type { TollMap } from './tollMap';
+import type { Car } from './vehicles';
+
+/** Everything in data/, indexed. */
+export interface Tables {
+  gazetteer: Gazetteer;
+  tollMap: TollMap;
+  atlas: Atlas;
+  fuelPrices: FuelPriceTable;
+  cars: Car[];
+  /** The shores of all land round Turkey as encoded rings, which only the built-in map decodes. */
+  land: string[][];
+}

@@ -1,0 +1,35 @@
+import type { FerryLine } from './ferries';
+import type { MarkerGrid } from './geo';
+import type { Crossing, LinkRoad, Section, TollSystem } from './tolls';
+
+/** `road` is a place in `sections` or `linkRoads`, and `index` a place in that road's gates. */
+export interface GateLandmark {
+  kind: 'sectionGate' | 'linkGate';
+  road: number;
+  index: number;
+}
+
+export interface BoothLandmark {
+  kind: 'booth';
+  system: string;
+  plaza: string;
+  sureWithin: number;
+}
+
+export interface TerminalLandmark {
+  kind: 'terminal';
+  line: FerryLine;
+  isB: boolean;
+}
+
+export type Landmark = GateLandmark | BoothLandmark | TerminalLandmark | { kind: 'crossing'; id: string };
+
+/** The toll and ferry tables, indexed for matching and pricing. */
+export interface TollMap {
+  systems: Map<string, TollSystem>;
+  crossings: Map<string, Crossing>;
+  ferries: FerryLine[];
+  sections: Section[];
+  linkRoads: LinkRoad[];
+  grid: MarkerGrid<Landmark>;
+}

@@ -1,0 +1,42 @@
+import type { FuelType } from './fuel';
+import type { TollClass } from './tolls';
+
+export type Consumption =
+  | { fuelType: Exclude<FuelType, 'electric'>; cityL100: number; highwayL100: number }
+  | { fuelType: 'electric'; kwh100: number };
+
+export type Vehicle = Consumption & { tollClass: TollClass };
+
+export type VehicleDetails = Vehicle & { nickname: string; catalogueId?: string };
+
+export type GarageVehicle = VehicleDetails & { id: string; createdAt: string };
+
+export interface Figures {
+  cityL100?: number;
+  highwayL100?: number;
+  kwh100?: number;
+}
+
+export interface CarRow extends Figures {
+  make: string;
+  model: string;
+  year: number;
+  trim: string;
+  fuelType: FuelType;
+  mixedL100?: number;
+  cycle: 'WLTP' | 'NEDC' | 'WMTC';
+  tollClass: TollClass;
+}
+
+export interface Car extends CarRow {
+  id: string;
+  /** Folded for search, each word after a space. */
+  words: string;
+}
+
+/** The vehicle form's fields, with numbers as they were typed. */
+export interface VehicleForm extends Record<keyof Figures, string> {
+  nickname: string;
+  fuelType: FuelType;
+  tollClass: TollClass;
+}
