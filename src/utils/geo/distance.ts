@@ -1,0 +1,11 @@
+import type { LngLat } from '../../types/geo';
+
+export const METRES_PER_DEGREE = 111_195;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** On a flat projection: within 0.1% of the great circle up to 500 km at Turkey's latitudes. */
+export function metresBetween(a: LngLat, b: LngLat): number {
+  const east = (b[0] - a[0]) * Math.cos(((a[1] + b[1]) / 2) * RADIANS_PER_DEGREE);
+  const north = b[1] - a[1];
+  return Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
+}

@@ -1,0 +1,40 @@
+import type { Step } from '../../types/routes';
+
+// \b does not know Turkish letters, so each number is anchored on a separator instead.
+const MOTORWAY_NAME = /(^|[\s;,/(])(O[- ]?\d{1,2}A?|TEM)($|[\s;,/)])|otoyol/i;
+const SIDE_ROAD_NAME = /yan ?yol/i;
+const STATE_ROAD_NAME = /(^|[\s;,/(])D[-. ]?\d{3}/i;
+
+const MOTORWAY_KMH = 100;
+const OPEN_ROAD_KMH = 50;
+// Under half of what each kind of road does when it is clear.
+const JAM_KMH = { motorway: 55, stateRoad: 30, street: 12 };
+// One red light is enough to make a shorter step look jammed.
+const MIN_JAM_METRES = 500;
+
+const kmhOf = (step: Step) => (step.minutes > 0 ? step.metres / 1000 / (step.minutes / 60) : 0);
+
+function kindOf(step: Step): keyof typeof JAM_KMH {
+  const name = step.streetName ?? '';
+  if (STATE_ROAD_NAME.test(name)) return 'stateRoad';
+  if (MOTORWAY_NAME.test(name) && !SIDE_ROAD_NAME.test(name)) return 'motorway';
+  // An E-road number, or no name, says nothing: only a motorway is this fast.
+  return kmhOf(step) >= MOTORWAY_KMH ? 'motorway' : 'street';
+}
+
+export const isMotorwayStep = (step: Step): boolean => !step.isFerry && kindOf(step) === 'motorway';
+
+/** The parts of the distance on land that are open-road driving, and that are jammed. */
+export function sharesOf(steps: Step[]): { highwayShare: number; congestedShare: number } {
+  let [land, openRoad, jammed] = [0, 0, 0];
+  for (const step of steps) {
+    if (step.isFerry) continue;
+    const [kind, kmh] = [kindOf(step), kmhOf(step)];
+    land += step.metres;
+    if (kind === 'motorway' || kmh >= OPEN_ROAD_KMH) openRoad += step.metres;
+    if (step.metres >= MIN_JAM_METRES && kmh > 0 && kmh < JAM_KMH[kind]) jammed += step.metres;
+  }
+  return land
+    ? { highwayShare: openRoad / land, congestedShare: jammed / land }
+    : { highwayShare: 0, congestedShare: 0 };
+}

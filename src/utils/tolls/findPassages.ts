@@ -1,0 +1,58 @@
+import type { Hit, LngLat } from '../../types/geo';
+import type { Passage, Step } from '../../types/routes';
+import type { Landmark, TollMap } from '../../types/tollMap';
+import { findFerries } from '../ferries/findFerries';
+import { scanLine } from '../geo/markerGrid';
+import { layStepTrack } from '../routes/stepTrack';
+import { findBoothTickets } from './boothTickets';
+import { findGateRuns } from './gateRuns';
+import { traceSections } from './traceSections';
+
+const SECTION_GATES_NEEDED = 3;
+// Some link roads are slow, nameless ramps, which no router calls a motorway.
+const LINK_GATES_NEEDED = 2;
+
+/** Everything priced that a route goes through, in order, and how much of it is at sea. */
+export function findPassages(
+  line: LngLat[],
+  steps: Step[],
+  map: TollMap,
+): { passages: Passage[]; seaShare: number } {
+  const { hits, length } = scanLine(map.grid, line);
+  const track = layStepTrack(steps, length);
+  const hitsOf = <Kind extends Landmark['kind']>(kind: Kind) =>
+    hits.filter((hit): hit is Hit<Landmark & { kind: Kind }> => hit.subject.kind === kind);
+
+  const sailings = findFerries(line, hitsOf('terminal'), track.ferries, map.ferries);
+  const booths = hitsOf('booth');
+  const drives = traceSections(
+    findGateRuns(hitsOf('sectionGate'), track, SECTION_GATES_NEEDED),
+    booths,
+    track,
+    map.sections,
+  );
+
+  const found: { at: number; passage: Passage }[] = [
+    ...drives.flatMap(drive => drive.passages),
+    ...findBoothTickets(booths, drives, track, map),
+    ...sailings.map(({ span, charge }) => ({ at: span[0], passage: charge })),
+  ];
+  for (const { at, subject } of booths) {
+    found.push({ at, passage: { kind: 'plaza', system: subject.system, plaza: subject.plaza } });
+  }
+  for (const { road, first } of findGateRuns(hitsOf('linkGate'), track, LINK_GATES_NEEDED)) {
+    const { name, gates } = map.linkRoads[road];
+    found.push({ at: first.at, passage: { kind: 'linkFee', name, position: [gates[0][0], gates[0][1]] } });
+  }
+  for (const { at, subject } of hitsOf('crossing')) {
+    // Ferries sail under the bridges and over the tunnel.
+    const isAtSea = sailings.some(({ span }) => at > span[0] && at < span[1]);
+    if (!isAtSea) found.push({ at, passage: { kind: 'crossing', crossing: subject.id } });
+  }
+
+  const seaMetres = sailings.reduce((sum, { span }) => sum + span[1] - span[0], 0);
+  return {
+    passages: found.sort((a, b) => a.at - b.at).map(({ passage }) => passage),
+    seaShare: length ? seaMetres / length : 0,
+  };
+}

@@ -1,0 +1,57 @@
+import type { Charge, Passage, TicketCharge } from '../../types/routes';
+import type { TollMap } from '../../types/tollMap';
+import type { Section } from '../../types/tolls';
+import { leadsInto } from './tollMap';
+
+/** The plaza used at one end of a ticket, looking back (side -1) or ahead (side 1) from its section. */
+function plazaBeside(passages: Passage[], index: number, side: -1 | 1, section: Section): string | undefined {
+  const choices = side < 0 ? section.entries : section.exits;
+  if (choices.length === 1) return choices[0];
+  const passed: string[] = [];
+  for (let at = index + side; passages[at] && passages[at].kind !== 'section'; at += side) {
+    const passage = passages[at];
+    if (passage.kind === 'plaza' && passage.system === section.system) passed.push(passage.plaza);
+  }
+  return choices.find(plaza => passed.includes(plaza));
+}
+
+/** Joins each unbroken run of sections into one ticket, entry to exit. Radar's routes and the atlas's both end here. */
+export function pairTickets(passages: Passage[], { sections, systems }: TollMap): Charge[] {
+  const charges: Charge[] = [];
+  let open: { ticket: TicketCharge; section: Section; index: number; isExitUntraced?: boolean } | undefined;
+
+  function closeTicket() {
+    if (!open) return;
+    const { ticket, section, index, isExitUntraced } = open;
+    const [lng, lat] = section.gates[section.gates.length - 1];
+    ticket.exit = isExitUntraced ? undefined : plazaBeside(passages, index, 1, section);
+    ticket.position = systems.get(section.system)?.plazas.find(({ id }) => id === ticket.exit)?.position ?? [
+      lng,
+      lat,
+    ];
+    open = undefined;
+  }
+
+  passages.forEach((passage, index) => {
+    if (passage.kind === 'section') {
+      const section = sections[passage.section];
+      if (open && !leadsInto(open.section, section)) closeTicket();
+      const ticket: TicketCharge = open?.ticket ?? {
+        kind: 'ticket',
+        system: section.system,
+        entry: passage.isEntryUntraced ? undefined : plazaBeside(passages, index, -1, section),
+      };
+      if (!open) charges.push(ticket);
+      open = { ticket, section, index, isExitUntraced: passage.isExitUntraced };
+    } else if (passage.kind === 'leave') {
+      closeTicket();
+    } else if (passage.kind !== 'plaza') {
+      const isRepeat =
+        passage.kind === 'linkFee' &&
+        charges.some(charge => charge.kind === 'linkFee' && charge.name === passage.name);
+      if (!isRepeat) charges.push(passage);
+    }
+  });
+  closeTicket();
+  return charges;
+}

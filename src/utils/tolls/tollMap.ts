@@ -1,0 +1,55 @@
+import type { FerryLine } from '../../types/ferries';
+import type { Marker } from '../../types/geo';
+import type { Crossing, Gate, GateTable, Section, TollSystem } from '../../types/tolls';
+import type { Landmark, TollMap } from '../../types/tollMap';
+import { terminalMarkers } from '../ferries/findFerries';
+import { buildMarkerGrid } from '../geo/markerGrid';
+
+// Every crossing's position is in mid-water, where there is no other road.
+const CROSSING_REACH = 300;
+
+const gateMarker = ([lng, lat, bearing, reach]: Gate, subject: Landmark): Marker<Landmark> => ({
+  subject,
+  position: [lng, lat],
+  reach,
+  bearing,
+});
+
+export function buildTollMap(
+  systems: TollSystem[],
+  crossings: Crossing[],
+  ferries: FerryLine[],
+  table: GateTable,
+): TollMap {
+  const systemsById = new Map(systems.map(system => [system.id, system]));
+  const markers: Marker<Landmark>[] = [
+    ...table.sections.flatMap(({ gates }, section) =>
+      gates.map((gate, index) => gateMarker(gate, { kind: 'sectionGate', road: section, index })),
+    ),
+    ...table.linkRoads.flatMap(({ gates }, road) =>
+      gates.map((gate, index) => gateMarker(gate, { kind: 'linkGate', road, index })),
+    ),
+    ...table.booths.flatMap(([system, plaza, reach, sureWithin]): Marker<Landmark>[] => {
+      const position = systemsById.get(system)?.plazas.find(({ id }) => id === plaza)?.position;
+      return position ? [{ subject: { kind: 'booth', system, plaza, sureWithin }, position, reach }] : [];
+    }),
+    ...crossings.map(({ id, position }): Marker<Landmark> => ({
+      subject: { kind: 'crossing', id },
+      position,
+      reach: CROSSING_REACH,
+    })),
+    ...terminalMarkers(ferries),
+  ];
+  return {
+    systems: systemsById,
+    crossings: new Map(crossings.map(crossing => [crossing.id, crossing])),
+    ferries,
+    sections: table.sections,
+    linkRoads: table.linkRoads,
+    grid: buildMarkerGrid(markers),
+  };
+}
+
+/** Whether a car can drive from one section straight onto the other. */
+export const leadsInto = (a: Section, b: Section): boolean =>
+  a.to === b.from && a.system === b.system && a.from !== b.to;
