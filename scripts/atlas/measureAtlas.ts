@@ -1,0 +1,136 @@
+import places from '../../data/places.json';
+import type { AtlasTable, LinkRow } from '../../src/types/atlas';
+import type { LngLat } from '../../src/types/geo';
+import type { TownRow } from '../../src/types/places';
+import { ferryCharge } from '../../src/utils/ferries/findFerries';
+import { metresBetween } from '../../src/utils/geo/distance';
+import { isCarFree } from '../../src/utils/places/regions';
+import { loadTollMap } from '../../src/utils/tables/loadTollMap';
+import { geoNames } from '../geoNames';
+import { growPathTree, weighArcs } from '../roads/pathTree';
+import { type Arc, arcs, nearestStreetNode, nodes } from '../roads/roadGraph';
+import { writeTable } from '../writeTable';
+import { type Stop, chooseLinks } from './chooseLinks';
+import { type NamedPlace, linkDescriber } from './describeLink';
+import { linkLimits } from './linkLimits';
+import { findTolledRoads } from './tolledStretches';
+
+interface RoadStop extends Stop {
+  isProvince: boolean;
+  place: number;
+  node: number;
+  canStart: boolean;
+  canEnd: boolean;
+}
+
+const QUAY_METRES = 100;
+
+const map = loadTollMap();
+const towns = places.towns as TownRow[];
+const { stretches, tolled, booths } = findTolledRoads(map);
+const table: AtlasTable = { places: [], links: [] };
+
+const numbers = new Map(towns.map(([, , , lng, lat], number) => [`${lng},${lat}`, number]));
+function addPlace({ name, position }: NamedPlace): number {
+  const [lng, lat] = position.map(degrees => Number(degrees.toFixed(4)));
+  return towns.length + table.places.push([name, lng, lat]) - 1;
+}
+function numberOf(place: NamedPlace): number {
+  const key = String(place.position);
+  if (!numbers.has(key)) numbers.set(key, addPlace(place));
+  return numbers.get(key) as number;
+}
+
+const roadside: NamedPlace[] = [
+  ...towns.map(([name, , , lng, lat]) => ({ name, position: [lng, lat] as LngLat })),
+  ...geoNames,
+  ...[...map.systems.values()].flatMap(({ plazas }) =>
+    plazas.flatMap(({ name, position }) => (position ? [{ name, position }] : [])),
+  ),
+];
+const describe = linkDescriber(map, roadside, numberOf);
+
+const stops: RoadStop[] = towns.flatMap(([, , kind, lng, lat], place) => {
+  const stop = {
+    place,
+    node: nearestStreetNode([lng, lat]),
+    isStreet: true,
+    isProvince: kind === 'province',
+    canStart: true,
+    canEnd: true,
+  };
+  return isCarFree([lng, lat]) ? [] : [stop];
+});
+
+function stopAt(node: number, name: string, role: Partial<RoadStop>): number {
+  let stop = stops.find(other => other.node === node && other.place >= towns.length);
+  if (!stop) {
+    const place = addPlace({ name, position: nodes[node] });
+    stops.push((stop = { place, node, isStreet: false, isProvince: false, canStart: false, canEnd: false }));
+  }
+  return Object.assign(stop, role).place;
+}
+
+const tolledEnds = stretches.map(({ path, names }) => [
+  stopAt(path[0].from, names[0], { canEnd: true }),
+  stopAt(path[path.length - 1].to, names[1], { canStart: true }),
+]);
+
+for (const line of map.ferries.filter(({ isInAtlas }) => isInAtlas)) {
+  const isAt = (node: number, position: LngLat) => metresBetween(nodes[node], position) < QUAY_METRES;
+  const sailing = arcs.find(
+    arc => arc.kind === 'ferry' && isAt(arc.from, line.a.position) && isAt(arc.to, line.b.position),
+  );
+  if (!sailing) throw new Error(`The road map has no ferry between the terminals of ${line.id}.`);
+  const role = { isStreet: true, canStart: true, canEnd: true };
+  const [a, b] = [stopAt(sailing.from, line.a.name, role), stopAt(sailing.to, line.b.name, role)];
+  const [km, minutes] = [Math.round(sailing.metres / 100) / 10, Math.round(sailing.minutes * 10) / 10];
+  table.links.push(
+    [a, b, 1, km, minutes, 0, [], [ferryCharge(line, false)]],
+    [b, a, 1, km, minutes, 0, [], [ferryCharge(line, true)]],
+  );
+}
+
+// Stops are numbered by now, so a search never has to size its arrays for places that are only drawn.
+stretches.forEach(({ path }, index) =>
+  table.links.push(describe(tolledEnds[index][0], tolledEnds[index][1], path, 'tolled')),
+);
+
+const isFree = (arc: Arc) => arc.kind !== 'ferry' && !tolled.has(arc);
+const upToGates = weighArcs(arc => (isFree(arc) ? arc.minutes : Infinity));
+const clearOfPlazas = weighArcs(arc => (isFree(arc) && !booths.has(arc) ? arc.minutes : Infinity));
+
+const weightsFor = (from: Stop, to: Stop) => (from.isStreet && to.isStreet ? clearOfPlazas : upToGates);
+
+const minutes = stops.map(from => {
+  const costs = new Map<Float64Array, Float64Array>();
+  return Float64Array.from(stops, to => {
+    if (!from.canStart || !to.canEnd) return Infinity;
+    const weights = weightsFor(from, to);
+    if (!costs.has(weights)) costs.set(weights, growPathTree(from.node, weights).cost);
+    return (costs.get(weights) as Float64Array)[to.node];
+  });
+});
+const stopOf = (place: number) => stops.findIndex(stop => stop.place === place);
+const pricedLinks = table.links.map(([from, to, , , time]) => ({
+  from: stopOf(from),
+  to: stopOf(to),
+  minutes: time,
+}));
+const chosen = chooseLinks(stops, minutes, linkLimits(stops, minutes, pricedLinks));
+
+stops.forEach((from, index) => {
+  const ends = chosen.filter(([start]) => start === index).map(([, end]) => stops[end]);
+  const links = ends.map((to): LinkRow => {
+    const kind = !from.isStreet ? 'fromGate' : to.isStreet ? 'free' : 'toGate';
+    return describe(
+      from.place,
+      to.place,
+      growPathTree(from.node, weightsFor(from, to), to.node).pathTo(to.node) as Arc[],
+      kind,
+    );
+  });
+  table.links.push(...links);
+});
+
+writeTable('atlas.json', { ...table });

@@ -1,0 +1,12 @@
+import { type StringSchema, string } from 'yup';
+import type { Quantity } from '../../types/input';
+import { readQuantity } from './readQuantity';
+
+/** A form field that stays text, since yup's own number would misread "5,5". Its error is an InputProblem. */
+export const quantityField = (quantity: Quantity, { mayBeBlank = false } = {}): StringSchema<string> =>
+  string()
+    .defined()
+    .test((text, context) => {
+      const { failure } = readQuantity(text, quantity);
+      return !failure || (mayBeBlank && failure === 'blank') || context.createError({ message: failure });
+    });
