@@ -1,0 +1,33 @@
+import type { FoundRoute } from '../../types/routes';
+import type { TripOptions } from '../../types/trip';
+import type { Consumption } from '../../types/vehicles';
+
+const JAM_FACTOR = 0.15;
+// Electric motors win back much of what braking costs.
+const REGENERATING_JAM_FACTOR = 0.08;
+const AC_FACTOR = 1.06;
+const ROOF_BOX_FACTORS = { highway: 1.1, city: 1.04 };
+const PASSENGER_FACTOR = 0.015;
+
+/** Litres, or kWh for an electric vehicle. */
+export function fuelQuantity(
+  {
+    km,
+    seaKm,
+    highwayShare,
+    congestedShare,
+  }: Pick<FoundRoute, 'km' | 'seaKm' | 'highwayShare' | 'congestedShare'>,
+  vehicle: Consumption,
+  { passengers, ac, roofBox }: Omit<TripOptions, 'avoidFerries'>,
+): number {
+  const [city, highway] =
+    vehicle.fuelType === 'electric'
+      ? [vehicle.kwh100, vehicle.kwh100]
+      : [vehicle.cityL100, vehicle.highwayL100];
+  const drag = roofBox ? ROOF_BOX_FACTORS : { highway: 1, city: 1 };
+  const rate = highway * highwayShare * drag.highway + city * (1 - highwayShare) * drag.city;
+  const regenerates = vehicle.fuelType === 'electric' || vehicle.fuelType === 'hybrid';
+  const traffic = 1 + (regenerates ? REGENERATING_JAM_FACTOR : JAM_FACTOR) * congestedShare;
+  const load = 1 + PASSENGER_FACTOR * (passengers - 1);
+  return ((km - seaKm) / 100) * rate * traffic * (ac ? AC_FACTOR : 1) * load;
+}

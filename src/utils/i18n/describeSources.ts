@@ -1,0 +1,35 @@
+import type { Tables } from '../../types/tables';
+import { formatDate } from './format';
+import { t } from './translate';
+
+const SOURCES = ['tolls', 'ferries', 'fuel', 'charging', 'roads', 'places', 'cars', 'map'] as const;
+
+function spanOf(values: string[], format: (value: string) => string = formatDate): string {
+  const sorted = [...values].sort();
+  return [...new Set([sorted[0], sorted[sorted.length - 1]])].map(format).join(' – ');
+}
+
+/** Each publisher, with dates read from the tables so that they follow an update. */
+export function describeSources({
+  tollMap,
+  fuelPrices: { pumps, chargers },
+  cars,
+}: Tables): { name: string; text: string }[] {
+  const dates: Record<string, string> = {
+    tolls: spanOf(
+      [...tollMap.systems.values(), ...tollMap.crossings.values()].map(({ validFrom }) => validFrom),
+    ),
+    ferries: spanOf(tollMap.ferries.flatMap(({ validFrom }) => validFrom ?? [])),
+    fuel: formatDate(pumps.date),
+    charging: formatDate(chargers.date),
+    cars: spanOf(
+      cars.map(({ year }) => String(year)),
+      String,
+    ),
+  };
+  const facts = { publisher: pumps.publisher, operators: Object.keys(chargers.byOperator).length };
+  return SOURCES.map(source => ({
+    name: t(`about.source.${source}.name`),
+    text: t(`about.source.${source}.text`, { ...facts, dates: dates[source] }),
+  }));
+}

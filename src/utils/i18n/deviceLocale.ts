@@ -1,0 +1,1 @@
+export const deviceLocale = (): string => new Intl.DateTimeFormat().resolvedOptions().locale;

@@ -1,0 +1,49 @@
+import moment from 'moment';
+import 'moment/locale/tr';
+import type { Kurus } from '../../types/estimate';
+import { KURUS_PER_LIRA, toLira } from '../money/kurus';
+import { language, t } from './translate';
+
+// Importing a locale also makes it moment's default.
+moment.locale('en');
+
+const LOCALES = { en: 'en-GB', tr: 'tr-TR' };
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.NumberFormat>();
+
+export function formatNumber(value: number, decimals = 0): string {
+  const key = `${language()}${decimals}`;
+  const formatter =
+    formatters.get(key) ??
+    new Intl.NumberFormat(LOCALES[language()], {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
+  formatters.set(key, formatter);
+  return formatter.format(value);
+}
+
+/** A number as it would be typed into a field. */
+export const formatTyped = (value: number | undefined): string =>
+  value === undefined ? '' : String(value).replace('.', language() === 'tr' ? ',' : '.');
+
+export const formatMoney = (kurus: Kurus): string =>
+  `${formatNumber(toLira(kurus), kurus % KURUS_PER_LIRA ? 2 : 0)} ₺`;
+
+export const formatDistance = (km: number): string =>
+  t('unit.km', { amount: formatNumber(km, km < 10 ? 1 : 0) });
+
+export function formatDuration(exactMinutes: number): string {
+  const rounded = Math.round(exactMinutes);
+  const [hours, minutes] = [Math.floor(rounded / 60), rounded % 60];
+  if (!hours) return t('unit.minutes', { minutes });
+  return minutes
+    ? t('unit.hoursMinutes', { hours, minutes: String(minutes).padStart(2, '0') })
+    : t('unit.hours', { hours });
+}
+
+/** A day ("2026-11-14") or a month ("2026-11"). */
+export const formatDate = (date: string): string =>
+  moment(date)
+    .locale(language())
+    .format(date.length > 'YYYY-MM'.length ? 'D MMM YYYY' : 'MMM YYYY');

@@ -1,0 +1,25 @@
+import type { Estimate, PricedRoute } from '../../types/estimate';
+import { billRows, estimateNotices } from './describeBill';
+import { lengthText, routeName, routeWarnings, totalText } from './describeRoute';
+import { t } from './translate';
+
+export function shareText(
+  trip: { from: string; to: string; vehicle: string },
+  route: PricedRoute,
+  estimate: Estimate,
+): string {
+  return [
+    `${trip.from} → ${trip.to}: ${totalText(route)}`,
+    `${routeName(route, estimate.routes)} · ${lengthText(route)} · ${trip.vehicle}`,
+    '',
+    ...billRows(route, estimate).map(
+      ({ title, amount, details }) => `• ${title}: ${amount} (${details.join('; ')})`,
+    ),
+    '',
+    ...routeWarnings(route),
+    ...(estimate.isPartial ? [t('notice.partial')] : []),
+    ...(estimate.arePricesStale ? [`${t('price.stale')}.`] : []),
+    ...estimateNotices(estimate, [route]),
+    t('disclaimer'),
+  ].join('\n');
+}

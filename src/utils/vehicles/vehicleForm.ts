@@ -1,0 +1,83 @@
+import { type ObjectSchema, mixed, object, string } from 'yup';
+import type { FuelType } from '../../types/fuel';
+import type { TollClass } from '../../types/tolls';
+import type { Car, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
+import { FUEL_TYPES } from '../fuel/unitPrice';
+import { formatTyped } from '../i18n/format';
+import { quantityField } from '../text/quantityField';
+import { readNumber } from '../text/readNumber';
+import { TOLL_CLASSES } from '../tolls/tollClasses';
+import { suggestedFigures } from './figures';
+
+type FigureName = keyof Figures;
+
+const MAX_NICKNAME_LENGTH = 60;
+const FIGURE_NAMES: FigureName[] = ['cityL100', 'highwayL100', 'kwh100'];
+
+const figureField = (quantity: 'litres' | 'kwh') =>
+  string()
+    .defined()
+    .when('fuelType', ([fuelType], hidden) =>
+      (fuelType === 'electric') === (quantity === 'kwh') ? quantityField(quantity) : hidden,
+    );
+
+export const vehicleFormSchema: ObjectSchema<VehicleForm> = object({
+  nickname: string().trim().required('nicknameBlank').max(MAX_NICKNAME_LENGTH, 'nicknameLong'),
+  fuelType: mixed<FuelType>().oneOf(FUEL_TYPES).required(),
+  tollClass: mixed<TollClass>().oneOf(TOLL_CLASSES).required(),
+  cityL100: figureField('litres'),
+  highwayL100: figureField('litres'),
+  kwh100: figureField('kwh'),
+});
+
+const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
+  cityL100: formatTyped(cityL100),
+  highwayL100: formatTyped(highwayL100),
+  kwh100: formatTyped(kwh100),
+});
+
+export function initialVehicleForm(saved?: VehicleDetails, car?: Car): VehicleForm {
+  if (saved)
+    return {
+      nickname: saved.nickname,
+      fuelType: saved.fuelType,
+      tollClass: saved.tollClass,
+      ...textsOf(saved),
+    };
+  if (!car) return { nickname: '', fuelType: 'petrol', tollClass: 1, ...textsOf({}) };
+  return {
+    nickname: `${car.make} ${car.model}`,
+    fuelType: car.fuelType,
+    tollClass: car.tollClass,
+    ...textsOf(suggestedFigures(car)),
+  };
+}
+
+/** The figures that still hold the catalogue's suggestion, and so follow the fuel. What the driver typed never does. */
+export function suggestedFields(form: VehicleForm, car: Car, typed: ReadonlySet<FigureName>): FigureName[] {
+  const suggested = textsOf(suggestedFigures(car, form.fuelType));
+  return FIGURE_NAMES.filter(name => !typed.has(name) && form[name] === suggested[name]);
+}
+
+export function withFuel(
+  form: VehicleForm,
+  fuelType: FuelType,
+  car: Car | undefined,
+  typed: ReadonlySet<FigureName>,
+): VehicleForm {
+  const next = { ...form, fuelType };
+  if (!car) return next;
+  const suggested = textsOf(suggestedFigures(car, fuelType));
+  for (const name of suggestedFields(form, car, typed)) next[name] = suggested[name];
+  return next;
+}
+
+/** For a form that the schema has passed. */
+export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleDetails {
+  const { fuelType, tollClass } = form;
+  const figure = (name: FigureName) => readNumber(form[name]).value as number;
+  const details = { nickname: form.nickname.trim(), tollClass, catalogueId };
+  return fuelType === 'electric'
+    ? { ...details, fuelType, kwh100: figure('kwh100') }
+    : { ...details, fuelType, cityL100: figure('cityL100'), highwayL100: figure('highwayL100') };
+}
