@@ -1,0 +1,50 @@
+import { Modal, ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { radius, size, space } from '../../theme/scales';
+import { Button } from './Button';
+import { Heading } from './Heading';
+import { Stack } from './layout';
+import { Text } from './Text';
+
+const Scrim = styled.View`
+  flex: 1;
+  align-items: center;
+  justify-content: center;
+  padding: ${space.xl}px;
+  background-color: ${({ theme }) => theme.colors.scrim};
+`;
+
+const Card = styled.View`
+  width: 100%;
+  max-width: ${size.dialog}px;
+  max-height: 100%;
+  border-radius: ${radius.lg}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+interface Props {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+}
+
+/** Asks before something is lost. The safe answer comes first, so that it takes the keyboard's focus. */
+export const ConfirmDialog = ({ title, text, confirmLabel, cancelLabel, onConfirm, onCancel }: Props) => (
+  <Modal transparent animationType="fade" onRequestClose={onCancel} aria-label={title}>
+    <Scrim>
+      <Card>
+        <ScrollView>
+          <Stack $gap="md" $padX="xl" $padY="xl">
+            <Heading>{title}</Heading>
+            <Text color="quiet">{text}</Text>
+            <Button label={cancelLabel} look="secondary" onPress={onCancel} />
+            <Button label={confirmLabel} look="danger" onPress={onConfirm} />
+          </Stack>
+        </ScrollView>
+      </Card>
+    </Scrim>
+  </Modal>
+);

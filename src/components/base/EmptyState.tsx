@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './layout';
+import { Text } from './Text';
+
+const Centred = styled(Stack)`
+  align-items: center;
+`;
+
+interface Props {
+  icon: IconName;
+  title: string;
+  hint: string;
+  children?: ReactNode;
+}
+
+export const EmptyState = ({ icon, title, hint, children }: Props) => (
+  <Centred $gap="md" $padX="xl" $padY="xxl">
+    <Icon name={icon} scale="xl" />
+    <Text variant="heading" align="center">
+      {title}
+    </Text>
+    <Text color="quiet" align="center">
+      {hint}
+    </Text>
+    {children}
+  </Centred>
+);

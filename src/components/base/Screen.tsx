@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
+import { t } from '../../utils/i18n/translate';
+import { IconButton } from './IconButton';
+import { Column, Hairline, Row, Stack } from './layout';
+import { Text } from './Text';
+
+const Ground = styled.KeyboardAvoidingView`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+interface Props {
+  title: string;
+  onBack(): void;
+  /** Stays in view under the content, and above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({ title, onBack, footer, children }: Props) {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <Ground behavior="padding" role="main">
+      <Column
+        $fill
+        style={{ paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right }}
+      >
+        <Row $gap="xs" $padX="xs" $padY="xs">
+          <IconButton icon="arrow-left" label={t('action.back')} color="text" onPress={onBack} />
+          <Text variant="title" role="heading" aria-level={1}>
+            {title}
+          </Text>
+        </Row>
+        <Stack $fill>{children}</Stack>
+        {footer && (
+          <>
+            <Hairline />
+            <Stack $gap="sm" $padX="lg" $padY="md">
+              {footer}
+            </Stack>
+          </>
+        )}
+      </Column>
+    </Ground>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { radius } from '../../theme/scales';
+import { Icon } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+const Ground = styled(Row)`
+  border-radius: ${radius.md}px;
+  background-color: ${({ theme }) => theme.colors.warningSoft};
+`;
+
+export const Warning = ({ text, action }: { text: string; action?: ReactNode }) => (
+  <Ground $gap="sm" $padX="md" $padY="sm" role="alert">
+    <Icon name="alert-outline" color="warning" />
+    <Stack $fill>
+      <Text variant="caption" color="warning">
+        {text}
+      </Text>
+    </Stack>
+    {action}
+  </Ground>
+);

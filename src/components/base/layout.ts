@@ -1,0 +1,52 @@
+import styled from 'styled-components/native';
+import { type Space, radius, size, space } from '../../theme/scales';
+
+interface Spacing {
+  $gap?: Space;
+  $padX?: Space;
+  $padY?: Space;
+  /** Takes the room that its neighbours leave. */
+  $fill?: boolean;
+}
+
+const spacing = ({ $gap = 'none', $padX = 'none', $padY = 'none', $fill }: Spacing) => `
+  gap: ${space[$gap]}px;
+  padding: ${space[$padY]}px ${space[$padX]}px;
+  ${$fill ? 'flex: 1;' : ''}
+`;
+
+export const Stack = styled.View<Spacing>(spacing);
+
+export const Row = styled.View<Spacing & { $wrap?: boolean; $spread?: boolean; $top?: boolean }>(
+  props => `
+    ${spacing(props)}
+    flex-direction: row;
+    align-items: ${props.$top ? 'flex-start' : 'center'};
+    flex-wrap: ${props.$wrap ? 'wrap' : 'nowrap'};
+    justify-content: ${props.$spread ? 'space-between' : 'flex-start'};
+  `,
+);
+
+/** Phone-wide, and centred on anything wider. */
+export const Column = styled(Stack)`
+  width: 100%;
+  max-width: ${size.column}px;
+  align-self: center;
+`;
+
+export const Hairline = styled.View`
+  height: ${size.hairline}px;
+  background-color: ${({ theme }) => theme.colors.hairline};
+`;
+
+export const floating = ({ theme }: { theme: { colors: Record<'surface' | 'shadow', string> } }) => `
+  background-color: ${theme.colors.surface};
+  box-shadow: 0px ${space.hair}px ${space.md}px ${theme.colors.shadow};
+`;
+
+/** What rests on the bottom edge of the map. */
+export const Sheet = styled(Column)`
+  ${floating}
+  border-top-left-radius: ${radius.lg}px;
+  border-top-right-radius: ${radius.lg}px;
+`;

@@ -1,0 +1,27 @@
+import type { ComponentProps } from 'react';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import { TextField } from './TextField';
+
+interface Props<Form extends FieldValues> extends ComponentProps<typeof TextField> {
+  control: Control<Form>;
+  name: FieldPathByValue<Form, string>;
+  /** Called when the driver, and not the form, changes the text. */
+  onType?(): void;
+}
+
+export function FormTextField<Form extends FieldValues>({ control, name, onType, ...props }: Props<Form>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value}
+      problem={fieldState.error?.message}
+      onBlur={field.onBlur}
+      onChangeText={text => {
+        field.onChange(text);
+        onType?.();
+      }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,128 @@
+import { type GeoJSONSource, Map as MapLibre, Marker, type StyleSpecification } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { ROUTES_SOURCE } from '../../theme/mapLayers';
+import { motion, size } from '../../theme/scales';
+import { t } from '../../utils/i18n/translate';
+import { MIN_ZOOM, type MapCanvasProps, type MapMarker, TURKEY } from './canvasProps';
+
+const FILL = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
+
+function PlacedMarker({ map, marker }: { map: MapLibre; marker: MapMarker }) {
+  const { position, anchor, element, level } = marker;
+  const [content] = useState(() => document.createElement('div'));
+  const [lng, lat] = position;
+  useEffect(() => {
+    // A new holder each time: MapLibre leaves the last anchor's class on the old one.
+    const holder = Object.assign(document.createElement('div'), { inert: true });
+    holder.style.zIndex = String(level);
+    holder.append(content);
+    const placed = new Marker({ element: holder, anchor }).setLngLat([lng, lat]).addTo(map);
+    return () => {
+      placed.remove();
+    };
+  }, [map, content, lng, lat, anchor, level]);
+  return createPortal(element, content);
+}
+
+export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, ...on }: MapCanvasProps) {
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibre>();
+  // A new style starts empty, so each load counts as a reason to draw again.
+  const [styleLoads, setStyleLoads] = useState(0);
+  const isStyleReady = useRef(false);
+
+  const reportViewport = useEffectEvent((created: MapLibre) => {
+    const [[west, south], [east, north]] = created.getBounds().toArray();
+    const { clientWidth: width, clientHeight: height } = created.getCanvas();
+    on.onViewport({ bounds: [west, south, east, north], width, height });
+  });
+  const reportPress = useEffectEvent((created: MapLibre, x: number, y: number) => {
+    const reach = size.target / 2;
+    const features = created.queryRenderedFeatures([
+      [x - reach, y - reach],
+      [x + reach, y + reach],
+    ]);
+    on.onRoutesPress(
+      features
+        .filter(({ source }) => source === ROUTES_SOURCE)
+        .map(({ properties }) => String(properties.id)),
+    );
+  });
+  const reportFailure = useEffectEvent(on.onStyleFail);
+
+  useEffect(() => {
+    const element = container.current as HTMLDivElement;
+    let created: MapLibre;
+    try {
+      created = new MapLibre({
+        container: element,
+        bounds: TURKEY,
+        minZoom: MIN_ZOOM,
+        attributionControl: false,
+        dragRotate: false,
+        touchPitch: false,
+        // The page shrinks a covered screen to nothing, and the map should come back as it was.
+        trackResize: false,
+        locale: { 'Map.Title': t('home.map') },
+      });
+    } catch {
+      // With no WebGL there is no map, and the prices still work.
+      return undefined;
+    }
+    created.touchZoomRotate.disableRotation();
+    created.keyboard.disableRotation();
+    created.on('style.load', () => {
+      isStyleReady.current = true;
+      setStyleLoads(count => count + 1);
+    });
+    created.on('moveend', () => reportViewport(created));
+    created.on('click', ({ point }) => reportPress(created, point.x, point.y));
+    created.on('error', () => reportFailure());
+    const sizes = new ResizeObserver(() => {
+      const { width, height } = created.getCanvas().style;
+      const hasChanged = width !== `${element.clientWidth}px` || height !== `${element.clientHeight}px`;
+      if (element.clientWidth && hasChanged) created.resize();
+    });
+    sizes.observe(element);
+    // For the browser tests, which ask the map what it has drawn.
+    Object.assign(element, { map: created });
+    setMap(created);
+    return () => {
+      sizes.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    isStyleReady.current = false;
+    map?.setStyle(mapStyle as string | StyleSpecification, { diff: false });
+  }, [map, mapStyle]);
+
+  useEffect(() => {
+    if (!map || !isStyleReady.current) return;
+    const source = map.getSource<GeoJSONSource>(ROUTES_SOURCE);
+    if (source) source.setData(routes);
+    else map.addSource(ROUTES_SOURCE, { type: 'geojson', data: routes });
+  }, [map, routes, styleLoads]);
+
+  useEffect(() => {
+    if (!map || !isStyleReady.current) return;
+    for (const layer of layers as StyleSpecification['layers']) {
+      if (!map.getLayer(layer.id)) map.addLayer(layer);
+      else if (layer.type === 'line') map.setFilter(layer.id, layer.filter);
+    }
+  }, [map, layers, styleLoads]);
+
+  useEffect(() => {
+    map
+      ?.setMaxZoom(maxZoom)
+      .fitBounds(frame.bounds, { padding: frame.padding, duration: motion.cameraMs, linear: true });
+  }, [map, frame, maxZoom]);
+
+  return (
+    <div ref={container} style={FILL} data-testid="map">
+      {map && markers.map(marker => <PlacedMarker key={marker.key} map={map} marker={marker} />)}
+    </div>
+  );
+}

@@ -1,0 +1,22 @@
+import styled from 'styled-components/native';
+import { radius, space } from '../../theme/scales';
+import { Text } from '../base/Text';
+
+const OnTopEdge = styled.View`
+  position: absolute;
+  bottom: 100%;
+  right: ${space.md}px;
+  margin-bottom: ${space.xs}px;
+  padding: 0 ${space.xs}px;
+  border-radius: ${radius.sm}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+/** Rides on a sheet's top edge, where the map's own control would be covered. */
+export const MapCredit = ({ usesRadar }: { usesRadar: boolean }) => (
+  <OnTopEdge>
+    <Text variant="credit" color="quiet">
+      {usesRadar ? '© Radar © OpenStreetMap' : '© OpenStreetMap · GeoNames · Natural Earth'}
+    </Text>
+  </OnTopEdge>
+);

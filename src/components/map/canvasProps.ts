@@ -1,0 +1,32 @@
+import type { LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
+import type { FeatureCollection, LineString } from 'geojson';
+import type { ReactElement } from 'react';
+import type { Bounds, LngLat } from '../../types/geo';
+import type { Frame, Viewport } from '../../types/map';
+
+export interface MapMarker {
+  key: string;
+  position: LngLat;
+  anchor: 'center' | 'left' | 'right' | 'bottom' | 'top';
+  /** Higher levels are drawn on top. */
+  level: number;
+  element: ReactElement;
+}
+
+/** What the phone's map and the browser's both take. */
+export interface MapCanvasProps {
+  mapStyle: string | StyleSpecification;
+  routes: FeatureCollection<LineString, { id: string }>;
+  layers: LineLayerSpecification[];
+  markers: MapMarker[];
+  frame: Frame;
+  maxZoom: number;
+  /** The routes under a tap. */
+  onRoutesPress(ids: string[]): void;
+  onViewport(viewport: Viewport): void;
+  onStyleFail(): void;
+}
+
+export const MIN_ZOOM = 3;
+
+export const TURKEY: Bounds = [25.7, 35.8, 44.8, 42.1];

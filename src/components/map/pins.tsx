@@ -1,0 +1,54 @@
+import styled from 'styled-components/native';
+import type { ColorRole } from '../../theme/colors';
+import { radius, size, space } from '../../theme/scales';
+import { Icon, type IconName } from '../base/Icon';
+import { Stack } from '../base/layout';
+import { Text } from '../base/Text';
+
+export const Pin = styled.View<{ $color: ColorRole }>`
+  min-width: ${size.pin}px;
+  min-height: ${size.pin}px;
+  border-radius: ${radius.round}px;
+  border: ${size.border}px solid ${({ theme }) => theme.colors.surface};
+  background-color: ${({ theme, $color }) => theme.colors[$color]};
+`;
+
+const Pill = styled(Pin)`
+  flex-direction: row;
+  align-items: center;
+  gap: ${space.hair}px;
+  padding: 0 ${space.xs + space.hair}px;
+`;
+
+/** Its padding keeps it clear of its pin, on whichever side it stands. */
+export const PinLabel = ({ text, color, icon }: { text: string; color: ColorRole; icon?: IconName }) => (
+  <Stack $padX="sm" $padY="sm">
+    <Pill $color={color}>
+      {icon && <Icon name={icon} color="onStrong" scale="sm" />}
+      <Text variant="map" color="onStrong" numberOfLines={1}>
+        {text}
+      </Text>
+    </Pill>
+  </Stack>
+);
+
+const TownName = styled(Text)`
+  text-shadow: 0px 0px ${space.hair}px ${({ theme }) => theme.colors.mapLand};
+`;
+
+const TownDot = styled.View`
+  align-self: center;
+  width: ${size.townDot}px;
+  height: ${size.townDot}px;
+  border-radius: ${radius.round}px;
+  background-color: ${({ theme }) => theme.colors.quiet};
+`;
+
+export const TownLabel = ({ name }: { name: string }) => (
+  <Stack>
+    <TownName variant="map" color="quiet">
+      {name}
+    </TownName>
+    <TownDot />
+  </Stack>
+);

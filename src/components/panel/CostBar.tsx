@@ -1,0 +1,65 @@
+import styled from 'styled-components/native';
+import { radius, size, space } from '../../theme/scales';
+import type { PricedRoute } from '../../types/estimate';
+import type { FuelType } from '../../types/fuel';
+import { fuelLabel } from '../../utils/i18n/describeBill';
+import { subtotalText } from '../../utils/i18n/describeRoute';
+import { formatMoney } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+
+const PARTS = ['fuel', 'tolls', 'ferries'] as const;
+
+const Swatch = styled.View<{ $part: (typeof PARTS)[number] }>`
+  min-width: ${size.dot}px;
+  height: ${size.bar}px;
+  border-radius: ${radius.round}px;
+  background-color: ${({ theme, $part }) => theme.colors[$part]};
+`;
+
+const Legend = styled(Row)`
+  column-gap: ${space.md}px;
+`;
+
+interface Props {
+  route: PricedRoute;
+  fuelType: FuelType;
+  /** The total that fills the bar's width, so that several bars compare. */
+  scale?: number;
+  hasLegend?: boolean;
+}
+
+export function CostBar({ route, fuelType, scale = route.total, hasLegend = true }: Props) {
+  const legend = {
+    fuel: `${fuelLabel(fuelType)} ${formatMoney(route.fuel)}`,
+    tolls: `${t('cost.tolls')} ${subtotalText(route, 'tolls')}`,
+    ferries:
+      route.lines.some(line => line.kind === 'ferry') &&
+      `${t('cost.ferry')} ${subtotalText(route, 'ferries')}`,
+  };
+  return (
+    <Stack $gap="xs">
+      <Row $gap="hair" style={{ width: `${(100 * route.total) / (scale || 1)}%` }} aria-hidden>
+        {PARTS.map(
+          part => route[part] > 0 && <Swatch key={part} $part={part} style={{ flex: route[part] }} />,
+        )}
+      </Row>
+      {hasLegend && (
+        <Legend $wrap>
+          {PARTS.map(
+            part =>
+              legend[part] && (
+                <Row key={part} $gap="xs">
+                  <Swatch $part={part} />
+                  <Text variant="caption" color="quiet">
+                    {legend[part]}
+                  </Text>
+                </Row>
+              ),
+          )}
+        </Legend>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,128 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import styled from 'styled-components/native';
+import { motion, radius, size, space } from '../../theme/scales';
+import type { PanelSnap } from '../../types/map';
+import { t } from '../../utils/i18n/translate';
+import { Hairline, Sheet } from '../base/layout';
+import { Touchable } from '../base/Touchable';
+
+const SNAPS: PanelSnap[] = ['collapsed', 'half', 'full'];
+const HALF_SHARE_OF_WINDOW = 0.64;
+// A flick carries on for this long when the nearest snap point is chosen.
+const FLICK_SECONDS = 0.15;
+const GLIDE = { duration: motion.panelMs, easing: Easing.out(Easing.cubic) };
+
+const Handle = styled(Touchable)`
+  position: absolute;
+  top: 0;
+  left: 0;
+  right: 0;
+  align-items: center;
+  justify-content: flex-start;
+  padding-top: ${space.sm}px;
+  z-index: 1;
+`;
+
+const Grabber = styled.View`
+  width: ${size.grabber.width}px;
+  height: ${size.grabber.height}px;
+  border-radius: ${radius.round}px;
+  background-color: ${({ theme }) => theme.colors.outline};
+`;
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', top: '100%', left: 0, right: 0, pointerEvents: 'box-none' },
+  fill: { flex: 1 },
+});
+
+interface Props {
+  snap: PanelSnap;
+  onSnap(snap: PanelSnap): void;
+  /** How much of the map the panel covers where it rests, short of covering it all. */
+  onCover(height: number): void;
+  credit: ReactNode;
+  header: ReactNode;
+  children: ReactNode;
+}
+
+/** A drag moves one shared value on the UI thread. React hears only of the snap point where it ends. */
+export function DraggablePanel({ snap, onSnap, onCover, credit, header, children }: Props) {
+  const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const [headerHeight, setHeaderHeight] = useState<number>();
+
+  const full = windowHeight - insets.top - space.sm;
+  const collapsed = (headerHeight ?? size.row * 4) + insets.bottom;
+  const half = Math.max(windowHeight * HALF_SHARE_OF_WINDOW, (collapsed + full) / 2);
+  const heights = [collapsed, half, full];
+  const resting = heights[SNAPS.indexOf(snap)];
+  const covered = Math.min(resting, half);
+
+  const height = useSharedValue(resting);
+  const heightAtGrab = useSharedValue(0);
+  useEffect(() => height.set(withTiming(resting, GLIDE)), [height, resting]);
+  useEffect(() => {
+    if (headerHeight) onCover(covered);
+  }, [covered, headerHeight, onCover]);
+
+  const pan = usePanGesture({
+    activeOffsetY: [-space.sm, space.sm],
+    onActivate: () => {
+      'worklet';
+      heightAtGrab.set(height.get());
+    },
+    onUpdate: ({ translationY }) => {
+      'worklet';
+      height.set(Math.min(full, Math.max(collapsed, heightAtGrab.get() - translationY)));
+    },
+    onDeactivate: ({ velocityY }) => {
+      'worklet';
+      const gaps = heights.map(option => Math.abs(option - (height.get() - velocityY * FLICK_SECONDS)));
+      const nearest = gaps.indexOf(Math.min(...gaps));
+      height.set(withTiming(heights[nearest], GLIDE));
+      scheduleOnRN(onSnap, SNAPS[nearest]);
+    },
+  });
+
+  const lifted = useAnimatedStyle(() => ({ transform: [{ translateY: -height.get() }] }));
+  // What is below the screen's edge must not take the focus of a keyboard or screen reader.
+  const shownWhenOpen = useAnimatedStyle(() => ({ display: height.get() > collapsed + 1 ? 'flex' : 'none' }));
+
+  return (
+    <Animated.View style={[styles.frame, { height: full }, lifted]}>
+      <Sheet $fill role="region" aria-label={t('panel.label')}>
+        {snap !== 'full' && credit}
+        <GestureDetector gesture={pan}>
+          <View
+            collapsable={false}
+            onLayout={({ nativeEvent: { layout } }) =>
+              snap !== 'full' && layout.height && setHeaderHeight(layout.height)
+            }
+          >
+            <Handle
+              aria-label={t(`panel.move.${snap}`)}
+              onPress={() => onSnap(SNAPS[(SNAPS.indexOf(snap) + 1) % SNAPS.length])}
+            >
+              <Grabber />
+            </Handle>
+            {header}
+          </View>
+        </GestureDetector>
+        <Animated.View style={[styles.fill, shownWhenOpen]}>
+          <Hairline />
+          <ScrollView
+            key={snap === 'full' ? 'routes' : 'breakdown'}
+            contentContainerStyle={{ paddingBottom: full - Math.max(resting, half) + insets.bottom }}
+          >
+            {children}
+          </ScrollView>
+        </Animated.View>
+      </Sheet>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,61 @@
+import styled from 'styled-components/native';
+import { space } from '../../theme/scales';
+import type { FuelType } from '../../types/fuel';
+import { lengthText, routeName, routeWarnings, totalText, tradeText } from '../../utils/i18n/describeRoute';
+import { t } from '../../utils/i18n/translate';
+import { Choice } from '../base/Choice';
+import { Heading } from '../base/Heading';
+import { Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+import { CostBar } from './CostBar';
+import type { RouteChoiceProps } from './RouteStrip';
+import { RouteTags } from './RouteTags';
+
+const Card = styled(Choice)`
+  gap: ${space.xs}px;
+  padding: ${space.md}px;
+`;
+
+export function RouteCards({
+  routes,
+  chosen,
+  onChoose,
+  fuelType,
+}: RouteChoiceProps & { fuelType: FuelType }) {
+  const dearest = Math.max(...routes.map(route => route.total));
+  return (
+    <Stack $gap="sm">
+      <Heading>{t('panel.routes')}</Heading>
+      <Stack $gap="sm" role="radiogroup" aria-label={t('panel.routes')}>
+        {routes.map(route => (
+          <Card
+            key={route.facts.id}
+            role="radio"
+            aria-checked={route === chosen}
+            $isChosen={route === chosen}
+            onPress={() => onChoose(route.facts.id)}
+          >
+            <Row $gap="sm" $spread $wrap>
+              <Text variant="heading">{routeName(route, routes)}</Text>
+              <Text variant="title">{totalText(route)}</Text>
+            </Row>
+            <Row $gap="sm" $wrap>
+              <Text color="quiet">{lengthText(route)}</Text>
+              <RouteTags tags={route.tags} />
+            </Row>
+            {route.trade && <Text variant="label">{tradeText(route)}</Text>}
+            <CostBar route={route} fuelType={fuelType} scale={dearest} />
+            {routeWarnings(route).map(warning => (
+              <Text key={warning} variant="caption" color="warning">
+                {warning}
+              </Text>
+            ))}
+          </Card>
+        ))}
+      </Stack>
+      <Text variant="caption" color="quiet">
+        {t('disclaimer')}
+      </Text>
+    </Stack>
+  );
+}

@@ -1,0 +1,70 @@
+import styled from 'styled-components/native';
+import { radius, size } from '../../theme/scales';
+import type { GarageVehicle } from '../../types/vehicles';
+import { consumptionText } from '../../utils/i18n/describeVehicle';
+import { t } from '../../utils/i18n/translate';
+import { Badge } from '../base/Badge';
+import { Button } from '../base/Button';
+import { Icon } from '../base/Icon';
+import { Hairline, Row, Stack } from '../base/layout';
+import { ListRow } from '../base/ListRow';
+import { vehicleIcon } from './vehicleIcon';
+
+const Card = styled.View<{ $isInUse: boolean }>`
+  border-radius: ${radius.md}px;
+  border: ${size.border}px solid
+    ${({ theme, $isInUse }) => ($isInUse ? theme.colors.accent : theme.colors.hairline)};
+`;
+
+interface Props {
+  vehicle: GarageVehicle;
+  isDefault: boolean;
+  isInUse: boolean;
+  onUse(): void;
+  onMakeDefault(): void;
+  onEdit(): void;
+  onDelete(): void;
+}
+
+export function GarageCard({ vehicle, isDefault, isInUse, onUse, onMakeDefault, onEdit, onDelete }: Props) {
+  const action = (name: 'makeDefault' | 'edit' | 'delete') => ({
+    label: t(`garage.${name}`),
+    'aria-label': t('garage.actionOn', { action: t(`garage.${name}`), name: vehicle.nickname }),
+  });
+  return (
+    <Card $isInUse={isInUse} role="listitem">
+      <ListRow
+        icon={vehicleIcon(vehicle)}
+        iconColor={isInUse ? 'accent' : 'quiet'}
+        title={vehicle.nickname}
+        details={[
+          [
+            t(`fuel.${vehicle.fuelType}`),
+            t('garage.tollClass', { number: vehicle.tollClass }),
+            isInUse && t('garage.inUse'),
+          ]
+            .filter(Boolean)
+            .join(' · '),
+          consumptionText(vehicle),
+        ]}
+        trailing={isInUse && <Icon name="check-circle" color="accent" scale="lg" />}
+        accessibilityHint={t('garage.use')}
+        onPress={onUse}
+      />
+      <Hairline />
+      <Row $padX="sm" $spread $wrap>
+        {isDefault ? (
+          <Stack $padX="sm" $padY="sm">
+            <Badge label={t('garage.default')} tone="good" />
+          </Stack>
+        ) : (
+          <Button look="plain" {...action('makeDefault')} onPress={onMakeDefault} />
+        )}
+        <Row $gap="sm">
+          <Button look="plain" {...action('edit')} onPress={onEdit} />
+          <Button look="plainDanger" {...action('delete')} onPress={onDelete} />
+        </Row>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+import { useWindowDimensions } from 'react-native';
+
+export const useTextScales = () => ({ textScale: useWindowDimensions().fontScale, manualTextScale: 1 });

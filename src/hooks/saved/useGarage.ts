@@ -1,0 +1,61 @@
+import uuid from 'react-native-uuid';
+import { create } from 'zustand';
+import type { GarageVehicle, VehicleDetails } from '../../types/vehicles';
+import { removeRecord, writeRecord } from '../../utils/storage/records';
+import { reportWrite } from './useStorageNotice';
+
+interface Garage {
+  isLoaded: boolean;
+  /** Oldest first. */
+  vehicles: GarageVehicle[];
+  defaultId?: string;
+  /** The vehicle picked for this trip, which is not remembered. */
+  pickedId?: string;
+}
+
+export const useGarage = create<Garage>(() => ({ isLoaded: false, vehicles: [] }));
+
+/** The first vehicle, until another is made the default. */
+export const defaultVehicleOf = ({ vehicles, defaultId }: Garage): GarageVehicle | undefined =>
+  vehicles.find(({ id }) => id === defaultId) ?? vehicles[0];
+
+export const vehicleInUseOf = (garage: Garage): GarageVehicle | undefined =>
+  garage.vehicles.find(({ id }) => id === garage.pickedId) ?? defaultVehicleOf(garage);
+
+export const pickVehicle = (id: string): void => useGarage.setState({ pickedId: id });
+
+// Each change is stored before it is shown, so the garage never shows what a restart would lose.
+
+export async function saveVehicle(details: VehicleDetails, saved?: GarageVehicle): Promise<boolean> {
+  const vehicle = {
+    ...details,
+    id: saved?.id ?? uuid.v4(),
+    createdAt: saved?.createdAt ?? new Date().toISOString(),
+  };
+  if (!(await reportWrite(writeRecord(`vehicle/${vehicle.id}`, vehicle)))) return false;
+  useGarage.setState(({ vehicles }) =>
+    saved
+      ? { vehicles: vehicles.map(other => (other.id === vehicle.id ? vehicle : other)) }
+      : { vehicles: [...vehicles, vehicle], pickedId: vehicle.id },
+  );
+  return true;
+}
+
+export async function makeDefault(id: string): Promise<void> {
+  if (await reportWrite(writeRecord('default-vehicle', id)))
+    useGarage.setState({ defaultId: id, pickedId: id });
+}
+
+export async function deleteVehicle(id: string): Promise<void> {
+  const garage = useGarage.getState();
+  const next = garage.vehicles[garage.vehicles.findIndex(vehicle => vehicle.id === id) + 1];
+  if (!(await reportWrite(removeRecord(`vehicle/${id}`)))) return;
+  const isPromoted =
+    defaultVehicleOf(garage)?.id === id &&
+    next &&
+    (await reportWrite(writeRecord('default-vehicle', next.id)));
+  useGarage.setState(({ vehicles, defaultId }) => ({
+    vehicles: vehicles.filter(vehicle => vehicle.id !== id),
+    defaultId: isPromoted ? next.id : defaultId,
+  }));
+}

@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import type { OwnPrices, SoldFuel } from '../../types/fuel';
+import type { TripOptions } from '../../types/trip';
+import { DEFAULT_OPTIONS, dayOf } from '../../utils/estimate/estimateTrip';
+import { removeRecord, writeRecord } from '../../utils/storage/records';
+import { reportWrite } from './useStorageNotice';
+
+export const usePreferences = create<{ options: TripOptions; ownPrices: OwnPrices }>(() => ({
+  options: DEFAULT_OPTIONS,
+  ownPrices: {},
+}));
+
+// These apply at once. If storing fails the driver is told, and the trip is still priced as they asked.
+
+export function changeOptions(change: Partial<TripOptions>): void {
+  const options = { ...usePreferences.getState().options, ...change };
+  usePreferences.setState({ options });
+  reportWrite(writeRecord('options', options));
+}
+
+/** With no amount, goes back to the listed price. */
+export function setOwnPrice(fuel: SoldFuel, kurus?: number): void {
+  const price = kurus ? { kurus, date: dayOf(new Date()) } : undefined;
+  usePreferences.setState(({ ownPrices }) => ({ ownPrices: { ...ownPrices, [fuel]: price } }));
+  reportWrite(price ? writeRecord(`price/${fuel}`, price) : removeRecord(`price/${fuel}`));
+}

@@ -1,0 +1,29 @@
+import { useEffect, useRef, useState } from 'react';
+import type { Place } from '../../types/places';
+import { t } from '../../utils/i18n/translate';
+import { placeAt } from '../../utils/places/locate';
+import type { LocationFailure } from '../platform/locationLimits';
+import { readPosition } from '../platform/readPosition';
+import { useTables } from '../useTables';
+
+export function useCurrentPlace(onFound: (place: Place) => void) {
+  const tables = useTables();
+  const [status, setStatus] = useState<'locating' | LocationFailure>();
+  // A fix that arrives after the driver has typed a place and left must not replace it.
+  const isWanted = useRef(true);
+  useEffect(() => {
+    isWanted.current = true;
+    return () => {
+      isWanted.current = false;
+    };
+  }, []);
+
+  async function locate() {
+    if (!tables || status === 'locating') return;
+    setStatus('locating');
+    const { value, failure } = await readPosition();
+    setStatus(failure);
+    if (value && isWanted.current) onFound(placeAt(value, t('search.currentLocation'), tables.gazetteer));
+  }
+  return { status, locate };
+}

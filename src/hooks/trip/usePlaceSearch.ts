@@ -1,0 +1,64 @@
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import type { Place } from '../../types/places';
+import { searchPlaces } from '../../utils/places/searchPlaces';
+import { searchAddresses } from '../../utils/radar/searchAddresses';
+import { radarSettings } from '../../utils/radar/settings';
+import { queryClient } from '../radarAccess';
+import { useTables } from '../useTables';
+
+const DEBOUNCE_MS = 300;
+const MIN_ADDRESS_LETTERS = 3;
+const SUGGESTIONS = 12;
+// Addresses come under the towns, and must not be pushed out of reach.
+const TOWNS_ABOVE_ADDRESSES = 5;
+
+export interface PlaceResults {
+  query: string;
+  towns: Place[];
+  addresses: Place[];
+  addressStatus: 'idle' | 'searching' | 'failed';
+}
+
+function useSettled(text: string): string {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+export function usePlaceSearch(text: string, near?: Place): PlaceResults {
+  const gazetteer = useTables()?.gazetteer;
+  const query = text.trim();
+  const towns = useMemo(() => {
+    if (!gazetteer) return [];
+    return query ? searchPlaces(query, gazetteer) : gazetteer.towns.slice(0, SUGGESTIONS);
+  }, [query, gazetteer]);
+
+  const radar = query.length >= MIN_ADDRESS_LETTERS ? radarSettings() : undefined;
+  const isSettled = useSettled(radar ? query : '') === query;
+  const { data } = useQuery(
+    {
+      queryKey: ['addresses', radar && query],
+      queryFn:
+        radar && gazetteer
+          ? ({ signal }) => searchAddresses(radar, { query, near, cancel: signal }, gazetteer)
+          : skipToken,
+      enabled: isSettled,
+    },
+    queryClient,
+  );
+
+  const isAsked = !!radar;
+  return useMemo(() => {
+    const addresses = data?.value ?? [];
+    return {
+      query,
+      towns: addresses.length ? towns.slice(0, TOWNS_ABOVE_ADDRESSES) : towns,
+      addresses,
+      addressStatus: data?.failure ? 'failed' : isAsked && !data ? 'searching' : 'idle',
+    };
+  }, [query, towns, data, isAsked]);
+}

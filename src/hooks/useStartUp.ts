@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { loadSavedState } from '../utils/storage/records';
+import { useGarage } from './saved/useGarage';
+import { usePreferences } from './saved/usePreferences';
+import { useStorageNotice } from './saved/useStorageNotice';
+import { fetchTables } from './useTables';
+
+async function restoreSavedState(): Promise<void> {
+  try {
+    const { vehicles, defaultVehicleId, options, ownPrices, unreadableCount } = await loadSavedState();
+    useGarage.setState({ vehicles, defaultId: defaultVehicleId });
+    usePreferences.setState({ ownPrices, ...(options && { options }) });
+    if (unreadableCount)
+      useStorageNotice.setState({ notice: { kind: 'unreadable', items: unreadableCount } });
+  } catch {
+    useStorageNotice.setState({ notice: { kind: 'readFailed' } });
+  }
+  useGarage.setState({ isLoaded: true });
+}
+
+/** Reads what the driver saved at once, and the tables after the first screen is drawn. */
+export function useStartUp(): void {
+  useEffect(() => {
+    restoreSavedState();
+    const frame = requestAnimationFrame(() => setTimeout(fetchTables));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+}

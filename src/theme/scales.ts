@@ -1,0 +1,50 @@
+export const space = { none: 0, hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { sm: 6, md: 12, lg: 20, round: 999 } as const;
+
+export const size = {
+  target: 44,
+  row: 52,
+  column: 560,
+  dialog: 360,
+  tile: 32,
+  dot: 8,
+  townDot: 5,
+  pin: 14,
+  bar: 8,
+  grabber: { width: 36, height: 5 },
+  hairline: 1,
+  border: 2,
+  icon: { sm: 14, md: 20, lg: 24, xl: 44 },
+  /** Below this window height the collapsed panel has no room for the routes side by side. */
+  tallWindow: 640,
+  /** Below this window width the Options chip has no room for its name. */
+  narrowWindow: 380,
+} as const;
+
+export const mapLine = { chosen: 5, casing: 9, other: 4, border: 1 } as const;
+
+export const opacity = { pressed: 0.55, disabled: 0.4 } as const;
+
+export const motion = { panelMs: 240, cameraMs: 450 } as const;
+
+/** `maxScale` limits how far a style follows the system's text size. */
+export const typeScale = {
+  total: { fontSize: 36, lineHeight: 42, fontWeight: '700', maxScale: 1.25 },
+  title: { fontSize: 20, lineHeight: 26, fontWeight: '700', maxScale: 1.6 },
+  heading: { fontSize: 17, lineHeight: 22, fontWeight: '600', maxScale: 2 },
+  body: { fontSize: 17, lineHeight: 22, fontWeight: '400', maxScale: 2 },
+  label: { fontSize: 15, lineHeight: 20, fontWeight: '600', maxScale: 2 },
+  text: { fontSize: 15, lineHeight: 20, fontWeight: '400', maxScale: 2 },
+  caption: { fontSize: 13, lineHeight: 18, fontWeight: '400', maxScale: 2 },
+  tag: { fontSize: 12, lineHeight: 16, fontWeight: '600', maxScale: 1.5 },
+  place: { fontSize: 17, lineHeight: 22, fontWeight: '500', maxScale: 1.5 },
+  chip: { fontSize: 15, lineHeight: 20, fontWeight: '600', maxScale: 1.3 },
+  note: { fontSize: 13, lineHeight: 18, fontWeight: '400', maxScale: 1.3 },
+  map: { fontSize: 12, lineHeight: 16, fontWeight: '600', maxScale: 1 },
+  credit: { fontSize: 10, lineHeight: 14, fontWeight: '400', maxScale: 1 },
+} as const;
+
+export type Space = keyof typeof space;
+
+export type TypeStyle = keyof typeof typeScale;

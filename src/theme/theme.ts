@@ -1,0 +1,22 @@
+import { type Colors, darkColors, lightColors } from './colors';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+  /** The system's text size, where 1 is normal. */
+  textScale: number;
+  /** The part of `textScale` that styles must apply. A phone scales text itself; a browser does not scale pixels. */
+  manualTextScale: number;
+}
+
+declare module 'styled-components/native' {
+  interface DefaultTheme extends Theme {}
+}
+
+export const themeFor = (isDark: boolean, scales: Pick<Theme, 'textScale' | 'manualTextScale'>): Theme => ({
+  isDark,
+  colors: isDark ? darkColors : lightColors,
+  ...scales,
+});
+
+export const LARGE_TEXT_SCALE = 1.3;

@@ -1,0 +1,39 @@
+import { type Schema, boolean, number, object, string } from 'yup';
+import type { Quantity } from '../../types/input';
+import { FUEL_TYPES } from '../fuel/unitPrice';
+import { IS_IN_RANGE } from '../text/readQuantity';
+
+const inRange = (quantity: Quantity) => number().required().test(IS_IN_RANGE[quantity]);
+
+const figure = (quantity: 'litres' | 'kwh') =>
+  number().when('fuelType', ([fuelType], unused) =>
+    (fuelType === 'electric') === (quantity === 'kwh') ? inRange(quantity) : unused,
+  );
+
+/** By the part of a key before its slash. */
+export const RECORD_SCHEMAS: Record<string, Schema | undefined> = {
+  vehicle: object({
+    id: string().required(),
+    createdAt: string().required(),
+    nickname: string().required(),
+    catalogueId: string(),
+    fuelType: string().oneOf(FUEL_TYPES).required(),
+    tollClass: inRange('tollClass'),
+    cityL100: figure('litres'),
+    highwayL100: figure('litres'),
+    kwh100: figure('kwh'),
+  }).required(),
+  'default-vehicle': string().required(),
+  options: object({
+    passengers: inRange('passengers'),
+    ac: boolean().required(),
+    roofBox: boolean().required(),
+    avoidFerries: boolean().required(),
+  }).required(),
+  price: object({
+    kurus: number().integer().positive().required(),
+    date: string()
+      .matches(/^\d{4}-\d\d-\d\d$/)
+      .required(),
+  }).required(),
+};

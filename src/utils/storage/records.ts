@@ -1,0 +1,46 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { OwnPrice, SoldFuel } from '../../types/fuel';
+import type { SavedState, StoredRecords } from '../../types/storage';
+import type { TripOptions } from '../../types/trip';
+import type { GarageVehicle } from '../../types/vehicles';
+import { field, parseJson } from '../text/json';
+import { RECORD_SCHEMAS } from './recordSchemas';
+
+/** Raise it only with a migration here and a new file in samples/. */
+const FORMAT_VERSION = 1;
+
+export const storage = createAsyncStorage('trip-cost');
+
+export const writeRecord = <Key extends keyof StoredRecords & string>(
+  key: Key,
+  value: StoredRecords[Key],
+): Promise<void> => storage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+
+export const removeRecord = (key: keyof StoredRecords & string): Promise<void> => storage.removeItem(key);
+
+/** Copies first, so that a failure at any point leaves the text somewhere. */
+async function setAside(key: string, text: string): Promise<void> {
+  await storage.setItem(`unreadable/${new Date().toISOString()}/${key}`, text);
+  await storage.removeItem(key);
+}
+
+export async function loadSavedState(): Promise<SavedState> {
+  const state: SavedState = { vehicles: [], ownPrices: {}, unreadableCount: 0 };
+  const keys = (await storage.getAllKeys()).filter(key => RECORD_SCHEMAS[key.split('/')[0]]);
+
+  for (const [key, text] of Object.entries(await storage.getMany(keys))) {
+    const [kind, name] = key.split('/');
+    const record = parseJson(text ?? '');
+    const [version, value] = [field(record, 'version'), field(record, 'value')];
+    if (version !== FORMAT_VERSION || !RECORD_SCHEMAS[kind]?.isValidSync(value, { strict: true })) {
+      state.unreadableCount++;
+      // A later release's record stays where that release will look for it. So does one that cannot be moved.
+      if (!(Number(version) > FORMAT_VERSION)) await setAside(key, text ?? '').catch(() => undefined);
+    } else if (kind === 'vehicle') state.vehicles.push(value as GarageVehicle);
+    else if (kind === 'price') state.ownPrices[name as SoldFuel] = value as OwnPrice;
+    else if (kind === 'options') state.options = value as TripOptions;
+    else state.defaultVehicleId = value as string;
+  }
+  state.vehicles.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+  return state;
+}

@@ -1,0 +1,45 @@
+import { ScrollView } from 'react-native';
+import { version } from '../../package.json';
+import { Heading } from '../components/base/Heading';
+import { Stack } from '../components/base/layout';
+import { Screen } from '../components/base/Screen';
+import { Text } from '../components/base/Text';
+import { hasRadar } from '../hooks/radarAccess';
+import { useTables } from '../hooks/useTables';
+import { describeSources } from '../utils/i18n/describeSources';
+import { t } from '../utils/i18n/translate';
+import type { ScreenProps } from './screenProps';
+
+export function AboutScreen({ navigation }: ScreenProps<'About'>) {
+  const tables = useTables();
+  return (
+    <Screen title={t('about.title')} onBack={navigation.goBack}>
+      {/* It holds no control, so it must take the keyboard's focus itself to be scrolled. */}
+      <ScrollView tabIndex={0}>
+        <Stack $gap="xl" $padX="lg" $padY="md">
+          <Stack $gap="sm">
+            <Heading>{`${t('appName')} ${version}`}</Heading>
+            <Text>{t('about.estimate')}</Text>
+            <Text>{t('about.independent')}</Text>
+          </Stack>
+          <Stack $gap="sm">
+            <Heading>{t('about.privacyTitle')}</Heading>
+            <Text>{t(hasRadar() ? 'about.privacyRadar' : 'about.privacyOffline')}</Text>
+          </Stack>
+          <Stack $gap="md">
+            <Heading>{t('about.sourcesTitle')}</Heading>
+            {tables &&
+              describeSources(tables).map(({ name, text }) => (
+                <Stack key={name}>
+                  <Text variant="label">{name}</Text>
+                  <Text variant="caption" color="quiet">
+                    {text}
+                  </Text>
+                </Stack>
+              ))}
+          </Stack>
+        </Stack>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { ThemeProvider } from 'styled-components/native';
+import { useAppTheme } from '../hooks/useAppTheme';
+import { useStartUp } from '../hooks/useStartUp';
+import { deviceLocale } from '../utils/i18n/deviceLocale';
+import { followLocale } from '../utils/i18n/translate';
+import { Navigator } from './Navigator';
+
+followLocale(deviceLocale());
+
+export function App() {
+  const theme = useAppTheme();
+  useStartUp();
+  return (
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ThemeProvider theme={theme}>
+          <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+          <Navigator />
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,29 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTheme } from 'styled-components/native';
+import type { Screens } from '../types/navigation';
+import { t } from '../utils/i18n/translate';
+import { AboutScreen } from './AboutScreen';
+import { HomeScreen } from './home/HomeScreen';
+import { PlaceSearchScreen } from './places/PlaceSearchScreen';
+import { TripOptionsScreen } from './TripOptionsScreen';
+import { VehicleFormScreen } from './vehicles/VehicleFormScreen';
+import { VehiclePickerScreen } from './vehicles/VehiclePickerScreen';
+
+const Stack = createNativeStackNavigator<Screens>();
+
+export function Navigator() {
+  const contentStyle = { backgroundColor: useTheme().colors.surface };
+  return (
+    <NavigationContainer documentTitle={{ formatter: () => t('appName') }}>
+      <Stack.Navigator screenOptions={{ headerShown: false, contentStyle }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
+        <Stack.Screen name="VehiclePicker" component={VehiclePickerScreen} />
+        <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+        <Stack.Screen name="About" component={AboutScreen} options={{ animation: 'slide_from_bottom' }} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,78 @@
+import { ScrollView } from 'react-native';
+import { Button } from '../components/base/Button';
+import { Hairline, Stack } from '../components/base/layout';
+import { Screen } from '../components/base/Screen';
+import { DiscardDialog } from '../components/forms/DiscardDialog';
+import { FormTextField } from '../components/forms/FormTextField';
+import { PassengerStepper } from '../components/forms/PassengerStepper';
+import { SwitchRow } from '../components/forms/SwitchRow';
+import { useOwnPriceForm } from '../hooks/saved/useOwnPriceForm';
+import { changeOptions, usePreferences } from '../hooks/saved/usePreferences';
+import { useVehicleInUse } from '../hooks/saved/useVehicleInUse';
+import { useTrip } from '../hooks/trip/useTrip';
+import { useTables } from '../hooks/useTables';
+import { listedPrice, soldFuelOf } from '../utils/fuel/unitPrice';
+import { priceSourceText, unitOf, unitPriceText } from '../utils/i18n/describeBill';
+import { formatDate } from '../utils/i18n/format';
+import { t } from '../utils/i18n/translate';
+import type { ScreenProps } from './screenProps';
+import { StorageWarning } from './StorageWarning';
+
+const SWITCHES = [
+  { name: 'ac', icon: 'snowflake' },
+  { name: 'roofBox', icon: 'bag-suitcase-outline' },
+  { name: 'avoidFerries', icon: 'ferry' },
+] as const;
+
+export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
+  const tables = useTables();
+  const origin = useTrip(trip => trip.from);
+  const options = usePreferences(preferences => preferences.options);
+  const fuel = soldFuelOf(useVehicleInUse().vehicle.fuelType);
+  const { own, control, markEdited, guard, finish } = useOwnPriceForm(fuel);
+
+  const listed = tables && listedPrice(fuel, origin, tables.fuelPrices, tables.gazetteer.provinceNames);
+  const hint = [
+    own && t('options.ownPriceTyped', { date: formatDate(own.date) }),
+    fuel === 'electric' && t('options.homeCharging'),
+    listed &&
+      t('options.ownPriceHint', { amount: unitPriceText(listed, fuel), source: priceSourceText(listed) }),
+  ];
+  const footer = (
+    <>
+      <StorageWarning />
+      <Button label={t('action.done')} onPress={finish} />
+    </>
+  );
+
+  return (
+    <Screen title={t('options.title')} onBack={navigation.goBack} footer={footer}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <PassengerStepper value={options.passengers} onChange={passengers => changeOptions({ passengers })} />
+        {SWITCHES.map(({ name, icon }) => (
+          <SwitchRow
+            key={name}
+            icon={icon}
+            label={t(`options.${name}`)}
+            hint={t(`options.${name}Hint`)}
+            isOn={options[name]}
+            onChange={isOn => changeOptions({ [name]: isOn })}
+          />
+        ))}
+        <Stack $gap="lg" $padX="lg" $padY="md">
+          <Hairline />
+          <FormTextField
+            control={control}
+            name="price"
+            label={t('options.ownPrice', { fuel: t(`fuel.${fuel}`) })}
+            unit={`₺/${unitOf(fuel)}`}
+            hint={hint.filter(Boolean).join(' ')}
+            onSubmitEditing={() => finish()}
+            onType={markEdited}
+          />
+        </Stack>
+      </ScrollView>
+      <DiscardDialog subject="options" {...guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled, { useTheme } from 'styled-components/native';
+import { Column, Row } from '../../components/base/layout';
+import { MapChip } from '../../components/home/MapChip';
+import { TripCard } from '../../components/home/TripCard';
+import { vehicleIcon } from '../../components/vehicles/vehicleIcon';
+import { usePreferences } from '../../hooks/saved/usePreferences';
+import { useVehicleInUse } from '../../hooks/saved/useVehicleInUse';
+import { swapEnds, useTrip } from '../../hooks/trip/useTrip';
+import { size, space } from '../../theme/scales';
+import type { PanelSnap } from '../../types/map';
+import { soldFuelOf } from '../../utils/fuel/unitPrice';
+import { t } from '../../utils/i18n/translate';
+import type { ScreenProps } from '../screenProps';
+import { StorageWarning } from '../StorageWarning';
+
+const OverMap = styled(Column)`
+  pointer-events: box-none;
+`;
+
+const Chips = styled(Row)`
+  pointer-events: box-none;
+`;
+
+interface Props {
+  snap: PanelSnap;
+  navigation: ScreenProps<'Home'>['navigation'];
+  onCover(height: number): void;
+}
+
+/** What floats at the top of the map. It gives way as the panel rises: first the card, then the chips. */
+export function TripControls({ snap, navigation, onCover }: Props) {
+  const { from, to } = useTrip();
+  const { options, ownPrices } = usePreferences();
+  const { vehicle, name } = useVehicleInUse();
+  const paddingTop = useSafeAreaInsets().top + space.sm;
+  const isNarrow = useWindowDimensions().width / useTheme().textScale < size.narrowWindow;
+  if (snap === 'full') return null;
+
+  const { passengers, ac, roofBox, avoidFerries } = options;
+  const changed = [passengers > 1, ac, roofBox, avoidFerries, ownPrices[soldFuelOf(vehicle.fuelType)]].filter(
+    Boolean,
+  ).length;
+  return (
+    <OverMap
+      $gap="sm"
+      $padX="md"
+      style={{ paddingTop }}
+      onLayout={({ nativeEvent: { layout } }) => layout.height && onCover(layout.height)}
+    >
+      {snap === 'collapsed' && (
+        <TripCard
+          from={from}
+          to={to}
+          onSwap={swapEnds}
+          onChoose={end => navigation.navigate('PlaceSearch', { end })}
+        />
+      )}
+      <Chips $gap="sm">
+        <MapChip
+          shrinks
+          icon={vehicleIcon(vehicle)}
+          text={name}
+          label={t('home.vehicle', { name })}
+          onPress={() => navigation.navigate('VehiclePicker', {})}
+        />
+        <MapChip
+          icon="tune-variant"
+          text={[!isNarrow && t('home.options'), changed].filter(Boolean).join(' · ')}
+          label={changed ? t('home.optionsChanged', { changed }) : t('home.options')}
+          isActive={changed > 0}
+          onPress={() => navigation.navigate('TripOptions')}
+        />
+        <MapChip
+          icon="information-outline"
+          label={t('about.title')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Chips>
+      <StorageWarning />
+    </OverMap>
+  );
+}

@@ -1,0 +1,79 @@
+import { Stack } from '../../components/base/layout';
+import { Progress } from '../../components/base/Progress';
+import { Failure, type WayOn } from '../../components/home/Failure';
+import { Welcome } from '../../components/home/Welcome';
+import { hasRadar } from '../../hooks/radarAccess';
+import { changeOptions } from '../../hooks/saved/usePreferences';
+import { chooseAtlas, setEnds, useTrip } from '../../hooks/trip/useTrip';
+import { fetchTables, useTablesStore } from '../../hooks/useTables';
+import type { TripEnd, TripFailure } from '../../types/trip';
+import { t } from '../../utils/i18n/translate';
+import { searchPlaces } from '../../utils/places/searchPlaces';
+
+interface Props {
+  failure?: TripFailure;
+  onRetry(): void;
+  onChange(end: TripEnd): void;
+}
+
+/** The home screen with no total: empty, loading or failed. */
+export function TripStatus({ failure, onRetry, onChange }: Props) {
+  const { tables, hasFailed } = useTablesStore();
+  const { from, to, isAtlasChosen } = useTrip();
+
+  function waysOn(cause: TripFailure): WayOn[] {
+    const retry = { label: t('action.retry'), onPress: onRetry };
+    const atlas = { label: t('home.useAtlas'), onPress: () => chooseAtlas(true) };
+    const changeTo = { label: t('home.changeTo'), onPress: () => onChange('to') };
+    const changeFrom = { label: t('home.changeFrom'), onPress: () => onChange('from') };
+    switch (cause) {
+      case 'samePlace':
+      case 'outsideTurkey':
+      case 'carFree':
+        return [changeTo, changeFrom];
+      case 'sameTown':
+      case 'noRoute':
+        if (isAtlasChosen) return [retry, changeTo];
+        return hasRadar() ? [atlas, changeTo] : [changeTo, changeFrom];
+      case 'needsFerry':
+        return [
+          { label: t('home.allowFerries'), onPress: () => changeOptions({ avoidFerries: false }) },
+          changeTo,
+        ];
+      case 'unavailable':
+      case 'busy':
+      case 'badReply':
+        return [retry, atlas];
+      case 'offline':
+      case 'badKey':
+      case 'quota':
+      case 'replyTooLarge':
+        return [atlas, retry];
+    }
+  }
+
+  function tryExample(start: string, end: string) {
+    if (tables)
+      setEnds({ from: searchPlaces(start, tables.gazetteer)[0], to: searchPlaces(end, tables.gazetteer)[0] });
+  }
+
+  if (hasFailed) {
+    return (
+      <Failure
+        icon="alert-circle-outline"
+        message={t('home.tablesFailed')}
+        waysOn={[{ label: t('action.retry'), onPress: fetchTables }]}
+      />
+    );
+  }
+  if (failure) {
+    const icon = failure === 'offline' ? 'wifi-off' : 'alert-circle-outline';
+    return <Failure icon={icon} message={t(`failure.${failure}`)} waysOn={waysOn(failure)} />;
+  }
+  if (!from || !to) return <Welcome isReady={!!tables} onTry={tryExample} />;
+  return (
+    <Stack $padX="lg" $padY="xl">
+      <Progress label={t('home.loading')} />
+    </Stack>
+  );
+}

@@ -1,0 +1,87 @@
+import { FlashList } from '@shopify/flash-list';
+import { memo } from 'react';
+import { EmptyState } from '../../components/base/EmptyState';
+import { Stack } from '../../components/base/layout';
+import { ListHeading } from '../../components/base/ListHeading';
+import { ListRow } from '../../components/base/ListRow';
+import { Progress } from '../../components/base/Progress';
+import { Warning } from '../../components/base/Warning';
+import { useCurrentPlace } from '../../hooks/trip/useCurrentPlace';
+import type { PlaceResults } from '../../hooks/trip/usePlaceSearch';
+import type { Place, Town } from '../../types/places';
+import { t } from '../../utils/i18n/translate';
+import { SEARCH_LIST } from '../searchList';
+
+const ICONS = { province: 'city-variant-outline', district: 'home-city-outline', resort: 'beach' } as const;
+
+function CurrentLocation({ onChoose }: { onChoose(place: Place): void }) {
+  const { status, locate } = useCurrentPlace(onChoose);
+  return (
+    <>
+      <ListRow icon="crosshairs-gps" color="accent" title={t('search.currentLocation')} onPress={locate} />
+      {status && (
+        <Stack $padX="lg" $padY="sm">
+          {status === 'locating' ? (
+            <Progress label={t('search.locating')} />
+          ) : (
+            <Warning text={t(`search.${status}`)} />
+          )}
+        </Stack>
+      )}
+    </>
+  );
+}
+
+function PlaceRow({ place, onChoose }: { place: Place & Partial<Town>; onChoose(place: Place): void }) {
+  const detail = place.kind === 'province' ? t('search.province', { code: place.cityCode }) : place.detail;
+  return (
+    <ListRow
+      icon={place.kind ? ICONS[place.kind] : 'map-marker-outline'}
+      title={place.label}
+      details={[detail]}
+      onPress={() => onChoose(place)}
+    />
+  );
+}
+
+function ListEnd({ results: { query, towns, addresses, addressStatus } }: { results: PlaceResults }) {
+  const isEmpty = !!query && !towns.length && !addresses.length && addressStatus !== 'searching';
+  return (
+    <Stack $padX="lg" $padY="md">
+      {addressStatus === 'searching' && <Progress label={t('search.searching')} />}
+      {addressStatus === 'failed' && <Warning text={t('search.addressesFailed')} />}
+      {isEmpty && (
+        <EmptyState
+          icon="map-search-outline"
+          title={t('search.none', { query })}
+          hint={t('search.noneHint')}
+        />
+      )}
+    </Stack>
+  );
+}
+
+export const PlaceList = memo(function PlaceList({
+  results,
+  onChoose,
+}: {
+  results: PlaceResults;
+  onChoose(place: Place): void;
+}) {
+  const { query, towns, addresses } = results;
+  return (
+    <FlashList<Place | string>
+      {...SEARCH_LIST}
+      data={addresses.length ? [...towns, t('search.addresses'), ...addresses] : towns}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <ListHeading>{item}</ListHeading>
+        ) : (
+          <PlaceRow place={item} onChoose={onChoose} />
+        )
+      }
+      ListHeaderComponent={query ? null : <CurrentLocation onChoose={onChoose} />}
+      ListFooterComponent={<ListEnd results={results} />}
+    />
+  );
+});

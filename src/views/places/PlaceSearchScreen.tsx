@@ -1,0 +1,42 @@
+import { useCallback, useDeferredValue, useState } from 'react';
+import { Screen } from '../../components/base/Screen';
+import { SearchField } from '../../components/forms/SearchField';
+import { hasRadar } from '../../hooks/radarAccess';
+import { usePlaceSearch } from '../../hooks/trip/usePlaceSearch';
+import { setEnds, useTrip } from '../../hooks/trip/useTrip';
+import type { Place } from '../../types/places';
+import { t } from '../../utils/i18n/translate';
+import type { ScreenProps } from '../screenProps';
+import { PlaceList } from './PlaceList';
+
+export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>) {
+  const { end } = route.params;
+  const otherEnd = useTrip(trip => trip[end === 'from' ? 'to' : 'from']);
+  const [text, setText] = useState('');
+  const results = usePlaceSearch(text, otherEnd);
+  // The typed letter shows first, and the list follows.
+  const shown = useDeferredValue(results);
+
+  const choose = useCallback(
+    (place: Place) => {
+      setEnds({ [end]: place });
+      navigation.popToTop();
+    },
+    [end, navigation],
+  );
+  const first = results.towns[0] ?? results.addresses[0];
+
+  return (
+    <Screen title={t(`home.${end}`)} onBack={navigation.goBack}>
+      <SearchField
+        autoFocus
+        label={t('search.label')}
+        placeholder={t(hasRadar() ? 'search.hintWithAddresses' : 'search.hint')}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={() => text.trim() && first && choose(first)}
+      />
+      <PlaceList results={shown} onChoose={choose} />
+    </Screen>
+  );
+}

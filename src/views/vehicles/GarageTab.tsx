@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/base/Button';
+import { ConfirmDialog } from '../../components/base/ConfirmDialog';
+import { EmptyState } from '../../components/base/EmptyState';
+import { Stack } from '../../components/base/layout';
+import { GarageCard } from '../../components/vehicles/GarageCard';
+import {
+  defaultVehicleOf,
+  deleteVehicle,
+  makeDefault,
+  pickVehicle,
+  useGarage,
+  vehicleInUseOf,
+} from '../../hooks/saved/useGarage';
+import type { GarageVehicle } from '../../types/vehicles';
+import { t } from '../../utils/i18n/translate';
+
+interface Props {
+  onAdd(): void;
+  onEdit(vehicleId: string): void;
+  onPicked(): void;
+}
+
+export function GarageTab({ onAdd, onEdit, onPicked }: Props) {
+  const garage = useGarage();
+  const [toDelete, setToDelete] = useState<GarageVehicle>();
+  if (!garage.isLoaded) return null;
+
+  if (!garage.vehicles.length) {
+    return (
+      <ScrollView>
+        <EmptyState icon="garage-variant" title={t('garage.emptyTitle')} hint={t('garage.emptyHint')}>
+          <Button icon="plus" label={t('garage.empty')} onPress={onAdd} />
+        </EmptyState>
+      </ScrollView>
+    );
+  }
+  return (
+    <ScrollView>
+      <Stack $gap="md" $padX="lg" $padY="md">
+        <Stack $gap="md" role="list">
+          {garage.vehicles.map(vehicle => (
+            <GarageCard
+              key={vehicle.id}
+              vehicle={vehicle}
+              isDefault={vehicle === defaultVehicleOf(garage)}
+              isInUse={vehicle === vehicleInUseOf(garage)}
+              onUse={() => {
+                pickVehicle(vehicle.id);
+                onPicked();
+              }}
+              onMakeDefault={() => makeDefault(vehicle.id)}
+              onEdit={() => onEdit(vehicle.id)}
+              onDelete={() => setToDelete(vehicle)}
+            />
+          ))}
+        </Stack>
+        <Button look="secondary" icon="plus" label={t('garage.add')} onPress={onAdd} />
+      </Stack>
+      {toDelete && (
+        <ConfirmDialog
+          title={t('garage.deleteTitle', { name: toDelete.nickname })}
+          text={t('garage.deleteText')}
+          confirmLabel={t('garage.delete')}
+          cancelLabel={t('action.cancel')}
+          onCancel={() => setToDelete(undefined)}
+          onConfirm={() => {
+            deleteVehicle(toDelete.id);
+            setToDelete(undefined);
+          }}
+        />
+      )}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,105 @@
+import { useEffect } from 'react';
+import { Controller } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/base/Button';
+import { Stack } from '../../components/base/layout';
+import { ListHeading } from '../../components/base/ListHeading';
+import { Screen } from '../../components/base/Screen';
+import { Text } from '../../components/base/Text';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { Segments } from '../../components/forms/Segments';
+import { TollClassList } from '../../components/vehicles/TollClassList';
+import { useGarage } from '../../hooks/saved/useGarage';
+import { useVehicleForm } from '../../hooks/saved/useVehicleForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useTables } from '../../hooks/useTables';
+import type { Figures } from '../../types/vehicles';
+import { FUEL_TYPES } from '../../utils/fuel/unitPrice';
+import { formatTyped } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { isLpgConversion, officialFigures } from '../../utils/vehicles/figures';
+import type { ScreenProps } from '../screenProps';
+import { StorageWarning } from '../StorageWarning';
+
+export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>) {
+  const saved = useGarage(({ vehicles }) => vehicles.find(({ id }) => id === route.params.vehicleId));
+  const car = useTables()?.cars.find(({ id }) => id === (saved?.catalogueId ?? route.params.carId));
+  const form = useVehicleForm(saved, car);
+  const guard = useLeaveGuard(form.hasUnsavedText);
+  const { control, fuelType, hasSuggestion, isSaved } = form;
+
+  // In an effect, so that the guard has let go first.
+  useEffect(() => {
+    if (isSaved) navigation.popTo('VehiclePicker', { tab: 'garage' });
+  }, [isSaved, navigation]);
+
+  const isRaisedForLpg = !!car && hasSuggestion && isLpgConversion(car, fuelType);
+  const notes = [
+    hasSuggestion && car?.cycle === 'NEDC' && t('vehicle.nedc'),
+    fuelType === 'lpg' && car?.fuelType !== 'lpg' && t(isRaisedForLpg ? 'vehicle.lpg' : 'vehicle.lpgTyped'),
+    t('vehicle.ownFigures'),
+  ];
+  function officialOf(name: keyof Figures) {
+    const figure = car && officialFigures(car)[name];
+    return figure
+      ? t('vehicle.official', {
+          amount: formatTyped(figure),
+          cycle: car.cycle,
+          fuel: t(`fuel.${car.fuelType}`),
+        })
+      : undefined;
+  }
+  const footer = (
+    <>
+      <StorageWarning />
+      <Button label={t('vehicle.save')} disabled={form.isSaving} onPress={form.save} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t(saved ? 'vehicle.editTitle' : 'vehicle.addTitle')}
+      onBack={navigation.goBack}
+      footer={footer}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Stack $gap="lg" $padX="lg" $padY="sm">
+          {car && <Text color="quiet">{`${car.year} ${car.make} ${car.model} ${car.trim}`}</Text>}
+          <FormTextField control={control} name="nickname" label={t('vehicle.nickname')} />
+          <Stack $gap="xs">
+            <Text variant="label">{t('vehicle.fuel')}</Text>
+            <Segments
+              kind="radio"
+              label={t('vehicle.fuel')}
+              choices={FUEL_TYPES.map(value => ({ value, label: t(`fuel.${value}`) }))}
+              value={fuelType}
+              onChange={form.changeFuel}
+            />
+          </Stack>
+          {form.shownFigures.map(name => (
+            <FormTextField
+              key={name}
+              control={control}
+              name={name}
+              label={t(`vehicle.${name}`)}
+              unit={t(name === 'kwh100' ? 'unit.kwhPer100' : 'unit.litresPer100')}
+              hint={officialOf(name)}
+              onType={() => form.markTyped(name)}
+            />
+          ))}
+          <Text variant="caption" color="quiet" aria-live="polite">
+            {notes.filter(Boolean).join(' ')}
+          </Text>
+        </Stack>
+        <ListHeading>{t('vehicle.tollClass')}</ListHeading>
+        <Controller
+          control={control}
+          name="tollClass"
+          render={({ field }) => <TollClassList value={field.value} onChange={field.onChange} />}
+        />
+      </ScrollView>
+      <DiscardDialog subject="vehicle" {...guard} />
+    </Screen>
+  );
+}
