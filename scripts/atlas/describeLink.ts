@@ -1,8 +1,9 @@
-import type { LinkRow } from '../../src/types/atlas';
+import type { Link } from '../../src/types/atlas';
 import type { LngLat } from '../../src/types/geo';
 import type { Passage } from '../../src/types/routes';
 import type { TollMap } from '../../src/types/tollMap';
-import { buildMarkerGrid, scanLine } from '../../src/utils/geo/markerGrid';
+import { buildMarkerGrid } from '../../src/utils/geo/markerGrid';
+import { scanLine } from '../../src/utils/geo/scanLine';
 import { sharesOf } from '../../src/utils/routes/roadKinds';
 import { findPassages } from '../../src/utils/tolls/findPassages';
 import { type Arc, lineOf, metresOf, minutesOf } from '../roads/roadGraph';
@@ -13,8 +14,11 @@ export interface NamedPlace {
   position: LngLat;
 }
 
-export type LinkKind = 'free' | 'toGate' | 'fromGate' | 'tolled';
+export type MeasuredLink = Omit<Link, 'passages'> & { passages: Passage[] };
 
+export type LinkKind = 'free' | 'toGate' | 'fromGate' | 'priced';
+
+const METRES_STEP = 10;
 const ROADSIDE_METRES = 1800;
 const MIN_DRAWING_SPACING = 4000;
 const MAX_DRAWING_POINTS = 40;
@@ -41,36 +45,37 @@ export function linkDescriber(map: TollMap, roadside: NamedPlace[], numberOf: (p
           at =>
             Math.abs(at - hit.at) > Math.max(MIN_DRAWING_SPACING, length / MAX_DRAWING_POINTS, 5 * hit.gap),
         )
-      )
+      ) {
         kept.push(hit);
+      }
     }
     return kept.sort((a, b) => a.at - b.at).map(hit => numberOf(hit.subject));
   }
 
   // A link is a fragment of a trip, so the matcher's doubts about its ends mean nothing.
   function keep(passage: Passage, kind: LinkKind): Passage[] {
-    if (passage.kind === 'plaza')
+    if (passage.kind === 'plaza') {
       return sharedPlazas.has(`${passage.system}:${passage.plaza}`) ? [passage] : [];
+    }
     if (passage.kind === 'ticket') return passage.entry && passage.exit ? [passage] : [];
-    if (kind !== 'tolled' || passage.kind === 'leave') return [];
+    if (kind !== 'priced' || passage.kind === 'leave') return [];
     return [passage.kind === 'section' ? { kind: 'section', section: passage.section } : passage];
   }
 
-  return (from: number, to: number, path: Arc[], kind: LinkKind): LinkRow => {
+  return (from: number, to: number, path: Arc[], kind: LinkKind): MeasuredLink => {
     const [line, steps] = [lineOf(path), stepsOf(path)];
-    const row: LinkRow = [
+    const found = kind === 'free' || !path.length ? [] : findPassages(line, steps, map).passages;
+    const passages = found.flatMap(passage => keep(passage, kind));
+    if (kind === 'fromGate' && path.some(arc => arc.kind !== 'motorway')) passages.push({ kind: 'leave' });
+    return {
       from,
       to,
-      kind === 'free' ? 2 : 1,
-      Number((metresOf(path) / 1000).toFixed(1)),
-      Number(minutesOf(path).toFixed(2)),
-      Math.round(100 * sharesOf(steps).highwayShare),
-      path.length ? drawnThrough(line) : [],
-    ];
-    if (kind === 'free' || !path.length) return row;
-    const passages = findPassages(line, steps, map).passages.flatMap(passage => keep(passage, kind));
-    if (kind === 'fromGate' && path.some(arc => arc.kind !== 'motorway')) passages.push({ kind: 'leave' });
-    if (passages.length) row.push(passages);
-    return row;
+      ways: kind === 'free' ? 2 : 1,
+      metres: Math.round(metresOf(path) / METRES_STEP) * METRES_STEP,
+      seconds: Math.round(60 * minutesOf(path)),
+      openRoadPercent: Math.round(100 * sharesOf(steps).highwayShare),
+      drawnThrough: path.length ? drawnThrough(line).join(' ') : '',
+      passages,
+    };
   };
 }

@@ -11,10 +11,10 @@ const TOLERANCES = {
   /** On a quickest route between provinces, where a minute can decide between two motorways. */
   trunk: [1.002, 0.3],
   /** On the quickest route to or from a motorway or ferry. */
-  feeder: [1.02, 1.5],
+  feeder: [1.025, 1.5],
   /** Between provinces with no toll, so that toll-free routes are true to length. */
   tollFreeTrunk: [1.02, 1],
-  betweenTowns: [1.045, 2],
+  betweenTowns: [1.05, 2],
   /** A way to or from a motorway that only a route with other bans would take. */
   detour: [1.3, 10],
 };
@@ -57,8 +57,9 @@ export function linkLimits(
   function toleranceOf(a: number, b: number): number[] {
     const isUsed = before[a].some(start => after[b].some(end => isOnQuickest(start, a, b, end)));
     const starts = isUsed ? tripEnds(a).filter(start => isOnQuickest(start, a, b, b)) : [];
-    if (starts.some(start => tripEnds(b).some(end => isOnQuickest(start, a, b, end))))
+    if (starts.some(start => tripEnds(b).some(end => isOnQuickest(start, a, b, end)))) {
       return TOLERANCES.trunk;
+    }
     if (stops[a].isProvince && stops[b].isProvince) return TOLERANCES.tollFreeTrunk;
     if (stops[a].isStreet && stops[b].isStreet) return TOLERANCES.betweenTowns;
     return isUsed ? TOLERANCES.feeder : TOLERANCES.detour;

@@ -1,5 +1,5 @@
 import places from '../../data/places.json';
-import type { AtlasTable, LinkRow } from '../../src/types/atlas';
+import type { AtlasTable } from '../../src/types/atlas';
 import type { LngLat } from '../../src/types/geo';
 import type { TownRow } from '../../src/types/places';
 import { ferryCharge } from '../../src/utils/ferries/findFerries';
@@ -11,7 +11,7 @@ import { growPathTree, weighArcs } from '../roads/pathTree';
 import { type Arc, arcs, nearestStreetNode, nodes } from '../roads/roadGraph';
 import { writeTable } from '../writeTable';
 import { type Stop, chooseLinks } from './chooseLinks';
-import { type NamedPlace, linkDescriber } from './describeLink';
+import { type MeasuredLink, type NamedPlace, linkDescriber } from './describeLink';
 import { linkLimits } from './linkLimits';
 import { findTolledRoads } from './tolledStretches';
 
@@ -28,12 +28,13 @@ const QUAY_METRES = 100;
 const map = loadTollMap();
 const towns = places.towns as TownRow[];
 const { stretches, tolled, booths } = findTolledRoads(map);
-const table: AtlasTable = { places: [], links: [] };
+const ownPlaces: AtlasTable['places'] = [];
+const links: MeasuredLink[] = [];
 
 const numbers = new Map(towns.map(([, , , lng, lat], number) => [`${lng},${lat}`, number]));
 function addPlace({ name, position }: NamedPlace): number {
   const [lng, lat] = position.map(degrees => Number(degrees.toFixed(4)));
-  return towns.length + table.places.push([name, lng, lat]) - 1;
+  return towns.length + ownPlaces.push([name, lng, lat]) - 1;
 }
 function numberOf(place: NamedPlace): number {
   const key = String(place.position);
@@ -84,16 +85,15 @@ for (const line of map.ferries.filter(({ isInAtlas }) => isInAtlas)) {
   if (!sailing) throw new Error(`The road map has no ferry between the terminals of ${line.id}.`);
   const role = { isStreet: true, canStart: true, canEnd: true };
   const [a, b] = [stopAt(sailing.from, line.a.name, role), stopAt(sailing.to, line.b.name, role)];
-  const [km, minutes] = [Math.round(sailing.metres / 100) / 10, Math.round(sailing.minutes * 10) / 10];
-  table.links.push(
-    [a, b, 1, km, minutes, 0, [], [ferryCharge(line, false)]],
-    [b, a, 1, km, minutes, 0, [], [ferryCharge(line, true)]],
+  const outward = describe(a, b, [sailing], 'free');
+  links.push(
+    { ...outward, ways: 1, drawnThrough: '', passages: [ferryCharge(line, false)] },
+    { ...outward, from: b, to: a, ways: 1, drawnThrough: '', passages: [ferryCharge(line, true)] },
   );
 }
 
-// Stops are numbered by now, so a search never has to size its arrays for places that are only drawn.
 stretches.forEach(({ path }, index) =>
-  table.links.push(describe(tolledEnds[index][0], tolledEnds[index][1], path, 'tolled')),
+  links.push(describe(tolledEnds[index][0], tolledEnds[index][1], path, 'priced')),
 );
 
 const isFree = (arc: Arc) => arc.kind !== 'ferry' && !tolled.has(arc);
@@ -112,25 +112,33 @@ const minutes = stops.map(from => {
   });
 });
 const stopOf = (place: number) => stops.findIndex(stop => stop.place === place);
-const pricedLinks = table.links.map(([from, to, , , time]) => ({
+const pricedLinks = links.map(({ from, to, seconds }) => ({
   from: stopOf(from),
   to: stopOf(to),
-  minutes: time,
+  minutes: seconds / 60,
 }));
 const chosen = chooseLinks(stops, minutes, linkLimits(stops, minutes, pricedLinks));
 
-stops.forEach((from, index) => {
-  const ends = chosen.filter(([start]) => start === index).map(([, end]) => stops[end]);
-  const links = ends.map((to): LinkRow => {
-    const kind = !from.isStreet ? 'fromGate' : to.isStreet ? 'free' : 'toGate';
-    return describe(
-      from.place,
-      to.place,
-      growPathTree(from.node, weightsFor(from, to), to.node).pathTo(to.node) as Arc[],
-      kind,
-    );
-  });
-  table.links.push(...links);
-});
+for (const [from, to] of chosen
+  .sort((a, b) => a[0] - b[0] || a[1] - b[1])
+  .map(pair => pair.map(stop => stops[stop]))) {
+  const path = growPathTree(from.node, weightsFor(from, to), to.node).pathTo(to.node) as Arc[];
+  links.push(
+    describe(from.place, to.place, path, !from.isStreet ? 'fromGate' : to.isStreet ? 'free' : 'toGate'),
+  );
+}
 
-writeTable('atlas.json', { ...table });
+const lists = [...new Set(['[]', ...links.map(link => JSON.stringify(link.passages))])];
+const column = <Field extends keyof MeasuredLink>(field: Field) => links.map(link => link[field]);
+writeTable('atlas.json', {
+  places: ownPlaces,
+  passageLists: lists.map(list => JSON.parse(list)),
+  from: column('from'),
+  to: column('to'),
+  ways: column('ways'),
+  metres: column('metres'),
+  seconds: column('seconds'),
+  openRoadPercent: column('openRoadPercent'),
+  drawnThrough: column('drawnThrough'),
+  passages: column('passages').map(list => lists.indexOf(JSON.stringify(list))),
+} satisfies AtlasTable);

@@ -1,6 +1,6 @@
 import type { LngLat } from '../../src/types/geo';
 import type { TollMap } from '../../src/types/tollMap';
-import { scanLine } from '../../src/utils/geo/markerGrid';
+import { scanLine } from '../../src/utils/geo/scanLine';
 import { growPathTree, weighArcs } from '../roads/pathTree';
 import { type Arc, arcs, pointsOf } from '../roads/roadGraph';
 import { degreesApart, roadsNear } from '../roads/segmentIndex';

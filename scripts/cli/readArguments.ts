@@ -58,8 +58,9 @@ function splitArguments(args: string[]) {
 
 export function readArguments(args: string[]): Request {
   const { values, positionals } = splitArguments(args);
-  if (positionals.length !== 2)
+  if (positionals.length !== 2) {
     throw new Refusal('Give two places, FROM and TO, with quotes round a name that has spaces.');
+  }
 
   function numberOf(flag: string, quantity: Quantity): number | undefined {
     if (values[flag] === undefined) return undefined;
@@ -78,8 +79,9 @@ export function readArguments(args: string[]): Request {
     const fuelType = (values.fuel ? fold(String(values.fuel)) : kwh100 ? 'electric' : 'petrol') as FuelType;
     if (!FUEL_TYPES.includes(fuelType)) throw new Refusal(`--fuel must be one of ${FUEL_TYPES.join(', ')}.`);
     if (fuelType === 'electric') {
-      if (!kwh100 || cityL100 || highwayL100)
+      if (!kwh100 || cityL100 || highwayL100) {
         throw new Refusal('An electric vehicle needs --kwh, and no --city or --highway.');
+      }
       return { fuelType, kwh100 };
     }
     if (kwh100) throw new Refusal(`--kwh is for electric vehicles, not ${fuelType}.`);

@@ -17,8 +17,9 @@ import { printTable } from './printTable';
 import { Refusal, USAGE, readArguments } from './readArguments';
 
 async function findPlace(query: string, gazetteer: Gazetteer, radar?: RadarSettings): Promise<Place> {
-  if (query.length > MAX_QUERY_LENGTH)
+  if (query.length > MAX_QUERY_LENGTH) {
     throw new Refusal(`A place can have at most ${MAX_QUERY_LENGTH} characters.`);
+  }
   const [town] = searchPlaces(query, gazetteer);
   if (town) return town;
   const addresses = radar && query ? await searchAddresses(radar, { query }, gazetteer) : undefined;

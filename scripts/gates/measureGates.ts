@@ -50,8 +50,9 @@ function sectionsAlong(system: TollSystem, interchanges: Interchange[], isRevers
     const from = stops[index];
     const [start, end] = [from, to].map(stop => carriageway.locate(positionOf(stop)));
     const gap = metresBetween(positionOf(to), carriageway.pointAt(end));
-    if (end <= start || gap > INTERCHANGE_SPREAD)
+    if (end <= start || gap > INTERCHANGE_SPREAD) {
       throw new Error(`${to.id} does not follow ${from.id} on ${system.id}.`);
+    }
     return {
       system: system.id,
       from: from.id,

@@ -10,8 +10,9 @@ async function restoreSavedState(): Promise<void> {
     const { vehicles, defaultVehicleId, options, ownPrices, unreadableCount } = await loadSavedState();
     useGarage.setState({ vehicles, defaultId: defaultVehicleId });
     usePreferences.setState({ ownPrices, ...(options && { options }) });
-    if (unreadableCount)
+    if (unreadableCount) {
       useStorageNotice.setState({ notice: { kind: 'unreadable', items: unreadableCount } });
+    }
   } catch {
     useStorageNotice.setState({ notice: { kind: 'readFailed' } });
   }

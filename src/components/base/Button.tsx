@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import type { ColorRole } from '../../theme/colors';
-import { radius, space } from '../../theme/scales';
+import { type TypeStyle, radius, space } from '../../theme/scales';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -27,14 +27,15 @@ interface Props extends Omit<TouchableProps, 'children'> {
   label: string;
   look?: keyof typeof LOOKS;
   icon?: IconName;
+  textStyle?: TypeStyle;
 }
 
-export function Button({ label, look = 'primary', icon, ...props }: Props) {
+export function Button({ label, look = 'primary', icon, textStyle = 'label', ...props }: Props) {
   const [ground, ink] = LOOKS[look];
   return (
     <Shape $ground={ground} {...props}>
       {icon && <Icon name={icon} color={ink} />}
-      <Text variant="label" color={ink} align="center">
+      <Text variant={textStyle} color={ink} align="center">
         {label}
       </Text>
     </Shape>

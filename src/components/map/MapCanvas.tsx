@@ -2,9 +2,12 @@ import { Camera, type CameraRef, GeoJSONSource, Layer, Map, Marker } from '@mapl
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ROUTES_SOURCE } from '../../theme/mapLayers';
-import { motion } from '../../theme/scales';
+import { motion, space } from '../../theme/scales';
 import { t } from '../../utils/i18n/translate';
 import { MIN_ZOOM, type MapCanvasProps } from './canvasProps';
+
+// Routes run close together, and a tap that touches the chosen one changes nothing.
+const HITBOX = { top: space.md, right: space.md, bottom: space.md, left: space.md };
 
 export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, ...on }: MapCanvasProps) {
   const camera = useRef<CameraRef>(null);
@@ -13,12 +16,13 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
   const { width, height } = useWindowDimensions();
 
   useEffect(() => {
-    if (isLoaded)
+    if (isLoaded) {
       camera.current?.fitBounds(frame.bounds, {
         padding: frame.padding,
         duration: motion.cameraMs,
         easing: 'ease',
       });
+    }
   }, [frame, isLoaded]);
 
   return (
@@ -39,6 +43,7 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
       <GeoJSONSource
         id={ROUTES_SOURCE}
         data={routes}
+        hitbox={HITBOX}
         onPress={({ nativeEvent }) =>
           on.onRoutesPress(nativeEvent.features.map(({ properties }) => String(properties?.id)))
         }

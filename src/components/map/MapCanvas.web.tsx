@@ -2,10 +2,12 @@ import { type GeoJSONSource, Map as MapLibre, Marker, type StyleSpecification } 
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { ROUTES_SOURCE } from '../../theme/mapLayers';
-import { motion, size } from '../../theme/scales';
+import { motion, size, space } from '../../theme/scales';
 import { t } from '../../utils/i18n/translate';
 import { MIN_ZOOM, type MapCanvasProps, type MapMarker, TURKEY } from './canvasProps';
 
+// Nearest first, since routes run close together.
+const TAP_REACHES = [space.xs, space.md, size.target / 2];
 const FILL = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
 
 function PlacedMarker({ map, marker }: { map: MapLibre; marker: MapMarker }) {
@@ -38,16 +40,15 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
     on.onViewport({ bounds: [west, south, east, north], width, height });
   });
   const reportPress = useEffectEvent((created: MapLibre, x: number, y: number) => {
-    const reach = size.target / 2;
-    const features = created.queryRenderedFeatures([
-      [x - reach, y - reach],
-      [x + reach, y + reach],
-    ]);
-    on.onRoutesPress(
-      features
+    const idsWithin = (reach: number) =>
+      created
+        .queryRenderedFeatures([
+          [x - reach, y - reach],
+          [x + reach, y + reach],
+        ])
         .filter(({ source }) => source === ROUTES_SOURCE)
-        .map(({ properties }) => String(properties.id)),
-    );
+        .map(({ properties }) => String(properties.id));
+    on.onRoutesPress(TAP_REACHES.map(idsWithin).find(ids => ids.length) ?? []);
   });
   const reportFailure = useEffectEvent(on.onStyleFail);
 

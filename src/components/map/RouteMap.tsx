@@ -27,7 +27,7 @@ interface Props {
   onStyleFail(): void;
 }
 
-export const RouteMap = memo(function RouteMap(props: Props) {
+export const RouteMap = memo((props: Props) => {
   const { styleUrl, outline, towns, from, to, routes, chosenId, charges, frame, onChoose, onStyleFail } =
     props;
   const { colors } = useTheme();

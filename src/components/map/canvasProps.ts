@@ -27,6 +27,6 @@ export interface MapCanvasProps {
   onStyleFail(): void;
 }
 
-export const MIN_ZOOM = 3;
+export const MIN_ZOOM = 2.4;
 
 export const TURKEY: Bounds = [25.7, 35.8, 44.8, 42.1];

@@ -51,8 +51,9 @@ export function markersFor({ ends, charges, towns }: Subjects, viewport: Viewpor
   );
   dearestFirst.forEach(({ id, kind, amount, position }, index) => {
     const text = amount === null ? '?' : formatMoney(amount);
-    if (position)
+    if (position) {
       addPin(`${id}-${index}`, position, { text, ...COST_LOOKS[kind] }, ['left', 'right', 'top', 'bottom']);
+    }
   });
 
   for (const { label, lng, lat, rank } of towns
@@ -62,8 +63,9 @@ export function markersFor({ ends, charges, towns }: Subjects, viewport: Viewpor
     const isEnd = ends.some(end => end.lng === lng && end.lat === lat);
     const anchor =
       !isEnd && claim(position, [label.length * LETTER_WIDTH + space.md, LABEL_HEIGHT], ['bottom']);
-    if (anchor)
+    if (anchor) {
       townLabels.push({ key: `town-${rank}`, position, anchor, element: <TownLabel name={label} /> });
+    }
   }
   return [townLabels, pins, labels].flatMap((markers, level) =>
     markers.map(marker => ({ ...marker, level })),

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import type { ColorRole } from '../../theme/colors';
-import { radius, size } from '../../theme/scales';
+import { radius, size, space } from '../../theme/scales';
 import type { BillRow, Estimate, PricedRoute } from '../../types/estimate';
 import { billRows } from '../../utils/i18n/describeBill';
 import { totalText } from '../../utils/i18n/describeRoute';
@@ -23,6 +23,7 @@ const Tile = styled.View<{ $color: ColorRole }>`
 const Name = styled.View`
   flex-grow: 1;
   flex-shrink: 1;
+  padding-right: ${space.sm}px;
   flex-basis: ${({ theme }) => size.row * 2.5 * theme.textScale}px;
 `;
 

@@ -10,6 +10,7 @@ import type { PanelSnap } from '../../types/map';
 import { t } from '../../utils/i18n/translate';
 import { Hairline, Sheet } from '../base/layout';
 import { Touchable } from '../base/Touchable';
+import { dragEatsClick } from './dragEatsClick';
 
 const SNAPS: PanelSnap[] = ['collapsed', 'half', 'full'];
 const HALF_SHARE_OF_WINDOW = 0.64;
@@ -95,13 +96,13 @@ export function DraggablePanel({ snap, onSnap, onCover, credit, header, children
 
   return (
     <Animated.View style={[styles.frame, { height: full }, lifted]}>
-      <Sheet $fill role="region" aria-label={t('panel.label')}>
+      <Sheet ref={dragEatsClick} $fill role="region" aria-label={t('panel.label')}>
         {snap !== 'full' && credit}
         <GestureDetector gesture={pan}>
           <View
             collapsable={false}
             onLayout={({ nativeEvent: { layout } }) =>
-              snap !== 'full' && layout.height && setHeaderHeight(layout.height)
+              snap === 'collapsed' && layout.height && setHeaderHeight(layout.height)
             }
           >
             <Handle

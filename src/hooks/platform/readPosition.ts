@@ -20,8 +20,9 @@ export async function readPosition(): Promise<PositionOutcome> {
   return new Promise(resolve => {
     const timer = setTimeout(() => finish({ failure: 'unavailable' }), LOCATION_LIMITS.timeout);
     function listener({ coords, timestamp }: GeolocationPosition) {
-      if (Date.now() - millisecondsOf(timestamp) <= LOCATION_LIMITS.maximumAge)
+      if (Date.now() - millisecondsOf(timestamp) <= LOCATION_LIMITS.maximumAge) {
         finish({ value: [coords.longitude, coords.latitude] });
+      }
     }
     function finish(outcome: PositionOutcome) {
       clearTimeout(timer);

@@ -42,8 +42,9 @@ export async function saveVehicle(details: VehicleDetails, saved?: GarageVehicle
 }
 
 export async function makeDefault(id: string): Promise<void> {
-  if (await reportWrite(writeRecord('default-vehicle', id)))
+  if (await reportWrite(writeRecord('default-vehicle', id))) {
     useGarage.setState({ defaultId: id, pickedId: id });
+  }
 }
 
 export async function deleteVehicle(id: string): Promise<void> {

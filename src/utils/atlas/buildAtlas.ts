@@ -1,4 +1,4 @@
-import type { ArcTable, Atlas, AtlasTable, LinkRow } from '../../types/atlas';
+import type { ArcTable, Atlas, AtlasTable } from '../../types/atlas';
 import type { LngLat } from '../../types/geo';
 import type { Passage } from '../../types/routes';
 import type { TollMap } from '../../types/tollMap';
@@ -6,13 +6,11 @@ import type { TollMap } from '../../types/tollMap';
 export const TRAITS = { stateToll: 1, privateToll: 2, ferry: 4, unpriced: 8 } as const;
 const FIRST_CROSSING_TRAIT = 16;
 
-function groupArcs(links: LinkRow[], placeCount: number, near: 0 | 1): ArcTable {
-  const far = near ? 0 : 1;
+function groupArcs(near: number[], far: number[], ways: number[], placeCount: number): ArcTable {
   const first = new Int32Array(placeCount + 1);
-  for (let index = 0; index < links.length; index++) {
-    const row = links[index];
-    first[row[near] + 1]++;
-    if (row[2] === 2) first[row[far] + 1]++;
+  for (let link = 0; link < ways.length; link++) {
+    first[near[link] + 1]++;
+    if (ways[link] === 2) first[far[link] + 1]++;
   }
   for (let place = 0; place < placeCount; place++) first[place + 1] += first[place];
 
@@ -22,15 +20,18 @@ function groupArcs(links: LinkRow[], placeCount: number, near: 0 | 1): ArcTable 
     table.place[free[from]] = to;
     table.link[free[from]++] = link;
   }
-  for (let index = 0; index < links.length; index++) {
-    const row = links[index];
-    add(row[near], row[far], index);
-    if (row[2] === 2) add(row[far], row[near], index);
+  for (let link = 0; link < ways.length; link++) {
+    add(near[link], far[link], link);
+    if (ways[link] === 2) add(far[link], near[link], link);
   }
   return table;
 }
 
-export function buildAtlas({ places, links }: AtlasTable, townPositions: LngLat[], map: TollMap): Atlas {
+export function buildAtlas(
+  { places, passageLists, ...links }: AtlasTable,
+  townPositions: LngLat[],
+  map: TollMap,
+): Atlas {
   const positions = [...townPositions, ...places.map((row): LngLat => [row[1], row[2]])];
   const crossingTraits = new Map(
     [...map.crossings.keys()].map((id, index) => [id, FIRST_CROSSING_TRAIT << index]),
@@ -57,14 +58,14 @@ export function buildAtlas({ places, links }: AtlasTable, townPositions: LngLat[
     }
   }
 
-  const traits = new Uint16Array(links.length);
-  links.forEach((row, link) => row[7]?.forEach(passage => (traits[link] |= traitOf(passage))));
+  const listTraits = passageLists.map(list => list.reduce((all, passage) => all | traitOf(passage), 0));
   return {
     positions,
     links,
-    traits,
+    passageLists,
     crossingTraits,
-    leaving: groupArcs(links, positions.length, 0),
-    arriving: groupArcs(links, positions.length, 1),
+    traits: new Uint16Array(links.passages.map(list => listTraits[list])),
+    leaving: groupArcs(links.from, links.to, links.ways, positions.length),
+    arriving: groupArcs(links.to, links.from, links.ways, positions.length),
   };
 }

@@ -21,10 +21,10 @@ interface Wish extends Omit<Preference, 'penaltyFor'> {
   shunned?: number;
 }
 
-const SHUNNED_MINUTES = 1000;
+const SHUNNED_SECONDS = 60_000;
 // Enough to pick the cheapest way over a strait, and too little to send anyone round a sea.
-const MINUTES_PER_CROSSING_LIRA = 0.2;
-const SHORT_WAY_MINUTES_PER_KM = 2;
+const SECONDS_PER_CROSSING_LIRA = 12;
+const SHORT_WAY_SECONDS_PER_KM = 120;
 const ANY_TOLL = TRAITS.stateToll | TRAITS.privateToll;
 
 /** Nobody weighs a route that takes more than twice as long and an hour on top. */
@@ -53,10 +53,10 @@ export function findAtlasRoutes(from: Place, to: Place, limits: AtlasLimits, tab
   function search({ banned = 0, shunned = 0, ...preference }: Wish): AtlasPath | undefined {
     const penaltyFor = (traits: number) => {
       if (traits & (banned | alwaysBanned)) return Infinity;
-      if (traits & shunned) return SHUNNED_MINUTES;
+      if (traits & shunned) return SHUNNED_SECONDS;
       const crossing =
         shunned && traits > TRAITS.unpriced ? crossings.find(({ trait }) => traits & trait) : undefined;
-      return (crossing?.lira ?? 0) * MINUTES_PER_CROSSING_LIRA;
+      return (crossing?.lira ?? 0) * SECONDS_PER_CROSSING_LIRA;
     };
     return findPath({ ...preference, penaltyFor });
   }
@@ -73,13 +73,14 @@ export function findAtlasRoutes(from: Place, to: Place, limits: AtlasLimits, tab
   }
 
   const quickest = search({});
-  if (!quickest)
+  if (!quickest) {
     return { failure: limits.avoidFerries && findPath({ penaltyFor: () => 0 }) ? 'needsFerry' : 'noRoute' };
+  }
   const fast = routesFor({}, quickest);
 
   const tollFree = routesFor({ shunned: ANY_TOLL });
   const landTollFree = tollFree.some(usesFerry) ? routesFor({ shunned: ANY_TOLL, banned: TRAITS.ferry }) : [];
-  const short = routesFor({ shunned: ANY_TOLL, minutesPerKm: SHORT_WAY_MINUTES_PER_KM });
+  const short = routesFor({ shunned: ANY_TOLL, secondsPerKm: SHORT_WAY_SECONDS_PER_KM });
   const stateRoadsOnly = has(quickest, TRAITS.privateToll)
     ? routesFor({ shunned: TRAITS.privateToll, banned: TRAITS.ferry })
     : [];

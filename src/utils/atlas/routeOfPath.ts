@@ -10,15 +10,17 @@ export function routeOfPath({ links, places }: AtlasPath, atlas: Atlas, map: Tol
   const passages: Passage[] = [];
   let [km, seaKm, openRoadKm, minutes] = [0, 0, 0, 0];
 
+  const { from, metres, seconds, openRoadPercent, drawnThrough } = atlas.links;
   links.forEach((link, index) => {
-    const row = atlas.links[link];
-    km += row[3];
-    minutes += row[4];
-    openRoadKm += (row[3] * row[5]) / 100;
-    if (atlas.traits[link] & TRAITS.ferry) seaKm += row[3];
-    if (row[7]) passages.push(...row[7]);
-    const through = row[0] === places[index] ? row[6] : [...row[6]].reverse();
-    through.forEach(place => line.push(atlas.positions[place]));
+    const linkKm = metres[link] / 1000;
+    km += linkKm;
+    minutes += seconds[link] / 60;
+    openRoadKm += (linkKm * openRoadPercent[link]) / 100;
+    if (atlas.traits[link] & TRAITS.ferry) seaKm += linkKm;
+    passages.push(...atlas.passageLists[atlas.links.passages[link]]);
+    const through = drawnThrough[link] ? drawnThrough[link].split(' ') : [];
+    if (from[link] !== places[index]) through.reverse();
+    through.forEach(place => line.push(atlas.positions[Number(place)]));
     line.push(atlas.positions[places[index + 1]]);
   });
 

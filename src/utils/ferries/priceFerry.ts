@@ -10,7 +10,7 @@ export function priceFerry(
   lines: FerryLine[],
 ): ChargeLine {
   const line = lines.find(candidate => candidate.id === id);
-  if (!line)
+  if (!line) {
     return {
       kind: 'ferry',
       id: 'unlisted',
@@ -19,6 +19,7 @@ export function priceFerry(
       notes: [],
       position,
     };
+  }
 
   const [from, to] = isFromB ? [line.b, line.a] : [line.a, line.b];
   const sailing = {

@@ -34,7 +34,7 @@ export function listedPrice(
     const { cityCode } = origin;
     const side = cityCode !== ISTANBUL ? undefined : isInEurope(positionOf(origin)) ? 'europe' : 'asia';
     const lira = pumps.byProvince[side ? `${cityCode}-${side}` : cityCode]?.[fuel];
-    if (lira)
+    if (lira) {
       return {
         source: 'province',
         kurus: toKurus(lira),
@@ -42,6 +42,7 @@ export function listedPrice(
         province: provinceNames.get(cityCode),
         side,
       };
+    }
   }
   const prices = Object.values(pumps.byProvince).flatMap(province => province?.[fuel] ?? []);
   const average = prices.reduce((sum, lira) => sum + lira, 0) / prices.length;

@@ -17,8 +17,9 @@ export const priceSourceText = ({ source, side, province, date }: UnitPrice): st
 
 function headingOf({ kind, name, ends, unknownReason }: ChargeLine): [title: string, subject?: string] {
   const span = ends && `${ends.from ?? '?'} → ${ends.to ?? '?'}`;
-  if (kind === 'ferry')
+  if (kind === 'ferry') {
     return span ? [span, t('charge.ferry', { operator: name })] : [t('charge.unlistedFerry')];
+  }
   if (kind !== 'highway') return [name ?? '', t(`charge.${kind}`)];
   if (span) return [span, t('charge.ticket', { road: name })];
   return [unknownReason === 'linkFee' ? t('charge.linkRoad', { name }) : t('charge.unmatched')];

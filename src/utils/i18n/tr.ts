@@ -48,11 +48,12 @@ export const tr: typeof en = {
   },
   panel: {
     label: 'Yol masrafı',
-    move: { collapsed: 'Dökümü göster', half: 'Rotaları karşılaştır', full: 'Haritayı göster' },
+    move: { collapsed: 'Dökümü göster', half: 'Rotaları göster', full: 'Haritayı göster' },
     caution: { incomplete: 'Bir ücret bilinmiyor', doubt: 'Daha ucuz rota olabilir' },
     routes: 'Rotalar',
     breakdown: 'Masraf dökümü',
     compare: 'Rotaları karşılaştır',
+    cheaperOne: 'Daha ucuz rota: {{amount}}',
     share: 'Metin olarak paylaş',
     copied: 'Panoya kopyalandı',
     shareFailed: 'Metin paylaşılamadı. Yeniden deneyin.',
@@ -218,7 +219,7 @@ export const tr: typeof en = {
   },
   catalogue: {
     search: 'Araç ara',
-    hint: 'Örneğin egea dizel ya da clio 2019',
+    hint: 'egea dizel, clio 2019…',
     notListed: 'Aracım listede yok',
     none: '“{{query}}” ile eşleşen araç yok',
     noneHint: 'Daha az sözcük deneyin ya da aracınızı kendi değerleriyle ekleyin.',

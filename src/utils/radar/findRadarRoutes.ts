@@ -64,8 +64,9 @@ export async function findRadarRoutes(
     hasDroppedFerry ||= allowed.length < routes.length;
     offered.push(...allowed);
     if (allowed.length) onProgress?.(routing());
-    if (routes.length && routes.every(usesFerry) && !avoid.includes('ferries'))
+    if (routes.length && routes.every(usesFerry) && !avoid.includes('ferries')) {
       await ask([...avoid, 'ferries']);
+    }
   }
 
   const always: Avoided[] = avoidFerries ? ['ferries'] : [];

@@ -1,6 +1,7 @@
 import type { Bounds, LngLat } from '../../types/geo';
 import type { FoundRoute, Step } from '../../types/routes';
 import type { TollMap } from '../../types/tollMap';
+import { metresBetween } from '../geo/distance';
 import { decodeLine } from '../geo/polyline';
 import { sharesOf } from '../routes/roadKinds';
 import { findPassages } from '../tolls/findPassages';
@@ -9,7 +10,10 @@ import { field, listOf, textOf } from '../text/json';
 import { positionIn } from './positionIn';
 
 const POLYLINE_PRECISION = 6;
-const NOT_POLYLINE = /[^?-~]/;
+// A character outside the format, or a last one that promises more.
+const NOT_POLYLINE = /[^?-~]|[_-~]$/;
+// A line that stops further than this from its last step was cut short, and would hide tolls.
+const MAX_END_GAP_METRES = 5000;
 const REGION: Bounds = [15, 28, 55, 50];
 // Five times Edirne to Hakkâri. A line of noise would be far longer, and slow to match.
 const MAX_LINE_DEGREES = 150;
@@ -71,7 +75,9 @@ export function readRoute(route: unknown, map: TollMap): FoundRoute | undefined 
   if (!steps.length) steps.push({ metres, minutes, isFerry: false });
 
   const line = decodeLine(polyline, POLYLINE_PRECISION);
-  if (!isPlausible(line)) return undefined;
+  const { end } = steps[steps.length - 1];
+  if (!isPlausible(line) || (end && metresBetween(end, line[line.length - 1]) > MAX_END_GAP_METRES))
+    return undefined;
   const { passages, seaShare } = findPassages(line, steps, map);
   const charges = pairTickets(passages, map);
   if (field(route, 'toll') === true && !charges.length) charges.push({ kind: 'unmatchedToll' });

@@ -2,7 +2,7 @@ import type { Hit, LngLat } from '../../types/geo';
 import type { Passage, Step } from '../../types/routes';
 import type { Landmark, TollMap } from '../../types/tollMap';
 import { findFerries } from '../ferries/findFerries';
-import { scanLine } from '../geo/markerGrid';
+import { scanLine } from '../geo/scanLine';
 import { layStepTrack } from '../routes/stepTrack';
 import { findBoothTickets } from './boothTickets';
 import { findGateRuns } from './gateRuns';

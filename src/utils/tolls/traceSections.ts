@@ -85,8 +85,9 @@ export function traceSections(
     const spanOf = (metres: number): Span =>
       side < 0 ? [hit.at - metres, hit.at] : [hit.at, hit.at + metres];
     const toInterchange = side < 0 ? offsetOf(hit) : section.metres - offsetOf(hit);
-    if (passes(section.system, plazas, spanOf(toInterchange + PLAZA_LINK_METRES)).some(isSurelyPassed))
+    if (passes(section.system, plazas, spanOf(toInterchange + PLAZA_LINK_METRES)).some(isSurelyPassed)) {
       return true;
+    }
 
     const toRouteEnd = side < 0 ? hit.at : track.length - hit.at;
     if (toRouteEnd < toInterchange - INTERCHANGE_SLACK_METRES) return false;

@@ -37,13 +37,14 @@ const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
 });
 
 export function initialVehicleForm(saved?: VehicleDetails, car?: Car): VehicleForm {
-  if (saved)
+  if (saved) {
     return {
       nickname: saved.nickname,
       fuelType: saved.fuelType,
       tollClass: saved.tollClass,
       ...textsOf(saved),
     };
+  }
   if (!car) return { nickname: '', fuelType: 'petrol', tollClass: 1, ...textsOf({}) };
   return {
     nickname: `${car.make} ${car.model}`,

@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { Button } from '../../components/base/Button';
 import { Progress } from '../../components/base/Progress';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
 import { RouteStrip } from '../../components/panel/RouteStrip';
@@ -10,6 +11,7 @@ import { size } from '../../theme/scales';
 import { LARGE_TEXT_SCALE } from '../../theme/theme';
 import type { Estimate, PricedRoute } from '../../types/estimate';
 import type { PanelSnap } from '../../types/map';
+import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { PanelBody } from './PanelBody';
 
@@ -39,14 +41,27 @@ export function CostPanel({
   const { height } = useWindowDimensions();
   const isCramped = useTheme().textScale > LARGE_TEXT_SCALE || height < size.tallWindow;
   const showsCards = snap === 'full';
-  const showsStrip = !isCramped && !showsCards && !isSearching && estimate.routes.length > 1;
+  const showsChoice = !showsCards && !isSearching && estimate.routes.length > 1;
+  const cheaper = estimate.routes.find(
+    ({ tags, total }) => tags.includes('cheapest') && total < chosen.total,
+  );
   // A collapsed panel hides its body, so the total is drawn first.
   const hasBody = useDeferredValue(true, snap !== 'collapsed');
 
   const header = (
     <Summary route={chosen} estimate={estimate} isBrief={isCramped || showsCards}>
       {isSearching && <Progress label={t('home.loadingMore')} />}
-      {showsStrip && <RouteStrip routes={estimate.routes} chosen={chosen} onChoose={chooseRoute} />}
+      {showsChoice && !isCramped && (
+        <RouteStrip routes={estimate.routes} chosen={chosen} onChoose={chooseRoute} />
+      )}
+      {showsChoice && isCramped && snap === 'collapsed' && cheaper && (
+        <Button
+          look="secondary"
+          textStyle="chip"
+          label={t('panel.cheaperOne', { amount: formatMoney(cheaper.total) })}
+          onPress={() => onSnap('full')}
+        />
+      )}
     </Summary>
   );
   return (

@@ -53,8 +53,9 @@ export function TripStatus({ failure, onRetry, onChange }: Props) {
   }
 
   function tryExample(start: string, end: string) {
-    if (tables)
+    if (tables) {
       setEnds({ from: searchPlaces(start, tables.gazetteer)[0], to: searchPlaces(end, tables.gazetteer)[0] });
+    }
   }
 
   if (hasFailed) {

@@ -61,27 +61,23 @@ function ListEnd({ results: { query, towns, addresses, addressStatus } }: { resu
   );
 }
 
-export const PlaceList = memo(function PlaceList({
-  results,
-  onChoose,
-}: {
-  results: PlaceResults;
-  onChoose(place: Place): void;
-}) {
-  const { query, towns, addresses } = results;
-  return (
-    <FlashList<Place | string>
-      {...SEARCH_LIST}
-      data={addresses.length ? [...towns, t('search.addresses'), ...addresses] : towns}
-      renderItem={({ item }) =>
-        typeof item === 'string' ? (
-          <ListHeading>{item}</ListHeading>
-        ) : (
-          <PlaceRow place={item} onChoose={onChoose} />
-        )
-      }
-      ListHeaderComponent={query ? null : <CurrentLocation onChoose={onChoose} />}
-      ListFooterComponent={<ListEnd results={results} />}
-    />
-  );
-});
+export const PlaceList = memo(
+  ({ results, onChoose }: { results: PlaceResults; onChoose(place: Place): void }) => {
+    const { query, towns, addresses } = results;
+    return (
+      <FlashList<Place | string>
+        {...SEARCH_LIST}
+        data={addresses.length ? [...towns, t('search.addresses'), ...addresses] : towns}
+        renderItem={({ item }) =>
+          typeof item === 'string' ? (
+            <ListHeading>{item}</ListHeading>
+          ) : (
+            <PlaceRow place={item} onChoose={onChoose} />
+          )
+        }
+        ListHeaderComponent={query ? null : <CurrentLocation onChoose={onChoose} />}
+        ListFooterComponent={<ListEnd results={results} />}
+      />
+    );
+  },
+);

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/forms/SearchField';
 import { hasRadar } from '../../hooks/radarAccess';
@@ -14,8 +14,6 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
   const otherEnd = useTrip(trip => trip[end === 'from' ? 'to' : 'from']);
   const [text, setText] = useState('');
   const results = usePlaceSearch(text, otherEnd);
-  // The typed letter shows first, and the list follows.
-  const shown = useDeferredValue(results);
 
   const choose = useCallback(
     (place: Place) => {
@@ -36,7 +34,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
         onChangeText={setText}
         onSubmitEditing={() => text.trim() && first && choose(first)}
       />
-      <PlaceList results={shown} onChoose={choose} />
+      <PlaceList results={results} onChoose={choose} />
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Icon } from '../../components/base/Icon';
 import { ListHeading } from '../../components/base/ListHeading';
@@ -35,7 +35,7 @@ const CarRow = ({ car, onAdd }: { car: Car } & Pick<Props, 'onAdd'>) => (
 export function CatalogueTab({ isShown, onAdd }: Props) {
   const cars = useTables()?.cars;
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = text.trim();
 
   const list = useMemo(
     () => (

@@ -1,0 +1,120 @@
+import AxeBuilder from '@axe-core/playwright';
+import { en } from '../src/utils/i18n/en';
+import { tr } from '../src/utils/i18n/tr';
+import { expect, panelTop, planTrip, press, test, totalOf } from './app';
+
+const SET_UPS = [
+  { locale: 'en-GB', colorScheme: 'light', width: 430, height: 932, fontPixels: 16 },
+  { locale: 'tr-TR', colorScheme: 'dark', width: 320, height: 568, fontPixels: 16 },
+  { locale: 'tr-TR', colorScheme: 'light', width: 320, height: 640, fontPixels: 32 },
+  { locale: 'en-GB', colorScheme: 'dark', width: 430, height: 932, fontPixels: 32 },
+];
+
+/** Controls under 44 pt, and controls or text that run off the side of the screen. */
+const layoutFaults = page =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('button, input, [role=radio], [role=switch], [role=tab], [dir=auto]')]
+      .filter(element => element.checkVisibility() && !element.closest('[data-testid=map]'))
+      .filter(element => {
+        const { left, right, width, height } = element.getBoundingClientRect();
+        const isControl = !element.matches('div[dir=auto], h1, h2');
+        return left < -1 || right > innerWidth + 1 || (isControl && Math.min(width, height) < 43.5);
+      })
+      .map(element => element.ariaLabel ?? element.textContent),
+  );
+
+for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
+  const name = `${locale}-${colorScheme}-${width}-${(100 * fontPixels) / 16}`;
+  const words = locale === 'tr-TR' ? tr : en;
+
+  test.describe(name, () => {
+    test.use({ locale, colorScheme, viewport: { width, height } });
+
+    test('every screen fits, and axe finds no serious fault', async ({ page, context }) => {
+      await (
+        await context.newCDPSession(page)
+      ).send('Page.setFontSizes', { fontSizes: { standard: fontPixels } });
+      let count = 0;
+      async function inspect(screen) {
+        await page.waitForTimeout(900);
+        await page.screenshot({
+          path: `build/screens/${name}-${String(++count).padStart(2, '0')}-${screen}.png`,
+        });
+        const { violations } = await new AxeBuilder({ page }).analyze();
+        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+        expect.soft(serious.map(({ id, nodes }) => `${screen}: ${id} at ${nodes[0].html}`)).toEqual([]);
+        expect.soft(await layoutFaults(page), screen).toEqual([]);
+      }
+
+      await page.goto('./');
+      await inspect('welcome');
+      await press(page, new RegExp(`^${words.home.from}:`));
+      await inspect('search');
+      await press(page, words.action.back);
+      await planTrip(page, 'Beşiktaş', 'Adalar');
+      await inspect('failure');
+      await planTrip(page, 'Beşiktaş', 'Bodrum');
+      await inspect('total');
+      await press(page, words.panel.move.collapsed);
+      await inspect('breakdown');
+      await press(page, words.panel.move.half);
+      await inspect('routes');
+      await press(page, words.panel.move.full);
+      await panelTop(page);
+      await press(page, words.home.options);
+      await inspect('options');
+      await press(page, words.action.done);
+      await press(page, words.about.title);
+      await inspect('about');
+      await press(page, words.action.back);
+      await press(page, new RegExp(words.home.typicalCar));
+      await inspect('empty-garage');
+      await press(page, words.garage.empty);
+      await inspect('catalogue');
+      await page.getByRole('textbox').fill('egea 2022');
+      await press(page, /^Egea/);
+      await press(page, 'LPG', 'radio');
+      await inspect('form');
+      await press(page, words.vehicle.save);
+      await inspect('garage');
+      await press(page, `${words.garage.delete}: Fiat Egea`);
+      await inspect('dialog');
+    });
+  });
+}
+
+test('a trip can be planned, changed and compared with the keyboard alone', async ({ page }) => {
+  async function tabTo(role, name, key = 'Enter') {
+    const target = page.getByRole(role, { name }).first();
+    await expect(target).toBeVisible();
+    for (
+      let tabs = 0;
+      tabs < 40 && !(await target.evaluate(element => element === document.activeElement));
+      tabs++
+    ) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(target).toBeFocused();
+    await page.keyboard.press(key);
+  }
+
+  await page.goto('./');
+  for (const [field, text] of [
+    [/^From/, 'bursa'],
+    [/^To/, 'kadikoy'],
+  ]) {
+    await tabTo('button', field);
+    await page.keyboard.type(text);
+    await expect(page.getByRole('button', { name: /İstanbul|Province · 16/ }).first()).toBeVisible();
+    await page.keyboard.press('Enter');
+  }
+  await tabTo('button', 'Options');
+  await tabTo('switch', /Roof box/, 'Space');
+  await expect(page.getByRole('switch', { name: /Roof box/ })).toBeChecked();
+  await tabTo('button', 'Done');
+  const fastest = await totalOf(page).innerText();
+  await tabTo('button', en.panel.move.collapsed);
+  await tabTo('button', en.panel.move.half, 'Space');
+  await tabTo('radio', /^Toll-free/, 'Space');
+  await expect(totalOf(page)).not.toHaveText(fastest);
+});

@@ -1,0 +1,82 @@
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+/** Fails any test in which the page logs an error or asks for anything off loopback. */
+export const test = base.extend({
+  /** Chromium logs each refused request itself, which a test of failures expects. */
+  expectsRefusals: [false, { option: true }],
+  page: async ({ page, context, expectsRefusals }, use) => {
+    const faults = [];
+    page.on('pageerror', error => faults.push(error.message));
+    page.on('console', message => {
+      const isExpected = expectsRefusals && message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isExpected) faults.push(message.text());
+    });
+    await context.route(
+      url => url.hostname !== '127.0.0.1',
+      route => {
+        faults.push(`Request off loopback: ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await use(page);
+    expect(faults).toEqual([]);
+  },
+});
+
+export const press = (page, name, role = 'button') => page.getByRole(role, { name, exact: true }).click();
+
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+export const panelOf = page => page.getByRole('region', { name: /Trip cost|Yol masrafı/ });
+
+export const totalOf = page => panelOf(page).getByRole('heading', { level: 1 });
+
+export const liraIn = text => Number(/([\d,.]+)\s₺/.exec(text)[1].replace(/[,.]/g, ''));
+
+export async function choosePlace(page, field, name) {
+  await press(page, new RegExp(`^(${field}):`));
+  await page.getByRole('textbox').fill(name);
+  await page
+    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .first()
+    .click();
+}
+
+export async function planTrip(page, from, to) {
+  await choosePlace(page, 'From|Nereden', from);
+  await choosePlace(page, 'To|Nereye', to);
+}
+
+/** The panel's top edge, once it has stopped moving. */
+export async function panelTop(page) {
+  for (let last; ; await page.waitForTimeout(150)) {
+    const { y } = await panelOf(page).boundingBox();
+    if (y === last) return Math.round(y);
+    last = y;
+  }
+}
+
+export async function dragPanelTo(page, y) {
+  await page.mouse.move(195, (await panelTop(page)) + 12);
+  await page.mouse.down();
+  await page.mouse.move(195, y, { steps: 12 });
+  // Held still first, so that it is a drag and not a flick.
+  await page.waitForTimeout(300);
+  await page.mouse.move(195, y + 1);
+  await page.mouse.up();
+  return panelTop(page);
+}
+
+export const askMap = (page, question, value?) => page.getByTestId('map').evaluate(question, value);
+
+export const routesDrawn = (page, layer) =>
+  askMap(
+    page,
+    ({ map }, id) =>
+      map?.getLayer(id)
+        ? new Set(map.queryRenderedFeatures({ layers: [id] }).map(line => line.properties.id)).size
+        : 0,
+    layer,
+  );

@@ -1,0 +1,86 @@
+import { expect, liraIn, press, shown, test, totalOf } from './app';
+
+const field = (page, name) => page.getByRole('textbox', { name });
+
+async function openCar(page, query) {
+  await press(page, /^Vehicle/);
+  await press(page, 'Catalogue', 'tab');
+  await field(page, 'Search cars').fill(query);
+  await expect(page.getByRole('button', { name: /100 km/ })).toHaveCount(1);
+  await press(page, /100 km/);
+}
+
+test.beforeEach(({ page }) => page.goto('./'));
+
+test('acceptance 1: a fresh garage invites the first vehicle, and opens the catalogue', async ({ page }) => {
+  await press(page, 'Vehicle: Typical petrol car');
+  await press(page, 'Add your first vehicle');
+  await expect(page.getByRole('heading', { name: 'Dacia' })).toBeVisible();
+});
+
+test('acceptance 2: a catalogue diesel becomes the default with its figures, and outlasts a restart', async ({
+  page,
+}) => {
+  await openCar(page, 'clio 2019 dizel');
+  await expect(shown(page, 'Official figure: 4.3 (Diesel, NEDC)')).toBeVisible();
+  await press(page, 'Save');
+  await expect(page.getByRole('listitem')).toContainText(
+    /Renault Clio.*Diesel.*5\.2 city, 4\.4 highway.*Default/,
+  );
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Vehicle: Renault Clio' })).toBeVisible();
+});
+
+test('LPG raises the suggestion once, and leaves what was typed', async ({ page }) => {
+  await openCar(page, 'egea 2022');
+  await field(page, 'In the city').fill('9,5');
+  for (const fuel of ['LPG', 'Petrol', 'LPG']) await press(page, fuel, 'radio');
+  await expect(field(page, 'In the city')).toHaveValue('9,5');
+  await expect(field(page, 'On the open road')).toHaveValue('8.5');
+  await expect(shown(page, /Raised by 30%/)).toBeVisible();
+});
+
+test('a refused form keeps its text, and leaving it asks first', async ({ page }) => {
+  await openCar(page, 'egea 2022');
+  await field(page, 'In the city').fill('45');
+  await press(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('less than 40');
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await expect(field(page, 'In the city')).toHaveValue('45');
+  await field(page, 'In the city').fill('8,25');
+  await press(page, 'Save');
+
+  await press(page, 'Edit: Fiat Egea');
+  await expect(field(page, 'In the city')).toHaveValue('8.25');
+  await field(page, 'Nickname').fill('Lost');
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await press(page, 'Delete: Fiat Egea');
+  await press(page, 'Delete');
+  await expect(shown(page, 'Add your first vehicle')).toBeVisible();
+});
+
+test('options and an own price reprice the trip, and outlast a restart', async ({ page }) => {
+  const lira = async () => liraIn(await totalOf(page).innerText());
+  await press(page, 'Ankara → Antalya');
+  const listed = await lira();
+  await press(page, 'Options');
+  await press(page, 'One passenger more');
+  await field(page, /Your own price/).fill('1.320');
+  await press(page, 'Done');
+  await expect(page.getByRole('alert')).toContainText('thousands or decimals');
+  await field(page, /Your own price/).fill('10,5');
+  await press(page, 'Back');
+  await expect.poll(lira).toBeLessThan(listed / 2);
+  const own = await lira();
+
+  await page.reload();
+  await press(page, 'Ankara → Antalya');
+  expect(await lira()).toBe(own);
+  await press(page, 'Options, 2 changed');
+  await expect(shown(page, /Typed on/)).toBeVisible();
+  await field(page, /Your own price/).fill('');
+  await press(page, 'Done');
+  await expect.poll(lira).toBeGreaterThan(listed);
+});

@@ -1,0 +1,190 @@
+import { en } from '../src/utils/i18n/en';
+import { loadTollMap } from '../src/utils/tables/loadTollMap';
+import { refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
+import { lineThrough, sectionsFrom } from '../testing/gateRoute';
+import { KNOWN } from '../testing/knownTrips';
+import { motorwayRoute, radarRoute } from '../testing/radarReplies';
+import {
+  askMap,
+  choosePlace,
+  expect,
+  panelOf,
+  planTrip,
+  press,
+  routesDrawn,
+  shown,
+  test,
+  totalOf,
+} from './app';
+import { PORTS } from './browser';
+
+const map = loadTollMap();
+const tolled = motorwayRoute(
+  lineThrough(map, sectionsFrom(map, 'anadolu-camlica-akinci', 'anadolu-camlica', 'akinci')),
+  'O-4',
+);
+const freeRoute = (...line) => radarRoute([{ line, kmh: 70, step: { street_name: 'D140' } }]);
+const free = freeRoute([29.03, 40.99], [30.3, 40.3], [32.85, 39.92]);
+const style = {
+  version: 8,
+  sources: {},
+  layers: [{ id: 'radar-ground', type: 'background', paint: { 'background-color': '#dde' } }],
+};
+
+let radar;
+const directionsAsked = () => radar.asked.filter(({ path }) => path.endsWith('/directions'));
+const hasLayer = (page, id) => askMap(page, (element, layer) => !!element.map?.getLayer(layer), id);
+
+function serve({
+  directions = ({ query }) => routesAnswer(query.avoid ? free : tolled),
+  addresses = () => ({ body: { addresses: [] } }),
+  styles = () => ({ body: style }),
+} = {}) {
+  radar.answer = asked =>
+    (asked.path.startsWith('/maps') ? styles : asked.path.endsWith('/directions') ? directions : addresses)(
+      asked,
+    );
+}
+
+test.use({ expectsRefusals: true });
+test.beforeEach(async ({ page }) => {
+  radar = await startFakeRadar(PORTS.radar);
+  serve();
+  await page.goto('./');
+});
+test.afterEach(() => radar.close());
+
+test("Radar's routes are priced on its map, and options and vehicles ask for nothing more", async ({
+  page,
+}) => {
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(panelOf(page)).toContainText(new RegExp(`Tolls ${KNOWN.kadikoyToAnkara}`));
+  await expect(shown(page, '© Radar © OpenStreetMap')).toBeVisible();
+  await expect.poll(() => routesDrawn(page, 'other-routes')).toBe(1);
+  expect(await hasLayer(page, 'radar-ground')).toBe(true);
+
+  const before = await totalOf(page).innerText();
+  await press(page, 'Options');
+  for (const name of [/Air/, /Roof/]) await press(page, name, 'switch');
+  await press(page, 'One passenger more');
+  await press(page, 'Done');
+  await press(page, /^Vehicle/);
+  await press(page, 'Catalogue', 'tab');
+  await page.getByRole('textbox').fill('transit');
+  await press(page, /^Transit/);
+  await press(page, 'Save');
+  await press(page, /^Ford Transit/);
+  await expect(totalOf(page)).not.toHaveText(before);
+  expect(directionsAsked()).toHaveLength(2);
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect.poll(() => radar.asked.map(({ path }) => path)).toContain('/maps/styles/radar-dark-v1');
+  await expect.poll(() => routesDrawn(page, 'chosen-route')).toBe(1);
+});
+
+test('the first route shows at once with no tag, and a late reply never replaces a newer trip', async ({
+  page,
+}) => {
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  serve({
+    directions: async ({ query }) =>
+      query.avoid ? held.then(() => routesAnswer(free)) : routesAnswer(tolled),
+  });
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(panelOf(page)).toContainText('via O-4');
+  await expect(panelOf(page)).toContainText(en.home.loadingMore);
+  await expect(panelOf(page)).not.toContainText('Cheapest');
+
+  serve({ directions: () => routesAnswer(freeRoute([29.03, 40.99], [29.61, 41.17])) });
+  await choosePlace(page, 'To', 'Şile');
+  await expect(panelOf(page)).toContainText('53 km');
+  release();
+  await page.waitForTimeout(500);
+  await expect(panelOf(page)).toContainText('53 km');
+  await expect(page.getByRole('radio')).toHaveCount(0);
+});
+
+test('acceptance 9: offline says so, and the atlas answers', async ({ page, context }) => {
+  await expect(page.getByRole('button', { name: /Bodrum/ })).toBeEnabled();
+  await context.setOffline(true);
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(page.getByRole('alert')).toContainText("You're offline; routes can't be calculated");
+  await press(page, en.home.useAtlas);
+  await expect(panelOf(page)).toContainText(new RegExp(`Tolls ${KNOWN.kadikoyToAnkara}`));
+});
+
+for (const [name, failure, answer] of [
+  ['a timeout', 'unavailable', new Promise(() => {})],
+  ['a 500', 'unavailable', refusal(500)],
+  ['a 429', 'busy', refusal(429)],
+  ['a bad key', 'badKey', refusal(401)],
+  ['a used-up quota', 'quota', refusal(402)],
+  ['a reply that is not JSON', 'badReply', { body: '<html>' }],
+  ['a malformed reply', 'badReply', routesAnswer({ distance: 5 })],
+  ['no route', 'noRoute', refusal(400, 'Route not found.')],
+]) {
+  test(`${name} has its message and a way on, and the trip stays`, async ({ page }) => {
+    serve({ directions: () => answer });
+    await planTrip(page, 'Kadıköy', 'Ankara');
+    await expect(page.getByRole('alert')).toContainText(en.failure[failure]);
+    await expect(totalOf(page)).toHaveCount(0);
+    await expect(page.getByRole('button', { name: 'To: Ankara' })).toBeVisible();
+    serve();
+    await press(page, failure === 'noRoute' ? en.home.useAtlas : en.action.retry);
+    await expect(totalOf(page)).toBeVisible();
+  });
+}
+
+test('one failed request keeps the other routes, with a warning', async ({ page }) => {
+  serve({ directions: ({ query }) => (query.avoid ? refusal(502) : routesAnswer(tolled)) });
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(shown(page, en.panel.caution.doubt)).toBeVisible();
+  await press(page, en.panel.move.collapsed);
+  serve();
+  await press(page, en.action.retry);
+  await expect(page.getByRole('radio')).toHaveCount(2);
+});
+
+test('addresses come debounced under the towns, which still work when Radar fails', async ({ page }) => {
+  serve({
+    addresses: () => ({
+      body: { addresses: [{ latitude: 37.03, longitude: 27.42, placeLabel: 'Bodrum <Kalesi>' }] },
+    }),
+  });
+  await press(page, /^To/);
+  await page.getByRole('textbox').pressSequentially('bodrum');
+  await expect(page.getByRole('button', { name: /^Bodrum/ })).toHaveText([/BodrumMuğla/, /Bodrum <Kalesi>/]);
+  const searches = radar.asked.filter(({ path }) => path.endsWith('/autocomplete'));
+  expect(searches.length).toBeLessThan(4);
+
+  serve({ addresses: () => refusal(402) });
+  await page.getByRole('textbox').fill('datça');
+  await expect(page.getByRole('alert')).toContainText('Towns still work');
+  await press(page, /^Datça/);
+  await expect(page.getByRole('button', { name: 'To: Datça' })).toBeVisible();
+});
+
+for (const [name, answer] of [
+  ['style', refusal(403)],
+  [
+    'tiles',
+    {
+      body: {
+        ...style,
+        sources: { tiles: { type: 'vector', tiles: [`http://127.0.0.1:${PORTS.radar}/tiles/{z}/{x}/{y}`] } },
+        layers: [{ id: 'roads', type: 'line', source: 'tiles', 'source-layer': 'roads' }],
+      },
+    },
+  ],
+]) {
+  test(`the built-in map stands in when Radar's ${name} cannot be had`, async ({ page }) => {
+    serve({ styles: () => answer, addresses: () => refusal(500) });
+    await page.reload();
+    await expect.poll(() => hasLayer(page, 'turkey')).toBe(true);
+    await planTrip(page, 'Kadıköy', 'Ankara');
+    await expect
+      .poll(async () => (await hasLayer(page, 'turkey')) && routesDrawn(page, 'chosen-route'))
+      .toBe(1);
+  });
+}

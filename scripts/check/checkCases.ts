@@ -1,0 +1,62 @@
+import { readFileSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import type { ChargeLine } from '../../src/types/estimate';
+import type { LngLat } from '../../src/types/geo';
+import type { TollClass } from '../../src/types/tolls';
+import { placeAt } from '../../src/utils/places/locate';
+import { findRadarRoutes } from '../../src/utils/radar/findRadarRoutes';
+import { priceCharges } from '../../src/utils/tolls/priceCharges';
+import { sharedPath } from '../roads/sharedFolder';
+import { DISTORTIONS } from './distortions';
+import { type Reference, billOf, hasUnknown, liraOf, tables } from './reference';
+import { reportShare } from './report';
+
+interface TollCase {
+  name: string;
+  from: LngLat;
+  to: LngLat;
+  avoid: string[];
+  tollClass: TollClass;
+  tolls: number;
+  charges: { entry?: string; exit?: string; crossing?: string }[];
+  ferry?: string;
+}
+
+function isRight({ name, tolls, charges, ferry }: TollCase, lines: ChargeLine[]): boolean {
+  const ids = lines.map(line => line.id);
+  const isSame =
+    !hasUnknown(lines) &&
+    liraOf(lines) === tolls &&
+    charges.every(({ entry, exit, crossing }) => ids.includes(crossing ?? `${entry}>${exit}`)) &&
+    lines.find(line => line.kind === 'ferry')?.id === ferry;
+  if (!isSame) console.log(`     ${name}: wanted ${tolls} ₺, got ${liraOf(lines)} ₺ from ${ids.join(', ')}`);
+  return isSame;
+}
+
+export async function checkCases(reference: Reference): Promise<void> {
+  const cases: TollCase[] = JSON.parse(readFileSync(sharedPath('roads/toll_cases.json'), 'utf8'));
+  const drives = cases.map(({ from, to, avoid }) => reference.drive(from, to, { avoid }));
+
+  const server = await reference.serve();
+  const settings = { key: 'stand-in', url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
+  const served: boolean[] = [];
+  for (const [index, trip] of cases.entries()) {
+    const [from, to] = [trip.from, trip.to].map(point => placeAt(point, '', tables.gazetteer));
+    const { value } = await findRadarRoutes(settings, { from, to, avoidFerries: false }, tables);
+    const km = drives[index].reduce((sum, road) => sum + road.metres, 0) / 1000;
+    // The client keeps the quicker of two routes that are all but the same.
+    const [route] = [...(value?.routes ?? [])].sort((a, b) => Math.abs(a.km - km) - Math.abs(b.km - km));
+    served.push(!!route && isRight(trip, priceCharges(route.charges, trip.tollClass, tables.tollMap)));
+  }
+  server.close();
+  reportShare('Toll cases right to the lira, through the Radar client', served, 1);
+
+  const routes = drives.map(roads => reference.routeOf([roads], { units: 'metric' }));
+  for (const [name, distort] of Object.entries(DISTORTIONS)) {
+    reportShare(
+      `Toll cases with ${name}`,
+      cases.map((trip, index) => isRight(trip, billOf(distort(routes[index]), trip.tollClass))),
+      1,
+    );
+  }
+}

@@ -1,0 +1,50 @@
+import type { Server } from 'node:http';
+import { pathToFileURL } from 'node:url';
+import type { ChargeLine } from '../../src/types/estimate';
+import type { LngLat } from '../../src/types/geo';
+import type { TollClass } from '../../src/types/tolls';
+import { readRoute } from '../../src/utils/radar/readRoute';
+import { loadTables } from '../../src/utils/tables/loadTables';
+import { priceCharges } from '../../src/utils/tolls/priceCharges';
+import { type Arc, pointsOf } from '../roads/roadGraph';
+import { sharedPath } from '../roads/sharedFolder';
+
+type Road = Pick<Arc, 'metres' | 'minutes' | 'kind' | 'isRamp' | 'ref' | 'name'> & { points: LngLat[] };
+
+export interface ReplyRoute {
+  geometry: { polyline: string };
+  legs: { steps: { street_name?: string }[] }[];
+}
+
+/** The reference router, and the stand-in for Radar that serves its routes. */
+export interface Reference {
+  drive(from: LngLat, to: LngLat, options?: { avoid: string[] }): Road[];
+  routeOf(legs: Road[][], format: { units: 'metric' }): ReplyRoute;
+  serve(): Promise<Server>;
+}
+
+export async function loadReference(): Promise<Reference> {
+  const load = (file: string) => import(pathToFileURL(sharedPath(`tools/${file}`)).href);
+  return { ...(await load('roads.mjs')), ...(await load('directions.mjs')) };
+}
+
+export const tables = loadTables();
+
+export const replyOf = (reference: Reference, path: Arc[]): ReplyRoute =>
+  reference.routeOf([path.map(arc => ({ ...arc, points: pointsOf(arc) }))], { units: 'metric' });
+
+export function billOf(route: ReplyRoute, tollClass: TollClass = 1): ChargeLine[] {
+  const read = readRoute(route, tables.tollMap);
+  if (!read) throw new Error('The client refused a route of the stand-in.');
+  return priceCharges(read.charges, tollClass, tables.tollMap);
+}
+
+export const tollsIn = (lines: ChargeLine[]): ChargeLine[] => lines.filter(line => line.kind !== 'ferry');
+
+export const liraOf = (lines: ChargeLine[]): number =>
+  tollsIn(lines).reduce((sum, line) => sum + (line.amount ?? 0), 0) / 100;
+
+export const hasUnknown = (lines: ChargeLine[]): boolean => tollsIn(lines).some(line => line.amount === null);
+
+export const signatureOf = (lines: ChargeLine[]): string =>
+  lines.map(({ id, amount }) => `${id}=${amount}`).join(' ');

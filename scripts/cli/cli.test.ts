@@ -1,0 +1,129 @@
+import { execFile } from 'node:child_process';
+import { tmpdir } from 'node:os';
+import { resolve } from 'node:path';
+import { refusal, routesAnswer, startFakeRadar } from '../../testing/fakeRadar';
+import { KNOWN } from '../../testing/knownTrips';
+import { radarRoute } from '../../testing/radarReplies';
+import { Refusal } from './readArguments';
+import { run } from './run';
+
+const NOW = new Date(2027, 0, 5);
+const estimate = (line, radar?) => run(line.split(' '), radar, NOW);
+const routesOf = async (line, radar?) => JSON.parse(await estimate(`${line} --json`, radar)).routes;
+
+const command = (args, env = {}) =>
+  new Promise(done =>
+    execFile(
+      process.execPath,
+      [resolve(__dirname, '../../bin/trip-cost.js'), ...args],
+      { cwd: tmpdir(), env: { ...process.env, ...env } },
+      (error, stdout, stderr) => done({ status: error?.code ?? 0, stdout, stderr }),
+    ),
+  );
+
+test('--json gives the places and routes in lira', async () => {
+  const { from, routes } = JSON.parse(await estimate('kadikoy 38.41474,27.14341 --json'));
+  expect(from).toEqual({
+    label: 'Kadıköy',
+    cityCode: '34',
+    lat: expect.any(Number),
+    lng: expect.any(Number),
+  });
+  expect(routes[0].tollItems.map(({ amount }) => amount)).toEqual(KNOWN.kadikoyToIzmir);
+  expect(routes[0]).toMatchObject({
+    tags: ['fastest'],
+    congestedShare: 0,
+    ferryItems: [],
+    polyline: expect.any(String),
+  });
+  expect(routes[0].tollItems[1]).toMatchObject({
+    plazaId: 'osmangazi',
+    kind: 'bridge',
+    name: 'Osmangazi Köprüsü',
+  });
+});
+
+test('an unknown fare is null, and its route is not the cheapest', async () => {
+  const [route] = await routesOf('Çanakkale Bozcaada --class 6');
+  expect(route).toMatchObject({
+    ferryItems: [{ lineId: 'geyikli-bozcaada', amount: null }],
+    total: route.fuelCost,
+    tags: ['fastest'],
+  });
+});
+
+test('every flag reaches the estimate', async () => {
+  const [route] = await routesOf(
+    'Ankara Konya --fuel LPG --city 10,0 --highway=10 --price 30,5 --passengers 3 --ac',
+  );
+  expect(route.fuelCost).toBe(Math.round(route.distanceKm * 0.1 * 30.5 * 1.06 * 1.03));
+  const [electric] = await routesOf('Ankara Konya --kwh 20 --roof-box');
+  expect(electric.fuelQuantity).toBeCloseTo(
+    electric.distanceKm * 0.2 * (1.04 + 0.06 * electric.highwayShare),
+    1,
+  );
+  expect((await routesOf('Gebze Yalova --avoid-ferries')).flatMap(({ ferryItems }) => ferryItems)).toEqual(
+    [],
+  );
+});
+
+test.each([
+  ['Ankara', /two places/],
+  ['Atlantis Ankara', /No place matches "Atlantis"/],
+  ['Ankara 06', /different places/],
+  ['Ankara -33.9,18.4', /in Turkey/],
+  ['Ankara Adalar', /car-free/],
+  ['Ankara Gökçeada --avoid-ferries', /only way .* ferry/],
+  ['Ankara Konya --passengers 10', /--passengers "10".*1 to 9/],
+  ['Ankara Konya --class 7', /1 to 6/],
+  ['Ankara Konya --price -5', /--price "-5"/],
+  ['Ankara Konya --price 1e3', /Enter a number/],
+  ['Ankara Konya --price --ac', /--price needs a value/],
+  ['Ankara Konya --fuel coal', /--fuel must be/],
+  ['Ankara Konya --fuel diesel', /--city and --highway/],
+  ['Ankara Konya --fuel diesel --kwh 18', /for electric/],
+  ['Ankara Konya --city 40 --highway 5', /less than 40/],
+  ['Ankara Konya --fast', /no option --fast/],
+])('"%s" is refused', async (line, message) => {
+  const error = await estimate(line).catch(caught => caught);
+  expect(error).toBeInstanceOf(Refusal);
+  expect(error.message).toMatch(message);
+});
+
+test('the command prints a table from any folder, and one line when it fails', async () => {
+  expect(await command(['Kadıköy', 'İzmir'])).toMatchObject({
+    status: 0,
+    stderr: '',
+    stdout: expect.stringMatching(/via Osmangazi .* fastest/),
+  });
+  expect(await command(['Kadıköy', 'Atlantis'])).toEqual({
+    status: 1,
+    stdout: '',
+    stderr: 'No place matches "Atlantis".\n',
+  });
+});
+
+test('RADAR_KEY and RADAR_URL send the command to Radar', async () => {
+  const radar = await startFakeRadar();
+  const env = { RADAR_KEY: 'key', RADAR_URL: `${radar.url}/` };
+  radar.answer = () =>
+    routesAnswer(
+      radarRoute([
+        {
+          line: [
+            [32.85, 39.92],
+            [32.48, 37.87],
+          ],
+          kmh: 90,
+        },
+      ]),
+    );
+  const found = await command(['Ankara', 'Konya', '--json'], env);
+  radar.answer = () => refusal(504);
+  const failed = await command(['Ankara', 'Konya'], env);
+  await radar.close();
+  expect(JSON.parse(found.stdout).routes).toMatchObject([
+    { distanceKm: expect.closeTo(230, 0), tags: ['cheapest', 'fastest'] },
+  ]);
+  expect(failed).toEqual({ status: 1, stdout: '', stderr: "Routes can't be calculated, try again\n" });
+});

@@ -1,0 +1,64 @@
+import fc from 'fast-check';
+import { loadSavedState, storage, writeRecord } from './records';
+import version1 from './samples/version1.json';
+
+const [TOGG_KEY] = Object.keys(version1);
+
+beforeEach(async () => {
+  await storage.clear();
+  await storage.setMany(version1);
+});
+
+test('what version 1 stored opens whole', async () => {
+  const state = await loadSavedState();
+  expect(state).toMatchObject({
+    vehicles: [
+      { nickname: 'Tüplü Egea', fuelType: 'lpg', cityL100: 10, highwayL100: 8.5, tollClass: 1 },
+      { nickname: 'Togg', fuelType: 'electric', kwh100: 19.7, tollClass: 1 },
+    ],
+    defaultVehicleId: state.vehicles[1].id,
+    options: { passengers: 4, ac: true, roofBox: true, avoidFerries: false },
+    ownPrices: { electric: { kurus: 311, date: '2027-01-05' } },
+    unreadableCount: 0,
+  });
+});
+
+test('a record is written as the sample has it', async () => {
+  await writeRecord('price/electric', { kurus: 311, date: '2027-01-05' });
+  expect(await storage.getItem('price/electric')).toBe(version1['price/electric']);
+});
+
+test('any damaged record is kept aside and reported once, and the rest open', async () => {
+  const cutShort = fc.nat(version1[TOGG_KEY].length - 1).map(length => version1[TOGG_KEY].slice(0, length));
+  const wrongShape = fc.jsonValue().map(value => JSON.stringify({ version: 1, value }));
+  const outOfRange = fc
+    .constantFrom('"19.7"', '-1', 'null')
+    .map(figure => version1[TOGG_KEY].replace('19.7', figure));
+  await fc.assert(
+    fc.asyncProperty(fc.oneof(cutShort, wrongShape, outOfRange), async text => {
+      await storage.clear();
+      await storage.setMany({ ...version1, [TOGG_KEY]: text });
+      expect(await loadSavedState()).toMatchObject({
+        vehicles: [{ nickname: 'Tüplü Egea' }],
+        unreadableCount: 1,
+      });
+      const aside = (await storage.getAllKeys()).find(key => key.startsWith('unreadable/'));
+      expect(await storage.getItem(aside)).toBe(text);
+      expect((await loadSavedState()).unreadableCount).toBe(0);
+    }),
+  );
+});
+
+test("a later release's record is left where it is", async () => {
+  const later = JSON.stringify({ version: 2, value: {} });
+  await storage.setItem(TOGG_KEY, later);
+  expect((await loadSavedState()).unreadableCount).toBe(1);
+  expect(await storage.getItem(TOGG_KEY)).toBe(later);
+});
+
+test('a damaged record stays put when it cannot be copied aside', async () => {
+  await storage.setItem(TOGG_KEY, '{');
+  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('full'));
+  expect((await loadSavedState()).vehicles).toHaveLength(1);
+  expect(await storage.getItem(TOGG_KEY)).toBe('{');
+});

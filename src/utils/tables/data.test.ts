@@ -1,0 +1,135 @@
+import moment from 'moment';
+import { ticketFare } from '../tolls/priceCharges';
+import { TOLL_CLASSES } from '../tolls/tollClasses';
+import { TYPICAL_CAR, officialFigures } from '../vehicles/figures';
+import { loadTables } from './loadTables';
+
+const { tollMap, gazetteer, fuelPrices, cars, atlas } = loadTables();
+const systems = [...tollMap.systems.values()];
+
+const isDate = text => moment(text, ['YYYY-MM-DD', 'YYYY-MM'], true).isValid();
+const isInRegion = ([lng, lat]) => lng > 25 && lng < 45 && lat > 35 && lat < 43;
+const isLira = amount => typeof amount === 'number' && amount > 0 && Number(amount.toFixed(2)) === amount;
+
+describe.each(systems.map(system => [system.id, system]))('the tariff of %s', (_, system) => {
+  const { plazas, fares, bridge } = system;
+
+  test('has a date, and a price or a dash for every class, entry and exit', () => {
+    expect(isDate(system.validFrom)).toBe(true);
+    expect(plazas.filter(({ position }) => position && !isInRegion(position))).toEqual([]);
+    const faults = TOLL_CLASSES.flatMap(tollClass =>
+      plazas.flatMap(({ id }, row) => {
+        const cells = (fares[tollClass][row] ?? '').trim().split(/ +/);
+        // "1.355" is how KGM prints 1355, and would be read as a lira and a bit.
+        const isGood =
+          cells.length === plazas.length &&
+          cells[row] === '-' &&
+          cells.every(cell => /^(-|\d+(\.\d\d?)?)$/.test(cell));
+        return isGood && fares[tollClass].length === plazas.length ? [] : [`class ${tollClass}, row ${id}`];
+      }),
+    );
+    expect(faults).toEqual([]);
+  });
+
+  test('prices the same pairs for every class, and none below the bridge inside it', () => {
+    const faults = plazas.flatMap(({ id: entry }) =>
+      plazas.flatMap(({ id: exit }) => {
+        const amounts = TOLL_CLASSES.map(tollClass => ticketFare(system, entry, exit, tollClass));
+        const isOverBridge = bridge && bridge.farSide.includes(entry) !== bridge.farSide.includes(exit);
+        const floors = TOLL_CLASSES.map(tollClass =>
+          isOverBridge ? 100 * tollMap.crossings.get(bridge.id).fares[tollClass] : 0,
+        );
+        const isGood =
+          amounts.every(amount => amount === null) ||
+          amounts.every((amount, index) => amount !== null && amount >= floors[index]);
+        return isGood ? [] : [`${entry} to ${exit}`];
+      }),
+    );
+    expect(faults).toEqual([]);
+  });
+});
+
+test.each([
+  ['anadolu-camlica-akinci', 'muallimkoy', 'liman'],
+  ['avrupa-mahmutbey-edirne', 'kinali', 'kucukilicli'],
+])('on %s, %s still has every price of %s, which it stands for', (id, kept, dropped) => {
+  const system = tollMap.systems.get(id);
+  const faresOf = plaza =>
+    system.plazas
+      .filter(other => other.id !== kept && other.id !== dropped)
+      .flatMap(other =>
+        TOLL_CLASSES.map(tollClass => [
+          ticketFare(system, plaza, other.id, tollClass),
+          ticketFare(system, other.id, plaza, tollClass),
+        ]),
+      );
+  expect(faresOf(kept)).toEqual(faresOf(dropped));
+});
+
+test('crossings and ferries have positions, dates and fares in lira', () => {
+  for (const { id, position, a, b, fares, night, validFrom, openTo = [] } of [
+    ...tollMap.crossings.values(),
+    ...tollMap.ferries,
+  ]) {
+    const amounts = [
+      ...Object.values(fares),
+      ...Object.values(night?.fares ?? {}),
+      ...openTo.map(tollClass => fares[tollClass]),
+    ];
+    const positions = position ? [position] : [a.position, b.position];
+    expect([
+      id,
+      positions.every(isInRegion),
+      amounts.every(isLira),
+      !amounts.length || isDate(validFrom),
+    ]).toEqual([id, true, true, true]);
+  }
+});
+
+test('the gates and the atlas refer only to what the tables hold', () => {
+  const hasPlaza = (system, plaza) => tollMap.systems.get(system).plazas.some(({ id }) => id === plaza);
+  expect(
+    tollMap.sections.filter(
+      ({ system, entries, exits }) => ![...entries, ...exits].every(plaza => hasPlaza(system, plaza)),
+    ),
+  ).toEqual([]);
+
+  const passages = atlas.passageLists.flat();
+  const used = kind =>
+    new Set(passages.filter(passage => passage.kind === kind).map(passage => passage[kind] ?? passage.line));
+  expect(used('section')).toEqual(new Set(tollMap.sections.keys()));
+  expect(used('crossing')).toEqual(new Set(tollMap.crossings.keys()));
+  expect(used('ferry')).toEqual(new Set(tollMap.ferries.filter(line => line.isInAtlas).map(({ id }) => id)));
+  expect(new Set(Object.values(atlas.links).map(column => column.length)).size).toBe(1);
+});
+
+test('there are 81 provinces and 973 districts', () => {
+  expect(
+    ['province', 'district'].map(kind => gazetteer.towns.filter(town => town.kind === kind).length),
+  ).toEqual([81, 973]);
+});
+
+test('fuel prices are dated, belong to provinces, and lie within a quarter of each other', () => {
+  const { pumps, chargers } = fuelPrices;
+  expect([pumps.date, chargers.date].every(isDate)).toBe(true);
+  expect(Object.values(chargers.byOperator).every(isLira)).toBe(true);
+  const keys = [...gazetteer.provinceNames.keys()].flatMap(code =>
+    code === '34' ? ['34-europe', '34-asia'] : [code],
+  );
+  expect(keys).toEqual(expect.arrayContaining(Object.keys(pumps.byProvince)));
+  for (const fuel of ['petrol', 'diesel', 'lpg']) {
+    const prices = Object.values(pumps.byProvince).flatMap(province => province[fuel] ?? []);
+    expect(prices.every(isLira)).toBe(true);
+    expect(Math.max(...prices) / Math.min(...prices)).toBeLessThan(1.25);
+  }
+});
+
+test("every car has its own id and its fuel's figures, and the typical car is the 2022 Egea", () => {
+  expect(new Set(cars.map(({ id }) => id)).size).toBe(cars.length);
+  const lacksFigures = car => {
+    const { cityL100, highwayL100, kwh100 } = officialFigures(car);
+    return car.fuelType === 'electric' ? !kwh100 : !cityL100 || !highwayL100;
+  };
+  expect(cars.filter(lacksFigures)).toEqual([]);
+  expect(cars.find(({ model, year }) => model === 'Egea' && year === 2022)).toMatchObject(TYPICAL_CAR);
+});

@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import { FUEL_TYPES } from '../fuel/unitPrice';
+import { loadTables } from '../tables/loadTables';
+import { searchCars } from './catalogue';
+import { suggestedFigures } from './figures';
+import { initialVehicleForm, vehicleFormSchema, vehicleOfForm, withFuel } from './vehicleForm';
+
+const { cars } = loadTables();
+const car = text => searchCars(text, cars)[0];
+const nothingTyped = new Set();
+
+test.each([
+  ['egea dizel', ['Hatchback 1.3 Multijet 95 HP', 'Hatchback 1.6 Multijet 120 HP']],
+  ['CLİO 2019', ['1.5 dCi 90 HP']],
+  ['skoda benzin', ['1.5 TSI mHEV 150 HP DSG']],
+  ['chr', ['1.8 Hybrid e-CVT']],
+  ['lada', []],
+])('"%s" narrows the catalogue', (text, trims) => {
+  expect(searchCars(text, cars).map(({ trim }) => trim)).toEqual(trims);
+});
+
+test('NEDC figures are raised by 22%, WLTP ones are not, and a mixed figure serves for both', () => {
+  expect(suggestedFigures(car('clio 2019'))).toEqual({ cityL100: 5.2, highwayL100: 4.4 });
+  expect(suggestedFigures(car('egea 2022'))).toEqual({ cityL100: 7.7, highwayL100: 6.5 });
+  expect(suggestedFigures(car('fluence'))).toEqual({ cityL100: 5.5, highwayL100: 5.5 });
+});
+
+describe('switching fuel', () => {
+  const egea = car('egea 2022');
+  const start = initialVehicleForm(undefined, egea);
+
+  test('LPG is 1.3 times petrol exactly once, whatever came between', () => {
+    fc.assert(
+      fc.property(fc.array(fc.constantFrom(...FUEL_TYPES)), fuels => {
+        const form = [...fuels, 'lpg'].reduce(
+          (last, fuel) => withFuel(last, fuel, egea, nothingTyped),
+          start,
+        );
+        expect(form).toMatchObject({ cityL100: '10', highwayL100: '8.5' });
+      }),
+    );
+  });
+
+  test('what the driver typed is never scaled, even if it equals the suggestion', () => {
+    expect(withFuel({ ...start, cityL100: '9' }, 'lpg', egea, nothingTyped)).toMatchObject({
+      cityL100: '9',
+      highwayL100: '8.5',
+    });
+    expect(withFuel(start, 'lpg', egea, new Set(['cityL100'])).cityL100).toBe('7.7');
+  });
+
+  test("a factory LPG car is not raised, and a petrol car's figures are not passed off as diesel", () => {
+    expect(initialVehicleForm(undefined, car('sandero eco')).cityL100).toBe('7.2');
+    expect(withFuel(start, 'diesel', egea, nothingTyped)).toMatchObject({ cityL100: '', highwayL100: '' });
+  });
+});
+
+describe('the form', () => {
+  const form = { ...initialVehicleForm(), nickname: ' Mine ', cityL100: '5,5', highwayL100: '4.5' };
+  const problemOf = change =>
+    vehicleFormSchema.validate({ ...form, ...change }).then(
+      () => undefined,
+      ({ message }) => message,
+    );
+
+  test('takes decimal commas, and ignores the figures of another fuel', async () => {
+    expect(await problemOf({ kwh100: 'x' })).toBeUndefined();
+    expect(vehicleOfForm(form)).toEqual({
+      nickname: 'Mine',
+      fuelType: 'petrol',
+      tollClass: 1,
+      cityL100: 5.5,
+      highwayL100: 4.5,
+    });
+  });
+
+  test.each([
+    [{ nickname: '  ' }, 'nicknameBlank'],
+    [{ nickname: 'x'.repeat(61) }, 'nicknameLong'],
+    [{ cityL100: '' }, 'blank'],
+    [{ cityL100: '40' }, 'litres'],
+    [{ highwayL100: '1e1' }, 'notANumber'],
+    [{ fuelType: 'electric', kwh100: '60' }, 'kwh'],
+  ])('refuses %j as %s', async (change, problem) => {
+    expect(await problemOf(change)).toBe(problem);
+  });
+});

@@ -1,0 +1,54 @@
+import { type IncomingMessage, createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+export interface Asked {
+  path: string;
+  query: Record<string, string>;
+  headers: IncomingMessage['headers'];
+}
+
+/** A text body is sent as it is, and anything else as JSON. */
+export interface Answer {
+  status?: number;
+  body: unknown;
+}
+
+export const refusal = (status: number, message = ''): Answer => ({
+  status,
+  body: { meta: { code: status, message } },
+});
+
+export const routesAnswer = (...routes: unknown[]): Answer => ({ body: { meta: { code: 200 }, routes } });
+
+/** A server on loopback that stands in for Radar, written from its reference. Set `answer` to say what it replies. */
+export async function startFakeRadar(port = 0) {
+  const radar = {
+    asked: [] as Asked[],
+    answer: (_asked: Asked): Answer | Promise<Answer> => refusal(404),
+    url: '',
+    close: () =>
+      new Promise(resolve => {
+        server.close(resolve);
+        server.closeAllConnections();
+      }),
+  };
+  const server = createServer(async (request, response) => {
+    response
+      .setHeader('access-control-allow-origin', '*')
+      .setHeader('access-control-allow-headers', 'authorization');
+    if (request.method === 'OPTIONS') return response.end();
+    const url = new URL(request.url ?? '', radar.url);
+    const asked = {
+      path: url.pathname,
+      query: Object.fromEntries(url.searchParams),
+      headers: request.headers,
+    };
+    radar.asked.push(asked);
+    const { status = 200, body } = await radar.answer(asked);
+    response.statusCode = status;
+    return response.end(typeof body === 'string' ? body : JSON.stringify(body));
+  });
+  await new Promise<void>(resolve => server.listen(port, '127.0.0.1', resolve));
+  radar.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  return radar;
+}

@@ -1,0 +1,44 @@
+import type { LngLat } from '../src/types/geo';
+import type { TollMap } from '../src/types/tollMap';
+import type { Section } from '../src/types/tolls';
+import { leadsInto } from '../src/utils/tolls/tollMap';
+import { moved } from './distortLine';
+
+const RUN_UP_METRES = 20;
+const TOWN_METRES = 3000;
+
+/** The sections from one interchange of a system to another. */
+export function sectionsFrom(map: TollMap, system: string, from: string, to: string): Section[] {
+  let ways = map.sections
+    .filter(section => section.system === system && section.from === from)
+    .map(section => [section]);
+  while (ways.length) {
+    const found = ways.find(way => way[way.length - 1].to === to);
+    if (found) return found;
+    ways = ways.flatMap(way =>
+      map.sections
+        .filter(next => leadsInto(way[way.length - 1], next) && !way.includes(next))
+        .map(next => [...way, next]),
+    );
+  }
+  throw new Error(`${system} has no way from ${from} to ${to}.`);
+}
+
+/** A line from near the entry plaza, through each gate, to near the exit plaza, made from the shipped tables alone. */
+export function lineThrough(map: TollMap, sections: Section[]): LngLat[] {
+  const [first, last] = [sections[0], sections[sections.length - 1]];
+  const plazaOf = (id: string) =>
+    map.systems.get(first.system)?.plazas.find(plaza => plaza.id === id)?.position as LngLat;
+  const [entry, exit] = [plazaOf(first.entries[0]), plazaOf(last.exits[0])];
+  const gates = sections.flatMap(section => section.gates);
+  return [
+    moved(entry, -TOWN_METRES, gates[0][2] + 45),
+    entry,
+    ...gates.flatMap(([lng, lat, bearing]) => [
+      moved([lng, lat], -RUN_UP_METRES, bearing),
+      moved([lng, lat], RUN_UP_METRES, bearing),
+    ]),
+    exit,
+    moved(exit, TOWN_METRES, gates[gates.length - 1][2] + 45),
+  ];
+}
