@@ -114,6 +114,9 @@ test('a trip can be planned, changed and compared with the keyboard alone', asyn
   await tabTo('button', 'Done');
   const fastest = await totalOf(page).innerText();
   await tabTo('button', en.panel.move.collapsed);
+  await tabTo('button', en.price.setOwn, 'Shift');
+  await expect(page.getByRole('button', { name: en.price.setOwn })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^Vehicle/ })).toBeInViewport();
   await tabTo('button', en.panel.move.half, 'Space');
   await tabTo('radio', /^Toll-free/, 'Space');
   await expect(totalOf(page)).not.toHaveText(fastest);

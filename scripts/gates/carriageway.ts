@@ -19,7 +19,7 @@ const ANCHOR_RADIUS = 2500;
 const CARRIAGEWAY_SPREAD = 300;
 const TURN_OFF_PENALTY = 20;
 
-export function carriagewayOf(path: Arc[]): Carriageway {
+function carriagewayOf(path: Arc[]): Carriageway {
   const line = lineOf(path);
   const marks = [0];
   for (let at = 1; at < line.length; at++) marks.push(marks[at - 1] + metresBetween(line[at - 1], line[at]));

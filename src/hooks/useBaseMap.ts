@@ -1,15 +1,27 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { Outline } from '../types/map';
+import type { Town } from '../types/places';
 import { OUTLINE_PRECISION, decodeLine } from '../utils/geo/polyline';
 import { mapStyleUrl, radarSettings } from '../utils/radar/settings';
 import { useTables } from './useTables';
 
-/** Radar's map where there is a key, and the built-in one otherwise or once Radar's fails. */
-export function useBaseMap(isDark: boolean) {
+export interface BaseMap {
+  styleUrl?: string;
+  outline?: Outline;
+  towns?: Town[];
+  onStyleFail(): void;
+}
+
+/** Radar's map where there is a key. The built-in one stands in otherwise, and from a failure until Radar next answers. */
+export function useBaseMap(isDark: boolean, hasRadarRoutes: boolean): BaseMap {
   const tables = useTables();
   const [hasFailed, setHasFailed] = useState(false);
   const radar = hasFailed ? undefined : radarSettings();
   const styleUrl = radar && mapStyleUrl(radar, isDark);
+
+  useEffect(() => {
+    if (hasRadarRoutes) setHasFailed(false);
+  }, [hasRadarRoutes]);
 
   const outline = useMemo((): Outline | undefined => {
     if (styleUrl || !tables) return undefined;
@@ -24,6 +36,5 @@ export function useBaseMap(isDark: boolean) {
     outline,
     towns: tables?.gazetteer.towns,
     onStyleFail: useCallback(() => setHasFailed(true), []),
-    tryLiveMap: useCallback(() => setHasFailed(false), []),
   };
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { Tables } from '../types/tables';
+import { rehearseTrip } from './trip/rehearseTrip';
 
 export const useTablesStore = create<{ tables?: Tables; hasFailed: boolean }>(() => ({ hasFailed: false }));
 
@@ -8,7 +9,9 @@ export async function fetchTables(): Promise<void> {
   useTablesStore.setState({ hasFailed: false });
   try {
     const { loadTables } = await import('../utils/tables/loadTables');
-    useTablesStore.setState({ tables: loadTables() });
+    const tables = loadTables();
+    useTablesStore.setState({ tables });
+    setTimeout(() => rehearseTrip(tables));
   } catch (error) {
     console.error(error);
     useTablesStore.setState({ hasFailed: true });

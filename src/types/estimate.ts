@@ -47,8 +47,8 @@ export interface PricedRoute extends RouteCost {
   tags: RouteTag[];
   /** Unknown charges leave the cheapest route in doubt: it `mayBeUndercut` by one that `mayBeCheaper`. */
   doubt?: 'mayBeCheaper' | 'mayBeUndercut';
-  /** Against the fastest route, which has none. */
-  trade?: { money: Kurus; minutes: number; isExact: boolean };
+  /** Against the fastest route, which has none. Unknown charges make the money a bound, or leave it open. */
+  trade?: { money: Kurus; minutes: number; certainty: 'exact' | 'atLeast' | 'unknown' };
   /** The biggest town that no other offered route passes. */
   viaTown?: string;
 }

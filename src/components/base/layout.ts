@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { type Space, radius, size, space } from '../../theme/scales';
+import { type Space, size, space } from '../../theme/scales';
 import type { Theme } from '../../theme/theme';
 
 interface Spacing {
@@ -40,19 +40,10 @@ export const Hairline = styled.View`
   background-color: ${({ theme }) => theme.colors.hairline};
 `;
 
-/** A shadow cannot be seen on a dark map, so there an edge does its job. */
+/** Android draws only `elevation`. A shadow cannot be seen on a dark map, so there an edge does its job. */
 export const floating = ({ theme: { colors, isDark } }: { theme: Theme }) => `
   background-color: ${colors.surface};
   box-shadow: 0px ${space.hair}px ${space.md}px ${colors.shadow};
+  elevation: ${space.xs};
   border: ${isDark ? size.hairline : 0}px solid ${colors.hairline};
-`;
-
-/** What rests on the bottom edge of the map. */
-export const Sheet = styled(Column)`
-  ${floating}
-  border-left-width: 0;
-  border-right-width: 0;
-  border-bottom-width: 0;
-  border-top-left-radius: ${radius.lg}px;
-  border-top-right-radius: ${radius.lg}px;
 `;

@@ -4,6 +4,8 @@ import type { MapMarker } from './canvasProps';
 
 type Box = [left: number, top: number, right: number, bottom: number];
 
+type Extent = [width: number, height: number];
+
 /** How much of a label's width and height lies left of and above its point. */
 const SHIFTS: Record<MapMarker['anchor'], [number, number]> = {
   center: [0.5, 0.5],
@@ -26,17 +28,22 @@ export function labelSpace({ bounds: [west, south, east, north], width, height }
   const [top, bottom] = [mercator(north), mercator(south)];
   const shows = ([lng, lat]: LngLat) => lng > west && lng < east && lat > south && lat < north;
 
+  function boxAt([lng, lat]: LngLat, [across, down]: Extent, anchor: MapMarker['anchor']): Box {
+    const left = ((lng - west) / (east - west)) * width - SHIFTS[anchor][0] * across;
+    const upper = ((top - mercator(lat)) / (top - bottom)) * height - SHIFTS[anchor][1] * down;
+    return [left, upper, left + across, upper + down];
+  }
+
   /** Takes the room at the first anchor where the label is whole and covers no other. */
-  function claim([lng, lat]: LngLat, [across, down]: [number, number], anchors: MapMarker['anchor'][]) {
-    const x = ((lng - west) / (east - west)) * width;
-    const y = ((top - mercator(lat)) / (top - bottom)) * height;
-    return anchors.find(anchor => {
-      const [left, upper] = [x - SHIFTS[anchor][0] * across, y - SHIFTS[anchor][1] * down];
-      const box: Box = [left, upper, left + across, upper + down];
-      const isFree = left >= 0 && box[2] <= width && !taken.some(other => overlaps(box, other));
+  const claim = (position: LngLat, extent: Extent, anchors: MapMarker['anchor'][]) =>
+    anchors.find(anchor => {
+      const box = boxAt(position, extent, anchor);
+      const isFree = box[0] >= 0 && box[2] <= width && !taken.some(other => overlaps(box, other));
       if (isFree) taken.push(box);
       return isFree;
     });
-  }
-  return { shows, claim };
+
+  const reserve = (position: LngLat, extent: Extent) => taken.push(boxAt(position, extent, 'center'));
+
+  return { shows, claim, reserve };
 }

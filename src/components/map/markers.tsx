@@ -24,7 +24,7 @@ interface Subjects {
 
 /** The trip's ends, then its charges from the dearest, then towns from the biggest, each labelled where there is room. */
 export function markersFor({ ends, charges, towns }: Subjects, viewport: Viewport): MapMarker[] {
-  const { shows, claim } = labelSpace(viewport);
+  const { shows, claim, reserve } = labelSpace(viewport);
   const [pins, labels, townLabels]: Omit<MapMarker, 'level'>[][] = [[], [], []];
 
   function addPin(
@@ -56,13 +56,12 @@ export function markersFor({ ends, charges, towns }: Subjects, viewport: Viewpor
     }
   });
 
+  pins.forEach(({ position }) => reserve(position, [space.xl, space.xl]));
   for (const { label, lng, lat, rank } of towns
     .filter(town => shows([town.lng, town.lat]))
     .slice(0, TOWN_CANDIDATES)) {
     const position: LngLat = [lng, lat];
-    const isEnd = ends.some(end => end.lng === lng && end.lat === lat);
-    const anchor =
-      !isEnd && claim(position, [label.length * LETTER_WIDTH + space.md, LABEL_HEIGHT], ['bottom']);
+    const anchor = claim(position, [label.length * LETTER_WIDTH + space.md, LABEL_HEIGHT], ['bottom']);
     if (anchor) {
       townLabels.push({ key: `town-${rank}`, position, anchor, element: <TownLabel name={label} /> });
     }

@@ -8,15 +8,25 @@ import styled from 'styled-components/native';
 import { motion, radius, size, space } from '../../theme/scales';
 import type { PanelSnap } from '../../types/map';
 import { t } from '../../utils/i18n/translate';
-import { Hairline, Sheet } from '../base/layout';
+import { Column, Hairline, floating } from '../base/layout';
 import { Touchable } from '../base/Touchable';
 import { dragEatsClick } from './dragEatsClick';
 
 const SNAPS: PanelSnap[] = ['collapsed', 'half', 'full'];
+const FIXED_SHARE_OF_WINDOW = 0.55;
 const HALF_SHARE_OF_WINDOW = 0.64;
 // A flick carries on for this long when the nearest snap point is chosen.
 const FLICK_SECONDS = 0.15;
 const GLIDE = { duration: motion.panelMs, easing: Easing.out(Easing.cubic) };
+
+const Sheet = styled(Column)`
+  ${floating}
+  border-left-width: 0;
+  border-right-width: 0;
+  border-bottom-width: 0;
+  border-top-left-radius: ${radius.lg}px;
+  border-top-right-radius: ${radius.lg}px;
+`;
 
 const Handle = styled(Touchable)`
   position: absolute;
@@ -39,10 +49,13 @@ const Grabber = styled.View`
 const styles = StyleSheet.create({
   frame: { position: 'absolute', top: '100%', left: 0, right: 0, pointerEvents: 'box-none' },
   fill: { flex: 1 },
+  fixed: { paddingVertical: space.lg },
 });
 
 interface Props {
   snap: PanelSnap;
+  /** With no total to show, the panel is only its header and stays put. */
+  canMove: boolean;
   onSnap(snap: PanelSnap): void;
   /** How much of the map the panel covers where it rests, short of covering it all. */
   onCover(height: number): void;
@@ -52,7 +65,7 @@ interface Props {
 }
 
 /** A drag moves one shared value on the UI thread. React hears only of the snap point where it ends. */
-export function DraggablePanel({ snap, onSnap, onCover, credit, header, children }: Props) {
+export function DraggablePanel({ snap, canMove, onSnap, onCover, credit, header, children }: Props) {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const [headerHeight, setHeaderHeight] = useState<number>();
@@ -72,6 +85,7 @@ export function DraggablePanel({ snap, onSnap, onCover, credit, header, children
   }, [covered, headerHeight, onCover]);
 
   const pan = usePanGesture({
+    enabled: canMove,
     activeOffsetY: [-space.sm, space.sm],
     onActivate: () => {
       'worklet';
@@ -105,20 +119,32 @@ export function DraggablePanel({ snap, onSnap, onCover, credit, header, children
               snap === 'collapsed' && layout.height && setHeaderHeight(layout.height)
             }
           >
-            <Handle
-              aria-label={t(`panel.move.${snap}`)}
-              onPress={() => onSnap(SNAPS[(SNAPS.indexOf(snap) + 1) % SNAPS.length])}
-            >
-              <Grabber />
-            </Handle>
-            {header}
+            {canMove ? (
+              <>
+                <Handle
+                  aria-label={t(`panel.move.${snap}`)}
+                  onPress={() => onSnap(SNAPS[(SNAPS.indexOf(snap) + 1) % SNAPS.length])}
+                >
+                  <Grabber />
+                </Handle>
+                {header}
+              </>
+            ) : (
+              <ScrollView
+                style={{ maxHeight: windowHeight * FIXED_SHARE_OF_WINDOW }}
+                contentContainerStyle={styles.fixed}
+              >
+                {header}
+              </ScrollView>
+            )}
           </View>
         </GestureDetector>
         <Animated.View style={[styles.fill, shownWhenOpen]}>
           <Hairline />
           <ScrollView
             key={snap === 'full' ? 'routes' : 'breakdown'}
-            contentContainerStyle={{ paddingBottom: full - Math.max(resting, half) + insets.bottom }}
+            style={{ marginBottom: full - Math.max(resting, half) }}
+            contentContainerStyle={{ paddingBottom: insets.bottom }}
           >
             {children}
           </ScrollView>

@@ -31,15 +31,17 @@ interface Props {
   children?: ReactNode;
 }
 
-function cautionOf({ isBarred, isComplete, doubt }: PricedRoute, { isPartial, arePricesStale }: Estimate) {
-  if (isBarred) return t('charge.note.barred');
-  if (!isComplete) return t('panel.caution.incomplete');
-  if (doubt || isPartial) return t('panel.caution.doubt');
-  return arePricesStale ? t('price.stale') : undefined;
+function cautionsOf({ isBarred, isComplete, doubt, lines }: PricedRoute, estimate: Estimate): string[] {
+  const isOutdated = estimate.arePricesStale || (!!estimate.oldTariffYear && lines.length > 0);
+  return [
+    isBarred && t('charge.note.barred'),
+    !isComplete && t('panel.caution.incomplete'),
+    (doubt === 'mayBeUndercut' || estimate.isPartial) && t('panel.caution.doubt'),
+    isOutdated && t('price.stale'),
+  ].filter(caution => caution !== false);
 }
 
 export function Summary({ route, estimate, isBrief, children }: Props) {
-  const caution = cautionOf(route, estimate);
   return (
     <Padded $gap="sm">
       <Headline $wrap aria-live="polite">
@@ -60,7 +62,9 @@ export function Summary({ route, estimate, isBrief, children }: Props) {
         <Text variant="note" color="quiet">
           {t('disclaimer')}
         </Text>
-        {caution && <Badge label={caution} tone="warning" />}
+        {cautionsOf(route, estimate).map(caution => (
+          <Badge key={caution} label={caution} tone="warning" />
+        ))}
       </Headline>
     </Padded>
   );

@@ -53,6 +53,10 @@ test('a ferry that saves nothing is not offered', () => {
   expect(idsOf(plan('Edirne', 'Ankara'))).not.toContain('sirkeci-harem');
 });
 
+test('a mere detour to the same ferry is not offered', () => {
+  expect(plan('Çanakkale', 'Bozcaada')).toHaveLength(1);
+});
+
 test('the cheapest way over the Bosphorus pays for the bridge alone', () => {
   expect(liraOf(plan('Edirne', 'Ankara').find(({ tags }) => tags.includes('cheapest')))).toEqual([
     KNOWN.bosphorusBridge,

@@ -4,7 +4,7 @@ import type { Tables } from '../../types/tables';
 import type { Routing } from '../../types/trip';
 import { areTooClose } from '../places/checkTrip';
 import { nearestTown, positionOf } from '../places/locate';
-import { collectRoutes, usesFerry } from '../routes/collectRoutes';
+import { collectRoutes, signatureOf, usesFerry } from '../routes/collectRoutes';
 import { TRAITS } from './buildAtlas';
 import { routeOfPath } from './routeOfPath';
 import { type AtlasPath, type Preference, pathFinder } from './searchAtlas';
@@ -32,6 +32,17 @@ const isReasonable = (route: FoundRoute, fastest: FoundRoute) => route.minutes <
 
 const savesTimeOrRoad = (ferry: FoundRoute, land: FoundRoute) =>
   ferry.minutes < land.minutes || ferry.km - ferry.seaKm < 0.9 * land.km;
+
+/** With no traffic to dodge, a longer and slower way past the same charges is no choice. */
+function withoutDetours(routes: FoundRoute[]): FoundRoute[] {
+  const signatures = routes.map(signatureOf);
+  return routes.filter((route, index) =>
+    routes.every(
+      (other, at) =>
+        signatures[at] !== signatures[index] || other.minutes >= route.minutes || other.km > route.km,
+    ),
+  );
+}
 
 export function findAtlasRoutes(from: Place, to: Place, limits: AtlasLimits, tables: Tables): Routing {
   const { atlas, tollMap, gazetteer } = tables;
@@ -88,8 +99,7 @@ export function findAtlasRoutes(from: Place, to: Place, limits: AtlasLimits, tab
 
   const alternatives = [...tollFree, ...landTollFree, ...short, ...stateRoadsOnly, ...other];
   const byLand = [...tollFree, ...landTollFree].find(route => !usesFerry(route));
-  const worthOffering = alternatives.filter(
-    route => isReasonable(route, fast[0]) && (!byLand || !usesFerry(route) || savesTimeOrRoad(route, byLand)),
-  );
-  return { value: collectRoutes('atlas', [...fast, ...worthOffering], gazetteer) };
+  const helps = (route: FoundRoute) => !byLand || !usesFerry(route) || savesTimeOrRoad(route, byLand);
+  const found = [...fast, ...alternatives.filter(route => isReasonable(route, fast[0]) && helps(route))];
+  return { value: collectRoutes('atlas', withoutDetours(found), gazetteer) };
 }

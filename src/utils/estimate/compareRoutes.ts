@@ -1,8 +1,8 @@
 import type { PricedRoute, RouteCost, RouteTag } from '../../types/estimate';
 
 const MAX_ROUTES = 3;
-// A route that is neither cheaper nor of another kind is only worth a look if it is nearly as quick.
-const MAX_SLOWDOWN = 1.25;
+// Times this close are the same to a driver.
+const AS_QUICK = 1.02;
 
 const leastBy = <Item>(items: Item[], measure: (item: Item) => number): Item | undefined =>
   items.reduce<Item | undefined>(
@@ -22,17 +22,27 @@ function mostDifferent(
   overlapOf: (a: RouteCost, b: RouteCost) => number,
 ) {
   const isNewKind = (route: RouteCost) => chosen.every(other => kindOf(other) !== kindOf(route));
-  const isTrade = (route: RouteCost) =>
-    chosen.every(other => route.total < other.total || route.facts.minutes < other.facts.minutes);
-  const worthOffering = candidates.filter(
-    route =>
-      !chosen.includes(route) &&
-      (isNewKind(route) || isTrade(route) || route.facts.minutes <= MAX_SLOWDOWN * chosen[0].facts.minutes),
-  );
-  return leastBy(worthOffering, route => {
+  const isBeaten = (route: RouteCost) =>
+    candidates.some(
+      other =>
+        other.isComplete && other.total < route.total && other.facts.minutes < AS_QUICK * route.facts.minutes,
+    );
+  const others = candidates.filter(route => !chosen.includes(route));
+  return leastBy(others, route => {
     const likeness = Math.max(...chosen.map(other => overlapOf(route, other)));
-    return likeness - (isNewKind(route) ? 4 : 0) - (isTrade(route) ? 2 : 0);
+    return likeness - (isNewKind(route) ? 4 : 0) + (isBeaten(route) ? 2 : 0);
   });
+}
+
+function tradeAgainst(fastest: RouteCost, route: RouteCost): PricedRoute['trade'] {
+  const money = route.total - fastest.total;
+  const [cheaper, dearer] = money < 0 ? [route, fastest] : [fastest, route];
+  return {
+    money,
+    minutes: Math.round(route.facts.minutes) - Math.round(fastest.facts.minutes),
+    // An unknown charge on the dearer route can only widen the gap.
+    certainty: !cheaper.isComplete ? 'unknown' : dearer.isComplete ? 'exact' : 'atLeast',
+  };
 }
 
 /** Keeps the fastest, the cheapest and the most different third, in order of time, and compares them. */
@@ -62,16 +72,11 @@ export function compareRoutes(
       const tags: RouteTag[] = [];
       if (route === cheapest) tags.push('cheapest');
       if (route === fastest) tags.push('fastest');
-      const trade = {
-        money: route.total - fastest.total,
-        minutes: Math.round(route.facts.minutes) - Math.round(fastest.facts.minutes),
-        isExact: route.isComplete && fastest.isComplete,
-      };
       const isUndercut = route === cheapest && chosen.some(mayBeCheaper);
       return {
         ...route,
         tags,
-        trade: route === fastest ? undefined : trade,
+        trade: route === fastest ? undefined : tradeAgainst(fastest, route),
         doubt: mayBeCheaper(route) ? 'mayBeCheaper' : isUndercut ? 'mayBeUndercut' : undefined,
         viaTown:
           chosen.length > 1

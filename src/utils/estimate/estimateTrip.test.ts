@@ -165,6 +165,14 @@ describe('comparison', () => {
     expect([totalText(routes[0]), tradeText(routes[1])]).toEqual(['at least 675 ₺', '1 h 40 longer']);
   });
 
+  test('an unknown charge on the dearer route makes the saving a lower bound', () => {
+    const { routes } = estimate([route({ minutes: 200, km: 500, charges: [ferry('unpriced')] }), free]);
+    expect([routes[1].doubt, tradeText(routes[1])]).toEqual([
+      undefined,
+      'at least 180 ₺ less, 1 h 40 longer',
+    ]);
+  });
+
   test('a barred crossing is offered only when there is nothing else', () => {
     const [tunnel, van] = [
       route({ minutes: 100, charges: [crossing('tunnel')] }),
@@ -184,6 +192,14 @@ describe('comparison', () => {
       boat,
       free,
     ]);
+  });
+
+  test('a third that another route beats on both time and price is passed over', () => {
+    const sensible = route({ minutes: 210, charges: [ticket('a', 'c')] });
+    const beaten = route({ minutes: 250, charges: [crossing('tunnel')] });
+    const routes = [bridge, sensible, beaten, free];
+    const overlap = routes.map((_, a) => routes.map(() => (a === 1 ? 0.9 : 0.1)));
+    expect(estimate(routes, { overlap }).routes.map(({ facts }) => facts)).toEqual([bridge, sensible, free]);
   });
 
   test('of two like thirds, the one with less shared road is kept', () => {

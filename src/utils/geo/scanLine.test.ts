@@ -23,8 +23,9 @@ test('skipping ahead finds the same markers as measuring every segment', () => {
             ...line.slice(1).map((end, index) => nearestOnSegment(position, line[index], end).metres),
           );
           const hasLength = line.some(([lng, lat]) => lng !== line[0][0] || lat !== line[0][1]);
-          if (hasLength && Math.abs(gap - 250) > 2)
+          if (hasLength && Math.abs(gap - 250) > 2) {
             expect(hits.some(hit => hit.subject === subject)).toBe(gap < 250);
+          }
         });
       },
     ),

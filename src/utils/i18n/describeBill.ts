@@ -10,7 +10,7 @@ export const fuelLabel = (fuelType: FuelType): string =>
   t(fuelType === 'electric' ? 'cost.charging' : 'cost.fuel');
 
 export const unitPriceText = ({ kurus }: UnitPrice, fuelType: FuelType): string =>
-  `${formatNumber(toLira(kurus), 2)} ₺/${unitOf(fuelType)}`;
+  `${formatNumber(toLira(kurus), 2)}\u00a0₺/${unitOf(fuelType)}`;
 
 export const priceSourceText = ({ source, side, province, date }: UnitPrice): string =>
   t(`price.${side ?? source}`, { province, date: formatDate(date) });

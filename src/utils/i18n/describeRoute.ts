@@ -2,7 +2,7 @@ import type { ChargeLine, Kurus, PricedRoute } from '../../types/estimate';
 import { formatDistance, formatDuration, formatMoney } from './format';
 import { t } from './translate';
 
-// A crossing names the route when it is this much of the tolls.
+// A crossing or road names the route when it is this much of the tolls.
 const LANDMARK_SHARE = 0.25;
 
 /** What a route is known by: in a word, and in a phrase. */
@@ -15,10 +15,11 @@ function wayOf({ lines, tolls }: PricedRoute): [word: string, phrase: string] {
       ferry.shortName ? t('route.viaFerry', { terminal: ferry.shortName }) : t('route.viaUnnamedFerry'),
     ];
   }
-  const crossing = dearestFirst.find(line => line.kind !== 'highway');
-  const isLandmark = crossing && (crossing.amount ?? Infinity) >= LANDMARK_SHARE * tolls;
-  const roads = [...new Set(dearestFirst.flatMap(line => (line.ends && line.name ? [line.name] : [])))];
-  const way = isLandmark ? crossing.shortName : roads.slice(0, 2).join(', ');
+  const isLandmark = ({ amount }: ChargeLine) => (amount ?? Infinity) >= LANDMARK_SHARE * tolls;
+  const crossing = dearestFirst.find(line => line.kind !== 'highway' && isLandmark(line));
+  const tickets = dearestFirst.filter(line => line.ends).filter((line, index) => !index || isLandmark(line));
+  const roads = [...new Set(tickets.flatMap(line => line.name?.split('/') ?? []))];
+  const way = crossing?.shortName ?? roads.slice(0, 2).join(', ');
   const plain = t(lines.length ? 'route.tolled' : 'route.tollFree');
   return way ? [way, t('route.via', { way })] : [plain, plain];
 }
@@ -46,15 +47,18 @@ export function subtotalText(route: PricedRoute, part: 'tolls' | 'ferries'): str
   return amount ? t('route.atLeast', { amount: formatMoney(amount) }) : t('cost.unknown');
 }
 
-/** "2,310 ₺ less, 1 h 40 longer". With an unknown charge on either route, only the time is sure. */
+/** "2,310 ₺ less, 1 h 40 longer". Only the time, where unknown charges leave the money open. */
 export function tradeText({ trade }: PricedRoute): string | undefined {
   if (!trade) return undefined;
   const time = trade.minutes
     ? t('route.longer', { time: formatDuration(trade.minutes) })
     : t('route.sameTime');
-  if (!trade.isExact) return time;
-  const amount = formatMoney(Math.abs(trade.money));
-  return `${trade.money ? t(trade.money < 0 ? 'route.less' : 'route.more', { amount }) : t('route.samePrice')}, ${time}`;
+  if (!trade.money) return trade.certainty === 'exact' ? `${t('route.samePrice')}, ${time}` : time;
+  if (trade.certainty === 'unknown') return time;
+  const gap = t(trade.money < 0 ? 'route.less' : 'route.more', {
+    amount: formatMoney(Math.abs(trade.money)),
+  });
+  return `${trade.certainty === 'exact' ? gap : t('route.atLeast', { amount: gap })}, ${time}`;
 }
 
 export const routeWarnings = ({ isBarred, isComplete, doubt }: PricedRoute): string[] =>

@@ -16,7 +16,7 @@ test.each([
     ...[100, 119.6, 45].map(formatDuration),
     ...['2026-11-14', '2026-01'].map(formatDate),
   ];
-  expect(texts.map(text => text.replace(/\u00a0/g, ' '))).toEqual(expected);
+  expect(texts).toEqual(expected);
 });
 
 test('each Turkish string takes the same values as its English one', () => {

@@ -76,8 +76,9 @@ export function readRoute(route: unknown, map: TollMap): FoundRoute | undefined 
 
   const line = decodeLine(polyline, POLYLINE_PRECISION);
   const { end } = steps[steps.length - 1];
-  if (!isPlausible(line) || (end && metresBetween(end, line[line.length - 1]) > MAX_END_GAP_METRES))
+  if (!isPlausible(line) || (end && metresBetween(end, line[line.length - 1]) > MAX_END_GAP_METRES)) {
     return undefined;
+  }
   const { passages, seaShare } = findPassages(line, steps, map);
   const charges = pairTickets(passages, map);
   if (field(route, 'toll') === true && !charges.length) charges.push({ kind: 'unmatchedToll' });

@@ -4,6 +4,7 @@ import type { FoundRoute, RouteSet, RouteSource } from '../../types/routes';
 import { METRES_PER_DEGREE, metresBetween } from '../geo/distance';
 
 const CELLS_ALONG_TRIP = 60;
+const END_CELLS = 6;
 const MIN_CELL_METRES = 200;
 const COLUMNS = 2 ** 15;
 const SAME_ROUTE_OVERLAP = 0.8;
@@ -12,7 +13,8 @@ const SAME_ROUTE_LENGTH = 0.02;
 export const usesFerry = (route: FoundRoute): boolean =>
   route.charges.some(charge => charge.kind === 'ferry');
 
-const signatureOf = ({ charges }: FoundRoute) =>
+/** Equal for routes with the same charges. */
+export const signatureOf = ({ charges }: FoundRoute): string =>
   JSON.stringify(charges.map(charge => ({ ...charge, position: undefined })));
 
 function cellsUnder(line: LngLat[], cellsPerDegree: number): Set<number> {
@@ -42,10 +44,8 @@ function shareOf(cells: Set<number>, others: Set<number>): number {
 /** Drops routes that repeat a quicker one, and measures how alike the rest are and which towns they pass. */
 export function collectRoutes(source: RouteSource, found: FoundRoute[], { towns }: Gazetteer): RouteSet {
   const { line } = found[0];
-  const cellMetres = Math.max(
-    MIN_CELL_METRES,
-    metresBetween(line[0], line[line.length - 1]) / CELLS_ALONG_TRIP,
-  );
+  const ends = [line[0], line[line.length - 1]];
+  const cellMetres = Math.max(MIN_CELL_METRES, metresBetween(ends[0], ends[1]) / CELLS_ALONG_TRIP);
   const cellsPerDegree = METRES_PER_DEGREE / cellMetres;
 
   const kept: { route: FoundRoute; signature: string; cells: Set<number> }[] = [];
@@ -60,17 +60,21 @@ export function collectRoutes(source: RouteSource, found: FoundRoute[], { towns 
     if (!isRepeat) kept.push({ route, signature, cells });
   }
 
+  // Every route passes the towns round its ends, so they name none.
+  const isMidway = (point: LngLat) => ends.every(end => metresBetween(point, end) > END_CELLS * cellMetres);
   const townCells = towns.map(
     ({ lng, lat }) => ((lat * cellsPerDegree) | 0) * COLUMNS + ((lng * cellsPerDegree) | 0),
   );
+  const townsIn = (cells: Set<number>) =>
+    towns
+      .filter((town, index) => cells.has(townCells[index]) && isMidway([town.lng, town.lat]))
+      .map(({ label }) => label);
   return {
     source,
     routes: kept.map(({ route, cells }) => ({
       ...route,
       id: `${source}-${Math.round(route.km * 1000)}-${Math.round(route.minutes * 60)}-${route.charges.length}`,
-      towns: towns
-        .filter((town, index) => cells.has(townCells[index]) && town.kind !== 'resort')
-        .map(({ label }) => label),
+      towns: townsIn(cells),
     })),
     overlap: kept.map(a => kept.map(b => (a === b ? 1 : shareOf(a.cells, b.cells)))),
   };

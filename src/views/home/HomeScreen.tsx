@@ -1,21 +1,16 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
-import { useShallow } from 'zustand/react/shallow';
-import { StatusSheet } from '../../components/home/StatusSheet';
-import { TURKEY } from '../../components/map/canvasProps';
 import { MapCredit } from '../../components/map/MapCredit';
-import { RouteMap } from '../../components/map/RouteMap';
+import { DraggablePanel } from '../../components/panel/DraggablePanel';
 import { useEstimate } from '../../hooks/trip/useEstimate';
 import { useRouting } from '../../hooks/trip/useRouting';
-import { chooseRoute, useTrip } from '../../hooks/trip/useTrip';
 import { useBaseMap } from '../../hooks/useBaseMap';
-import { useMapFrame } from '../../hooks/useMapFrame';
-import type { Estimate } from '../../types/estimate';
 import type { PanelSnap } from '../../types/map';
-import { positionOf } from '../../utils/places/locate';
 import type { ScreenProps } from '../screenProps';
-import { CostPanel } from './CostPanel';
+import { PanelBody } from './PanelBody';
+import { PanelHeader } from './PanelHeader';
 import { TripControls } from './TripControls';
+import { TripMap } from './TripMap';
 import { TripStatus } from './TripStatus';
 
 const Ground = styled.View`
@@ -25,56 +20,55 @@ const Ground = styled.View`
 `;
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  const { from, to } = useTrip();
   const { routing, isSearching, retry } = useRouting();
   const { estimate, chosen } = useEstimate(routing?.value, isSearching);
-  const { tryLiveMap, ...baseMap } = useBaseMap(useTheme().isDark);
+  const hasRadarRoutes = estimate?.source === 'radar';
+  const baseMap = useBaseMap(useTheme().isDark, hasRadarRoutes);
   const [snap, setSnap] = useState<PanelSnap>('collapsed');
   const [coveredAbove, setCoveredAbove] = useState(0);
   const [coveredBelow, setCoveredBelow] = useState(0);
+  if (!estimate && snap !== 'collapsed') setSnap('collapsed');
 
-  // Routes from Radar show that the network is back.
-  const liveRoutes = routing?.value?.source === 'radar' ? routing.value : undefined;
-  useEffect(() => liveRoutes && tryLiveMap(), [liveRoutes, tryLiveMap]);
-
-  // The same array for as long as the same routes are offered, so that a new price redraws no line.
-  const lines = useShallow((priced?: Estimate) => priced?.routes.map(({ facts }) => facts) ?? [])(estimate);
-  const ends = useMemo(() => (from && to ? [from, to].map(positionOf) : undefined), [from, to]);
-  const frame = useMapFrame(
-    chosen?.facts.line ?? (routing?.failure === 'outsideTurkey' ? undefined : ends),
-    TURKEY,
-    coveredAbove,
-    coveredBelow,
+  const onCompare = () => setSnap('full');
+  const priced = estimate && chosen && { estimate, chosen, onCompare };
+  const body = priced && (
+    <PanelBody
+      {...priced}
+      showsCards={snap === 'full'}
+      onRetry={retry}
+      onSetPrice={() => navigation.navigate('TripOptions')}
+    />
   );
-  const credit = <MapCredit usesRadar={!!baseMap.styleUrl || !!liveRoutes} />;
+  // A collapsed panel hides its body, so there the total is drawn first and the body follows.
+  const laterBody = useDeferredValue(body);
 
   return (
     <Ground role="main">
-      <RouteMap
-        {...{ ...baseMap, from, to, frame }}
-        routes={lines}
-        chosenId={chosen?.facts.id}
-        charges={chosen?.lines}
-        onChoose={chooseRoute}
+      <TripMap
+        {...{ baseMap, estimate, chosen, coveredAbove, coveredBelow }}
+        isOutsideTurkey={routing?.failure === 'outsideTurkey'}
       />
-      <TripControls snap={estimate ? snap : 'collapsed'} navigation={navigation} onCover={setCoveredAbove} />
-      {estimate && chosen ? (
-        <CostPanel
-          {...{ estimate, chosen, isSearching, snap, credit }}
-          onSnap={setSnap}
-          onCover={setCoveredBelow}
-          onRetry={retry}
-          onSetPrice={() => navigation.navigate('TripOptions')}
-        />
-      ) : (
-        <StatusSheet credit={credit} onCover={setCoveredBelow}>
-          <TripStatus
-            failure={routing?.failure}
-            onRetry={retry}
-            onChange={end => navigation.navigate('PlaceSearch', { end })}
-          />
-        </StatusSheet>
-      )}
+      <TripControls snap={snap} navigation={navigation} onCover={setCoveredAbove} />
+      <DraggablePanel
+        snap={snap}
+        canMove={!!priced}
+        onSnap={setSnap}
+        onCover={setCoveredBelow}
+        credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} />}
+        header={
+          priced ? (
+            <PanelHeader {...priced} isSearching={isSearching} snap={snap} />
+          ) : (
+            <TripStatus
+              failure={routing?.failure}
+              onRetry={retry}
+              onChange={end => navigation.navigate('PlaceSearch', { end })}
+            />
+          )
+        }
+      >
+        {priced && snap === 'collapsed' ? laterBody : body}
+      </DraggablePanel>
     </Ground>
   );
 }
