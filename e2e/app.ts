@@ -6,7 +6,7 @@ export { expect };
 export const test = base.extend({
   /** Chromium logs each refused request itself, which a test of failures expects. */
   expectsRefusals: [false, { option: true }],
-  page: async ({ page, context, expectsRefusals }, use) => {
+  page: async ({ page, context, expectsRefusals }, provide) => {
     const faults = [];
     page.on('pageerror', error => faults.push(error.message));
     page.on('console', message => {
@@ -20,7 +20,7 @@ export const test = base.extend({
         return route.abort();
       },
     );
-    await use(page);
+    await provide(page);
     expect(faults).toEqual([]);
   },
 });

@@ -1,12 +1,22 @@
 import type { ChargeLine } from '../../src/types/estimate';
 import type { LngLat } from '../../src/types/geo';
+import { metresBetween } from '../../src/utils/geo/distance';
 import { nearestOnSegment } from '../../src/utils/geo/segment';
 import { seededRandom } from '../../testing/seededRandom';
 import { growPathTree, weighArcs } from '../roads/pathTree';
-import { type Arc, isCarriageway, lineOf, nearestStreetNode } from '../roads/roadGraph';
+import { type Arc, isCarriageway, lineOf, nearestStreetNode, nodes } from '../roads/roadGraph';
 import { readSharedCsv } from '../roads/sharedFolder';
 import { DISTORTIONS } from './distortions';
-import { type Reference, billOf, replyOf, signatureOf, tables, tollsIn } from './reference';
+import {
+  type Reference,
+  billOf,
+  hasUnknown,
+  liraOf,
+  replyOf,
+  signatureOf,
+  tables,
+  tollsIn,
+} from './reference';
 import { note, report, reportShare, shareText } from './report';
 
 const PAIRS = 1000;
@@ -41,6 +51,7 @@ export function checkDistricts(reference: Reference, seed: number): void {
     weighArcs(arc => arc.minutes * (arc.kind === 'motorway' ? AVOID_FACTOR : 1)),
   ];
 
+  const quickestPath = (from: number, to: number) => growPathTree(from, weights[0], to).pathTo(to) as Arc[];
   const trips = Array.from({ length: PAIRS }, () => [pick(districts), pick(districts)])
     .flatMap(([from, to]) => weights.map(weight => growPathTree(from, weight, to).pathTo(to) as Arc[]))
     .filter(path => path.length)
@@ -97,4 +108,18 @@ export function checkDistricts(reference: Reference, seed: number): void {
     return priced.every(({ id }) => lines.some(line => line.id === id));
   });
   reportShare('Routes started on the motorway that invent no ticket', cutShort, 0.99);
+
+  // Through a town on the way, the tickets are those of the two halves.
+  const rejoined = tolled.flatMap(({ path }) => {
+    const midway = nodes[pick(path.filter(isCarriageway)).to];
+    const [town] = [...districts].sort(
+      (a, b) => metresBetween(nodes[a], midway) - metresBetween(nodes[b], midway),
+    );
+    const halves = [quickestPath(path[0].from, town), quickestPath(town, path[path.length - 1].to)];
+    if (halves.some(half => !half.length)) return [];
+    const apart = halves.flatMap(half => tollsIn(billOf(replyOf(reference, half))));
+    const whole = tollsIn(billOf(replyOf(reference, halves.flat())));
+    return [liraOf(whole) === liraOf(apart) && hasUnknown(whole) === hasUnknown(apart)];
+  });
+  reportShare('Routes that leave and rejoin, priced as their two halves', rejoined, 0.99);
 }

@@ -10,7 +10,10 @@ function plazaBeside(passages: Passage[], index: number, side: -1 | 1, section: 
   const passed: string[] = [];
   for (let at = index + side; passages[at] && passages[at].kind !== 'section'; at += side) {
     const passage = passages[at];
-    if (passage.kind === 'plaza' && passage.system === section.system) passed.push(passage.plaza);
+    if (passage.kind !== 'plaza' || passage.system !== section.system) continue;
+    // The same plaza again is the way back in, and belongs to another ticket.
+    if (passed.includes(passage.plaza)) break;
+    passed.push(passage.plaza);
   }
   return choices.find(plaza => passed.includes(plaza));
 }
