@@ -91,6 +91,7 @@ const crossings: Crossing[] = [
 const ferry = (id: string, north: number, more: Partial<FerryLine>): FerryLine => ({
   ...{
     id,
+    shortName: id,
     operator: 'Lines',
     isInAtlas: true,
     isReturnTicket: false,

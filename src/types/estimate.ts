@@ -63,6 +63,8 @@ export interface Estimate {
   oldTariffYear?: number;
   source: RouteSource;
   isPartial: boolean;
+  /** The router went over a crossing that is closed to the vehicle, and so may have missed its best way. */
+  metBarredCrossing: boolean;
 }
 
 export type CostKind = ChargeLine['kind'] | 'fuel' | 'charging';

@@ -8,6 +8,7 @@ export interface Terminal {
 
 export interface FerryLine {
   id: string;
+  shortName: string;
   operator: string;
   a: Terminal;
   /** The island, on a line that sells return tickets. */

@@ -140,7 +140,7 @@ export function DraggablePanel({ snap, canMove, onSnap, onCover, credit, header,
           </View>
         </GestureDetector>
         <Animated.View style={[styles.fill, shownWhenOpen]}>
-          <Hairline />
+          {canMove && <Hairline />}
           <ScrollView
             key={snap === 'full' ? 'routes' : 'breakdown'}
             style={{ marginBottom: full - Math.max(resting, half) }}

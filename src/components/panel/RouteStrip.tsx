@@ -42,7 +42,7 @@ export const RouteStrip = ({ routes, chosen, onChoose }: RouteChoiceProps) => (
           onPress={() => onChoose(facts.id)}
         >
           <Text variant="tag" color={tags.length ? TAG_TONES[tags[0]] : 'quiet'} numberOfLines={1}>
-            {tagTexts[0] ?? wayWord(route)}
+            {tagTexts[0] ?? wayWord(route, routes)}
           </Text>
           <Text variant="label" numberOfLines={1}>
             {`${isComplete ? '' : '≥ '}${formatMoney(total)}`}

@@ -152,6 +152,18 @@ describe('comparison', () => {
     ]);
   });
 
+  test('routes to an island are named by what tells them apart', () => {
+    const ways = [[crossing('tunnel')], [ferry('gulf')], []];
+    const { routes } = estimate(
+      ways.map((way, index) => route({ minutes: 200 + index, charges: [...way, ferry('island')] })),
+    );
+    expect(routes.map(priced => routeName(priced, routes))).toEqual([
+      'via Deep',
+      'via gulf ferry',
+      'via island ferry',
+    ]);
+  });
+
   test('one route can carry both tags', () => {
     expect(only({}).tags).toEqual(['cheapest', 'fastest']);
   });

@@ -52,6 +52,7 @@ export function estimateTrip(
     routes,
     source,
     isPartial,
+    metBarredCrossing: costs.some(({ isBarred }) => isBarred),
     fuelType: vehicle.fuelType,
     price,
     arePricesStale: moment(today).diff(price.date, 'days') > FRESH_DAYS,

@@ -26,7 +26,7 @@ export function priceFerry(
     kind: 'ferry',
     id: line.id,
     name: line.operator,
-    shortName: line.a.name,
+    shortName: line.shortName,
     ends: { from: from.name, to: to.name },
     position,
   } as const;

@@ -59,12 +59,16 @@ export function billRows(route: PricedRoute, { fuelType, price }: Estimate): Bil
 }
 
 /** What an estimate leaves out, or may have wrong. */
-export function estimateNotices({ source, oldTariffYear }: Estimate, routes: PricedRoute[]): string[] {
+export function estimateNotices(
+  { source, oldTariffYear, metBarredCrossing }: Estimate,
+  routes: PricedRoute[],
+): string[] {
   const percent = Math.round(100 * Math.max(...routes.map(({ facts }) => facts.congestedShare)));
   return [
     oldTariffYear &&
       routes.some(({ lines }) => lines.length) &&
       t('notice.oldTariff', { year: oldTariffYear }),
+    metBarredCrossing && routes.every(({ isBarred }) => !isBarred) && t('notice.barredLeftOut'),
     percent ? t('notice.jammed', { percent }) : t(`notice.${source}`),
     routes.some(({ facts }) => facts.seaKm > 0) && t('notice.ferryWait'),
   ].filter(notice => typeof notice === 'string');

@@ -6,8 +6,14 @@ import { t } from './translate';
 const LANDMARK_SHARE = 0.25;
 
 /** What a route is known by: in a word, and in a phrase. */
-function wayOf({ lines, tolls }: PricedRoute): [word: string, phrase: string] {
-  const dearestFirst = [...lines].sort((a, b) => (b.amount ?? 0) - (a.amount ?? 0));
+function wayOf({ lines, tolls }: PricedRoute, routes: PricedRoute[]): [word: string, phrase: string] {
+  // Every route to an island takes its ferry, so that names a route only if nothing else does.
+  const telling = lines.filter(
+    ({ kind, id }) => kind !== 'ferry' || routes.some(other => other.lines.every(line => line.id !== id)),
+  );
+  const dearestFirst = [...(telling.length ? telling : lines)].sort(
+    (a, b) => (b.amount ?? 0) - (a.amount ?? 0),
+  );
   const ferry = dearestFirst.find(line => line.kind === 'ferry');
   if (ferry) {
     return [
@@ -18,18 +24,19 @@ function wayOf({ lines, tolls }: PricedRoute): [word: string, phrase: string] {
   const isLandmark = ({ amount }: ChargeLine) => (amount ?? Infinity) >= LANDMARK_SHARE * tolls;
   const crossing = dearestFirst.find(line => line.kind !== 'highway' && isLandmark(line));
   const tickets = dearestFirst.filter(line => line.ends).filter((line, index) => !index || isLandmark(line));
-  const roads = [...new Set(tickets.flatMap(line => line.name?.split('/') ?? []))];
+  const names = [...new Set(tickets.flatMap(line => line.name ?? []))];
+  const roads = names.filter(name => !names.some(other => other !== name && other.split('/').includes(name)));
   const way = crossing?.shortName ?? roads.slice(0, 2).join(', ');
   const plain = t(lines.length ? 'route.tolled' : 'route.tollFree');
   return way ? [way, t('route.via', { way })] : [plain, plain];
 }
 
-export const wayWord = (route: PricedRoute): string => wayOf(route)[0];
+export const wayWord = (route: PricedRoute, routes: PricedRoute[]): string => wayOf(route, routes)[0];
 
 /** "via Osmangazi" or "Toll-free", with a town added where two routes would read the same. */
 export function routeName(route: PricedRoute, routes: PricedRoute[]): string {
-  const [, way] = wayOf(route);
-  const isShared = routes.some(other => other !== route && wayOf(other)[1] === way);
+  const [, way] = wayOf(route, routes);
+  const isShared = routes.some(other => other !== route && wayOf(other, routes)[1] === way);
   return isShared && route.viaTown ? `${way} · ${route.viaTown}` : way;
 }
 

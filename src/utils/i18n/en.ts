@@ -130,6 +130,7 @@ export const en = {
     atlas: 'Atlas routes run between town centres, are drawn approximately and leave out traffic.',
     radar: 'Traffic is not included, except where the route’s own times show a jam.',
     jammed: 'Slow traffic on {{percent}}% of the way is included in the fuel.',
+    barredLeftOut: 'Routes over a crossing that is closed to your vehicle are left out.',
     ferryWait: 'Waiting for the ferry is not included.',
     partial: 'Some routes could not be fetched, so a cheaper or faster one may exist.',
   },

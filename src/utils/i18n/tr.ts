@@ -132,6 +132,7 @@ export const tr: typeof en = {
     atlas: 'Atlas rotaları yerleşim merkezleri arasındadır, yaklaşık çizilir ve trafiği içermez.',
     radar: 'Rotanın kendi sürelerinde görünen sıkışıklık dışında trafik dahil değildir.',
     jammed: 'Yolun %{{percent}} kadarındaki yoğun trafik yakıta dahildir.',
+    barredLeftOut: 'Aracınıza kapalı geçişleri kullanan rotalar gösterilmiyor.',
     ferryWait: 'Feribot için bekleme süresi dahil değildir.',
     partial: 'Bazı rotalar alınamadı; daha ucuz ya da daha hızlı bir rota olabilir.',
   },

@@ -35,6 +35,27 @@ function plazaFacing(system: TollSystem, group: BoothHit[], end: BoothHit, other
   return twins.sort((a, b) => stepsAway(a) - stepsAway(b))[0].subject.plaza;
 }
 
+/** Whether the plazas show a whole ticket, only that there is one, or nothing. */
+function weighGroup(
+  group: BoothHit[],
+  system: TollSystem,
+  hasGates: boolean,
+  track: StepTrack,
+): 'pair' | 'untraced' | 'none' {
+  const [first, last] = [group[0], group[group.length - 1]];
+  const sureCount = group.filter(isSurelyPassed).length;
+  const hasTwoEnds = last.at - first.at > SAME_PLACE_METRES && first.subject.plaza !== last.subject.plaza;
+  if (hasTwoEnds && (sureCount > 1 || (!hasGates && track.motorwayShare(first.at, last.at) > 0.5)))
+    return 'pair';
+  if (!sureCount) return 'none';
+  if (!hasGates) return 'untraced';
+
+  // Past a system's last plaza the motorway can go on free, so that plaza alone proves nothing.
+  const isMidTrip = first.at > PLAZA_LINK_METRES && last.at < track.length - PLAZA_LINK_METRES;
+  if (!hasTwoEnds && isMidTrip && isEndPlaza(system, first.subject.plaza)) return 'none';
+  return track.motorwayShare(first.at - RAMP_METRES, last.at + RAMP_METRES) > 0 ? 'untraced' : 'none';
+}
+
 /**
  * Tickets that no gate shows: on a motorway that is newer than our gates, between two plazas of one
  * interchange, or for the last metres of a trip that starts on the motorway.
@@ -60,16 +81,9 @@ export function findBoothTickets(
   ).flatMap(group => {
     const [first, last] = [group[0], group[group.length - 1]];
     const system = systems.get(first.subject.system) as TollSystem;
-    const isNearMotorway = track.motorwayShare(first.at - RAMP_METRES, last.at + RAMP_METRES) > 0;
-    const sure = group.filter(isSurelyPassed);
     const hasGates = sections.some(section => section.system === system.id);
-    const hasTwoEnds = last.at - first.at > SAME_PLACE_METRES && first.subject.plaza !== last.subject.plaza;
-    const isRealPair =
-      hasTwoEnds && (sure.length > 1 || (!hasGates && track.motorwayShare(first.at, last.at) > 0.5));
-    // Past a system's last plaza the motorway can go on free, so one plaza alone proves nothing there.
-    const isMidTrip = first.at > PLAZA_LINK_METRES && last.at < track.length - PLAZA_LINK_METRES;
-    const isOnlyAnEnd = !hasTwoEnds && isMidTrip && hasGates && isEndPlaza(system, first.subject.plaza);
-    if (!isRealPair && !(sure.length && isNearMotorway && !isOnlyAnEnd)) return [];
+    const evidence = weighGroup(group, system, hasGates, track);
+    if (evidence === 'none') return [];
 
     const endAt = (end: BoothHit, otherEnd: BoothHit, side: -1 | 1) => {
       const plaza = plazaFacing(system, group, end, otherEnd);
@@ -78,7 +92,9 @@ export function findBoothTickets(
           ? track.motorwayShare(end.at - RAMP_METRES, end.at)
           : track.motorwayShare(end.at, end.at + RAMP_METRES);
       // Through traffic passes close by some plazas: if the motorway goes on, the real end was missed.
-      return isRealPair && (hasGates || isEndPlaza(system, plaza) || beyond < 0.99) ? plaza : undefined;
+      return evidence === 'pair' && (hasGates || isEndPlaza(system, plaza) || beyond < 0.99)
+        ? plaza
+        : undefined;
     };
     const position = system.plazas.find(({ id }) => id === last.subject.plaza)?.position;
     const ticket = {

@@ -200,6 +200,11 @@ describe('a motorway with no gates', () => {
     expect([billOf(toMiddle(-1)), billOf(toMiddle(41))]).toEqual([[['N0>N1', 90]], [['N3>N2', 80]]]);
   });
 
+  test('is unknown, and not free, when the steps do not say motorway', () => {
+    const amounts = billOf([road(80)([-3, 30], [43, 30])]).map(([, lira]) => lira);
+    expect(new Set(amounts)).toEqual(new Set([null]));
+  });
+
   test('is unknown when only one plaza is seen', () => {
     expect(
       billOf([street([-3, 30], [-1, 30]), motorway([-1, 30], [12, 30]), street([12, 30], [12, 50])]),

@@ -28,7 +28,7 @@ export function PanelBody({ estimate, chosen, showsCards, onCompare, onRetry, on
   const { from, to, isAtlasChosen } = useTrip();
   const names = { from: from?.label ?? '', to: to?.label ?? '', vehicle: useVehicleInUse().name };
   const { share, status } = useShare(shareText(names, chosen, estimate));
-  const { routes, fuelType, isPartial, source } = estimate;
+  const { routes, fuelType, isPartial, metBarredCrossing } = estimate;
 
   return (
     <Stack $gap="lg" $padX="lg" $padY="lg">
@@ -46,9 +46,7 @@ export function PanelBody({ estimate, chosen, showsCards, onCompare, onRetry, on
       ) : (
         routeWarnings(chosen).map(warning => <Warning key={warning} text={warning} />)
       )}
-      {chosen.isBarred && source === 'radar' && (
-        <Button label={t('home.useAtlas')} onPress={() => chooseAtlas(true)} />
-      )}
+      {metBarredCrossing && <Button label={t('home.useAtlas')} onPress={() => chooseAtlas(true)} />}
       <Breakdown route={chosen} estimate={estimate} />
       <Stack $gap="sm">
         {!showsCards && routes.length > 1 && (
