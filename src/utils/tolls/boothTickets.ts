@@ -45,8 +45,9 @@ function weighGroup(
   const [first, last] = [group[0], group[group.length - 1]];
   const sureCount = group.filter(isSurelyPassed).length;
   const hasTwoEnds = last.at - first.at > SAME_PLACE_METRES && first.subject.plaza !== last.subject.plaza;
-  if (hasTwoEnds && (sureCount > 1 || (!hasGates && track.motorwayShare(first.at, last.at) > 0.5)))
+  if (hasTwoEnds && (sureCount > 1 || (!hasGates && track.motorwayShare(first.at, last.at) > 0.5))) {
     return 'pair';
+  }
   if (!sureCount) return 'none';
   if (!hasGates) return 'untraced';
 

@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 import { densified, shaken, thinned } from '../../../testing/distortLine';
+import { lineThrough, sectionsFrom } from '../../../testing/gateRoute';
 import { radarRoute } from '../../../testing/radarReplies';
 import { seededRandom } from '../../../testing/seededRandom';
 import { at, toyMap } from '../../../testing/toyRoads';
 import { readRoute } from '../radar/readRoute';
+import { loadTollMap } from '../tables/loadTollMap';
 import { priceCharges } from './priceCharges';
 
 const road =
@@ -295,4 +297,18 @@ describe("another map's version of a route", () => {
       }),
     );
   });
+});
+
+test('a plaza that through traffic passes is no proof of entering there', () => {
+  const map = loadTollMap();
+  const [section] = sectionsFrom(map, 'kmo-kurtkoy-akyazi', 'adapazari-1', 'karasu');
+  const [, ...fromPlaza] = lineThrough(map, [section]);
+  const { charges } = readRoute(
+    radarRoute([
+      { line: fromPlaza.slice(0, -1), kmh: 115 },
+      { line: fromPlaza.slice(-2), kmh: 40 },
+    ]),
+    map,
+  );
+  expect(charges).toMatchObject([{ entry: undefined, exit: 'karasu' }]);
 });

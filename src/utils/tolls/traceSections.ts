@@ -20,10 +20,13 @@ const ODOMETER_ERROR = 0.03;
 // The loop ramps where two branches meet add up to this, with no plaza passed.
 const JUNCTION_METRES = 3000;
 const INTERCHANGE_SLACK_METRES = 500;
+// With another road closer to a plaza than this, no map is exact enough to tell which was driven.
+const MIN_SURE_METRES = 5;
 /** The longest link road between a motorway and one of its plazas. */
 export const PLAZA_LINK_METRES = 12_000;
 
-export const isSurelyPassed = ({ gap, subject }: Hit<BoothLandmark>): boolean => gap <= subject.sureWithin;
+export const isSurelyPassed = ({ gap, subject }: Hit<BoothLandmark>): boolean =>
+  subject.sureWithin >= MIN_SURE_METRES && gap <= subject.sureWithin;
 
 function sectionsBetween(sections: Section[], from: Section, to: Section): Section[] | undefined {
   if (leadsInto(from, to)) return [];
