@@ -1,9 +1,13 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { useGarage } from '../src/hooks/saved/useGarage';
 import { usePreferences } from '../src/hooks/saved/usePreferences';
 import { useStorageNotice } from '../src/hooks/saved/useStorageNotice';
 import { useTrip } from '../src/hooks/trip/useTrip';
+import { useTablesStore } from '../src/hooks/useTables';
 import { App } from '../src/views/App';
+
+// A first run also compiles each screen that it opens.
+configure({ asyncUtilTimeout: 20_000 });
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
@@ -11,10 +15,13 @@ export const press = async (name, role = 'button') =>
 /** Starts the phone app as after a restart: only what is in storage is left. */
 export async function renderApp() {
   if (screen.isDetached === undefined) screen.unmount();
-  for (const store of [useGarage, usePreferences, useStorageNotice, useTrip]) {
+  for (const store of [useGarage, usePreferences, useStorageNotice, useTrip, useTablesStore]) {
     store.setState(store.getInitialState(), true);
   }
   render(<App />);
-  // The tables load a frame after the first screen.
-  await act(() => new Promise(resolve => setTimeout(resolve, 50)));
+  await act(async () => {
+    while (!useTablesStore.getState().tables || !useGarage.getState().isLoaded) {
+      await new Promise(resolve => setTimeout(resolve, 10));
+    }
+  });
 }
