@@ -51,6 +51,8 @@ export interface PricedRoute extends RouteCost {
   trade?: { money: Kurus; minutes: number; certainty: 'exact' | 'atLeast' | 'unknown' };
   /** The biggest town that no other offered route passes. */
   viaTown?: string;
+  /** The year of the oldest tariff used, if tolls have had a January to rise since. */
+  oldTariffYear?: number;
 }
 
 export interface Estimate {
@@ -59,8 +61,6 @@ export interface Estimate {
   fuelType: FuelType;
   price: UnitPrice;
   arePricesStale: boolean;
-  /** The year of the oldest tariff used, if tolls have had a January to rise since. */
-  oldTariffYear?: number;
   source: RouteSource;
   isPartial: boolean;
   /** The router went over a crossing that is closed to the vehicle, and so may have missed its best way. */

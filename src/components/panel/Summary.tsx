@@ -31,8 +31,11 @@ interface Props {
   children?: ReactNode;
 }
 
-function cautionsOf({ isBarred, isComplete, doubt, lines }: PricedRoute, estimate: Estimate): string[] {
-  const isOutdated = estimate.arePricesStale || (!!estimate.oldTariffYear && lines.length > 0);
+function cautionsOf(
+  { isBarred, isComplete, doubt, oldTariffYear }: PricedRoute,
+  estimate: Estimate,
+): string[] {
+  const isOutdated = estimate.arePricesStale || !!oldTariffYear;
   return [
     isBarred && t('charge.note.barred'),
     !isComplete && t('panel.caution.incomplete'),

@@ -130,12 +130,11 @@ describe('unit price', () => {
   });
 });
 
-test('a tariff from before this year is flagged', () => {
-  const routes = [route({ charges: [ticket('a', 'b')] })];
-  expect(['2026-12-31', '2027-01-01'].map(today => estimate(routes, { today }).oldTariffYear)).toEqual([
-    undefined,
-    2026,
-  ]);
+test('a tariff from before this year is flagged, on the routes that use it', () => {
+  const routes = [route({ minutes: 200, charges: [ticket('a', 'b')] }), route()];
+  const yearsOn = today => estimate(routes, { today }).routes.map(({ oldTariffYear }) => oldTariffYear);
+  expect(yearsOn('2026-12-31')).toEqual([undefined, undefined]);
+  expect(yearsOn('2027-01-01')).toEqual([2026, undefined]);
 });
 
 describe('comparison', () => {

@@ -27,6 +27,11 @@ export const dayOf = (time: Date): string => moment(time).format('YYYY-MM-DD');
 
 const yearOf = (date: string) => Number(date.slice(0, 4));
 
+function oldTariffYearOf({ lines }: RouteCost, today: string): number | undefined {
+  const oldest = Math.min(...lines.map(({ validFrom = today }) => yearOf(validFrom)));
+  return oldest < yearOf(today) ? oldest : undefined;
+}
+
 export function estimateTrip(
   { source, routes: found, overlap, isPartial = false }: RouteSet,
   { origin, vehicle, options, ownPrices, today }: EstimateInput,
@@ -43,19 +48,13 @@ export function estimateTrip(
     costs,
     (a: RouteCost, b: RouteCost) => overlap[costs.indexOf(a)][costs.indexOf(b)],
   );
-  const oldestYear = Math.min(
-    ...routes.flatMap(({ lines }) =>
-      lines.flatMap(({ validFrom }) => (validFrom ? [yearOf(validFrom)] : [])),
-    ),
-  );
   return {
-    routes,
+    routes: routes.map(route => ({ ...route, oldTariffYear: oldTariffYearOf(route, today) })),
     source,
     isPartial,
     metBarredCrossing: costs.some(({ isBarred }) => isBarred),
     fuelType: vehicle.fuelType,
     price,
     arePricesStale: moment(today).diff(price.date, 'days') > FRESH_DAYS,
-    oldTariffYear: oldestYear < yearOf(today) ? oldestYear : undefined,
   };
 }

@@ -59,15 +59,11 @@ export function billRows(route: PricedRoute, { fuelType, price }: Estimate): Bil
 }
 
 /** What an estimate leaves out, or may have wrong. */
-export function estimateNotices(
-  { source, oldTariffYear, metBarredCrossing }: Estimate,
-  routes: PricedRoute[],
-): string[] {
+export function estimateNotices({ source, metBarredCrossing }: Estimate, routes: PricedRoute[]): string[] {
+  const oldYears = routes.flatMap(({ oldTariffYear }) => oldTariffYear ?? []);
   const percent = Math.round(100 * Math.max(...routes.map(({ facts }) => facts.congestedShare)));
   return [
-    oldTariffYear &&
-      routes.some(({ lines }) => lines.length) &&
-      t('notice.oldTariff', { year: oldTariffYear }),
+    oldYears.length > 0 && t('notice.oldTariff', { year: Math.min(...oldYears) }),
     metBarredCrossing && routes.every(({ isBarred }) => !isBarred) && t('notice.barredLeftOut'),
     percent ? t('notice.jammed', { percent }) : t(`notice.${source}`),
     routes.some(({ facts }) => facts.seaKm > 0) && t('notice.ferryWait'),
