@@ -1,7 +1,7 @@
 import type { LngLat } from '../src/types/geo';
 import type { TollMap } from '../src/types/tollMap';
 import type { Section } from '../src/types/tolls';
-import { leadsInto } from '../src/utils/tolls/tollMap';
+import { leadsInto, plazaOf } from '../src/utils/tolls/tollMap';
 import { moved } from './distortLine';
 
 const RUN_UP_METRES = 20;
@@ -27,9 +27,8 @@ export function sectionsFrom(map: TollMap, system: string, from: string, to: str
 /** A line from near the entry plaza, through each gate, to near the exit plaza, made from the shipped tables alone. */
 export function lineThrough(map: TollMap, sections: Section[]): LngLat[] {
   const [first, last] = [sections[0], sections[sections.length - 1]];
-  const plazaOf = (id: string) =>
-    map.systems.get(first.system)?.plazas.find(plaza => plaza.id === id)?.position as LngLat;
-  const [entry, exit] = [plazaOf(first.entries[0]), plazaOf(last.exits[0])];
+  const positionOf = (id: string) => plazaOf(map.systems.get(first.system), id)?.position as LngLat;
+  const [entry, exit] = [positionOf(first.entries[0]), positionOf(last.exits[0])];
   const gates = sections.flatMap(section => section.gates);
   return [
     moved(entry, -TOWN_METRES, gates[0][2] + 45),

@@ -2,6 +2,7 @@ import type { ChargeLine } from '../../src/types/estimate';
 import type { LngLat } from '../../src/types/geo';
 import { metresBetween } from '../../src/utils/geo/distance';
 import { nearestOnSegment } from '../../src/utils/geo/segment';
+import { plazaOf } from '../../src/utils/tolls/tollMap';
 import { seededRandom } from '../../testing/seededRandom';
 import { growPathTree, weighArcs } from '../roads/pathTree';
 import { type Arc, isCarriageway, lineOf, nearestStreetNode, nodes } from '../roads/roadGraph';
@@ -30,7 +31,7 @@ const isUnknown = (line: ChargeLine) => line.amount === null && line.unknownReas
 function passesBothPlazas({ id }: ChargeLine, line: LngLat[]): boolean {
   return id.split('>').every(end => {
     const [system, plaza] = end.split(':');
-    const position = tables.tollMap.systems.get(system)?.plazas.find(other => other.id === plaza)?.position;
+    const position = plazaOf(tables.tollMap.systems.get(system), plaza)?.position;
     return (
       !!position &&
       line.some(

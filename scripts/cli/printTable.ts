@@ -1,6 +1,6 @@
 import type { Estimate, PricedRoute } from '../../src/types/estimate';
 import type { Place } from '../../src/types/places';
-import { billRows, estimateNotices, fuelLabel } from '../../src/utils/i18n/describeBill';
+import { billRows, closingLines, fuelLabel } from '../../src/utils/i18n/describeBill';
 import {
   routeName,
   routeWarnings,
@@ -59,9 +59,6 @@ export function printTable(from: Place, to: Place, estimate: Estimate): string {
     ...comparison,
     ...routes.flatMap(breakdownOf),
     '',
-    ...(estimate.isPartial ? [t('notice.partial')] : []),
-    ...(estimate.arePricesStale ? [`${t('price.stale')}.`] : []),
-    ...estimateNotices(estimate, routes),
-    t('disclaimer'),
+    ...closingLines(estimate, routes),
   ].join('\n');
 }

@@ -2,6 +2,7 @@ import tariffs from '../../data/tariffs.json';
 import type { LngLat } from '../../src/types/geo';
 import type { Booth, LinkRoad, Section, TollSystem } from '../../src/types/tolls';
 import { metresBetween } from '../../src/utils/geo/distance';
+import { plazaOf } from '../../src/utils/tolls/tollMap';
 import type { Arc } from '../roads/roadGraph';
 import { degreesApart, roadsNear } from '../roads/segmentIndex';
 import { writeTable } from '../writeTable';
@@ -39,8 +40,7 @@ function spanBetweenRamps({ accesses }: Carriageway, start: number, end: number)
 
 function sectionsAlong(system: TollSystem, interchanges: Interchange[], isReversed: boolean): Section[] {
   const stops = isReversed ? [...interchanges].reverse() : interchanges;
-  const positionOf = ({ id, at }: Interchange) =>
-    (at ?? system.plazas.find(plaza => plaza.id === id)?.position) as LngLat;
+  const positionOf = ({ id, at }: Interchange) => (at ?? plazaOf(system, id)?.position) as LngLat;
   const plazasOf = (stop: Interchange, isOnward: boolean) =>
     (isOnward && stop.onwardPlazas) || stop.plazas || [stop.id];
   const carriageway = carriagewayBetween(positionOf(stops[0]), positionOf(stops[stops.length - 1]));

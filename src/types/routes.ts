@@ -29,6 +29,12 @@ export type Passage =
   | { kind: 'leave' }
   | Charge;
 
+export interface PlacedPassage {
+  /** Metres along the route. */
+  at: number;
+  passage: Passage;
+}
+
 export interface FoundRoute {
   /** With `seaKm` included. */
   km: number;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { FuelType } from '../../types/fuel';
 import type { Car, Figures, GarageVehicle, VehicleForm } from '../../types/vehicles';
+import { figuresNeededBy } from '../../utils/vehicles/figures';
 import {
   initialVehicleForm,
   suggestedFields,
@@ -29,7 +30,7 @@ export function useVehicleForm(saved?: GarageVehicle, car?: Car) {
     }
   }
 
-  const shownFigures: (keyof Figures)[] = fuelType === 'electric' ? ['kwh100'] : ['cityL100', 'highwayL100'];
+  const shownFigures = figuresNeededBy(fuelType);
   return {
     control,
     fuelType,

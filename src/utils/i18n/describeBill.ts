@@ -69,3 +69,11 @@ export function estimateNotices({ source, metBarredCrossing }: Estimate, routes:
     routes.some(({ facts }) => facts.seaKm > 0) && t('notice.ferryWait'),
   ].filter(notice => typeof notice === 'string');
 }
+
+/** How an estimate ends in plain text, which has no badges or banners to carry its warnings. */
+export const closingLines = (estimate: Estimate, routes: PricedRoute[]): string[] => [
+  ...(estimate.isPartial ? [t('notice.partial')] : []),
+  ...(estimate.arePricesStale ? [`${t('price.stale')}.`] : []),
+  ...estimateNotices(estimate, routes),
+  t('disclaimer'),
+];

@@ -1,7 +1,6 @@
 import type { Estimate, PricedRoute } from '../../types/estimate';
-import { billRows, estimateNotices } from './describeBill';
+import { billRows, closingLines } from './describeBill';
 import { lengthText, routeName, routeWarnings, totalText } from './describeRoute';
-import { t } from './translate';
 
 export function shareText(
   trip: { from: string; to: string; vehicle: string },
@@ -17,9 +16,6 @@ export function shareText(
     ),
     '',
     ...routeWarnings(route),
-    ...(estimate.isPartial ? [t('notice.partial')] : []),
-    ...(estimate.arePricesStale ? [`${t('price.stale')}.`] : []),
-    ...estimateNotices(estimate, [route]),
-    t('disclaimer'),
+    ...closingLines(estimate, [route]),
   ].join('\n');
 }

@@ -42,7 +42,10 @@ export async function findRadarRoutes(
       settings,
       '/v1/route/directions',
       {
-        ...{ locations, mode: 'car', units: 'metric', geometry: 'polyline6' },
+        locations,
+        mode: 'car',
+        units: 'metric',
+        geometry: 'polyline6',
         ...(!avoid.includes('tolls') && { alternatives: 'true' }),
         ...(avoid.length > 0 && { avoid: avoid.join(',') }),
       },

@@ -32,7 +32,9 @@ export async function searchAddresses(
   gazetteer: Gazetteer,
 ): Promise<Outcome<Place[], TripFailure>> {
   const parameters = {
-    ...{ query, layers: 'fine,coarse', countryCode: 'TR' },
+    query,
+    layers: 'fine,coarse',
+    countryCode: 'TR',
     ...(near && { near: `${near.lat.toFixed(NEAR_DECIMALS)},${near.lng.toFixed(NEAR_DECIMALS)}` }),
   };
   const reply = await request(settings, '/v1/search/autocomplete', parameters, cancel);

@@ -1,13 +1,15 @@
 import { type Schema, boolean, number, object, string } from 'yup';
 import type { Quantity } from '../../types/input';
+import type { Figures } from '../../types/vehicles';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { IS_IN_RANGE } from '../text/readQuantity';
+import { figuresNeededBy } from '../vehicles/figures';
 
 const inRange = (quantity: Quantity) => number().required().test(IS_IN_RANGE[quantity]);
 
-const figure = (quantity: 'litres' | 'kwh') =>
+const figure = (name: keyof Figures, quantity: Quantity) =>
   number().when('fuelType', ([fuelType], unused) =>
-    (fuelType === 'electric') === (quantity === 'kwh') ? inRange(quantity) : unused,
+    figuresNeededBy(fuelType).includes(name) ? inRange(quantity) : unused,
   );
 
 /** By the part of a key before its slash. */
@@ -19,9 +21,9 @@ export const RECORD_SCHEMAS: Record<string, Schema | undefined> = {
     catalogueId: string(),
     fuelType: string().oneOf(FUEL_TYPES).required(),
     tollClass: inRange('tollClass'),
-    cityL100: figure('litres'),
-    highwayL100: figure('litres'),
-    kwh100: figure('kwh'),
+    cityL100: figure('cityL100', 'litres'),
+    highwayL100: figure('highwayL100', 'litres'),
+    kwh100: figure('kwh100', 'kwh'),
   }).required(),
   'default-vehicle': string().required(),
   options: object({

@@ -1,8 +1,9 @@
 import type { Hit } from '../../types/geo';
-import type { Passage } from '../../types/routes';
+import type { PlacedPassage } from '../../types/routes';
 import type { BoothLandmark, TollMap } from '../../types/tollMap';
 import type { TollSystem } from '../../types/tolls';
 import type { StepTrack } from '../routes/stepTrack';
+import { plazaOf } from './tollMap';
 import { type Drive, PLAZA_LINK_METRES, isSurelyPassed } from './traceSections';
 
 type BoothHit = Hit<BoothLandmark>;
@@ -66,13 +67,12 @@ export function findBoothTickets(
   drives: Drive[],
   track: StepTrack,
   { systems, sections }: TollMap,
-): { at: number; passage: Passage }[] {
+): PlacedPassage[] {
   const isPartOfDrive = ({ at, subject }: BoothHit) =>
     drives.some(({ system, span }) => {
       const margin = 2 * PLAZA_LINK_METRES;
       // Mecidiye is one plaza for two systems.
-      const isSameSystem =
-        system === subject.system || systems.get(system)?.plazas.some(({ id }) => id === subject.plaza);
+      const isSameSystem = system === subject.system || plazaOf(systems.get(system), subject.plaza);
       return isSameSystem && at > span[0] - margin && at < span[1] + margin;
     });
 
@@ -97,7 +97,7 @@ export function findBoothTickets(
         ? plaza
         : undefined;
     };
-    const position = system.plazas.find(({ id }) => id === last.subject.plaza)?.position;
+    const position = plazaOf(system, last.subject.plaza)?.position;
     const ticket = {
       system: system.id,
       entry: endAt(first, last, -1),

@@ -1,5 +1,5 @@
 import type { Hit, LngLat } from '../../types/geo';
-import type { Passage, Step } from '../../types/routes';
+import type { Passage, PlacedPassage, Step } from '../../types/routes';
 import type { Landmark, TollMap } from '../../types/tollMap';
 import { findFerries } from '../ferries/findFerries';
 import { scanLine } from '../geo/scanLine';
@@ -32,7 +32,7 @@ export function findPassages(
     map.sections,
   );
 
-  const found: { at: number; passage: Passage }[] = [
+  const found: PlacedPassage[] = [
     ...drives.flatMap(drive => drive.passages),
     ...findBoothTickets(booths, drives, track, map),
     ...sailings.map(({ span, charge }) => ({ at: span[0], passage: charge })),

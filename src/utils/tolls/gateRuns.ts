@@ -26,7 +26,9 @@ export function findGateRuns(hits: Hit<GateLandmark>[], track: StepTrack, gatesN
       run.last = hit;
       run.gatesCrossed++;
     } else {
-      latest.set(road, runs[runs.push({ road, first: hit, last: hit, gatesCrossed: 1 }) - 1]);
+      const started = { road, first: hit, last: hit, gatesCrossed: 1 };
+      runs.push(started);
+      latest.set(road, started);
     }
   }
   return runs.filter(

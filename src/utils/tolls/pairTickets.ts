@@ -1,7 +1,7 @@
 import type { Charge, Passage, TicketCharge } from '../../types/routes';
 import type { TollMap } from '../../types/tollMap';
 import type { Section } from '../../types/tolls';
-import { leadsInto } from './tollMap';
+import { leadsInto, plazaOf } from './tollMap';
 
 /** The plaza used at one end of a ticket, looking back (side -1) or ahead (side 1) from its section. */
 function plazaBeside(passages: Passage[], index: number, side: -1 | 1, section: Section): string | undefined {
@@ -28,10 +28,7 @@ export function pairTickets(passages: Passage[], { sections, systems }: TollMap)
     const { ticket, section, index, isExitUntraced } = open;
     const [lng, lat] = section.gates[section.gates.length - 1];
     ticket.exit = isExitUntraced ? undefined : plazaBeside(passages, index, 1, section);
-    ticket.position = systems.get(section.system)?.plazas.find(({ id }) => id === ticket.exit)?.position ?? [
-      lng,
-      lat,
-    ];
+    ticket.position = plazaOf(systems.get(section.system), ticket.exit)?.position ?? [lng, lat];
     open = undefined;
   }
 

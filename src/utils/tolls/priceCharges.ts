@@ -5,6 +5,7 @@ import type { Crossing, TollClass, TollSystem } from '../../types/tolls';
 import { priceFerry } from '../ferries/priceFerry';
 import { fareFor, nightFareFor } from '../money/fares';
 import { toKurus } from '../money/kurus';
+import { plazaOf } from './tollMap';
 
 export function ticketFare(
   system: TollSystem,
@@ -21,7 +22,13 @@ function priceCrossing(crossing: Crossing, tollClass: TollClass): ChargeLine {
   const { kind, id, name, shortName, validFrom, position } = crossing;
   const amount = fareFor(crossing.fares, tollClass);
   return {
-    ...{ kind, id, name, shortName, validFrom, position, amount },
+    kind,
+    id,
+    name,
+    shortName,
+    validFrom,
+    position,
+    amount,
     unknownReason: amount === null ? 'noFareForClass' : undefined,
     notes: crossing.openTo.includes(tollClass) ? [] : ['barred'],
     night: nightFareFor(crossing.night, tollClass),
@@ -35,7 +42,7 @@ function priceTicket(
   map: TollMap,
 ): ChargeLine[] {
   const system = map.systems.get(systemId) as TollSystem;
-  const [from, to] = [entry, exit].map(id => system.plazas.find(plaza => plaza.id === id)?.name);
+  const [from, to] = [entry, exit].map(id => plazaOf(system, id)?.name);
   const id = `${system.id}:${entry ?? '?'}>${system.id}:${exit ?? '?'}`;
   const line = {
     kind: 'highway',

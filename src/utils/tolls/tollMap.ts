@@ -1,12 +1,15 @@
 import type { FerryLine } from '../../types/ferries';
 import type { Marker } from '../../types/geo';
-import type { Crossing, Gate, GateTable, Section, TollSystem } from '../../types/tolls';
+import type { Crossing, Gate, GateTable, Plaza, Section, TollSystem } from '../../types/tolls';
 import type { Landmark, TollMap } from '../../types/tollMap';
 import { terminalMarkers } from '../ferries/findFerries';
 import { buildMarkerGrid } from '../geo/markerGrid';
 
 // Every crossing's position is in mid-water, where there is no other road.
 const CROSSING_REACH = 300;
+
+export const plazaOf = (system: TollSystem | undefined, id: string | undefined): Plaza | undefined =>
+  system?.plazas.find(plaza => plaza.id === id);
 
 const gateMarker = ([lng, lat, bearing, reach]: Gate, subject: Landmark): Marker<Landmark> => ({
   subject,
@@ -30,7 +33,7 @@ export function buildTollMap(
       gates.map((gate, index) => gateMarker(gate, { kind: 'linkGate', road, index })),
     ),
     ...table.booths.flatMap(([system, plaza, reach, sureWithin]): Marker<Landmark>[] => {
-      const position = systemsById.get(system)?.plazas.find(({ id }) => id === plaza)?.position;
+      const position = plazaOf(systemsById.get(system), plaza)?.position;
       return position ? [{ subject: { kind: 'booth', system, plaza, sureWithin }, position, reach }] : [];
     }),
     ...crossings.map(({ id, position }): Marker<Landmark> => ({

@@ -1,5 +1,5 @@
 import type { Hit } from '../../types/geo';
-import type { Passage } from '../../types/routes';
+import type { PlacedPassage } from '../../types/routes';
 import type { BoothLandmark } from '../../types/tollMap';
 import type { Section } from '../../types/tolls';
 import type { Span, StepTrack } from '../routes/stepTrack';
@@ -10,7 +10,7 @@ import { leadsInto } from './tollMap';
 export interface Drive {
   system: string;
   span: Span;
-  passages: { at: number; passage: Passage }[];
+  passages: PlacedPassage[];
 }
 
 const MAX_MISSED_SECTIONS = 3;

@@ -14,6 +14,10 @@ const NEDC_FACTOR = 1.22;
 // LPG holds about a quarter less energy a litre than petrol.
 const LPG_FACTOR = 1.3;
 
+/** The figures that a vehicle on this fuel must have. */
+export const figuresNeededBy = (fuelType: FuelType): (keyof Figures)[] =>
+  fuelType === 'electric' ? ['kwh100'] : ['cityL100', 'highwayL100'];
+
 export const officialFigures = ({ cityL100, highwayL100, mixedL100, kwh100 }: CarRow): Figures => ({
   cityL100: cityL100 ?? mixedL100,
   highwayL100: highwayL100 ?? mixedL100,

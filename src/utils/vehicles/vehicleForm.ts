@@ -1,5 +1,6 @@
 import { type ObjectSchema, mixed, object, string } from 'yup';
 import type { FuelType } from '../../types/fuel';
+import type { Quantity } from '../../types/input';
 import type { TollClass } from '../../types/tolls';
 import type { Car, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
 import { FUEL_TYPES } from '../fuel/unitPrice';
@@ -7,27 +8,27 @@ import { formatTyped } from '../i18n/format';
 import { quantityField } from '../text/quantityField';
 import { readNumber } from '../text/readNumber';
 import { TOLL_CLASSES } from '../tolls/tollClasses';
-import { suggestedFigures } from './figures';
+import { figuresNeededBy, suggestedFigures } from './figures';
 
 type FigureName = keyof Figures;
 
 const MAX_NICKNAME_LENGTH = 60;
 const FIGURE_NAMES: FigureName[] = ['cityL100', 'highwayL100', 'kwh100'];
 
-const figureField = (quantity: 'litres' | 'kwh') =>
+const figureField = (name: FigureName, quantity: Quantity) =>
   string()
     .defined()
     .when('fuelType', ([fuelType], hidden) =>
-      (fuelType === 'electric') === (quantity === 'kwh') ? quantityField(quantity) : hidden,
+      figuresNeededBy(fuelType).includes(name) ? quantityField(quantity) : hidden,
     );
 
 export const vehicleFormSchema: ObjectSchema<VehicleForm> = object({
   nickname: string().trim().required('nicknameBlank').max(MAX_NICKNAME_LENGTH, 'nicknameLong'),
   fuelType: mixed<FuelType>().oneOf(FUEL_TYPES).required(),
   tollClass: mixed<TollClass>().oneOf(TOLL_CLASSES).required(),
-  cityL100: figureField('litres'),
-  highwayL100: figureField('litres'),
-  kwh100: figureField('kwh'),
+  cityL100: figureField('cityL100', 'litres'),
+  highwayL100: figureField('highwayL100', 'litres'),
+  kwh100: figureField('kwh100', 'kwh'),
 });
 
 const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
