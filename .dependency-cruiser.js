@@ -12,10 +12,10 @@ module.exports = {
     only('theme', ['^src/types/']),
     only('utils', ['^src/types/', '^data/']),
     only('hooks', ['^src/(utils|theme|types)/']),
-    only('components', ['^src/(theme|types)/', '^src/utils/(money|text|i18n)/']),
+    only('components', ['^src/(theme|types)/', '^src/utils/(money|text|i18n|presenters)/']),
     only('views', [
       '^src/(components|hooks|theme|types)/',
-      '^src/utils/(?!radar/|storage/)',
+      '^src/utils/(?!radar/|storage/|device/)',
       '^package.json$',
     ]),
     {
@@ -28,7 +28,19 @@ module.exports = {
       name: 'no-react-in-utils',
       severity: 'error',
       from: { path: '^src/utils/' },
-      to: { path: '^node_modules/(@types/)?(react|react-dom|react-native|zustand|styled-components)/' },
+      to: { path: '^node_modules/(@types/)?(react|react-dom|zustand|styled-components)/' },
+    },
+    {
+      name: 'only-device-calls-the-phone',
+      severity: 'error',
+      from: { path: '^src/utils/(?!device/)' },
+      to: { path: '^node_modules/react-native/' },
+    },
+    {
+      name: 'cli-takes-only-rules',
+      severity: 'error',
+      from: { path: '^cli/' },
+      to: { path: '^(scripts|testing|src/(?!types/|utils/(?!storage/|device/)))' },
     },
     {
       name: 'no-state-in-components',

@@ -21,7 +21,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,scripts}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,cli}/**/*.test.ts'],
       setupFiles: ['<rootDir>/testing/setUp.js'],
     },
     {

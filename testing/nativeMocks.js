@@ -9,7 +9,7 @@ jest.mock('@maplibre/maplibre-react-native', () => ({
   Camera: 'Camera',
   GeoJSONSource: 'GeoJSONSource',
   Layer: 'Layer',
-  Marker: 'Marker',
+  Checkpoint: 'Checkpoint',
   LocationManager: { requestPermissions: jest.fn(), addListener: jest.fn(), removeListener: jest.fn() },
 }));
 

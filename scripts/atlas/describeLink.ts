@@ -2,7 +2,7 @@ import type { Link } from '../../src/types/atlas';
 import type { LngLat } from '../../src/types/geo';
 import type { Passage } from '../../src/types/routes';
 import type { TollMap } from '../../src/types/tollMap';
-import { buildMarkerGrid } from '../../src/utils/geo/markerGrid';
+import { buildCheckpointGrid } from '../../src/utils/geo/checkpointGrid';
 import { scanLine } from '../../src/utils/geo/scanLine';
 import { sharesOf } from '../../src/utils/routes/roadKinds';
 import { findPassages } from '../../src/utils/tolls/findPassages';
@@ -25,7 +25,7 @@ const MAX_DRAWING_POINTS = 40;
 
 /** Gives a function that measures a path for the atlas. `numberOf` gives a place that it is drawn through a number. */
 export function linkDescriber(map: TollMap, roadside: NamedPlace[], numberOf: (place: NamedPlace) => number) {
-  const grid = buildMarkerGrid(
+  const grid = buildCheckpointGrid(
     roadside.map(place => ({ subject: place, position: place.position, reach: ROADSIDE_METRES })),
   );
   // Other plazas follow from the sections driven.

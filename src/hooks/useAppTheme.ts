@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { type Theme, themeFor } from '../theme/theme';
-import { useTextScales } from './platform/useTextScales';
+import { useTextScales } from './useTextScales';
 
 export function useAppTheme(): Theme {
   const isDark = useColorScheme() === 'dark';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { sendText } from './platform/sendText';
+import { sendText } from '../utils/device/sendText';
 
 /** `status` is that of the last attempt to share this same text. */
 export function useShare(text: string) {

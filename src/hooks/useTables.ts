@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 import type { Tables } from '../types/tables';
-import { rehearseTrip } from './trip/rehearseTrip';
+import { rehearseTrip } from '../utils/trip/rehearseTrip';
 
 export const useTablesStore = create<{ tables?: Tables; hasFailed: boolean }>(() => ({ hasFailed: false }));
 

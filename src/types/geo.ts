@@ -3,7 +3,7 @@ export type LngLat = [lng: number, lat: number];
 export type Bounds = [west: number, south: number, east: number, north: number];
 
 /** A circle that a line can touch or, with a bearing, a gate that it must cross in that direction. */
-export interface Marker<Subject> {
+export interface Checkpoint<Subject> {
   subject: Subject;
   position: LngLat;
   reach: number;
@@ -14,12 +14,12 @@ export interface Hit<Subject> {
   subject: Subject;
   /** Metres along the line. */
   at: number;
-  /** Metres between the line and the marker. */
+  /** Metres between the line and the checkpoint. */
   gap: number;
 }
 
-export interface MarkerGrid<Subject> {
+export interface CheckpointGrid<Subject> {
   /** For each cell, its place in `buckets`. 0 is the empty bucket. */
   cells: Uint16Array;
-  buckets: Marker<Subject>[][];
+  buckets: Checkpoint<Subject>[][];
 }

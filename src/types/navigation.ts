@@ -5,6 +5,6 @@ export type Screens = {
   PlaceSearch: { end: TripEnd };
   TripOptions: undefined;
   VehiclePicker: { tab?: 'garage' | 'catalogue' };
-  VehicleForm: { vehicleId?: string; carId?: string };
+  VehicleForm: { vehicleId?: string; catalogueId?: string };
   About: undefined;
 };

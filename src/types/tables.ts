@@ -2,7 +2,7 @@ import type { Atlas } from './atlas';
 import type { FuelPriceTable } from './fuel';
 import type { Gazetteer } from './places';
 import type { TollMap } from './tollMap';
-import type { Car } from './vehicles';
+import type { CatalogueModel } from './vehicles';
 
 /** Everything in data/, indexed. */
 export interface Tables {
@@ -10,7 +10,7 @@ export interface Tables {
   tollMap: TollMap;
   atlas: Atlas;
   fuelPrices: FuelPriceTable;
-  cars: Car[];
+  cars: CatalogueModel[];
   /** The shores of all land round Turkey as encoded rings, which only the built-in map decodes. */
   land: string[][];
 }

@@ -1,5 +1,5 @@
 import type { FerryLine } from './ferries';
-import type { MarkerGrid } from './geo';
+import type { CheckpointGrid } from './geo';
 import type { Crossing, LinkRoad, Section, TollSystem } from './tolls';
 
 /** `road` is a place in `sections` or `linkRoads`, and `index` a place in that road's gates. */
@@ -31,5 +31,5 @@ export interface TollMap {
   ferries: FerryLine[];
   sections: Section[];
   linkRoads: LinkRoad[];
-  grid: MarkerGrid<Landmark>;
+  grid: CheckpointGrid<Landmark>;
 }

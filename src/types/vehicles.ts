@@ -17,7 +17,7 @@ export interface Figures {
   kwh100?: number;
 }
 
-export interface CarRow extends Figures {
+export interface CatalogueRow extends Figures {
   make: string;
   model: string;
   year: number;
@@ -28,7 +28,7 @@ export interface CarRow extends Figures {
   tollClass: TollClass;
 }
 
-export interface Car extends CarRow {
+export interface CatalogueModel extends CatalogueRow {
   id: string;
   /** Folded for search, each word after a space. */
   words: string;

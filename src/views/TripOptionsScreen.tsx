@@ -12,7 +12,7 @@ import { useVehicleInUse } from '../hooks/saved/useVehicleInUse';
 import { useTrip } from '../hooks/trip/useTrip';
 import { useTables } from '../hooks/useTables';
 import { listedPrice, soldFuelOf } from '../utils/fuel/unitPrice';
-import { priceSourceText, unitOf, unitPriceText } from '../utils/i18n/describeBill';
+import { priceSourceText, unitOf, unitPriceText } from '../utils/presenters/bill';
 import { formatDate } from '../utils/i18n/format';
 import { t } from '../utils/i18n/translate';
 import type { ScreenProps } from './screenProps';

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
 import type { FuelType } from '../../types/fuel';
-import { lengthText, routeName, routeWarnings, totalText, tradeText } from '../../utils/i18n/describeRoute';
+import { lengthText, routeName, routeWarnings, totalText, tradeText } from '../../utils/presenters/route';
 import { t } from '../../utils/i18n/translate';
 import { Choice } from '../base/Choice';
 import { Heading } from '../base/Heading';

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
 import type { PricedRoute } from '../../types/estimate';
-import { routeName, totalText, wayWord } from '../../utils/i18n/describeRoute';
+import { routeName, totalText, wayWord } from '../../utils/presenters/route';
 import { formatDuration, formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { Choice } from '../base/Choice';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
 import type { Estimate, PricedRoute } from '../../types/estimate';
-import { lengthText, routeName } from '../../utils/i18n/describeRoute';
+import { lengthText, routeName } from '../../utils/presenters/route';
 import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { Badge } from '../base/Badge';

@@ -1,7 +1,7 @@
 import styled from 'styled-components/native';
 import { radius, size } from '../../theme/scales';
 import type { GarageVehicle } from '../../types/vehicles';
-import { consumptionText } from '../../utils/i18n/describeVehicle';
+import { consumptionText } from '../../utils/presenters/vehicle';
 import { t } from '../../utils/i18n/translate';
 import { Badge } from '../base/Badge';
 import { Button } from '../base/Button';

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { FuelType } from '../../types/fuel';
-import type { Car, Figures, GarageVehicle, VehicleForm } from '../../types/vehicles';
+import type { CatalogueModel, Figures, GarageVehicle, VehicleForm } from '../../types/vehicles';
 import { figuresNeededBy } from '../../utils/vehicles/figures';
 import {
   initialVehicleForm,
@@ -13,7 +13,7 @@ import {
 } from '../../utils/vehicles/vehicleForm';
 import { saveVehicle } from './useGarage';
 
-export function useVehicleForm(saved?: GarageVehicle, car?: Car) {
+export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
   const { control, formState, getValues, handleSubmit, setValue } = useForm<VehicleForm>({
     resolver: yupResolver(vehicleFormSchema),
     defaultValues: initialVehicleForm(saved, car),

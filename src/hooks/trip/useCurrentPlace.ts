@@ -2,8 +2,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { Place } from '../../types/places';
 import { t } from '../../utils/i18n/translate';
 import { placeAt } from '../../utils/places/locate';
-import type { LocationFailure } from '../platform/locationLimits';
-import { readPosition } from '../platform/readPosition';
+import type { LocationFailure } from '../../utils/device/locationLimits';
+import { readPosition } from '../../utils/device/readPosition';
 import { useTables } from '../useTables';
 
 export function useCurrentPlace(onFound: (place: Place) => void) {

@@ -4,7 +4,7 @@ import type { Place } from '../../types/places';
 import { searchPlaces } from '../../utils/places/searchPlaces';
 import { searchAddresses } from '../../utils/radar/searchAddresses';
 import { radarSettings } from '../../utils/radar/settings';
-import { queryClient } from '../radarAccess';
+import { queryClient } from '../queryClient';
 import { useTables } from '../useTables';
 
 const DEBOUNCE_MS = 300;

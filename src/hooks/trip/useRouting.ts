@@ -6,7 +6,7 @@ import { checkTrip } from '../../utils/places/checkTrip';
 import { findRadarRoutes } from '../../utils/radar/findRadarRoutes';
 import { radarSettings } from '../../utils/radar/settings';
 import { barredCrossings } from '../../utils/tolls/tollClasses';
-import { queryClient } from '../radarAccess';
+import { queryClient } from '../queryClient';
 import { useGarage } from '../saved/useGarage';
 import { usePreferences } from '../saved/usePreferences';
 import { useVehicleInUse } from '../saved/useVehicleInUse';

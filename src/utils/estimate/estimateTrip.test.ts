@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { toyMap } from '../../../testing/toyRoads';
-import { routeName, totalText, tradeText } from '../i18n/describeRoute';
+import { routeName, totalText, tradeText } from '../presenters/route';
 import { DEFAULT_OPTIONS, estimateTrip } from './estimateTrip';
 
 const tables = {

@@ -1,5 +1,5 @@
 import type { FerryLine } from '../../types/ferries';
-import type { Hit, LngLat, Marker } from '../../types/geo';
+import type { Hit, LngLat, Checkpoint } from '../../types/geo';
 import type { FerryCharge } from '../../types/routes';
 import type { TerminalLandmark } from '../../types/tollMap';
 import { metresBetween } from '../geo/distance';
@@ -21,7 +21,7 @@ const TERMINAL_ERROR_SHARE = 0.4;
 
 const widthOf = (line: FerryLine) => metresBetween(line.a.position, line.b.position);
 
-export const terminalMarkers = (lines: FerryLine[]): Marker<TerminalLandmark>[] =>
+export const terminalCheckpoints = (lines: FerryLine[]): Checkpoint<TerminalLandmark>[] =>
   lines.flatMap(line =>
     [line.a, line.b].map(({ position }, side) => ({
       subject: { kind: 'terminal' as const, line, isB: side === 1 },

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { at } from '../../../testing/toyRoads';
-import { buildMarkerGrid } from './markerGrid';
+import { buildCheckpointGrid } from './checkpointGrid';
 import { scanLine } from './scanLine';
 import { nearestOnSegment } from './segment';
 
@@ -8,14 +8,14 @@ const point = fc
   .tuple(fc.integer({ min: 0, max: 80 }), fc.integer({ min: 0, max: 80 }))
   .map(([east, north]) => at(east / 10, north / 10));
 
-test('skipping ahead finds the same markers as measuring every segment', () => {
+test('skipping ahead finds the same checkpoints as measuring every segment', () => {
   fc.assert(
     fc.property(
       fc.array(point, { minLength: 2, maxLength: 12 }),
       fc.array(point, { minLength: 40, maxLength: 40 }),
       (line, positions) => {
         const { hits } = scanLine(
-          buildMarkerGrid(positions.map((position, subject) => ({ subject, position, reach: 250 }))),
+          buildCheckpointGrid(positions.map((position, subject) => ({ subject, position, reach: 250 }))),
           line,
         );
         positions.forEach((position, subject) => {
@@ -33,7 +33,7 @@ test('skipping ahead finds the same markers as measuring every segment', () => {
 });
 
 test('a gate counts only when it is crossed its own way, net of any wobble', () => {
-  const grid = buildMarkerGrid([{ subject: 'gate', position: at(1), reach: 30, bearing: 90 }]);
+  const grid = buildCheckpointGrid([{ subject: 'gate', position: at(1), reach: 30, bearing: 90 }]);
   const wobbly = [0, 1.03, 0.97, 2].map(east => at(east));
   expect(scanLine(grid, wobbly).hits).toHaveLength(1);
   expect(scanLine(grid, [...wobbly].reverse()).hits).toHaveLength(0);

@@ -1,6 +1,6 @@
-import type { Hit, LngLat, Marker, MarkerGrid } from '../../types/geo';
+import type { Hit, LngLat, Checkpoint, CheckpointGrid } from '../../types/geo';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './distance';
-import { LOOK_AHEAD_METRES, markersNear } from './markerGrid';
+import { LOOK_AHEAD_METRES, checkpointsNear } from './checkpointGrid';
 import { nearestOnSegment, pointBetween } from './segment';
 
 interface Touch {
@@ -12,7 +12,7 @@ interface Touch {
 /** A shaky line crosses a gate to and fro, so `forwards` counts the crossings that are not undone. */
 type Pass<Subject> = Hit<Subject> & { lastAt: number; forwards: number };
 
-// Touches of one marker this close together along the line are one pass.
+// Touches of one checkpoint this close together along the line are one pass.
 const SAME_PASS_METRES = 300;
 // Points closer than this add nothing but work: the chord between them is within 1.5 m of a 50 m bend.
 const MIN_STEP_METRES = 24;
@@ -33,15 +33,15 @@ function crossingOfGate(position: LngLat, bearing: number, a: LngLat, b: LngLat)
 
 function passRecorder<Subject>() {
   const passes: Pass<Subject>[] = [];
-  const latest = new Map<Marker<Subject>, Pass<Subject>>();
+  const latest = new Map<Checkpoint<Subject>, Pass<Subject>>();
 
-  function record(marker: Marker<Subject>, touch: Touch, start: number, metres: number) {
+  function record(checkpoint: Checkpoint<Subject>, touch: Touch, start: number, metres: number) {
     const at = start + touch.fraction * metres;
-    let pass = latest.get(marker);
+    let pass = latest.get(checkpoint);
     if (!pass || start - pass.lastAt > SAME_PASS_METRES) {
-      pass = { subject: marker.subject, at, gap: touch.metres, lastAt: at, forwards: 0 };
+      pass = { subject: checkpoint.subject, at, gap: touch.metres, lastAt: at, forwards: 0 };
       passes.push(pass);
-      latest.set(marker, pass);
+      latest.set(checkpoint, pass);
     } else if (touch.metres < pass.gap) {
       pass.at = at;
       pass.gap = touch.metres;
@@ -53,11 +53,11 @@ function passRecorder<Subject>() {
 }
 
 /**
- * Walks the line once and gives its length and each pass of a marker, in travel order. Each look at
- * the grid also tells how far off the nearest marker is, and the walk goes that far before the next.
+ * Walks the line once and gives its length and each pass of a checkpoint, in travel order. Each look at
+ * the grid also tells how far off the nearest checkpoint is, and the walk goes that far before the next.
  */
 export function scanLine<Subject>(
-  grid: MarkerGrid<Subject>,
+  grid: CheckpointGrid<Subject>,
   line: LngLat[],
 ): { hits: Hit<Subject>[]; length: number } {
   const { passes, record } = passRecorder<Subject>();
@@ -65,11 +65,11 @@ export function scanLine<Subject>(
 
   /** Tests a segment of at most LOOK_AHEAD_METRES, and gives the clear way from its start. */
   function look(a: LngLat, b: LngLat, start: number, metres: number, metresPerLng: number): number {
-    const markers = markersNear(grid, a);
+    const checkpoints = checkpointsNear(grid, a);
     let clear = LOOK_AHEAD_METRES;
-    for (let index = 0; index < markers.length; index++) {
-      const marker = markers[index];
-      const { position, bearing, reach } = marker;
+    for (let index = 0; index < checkpoints.length; index++) {
+      const checkpoint = checkpoints[index];
+      const { position, bearing, reach } = checkpoint;
       const east = (position[0] - a[0]) * metresPerLng;
       const north = (position[1] - a[1]) * METRES_PER_DEGREE;
       const gap = sqrt(east * east + north * north) - reach;
@@ -77,7 +77,7 @@ export function scanLine<Subject>(
       if (gap > metres) continue;
       const touch =
         bearing === undefined ? nearestOnSegment(position, a, b) : crossingOfGate(position, bearing, a, b);
-      if (touch && touch.metres <= reach) record(marker, touch, start, metres);
+      if (touch && touch.metres <= reach) record(checkpoint, touch, start, metres);
     }
     return clear;
   }

@@ -6,7 +6,7 @@ import places from '../../../data/places.json';
 import type { AtlasTable } from '../../types/atlas';
 import type { TownRow } from '../../types/places';
 import type { Tables } from '../../types/tables';
-import type { CarRow } from '../../types/vehicles';
+import type { CatalogueRow } from '../../types/vehicles';
 import { buildAtlas } from '../atlas/buildAtlas';
 import { buildGazetteer } from '../places/gazetteer';
 import { positionOf } from '../places/locate';
@@ -21,7 +21,7 @@ export function loadTables(): Tables {
     gazetteer,
     fuelPrices,
     atlas: buildAtlas(atlas as AtlasTable, gazetteer.towns.map(positionOf), tollMap),
-    cars: buildCatalogue(cars as CarRow[]),
+    cars: buildCatalogue(cars as CatalogueRow[]),
     land: outline.land,
   };
 }

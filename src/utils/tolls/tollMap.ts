@@ -1,9 +1,9 @@
 import type { FerryLine } from '../../types/ferries';
-import type { Marker } from '../../types/geo';
+import type { Checkpoint } from '../../types/geo';
 import type { Crossing, Gate, GateTable, Plaza, Section, TollSystem } from '../../types/tolls';
 import type { Landmark, TollMap } from '../../types/tollMap';
-import { terminalMarkers } from '../ferries/findFerries';
-import { buildMarkerGrid } from '../geo/markerGrid';
+import { terminalCheckpoints } from '../ferries/findFerries';
+import { buildCheckpointGrid } from '../geo/checkpointGrid';
 
 // Every crossing's position is in mid-water, where there is no other road.
 const CROSSING_REACH = 300;
@@ -11,7 +11,7 @@ const CROSSING_REACH = 300;
 export const plazaOf = (system: TollSystem | undefined, id: string | undefined): Plaza | undefined =>
   system?.plazas.find(plaza => plaza.id === id);
 
-const gateMarker = ([lng, lat, bearing, reach]: Gate, subject: Landmark): Marker<Landmark> => ({
+const gateCheckpoint = ([lng, lat, bearing, reach]: Gate, subject: Landmark): Checkpoint<Landmark> => ({
   subject,
   position: [lng, lat],
   reach,
@@ -25,23 +25,23 @@ export function buildTollMap(
   table: GateTable,
 ): TollMap {
   const systemsById = new Map(systems.map(system => [system.id, system]));
-  const markers: Marker<Landmark>[] = [
+  const checkpoints: Checkpoint<Landmark>[] = [
     ...table.sections.flatMap(({ gates }, section) =>
-      gates.map((gate, index) => gateMarker(gate, { kind: 'sectionGate', road: section, index })),
+      gates.map((gate, index) => gateCheckpoint(gate, { kind: 'sectionGate', road: section, index })),
     ),
     ...table.linkRoads.flatMap(({ gates }, road) =>
-      gates.map((gate, index) => gateMarker(gate, { kind: 'linkGate', road, index })),
+      gates.map((gate, index) => gateCheckpoint(gate, { kind: 'linkGate', road, index })),
     ),
-    ...table.booths.flatMap(([system, plaza, reach, sureWithin]): Marker<Landmark>[] => {
+    ...table.booths.flatMap(([system, plaza, reach, sureWithin]): Checkpoint<Landmark>[] => {
       const position = plazaOf(systemsById.get(system), plaza)?.position;
       return position ? [{ subject: { kind: 'booth', system, plaza, sureWithin }, position, reach }] : [];
     }),
-    ...crossings.map(({ id, position }): Marker<Landmark> => ({
+    ...crossings.map(({ id, position }): Checkpoint<Landmark> => ({
       subject: { kind: 'crossing', id },
       position,
       reach: CROSSING_REACH,
     })),
-    ...terminalMarkers(ferries),
+    ...terminalCheckpoints(ferries),
   ];
   return {
     systems: systemsById,
@@ -49,7 +49,7 @@ export function buildTollMap(
     ferries,
     sections: table.sections,
     linkRoads: table.linkRoads,
-    grid: buildMarkerGrid(markers),
+    grid: buildCheckpointGrid(checkpoints),
   };
 }
 

@@ -1,5 +1,5 @@
 import type { FuelType } from '../../types/fuel';
-import type { Car, CarRow } from '../../types/vehicles';
+import type { CatalogueModel, CatalogueRow } from '../../types/vehicles';
 import { fold, wordMatcher } from '../text/fold';
 
 const FUEL_WORDS: Record<FuelType, string> = {
@@ -12,7 +12,7 @@ const FUEL_WORDS: Record<FuelType, string> = {
 const MAKE_WORDS: Record<string, string | undefined> = { Volkswagen: 'vw', Renault: 'reno' };
 
 /** Sorted by make and model, the newest first. */
-export function buildCatalogue(rows: CarRow[]): Car[] {
+export function buildCatalogue(rows: CatalogueRow[]): CatalogueModel[] {
   const cars = rows.map(row => {
     const { make, model, year, trim, fuelType, tollClass } = row;
     const name = fold(`${make} ${model} ${year} ${trim}`);
@@ -24,13 +24,13 @@ export function buildCatalogue(rows: CarRow[]): Car[] {
     ];
     return { ...row, id: name.replace(/ /g, '-'), words: ` ${[name, ...extras].filter(Boolean).join(' ')}` };
   });
-  const byName = (a: Car, b: Car) => (a.id < b.id ? -1 : 1);
+  const byName = (a: CatalogueModel, b: CatalogueModel) => (a.id < b.id ? -1 : 1);
   return cars.sort((a, b) =>
     a.make === b.make && a.model === b.model ? b.year - a.year || byName(a, b) : byName(a, b),
   );
 }
 
-export function searchCars(text: string, cars: Car[]): Car[] {
+export function searchCatalogue(text: string, cars: CatalogueModel[]): CatalogueModel[] {
   const hasWords = wordMatcher(fold(text));
   return cars.filter(car => hasWords(car.words));
 }

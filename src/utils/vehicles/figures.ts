@@ -1,5 +1,5 @@
 import type { FuelType } from '../../types/fuel';
-import type { CarRow, Figures, Vehicle } from '../../types/vehicles';
+import type { CatalogueRow, Figures, Vehicle } from '../../types/vehicles';
 
 /** The 2022 Fiat Egea Sedan 1.4 (WLTP), which stands in until the driver adds a vehicle. */
 export const TYPICAL_CAR = {
@@ -18,17 +18,17 @@ const LPG_FACTOR = 1.3;
 export const figuresNeededBy = (fuelType: FuelType): (keyof Figures)[] =>
   fuelType === 'electric' ? ['kwh100'] : ['cityL100', 'highwayL100'];
 
-export const officialFigures = ({ cityL100, highwayL100, mixedL100, kwh100 }: CarRow): Figures => ({
+export const officialFigures = ({ cityL100, highwayL100, mixedL100, kwh100 }: CatalogueRow): Figures => ({
   cityL100: cityL100 ?? mixedL100,
   highwayL100: highwayL100 ?? mixedL100,
   kwh100,
 });
 
-export const isLpgConversion = (car: CarRow, fuelType: FuelType): boolean =>
+export const isLpgConversion = (car: CatalogueRow, fuelType: FuelType): boolean =>
   car.fuelType === 'petrol' && fuelType === 'lpg';
 
 /** What a catalogue car is likely to use on a fuel. On a fuel that it cannot burn, nothing is known. */
-export function suggestedFigures(car: CarRow, fuelType: FuelType = car.fuelType): Figures {
+export function suggestedFigures(car: CatalogueRow, fuelType: FuelType = car.fuelType): Figures {
   if (fuelType !== car.fuelType && !isLpgConversion(car, fuelType)) return {};
   const factor = (car.cycle === 'NEDC' ? NEDC_FACTOR : 1) * (fuelType === car.fuelType ? 1 : LPG_FACTOR);
   const scale = (figure?: number) => figure && Math.round(Math.round(figure * factor * 1000) / 100) / 10;

@@ -2,7 +2,7 @@ import { type ObjectSchema, mixed, object, string } from 'yup';
 import type { FuelType } from '../../types/fuel';
 import type { Quantity } from '../../types/input';
 import type { TollClass } from '../../types/tolls';
-import type { Car, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
+import type { CatalogueModel, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { formatTyped } from '../i18n/format';
 import { quantityField } from '../text/quantityField';
@@ -37,7 +37,7 @@ const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
   kwh100: formatTyped(kwh100),
 });
 
-export function initialVehicleForm(saved?: VehicleDetails, car?: Car): VehicleForm {
+export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel): VehicleForm {
   if (saved) {
     return {
       nickname: saved.nickname,
@@ -56,7 +56,11 @@ export function initialVehicleForm(saved?: VehicleDetails, car?: Car): VehicleFo
 }
 
 /** The figures that still hold the catalogue's suggestion, and so follow the fuel. What the driver typed never does. */
-export function suggestedFields(form: VehicleForm, car: Car, typed: ReadonlySet<FigureName>): FigureName[] {
+export function suggestedFields(
+  form: VehicleForm,
+  car: CatalogueModel,
+  typed: ReadonlySet<FigureName>,
+): FigureName[] {
   const suggested = textsOf(suggestedFigures(car, form.fuelType));
   return FIGURE_NAMES.filter(name => !typed.has(name) && form[name] === suggested[name]);
 }
@@ -64,7 +68,7 @@ export function suggestedFields(form: VehicleForm, car: Car, typed: ReadonlySet<
 export function withFuel(
   form: VehicleForm,
   fuelType: FuelType,
-  car: Car | undefined,
+  car: CatalogueModel | undefined,
   typed: ReadonlySet<FigureName>,
 ): VehicleForm {
   const next = { ...form, fuelType };

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { loadTables } from '../tables/loadTables';
-import { searchCars } from './catalogue';
+import { searchCatalogue } from './catalogue';
 import { suggestedFigures } from './figures';
 import { initialVehicleForm, vehicleFormSchema, vehicleOfForm, withFuel } from './vehicleForm';
 
 const { cars } = loadTables();
-const car = text => searchCars(text, cars)[0];
+const car = text => searchCatalogue(text, cars)[0];
 const nothingTyped = new Set();
 
 test.each([
@@ -16,7 +16,7 @@ test.each([
   ['chr', ['1.8 Hybrid e-CVT']],
   ['lada', []],
 ])('"%s" narrows the catalogue', (text, trims) => {
-  expect(searchCars(text, cars).map(({ trim }) => trim)).toEqual(trims);
+  expect(searchCatalogue(text, cars).map(({ trim }) => trim)).toEqual(trims);
 });
 
 test('NEDC figures are raised by 22%, WLTP ones are not, and a mixed figure serves for both', () => {

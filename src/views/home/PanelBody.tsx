@@ -10,9 +10,9 @@ import { useVehicleInUse } from '../../hooks/saved/useVehicleInUse';
 import { chooseAtlas, chooseRoute, useTrip } from '../../hooks/trip/useTrip';
 import { useShare } from '../../hooks/useShare';
 import type { Estimate, PricedRoute } from '../../types/estimate';
-import { estimateNotices } from '../../utils/i18n/describeBill';
-import { routeWarnings } from '../../utils/i18n/describeRoute';
-import { shareText } from '../../utils/i18n/shareText';
+import { estimateNotices } from '../../utils/presenters/bill';
+import { routeWarnings } from '../../utils/presenters/route';
+import { shareText } from '../../utils/presenters/shareText';
 import { t } from '../../utils/i18n/translate';
 
 interface Props {

@@ -2,7 +2,7 @@ import { Stack } from '../../components/base/layout';
 import { Progress } from '../../components/base/Progress';
 import { Failure, type WayOn } from '../../components/home/Failure';
 import { Welcome } from '../../components/home/Welcome';
-import { hasRadar } from '../../hooks/radarAccess';
+import { useHasRadar } from '../../hooks/useHasRadar';
 import { changeOptions } from '../../hooks/saved/usePreferences';
 import { chooseAtlas, setEnds, useTrip } from '../../hooks/trip/useTrip';
 import { fetchTables, useTablesStore } from '../../hooks/useTables';
@@ -20,6 +20,7 @@ interface Props {
 export function TripStatus({ failure, onRetry, onChange }: Props) {
   const { tables, hasFailed } = useTablesStore();
   const { from, to, isAtlasChosen } = useTrip();
+  const hasRadar = useHasRadar();
 
   function waysOn(cause: TripFailure): WayOn[] {
     const retry = { label: t('action.retry'), onPress: onRetry };
@@ -34,7 +35,7 @@ export function TripStatus({ failure, onRetry, onChange }: Props) {
       case 'sameTown':
       case 'noRoute':
         if (isAtlasChosen) return [retry, changeTo];
-        return hasRadar() ? [atlas, changeTo] : [changeTo, changeFrom];
+        return hasRadar ? [atlas, changeTo] : [changeTo, changeFrom];
       case 'needsFerry':
         return [
           { label: t('home.allowFerries'), onPress: () => changeOptions({ avoidFerries: false }) },

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/forms/SearchField';
-import { hasRadar } from '../../hooks/radarAccess';
+import { useHasRadar } from '../../hooks/useHasRadar';
 import { usePlaceSearch } from '../../hooks/trip/usePlaceSearch';
 import { setEnds, useTrip } from '../../hooks/trip/useTrip';
 import type { Place } from '../../types/places';
@@ -12,6 +12,7 @@ import { PlaceList } from './PlaceList';
 export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>) {
   const { end } = route.params;
   const otherEnd = useTrip(trip => trip[end === 'from' ? 'to' : 'from']);
+  const hasRadar = useHasRadar();
   const [text, setText] = useState('');
   const results = usePlaceSearch(text, otherEnd);
 
@@ -29,7 +30,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
       <SearchField
         autoFocus
         label={t('search.label')}
-        placeholder={t(hasRadar() ? 'search.hintWithAddresses' : 'search.hint')}
+        placeholder={t(hasRadar ? 'search.hintWithAddresses' : 'search.hint')}
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => text.trim() && first && choose(first)}

@@ -6,10 +6,10 @@ import { ListHeading } from '../../components/base/ListHeading';
 import { ListRow } from '../../components/base/ListRow';
 import { SearchField } from '../../components/forms/SearchField';
 import { useTables } from '../../hooks/useTables';
-import type { Car } from '../../types/vehicles';
-import { consumptionText } from '../../utils/i18n/describeVehicle';
+import type { CatalogueModel } from '../../types/vehicles';
+import { consumptionText } from '../../utils/presenters/vehicle';
 import { t } from '../../utils/i18n/translate';
-import { searchCars } from '../../utils/vehicles/catalogue';
+import { searchCatalogue } from '../../utils/vehicles/catalogue';
 import { suggestedFigures } from '../../utils/vehicles/figures';
 import { SEARCH_LIST } from '../searchList';
 
@@ -17,13 +17,13 @@ interface Props {
   /** A FlashList on a covered screen measures itself for ever in a browser. */
   isShown: boolean;
   /** With no car, adds one from nothing. */
-  onAdd(carId?: string): void;
+  onAdd(catalogueId?: string): void;
 }
 
-const underMakes = (cars: Car[]) =>
+const underMakes = (cars: CatalogueModel[]) =>
   cars.flatMap((car, index) => (car.make === cars[index - 1]?.make ? [car] : [car.make, car]));
 
-const CarRow = ({ car, onAdd }: { car: Car } & Pick<Props, 'onAdd'>) => (
+const ModelRow = ({ car, onAdd }: { car: CatalogueModel } & Pick<Props, 'onAdd'>) => (
   <ListRow
     title={`${car.model} ${car.trim}`}
     details={[`${car.year} · ${t(`fuel.${car.fuelType}`)} · ${consumptionText(suggestedFigures(car))}`]}
@@ -39,11 +39,11 @@ export function CatalogueTab({ isShown, onAdd }: Props) {
 
   const list = useMemo(
     () => (
-      <FlashList<Car | string>
+      <FlashList<CatalogueModel | string>
         {...SEARCH_LIST}
-        data={underMakes(searchCars(query, cars ?? []))}
+        data={underMakes(searchCatalogue(query, cars ?? []))}
         renderItem={({ item }) =>
-          typeof item === 'string' ? <ListHeading>{item}</ListHeading> : <CarRow car={item} onAdd={onAdd} />
+          typeof item === 'string' ? <ListHeading>{item}</ListHeading> : <ModelRow car={item} onAdd={onAdd} />
         }
         ListHeaderComponent={
           <ListRow icon="plus" color="accent" title={t('catalogue.notListed')} onPress={() => onAdd()} />

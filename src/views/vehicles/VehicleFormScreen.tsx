@@ -24,7 +24,7 @@ import { StorageWarning } from '../StorageWarning';
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>) {
   const saved = useGarage(({ vehicles }) => vehicles.find(({ id }) => id === route.params.vehicleId));
-  const car = useTables()?.cars.find(({ id }) => id === (saved?.catalogueId ?? route.params.carId));
+  const car = useTables()?.cars.find(({ id }) => id === (saved?.catalogueId ?? route.params.catalogueId));
   const form = useVehicleForm(saved, car);
   const guard = useLeaveGuard(form.hasUnsavedText);
   const { control, fuelType, hasSuggestion, isSaved } = form;

@@ -32,7 +32,10 @@ export function VehiclePickerScreen({ navigation, route }: ScreenProps<'VehicleP
           onPicked={navigation.goBack}
         />
       ) : (
-        <CatalogueTab isShown={isFocused} onAdd={carId => navigation.navigate('VehicleForm', { carId })} />
+        <CatalogueTab
+          isShown={isFocused}
+          onAdd={catalogueId => navigation.navigate('VehicleForm', { catalogueId })}
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import type { Estimate, PricedRoute } from '../../types/estimate';
-import { billRows, closingLines } from './describeBill';
-import { lengthText, routeName, routeWarnings, totalText } from './describeRoute';
+import { billRows, closingLines } from './bill';
+import { lengthText, routeName, routeWarnings, totalText } from './route';
 
 export function shareText(
   trip: { from: string; to: string; vehicle: string },

@@ -1,10 +1,10 @@
-import type { ChargeLine, Estimate, PricedRoute } from '../../src/types/estimate';
-import type { Place } from '../../src/types/places';
-import { encodeLine } from '../../src/utils/geo/polyline';
-import { chargeRow, estimateNotices } from '../../src/utils/i18n/describeBill';
-import { routeName, routeWarnings } from '../../src/utils/i18n/describeRoute';
-import { t } from '../../src/utils/i18n/translate';
-import { toLira } from '../../src/utils/money/kurus';
+import type { ChargeLine, Estimate, PricedRoute } from '../src/types/estimate';
+import type { Place } from '../src/types/places';
+import { encodeLine } from '../src/utils/geo/polyline';
+import { chargeRow, estimateNotices } from '../src/utils/presenters/bill';
+import { routeName, routeWarnings } from '../src/utils/presenters/route';
+import { t } from '../src/utils/i18n/translate';
+import { toLira } from '../src/utils/money/kurus';
 
 const POLYLINE_PRECISION = 5;
 

@@ -1,15 +1,9 @@
-import type { Estimate, PricedRoute } from '../../src/types/estimate';
-import type { Place } from '../../src/types/places';
-import { billRows, closingLines, fuelLabel } from '../../src/utils/i18n/describeBill';
-import {
-  routeName,
-  routeWarnings,
-  subtotalText,
-  totalText,
-  tradeText,
-} from '../../src/utils/i18n/describeRoute';
-import { formatDistance, formatDuration, formatMoney } from '../../src/utils/i18n/format';
-import { t } from '../../src/utils/i18n/translate';
+import type { Estimate, PricedRoute } from '../src/types/estimate';
+import type { Place } from '../src/types/places';
+import { billRows, closingLines, fuelLabel } from '../src/utils/presenters/bill';
+import { routeName, routeWarnings, subtotalText, totalText, tradeText } from '../src/utils/presenters/route';
+import { formatDistance, formatDuration, formatMoney } from '../src/utils/i18n/format';
+import { t } from '../src/utils/i18n/translate';
 
 /** The first and last columns are words, and those between are figures. */
 function alignColumns(rows: string[][]): string[] {

@@ -1,9 +1,9 @@
 import { execFile } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
-import { refusal, routesAnswer, startFakeRadar } from '../../testing/fakeRadar';
-import { KNOWN } from '../../testing/knownTrips';
-import { radarRoute } from '../../testing/radarReplies';
+import { refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
+import { KNOWN } from '../testing/knownTrips';
+import { radarRoute } from '../testing/radarReplies';
 import { Refusal } from './readArguments';
 import { run } from './run';
 
@@ -15,7 +15,7 @@ const command = (args, env = {}) =>
   new Promise(done =>
     execFile(
       process.execPath,
-      [resolve(__dirname, '../../bin/trip-cost.js'), ...args],
+      [resolve(__dirname, '../bin/trip-cost.js'), ...args],
       { cwd: tmpdir(), env: { ...process.env, ...env } },
       (error, stdout, stderr) => done({ status: error?.code ?? 0, stdout, stderr }),
     ),

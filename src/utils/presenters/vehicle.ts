@@ -1,6 +1,6 @@
 import type { Figures } from '../../types/vehicles';
-import { formatTyped } from './format';
-import { t } from './translate';
+import { formatTyped } from '../i18n/format';
+import { t } from '../i18n/translate';
 
 export function consumptionText({ cityL100, highwayL100, kwh100 }: Figures): string {
   if (kwh100) return t('garage.mixed', { amount: formatTyped(kwh100), unit: t('unit.kwhPer100') });

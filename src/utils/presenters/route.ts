@@ -1,6 +1,6 @@
 import type { ChargeLine, Kurus, PricedRoute } from '../../types/estimate';
-import { formatDistance, formatDuration, formatMoney } from './format';
-import { t } from './translate';
+import { formatDistance, formatDuration, formatMoney } from '../i18n/format';
+import { t } from '../i18n/translate';
 
 // A crossing or road names the route when it is this much of the tolls.
 const LANDMARK_SHARE = 0.25;

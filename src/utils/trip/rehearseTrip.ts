@@ -1,8 +1,8 @@
 import type { Tables } from '../../types/tables';
-import { findAtlasRoutes } from '../../utils/atlas/findAtlasRoutes';
-import { DEFAULT_OPTIONS, dayOf, estimateTrip } from '../../utils/estimate/estimateTrip';
-import { billRows } from '../../utils/i18n/describeBill';
-import { TYPICAL_CAR } from '../../utils/vehicles/figures';
+import { findAtlasRoutes } from '../atlas/findAtlasRoutes';
+import { DEFAULT_OPTIONS, dayOf, estimateTrip } from '../estimate/estimateTrip';
+import { billRows } from '../presenters/bill';
+import { TYPICAL_CAR } from '../vehicles/figures';
 
 /** Prices a trip that nobody sees, while the app is idle: a first run of this code and of Intl is several times slower. */
 export function rehearseTrip(tables: Tables): void {

@@ -1,8 +1,8 @@
 import type { BillRow, ChargeLine, Estimate, PricedRoute } from '../../types/estimate';
 import type { FuelType, UnitPrice } from '../../types/fuel';
 import { toLira } from '../money/kurus';
-import { formatDate, formatMoney, formatNumber } from './format';
-import { t } from './translate';
+import { formatDate, formatMoney, formatNumber } from '../i18n/format';
+import { t } from '../i18n/translate';
 
 export const unitOf = (fuelType: FuelType): string => t(fuelType === 'electric' ? 'unit.kwh' : 'unit.litre');
 

@@ -1,14 +1,14 @@
 import { parseArgs } from 'node:util';
-import type { FuelType } from '../../src/types/fuel';
-import type { Quantity } from '../../src/types/input';
-import type { TollClass } from '../../src/types/tolls';
-import type { TripOptions } from '../../src/types/trip';
-import type { Consumption, Vehicle } from '../../src/types/vehicles';
-import { FUEL_TYPES } from '../../src/utils/fuel/unitPrice';
-import { t } from '../../src/utils/i18n/translate';
-import { fold } from '../../src/utils/text/fold';
-import { readQuantity } from '../../src/utils/text/readQuantity';
-import { TYPICAL_CAR } from '../../src/utils/vehicles/figures';
+import type { FuelType } from '../src/types/fuel';
+import type { Quantity } from '../src/types/input';
+import type { TollClass } from '../src/types/tolls';
+import type { TripOptions } from '../src/types/trip';
+import type { Consumption, Vehicle } from '../src/types/vehicles';
+import { FUEL_TYPES } from '../src/utils/fuel/unitPrice';
+import { t } from '../src/utils/i18n/translate';
+import { fold } from '../src/utils/text/fold';
+import { readQuantity } from '../src/utils/text/readQuantity';
+import { TYPICAL_CAR } from '../src/utils/vehicles/figures';
 
 export const USAGE = `Usage: trip-cost FROM TO [options]
 

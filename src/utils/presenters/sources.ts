@@ -1,6 +1,6 @@
 import type { Tables } from '../../types/tables';
-import { formatDate } from './format';
-import { t } from './translate';
+import { formatDate } from '../i18n/format';
+import { t } from '../i18n/translate';
 
 const SOURCES = ['tolls', 'ferries', 'fuel', 'charging', 'roads', 'places', 'cars', 'map'] as const;
 

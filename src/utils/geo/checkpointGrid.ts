@@ -1,4 +1,4 @@
-import type { Bounds, LngLat, Marker, MarkerGrid } from '../../types/geo';
+import type { Bounds, LngLat, Checkpoint, CheckpointGrid } from '../../types/geo';
 import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './distance';
 
 const [WEST, SOUTH, EAST, NORTH]: Bounds = [25, 35, 46, 43];
@@ -6,18 +6,18 @@ const CELLS_PER_DEGREE = 50;
 const COLUMNS = (EAST - WEST) * CELLS_PER_DEGREE;
 const ROWS = (NORTH - SOUTH) * CELLS_PER_DEGREE;
 
-/** A marker is listed in every cell within this distance of its reach. */
+/** A checkpoint is listed in every cell within this distance of its reach. */
 export const LOOK_AHEAD_METRES = 1000;
 
 const columnOf = (lng: number) => Math.floor((lng - WEST) * CELLS_PER_DEGREE);
 const rowOf = (lat: number) => Math.floor((lat - SOUTH) * CELLS_PER_DEGREE);
 
-export function buildMarkerGrid<Subject>(markers: Marker<Subject>[]): MarkerGrid<Subject> {
+export function buildCheckpointGrid<Subject>(checkpoints: Checkpoint<Subject>[]): CheckpointGrid<Subject> {
   const cells = new Uint16Array(COLUMNS * ROWS);
-  const buckets: Marker<Subject>[][] = [[]];
-  for (const marker of markers) {
-    const [lng, lat] = marker.position;
-    const halfHeight = (marker.reach + LOOK_AHEAD_METRES) / METRES_PER_DEGREE;
+  const buckets: Checkpoint<Subject>[][] = [[]];
+  for (const checkpoint of checkpoints) {
+    const [lng, lat] = checkpoint.position;
+    const halfHeight = (checkpoint.reach + LOOK_AHEAD_METRES) / METRES_PER_DEGREE;
     const halfWidth = halfHeight / Math.cos(lat * RADIANS_PER_DEGREE);
     const [firstColumn, lastColumn, lastRow] = [
       columnOf(lng - halfWidth),
@@ -27,18 +27,18 @@ export function buildMarkerGrid<Subject>(markers: Marker<Subject>[]): MarkerGrid
     for (let row = rowOf(lat - halfHeight); row <= lastRow; row++) {
       for (let cell = row * COLUMNS + firstColumn; cell <= row * COLUMNS + lastColumn; cell++) {
         if (!cells[cell]) cells[cell] = buckets.push([]) - 1;
-        buckets[cells[cell]].push(marker);
+        buckets[cells[cell]].push(checkpoint);
       }
     }
   }
   return { cells, buckets };
 }
 
-/** Every marker that a line from this point can touch within LOOK_AHEAD_METRES, and some more. */
-export function markersNear<Subject>(
-  { cells, buckets }: MarkerGrid<Subject>,
+/** Every checkpoint that a line from this point can touch within LOOK_AHEAD_METRES, and some more. */
+export function checkpointsNear<Subject>(
+  { cells, buckets }: CheckpointGrid<Subject>,
   point: LngLat,
-): Marker<Subject>[] {
+): Checkpoint<Subject>[] {
   const column = columnOf(point[0]);
   const row = rowOf(point[1]);
   return buckets[

@@ -1,7 +1,4 @@
 import { QueryClient } from '@tanstack/react-query';
-import { radarSettings } from '../utils/radar/settings';
-
-export const hasRadar = (): boolean => radarSettings() !== undefined;
 
 /** The client retries and reports being offline itself, and a reply is dropped once no screen shows it. */
 export const queryClient = new QueryClient({

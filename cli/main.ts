@@ -1,4 +1,4 @@
-import { radarSettings } from '../../src/utils/radar/settings';
+import { radarSettings } from '../src/utils/radar/settings';
 import { Refusal } from './readArguments';
 import { run } from './run';
 

@@ -1,0 +1,3 @@
+import { radarSettings } from '../utils/radar/settings';
+
+export const useHasRadar = (): boolean => radarSettings() !== undefined;
