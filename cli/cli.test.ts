@@ -48,8 +48,30 @@ test('an unknown fare is null, and its route is not the cheapest', async () => {
   expect(route).toMatchObject({
     ferryItems: [{ lineId: 'geyikli-bozcaada', amount: null }],
     total: route.fuelCost,
-    tags: ['fastest'],
+    tags: ['fastest', 'recommended'],
   });
+});
+
+test('--hour-value moves the recommendation, whose breakdown comes first', async () => {
+  const recommendedAt = async value =>
+    (await routesOf(`Kadıköy İzmir --hour-value ${value}`)).findIndex(({ tags }) =>
+      tags.includes('recommended'),
+    );
+  expect(await Promise.all(['9000', '1.500', '1,500.5', '0'].map(recommendedAt))).toEqual([0, 1, 1, 2]);
+  expect(await estimate('Kadıköy İzmir --hour-value 1500')).toMatch(
+    /cheapest\n\nO-5 to Balıkesir Kuzey \(recommended at 1,500\s₺ an hour\)[^]*Saves \d+ min, [\d,]+\s₺ an hour[^]*Leave the O-5 at Balıkesir Kuzey/,
+  );
+});
+
+test('--body keeps a class 2 truck off the bridges that a van may take, and implies a class', async () => {
+  const crossingsOf = async flags =>
+    (await routesOf(`Bakırköy Kadıköy ${flags}`)).flatMap(({ tollItems }) =>
+      tollItems.map(({ plazaId }) => plazaId),
+    );
+  expect(await crossingsOf('--class 2')).toContain('fsm');
+  expect(await crossingsOf('--class 2 --body Truck')).not.toEqual(expect.arrayContaining(['fsm']));
+  expect(await crossingsOf('--body bus')).toContain('yavuz-sultan-selim');
+  expect(await routesOf('Gebze Yalova --body motorcycle')).toEqual(await routesOf('Gebze Yalova --class 6'));
 });
 
 test('every flag reaches the estimate', async () => {
@@ -76,6 +98,9 @@ test.each([
   ['Ankara Gökçeada --avoid-ferries', /only way .* ferry/],
   ['Ankara Konya --passengers 10', /--passengers "10".*1 to 9/],
   ['Ankara Konya --class 7', /1 to 6/],
+  ['Ankara Konya --body tank', /--body must be one of car, van/],
+  ['Ankara Konya --body towing --class 1', /needs --class 3 or 4 or 5/],
+  ['Ankara Konya --hour-value -1', /--hour-value "-1".*0 to 100,000/],
   ['Ankara Konya --price -5', /--price "-5"/],
   ['Ankara Konya --price 1e3', /Enter a number/],
   ['Ankara Konya --price --ac', /--price needs a value/],
@@ -94,7 +119,7 @@ test('the command prints a table from any folder, and one line when it fails', a
   expect(await command(['Kadıköy', 'İzmir'])).toMatchObject({
     status: 0,
     stderr: '',
-    stdout: expect.stringMatching(/via Osmangazi .* fastest/),
+    stdout: expect.stringMatching(/O-5 to İzmir .* fastest/),
   });
   expect(await command(['Kadıköy', 'Atlantis'])).toEqual({
     status: 1,
@@ -123,7 +148,7 @@ test('RADAR_KEY and RADAR_URL send the command to Radar', async () => {
   const failed = await command(['Ankara', 'Konya'], env);
   await radar.close();
   expect(JSON.parse(found.stdout).routes).toMatchObject([
-    { distanceKm: expect.closeTo(230, 0), tags: ['cheapest', 'fastest'] },
+    { distanceKm: expect.closeTo(230, 0), tags: ['cheapest', 'fastest', 'recommended'] },
   ]);
   expect(failed).toEqual({ status: 1, stdout: '', stderr: "Routes can't be calculated, try again\n" });
 });

@@ -1,10 +1,15 @@
-import type { ChargeLine, Estimate, PricedRoute } from '../src/types/estimate';
+import type { ChargeLine, Offer, OfferedRoute } from '../src/types/estimate';
 import type { Place } from '../src/types/places';
+import type { Plan } from '../src/types/plan';
+import type { RouteFacts } from '../src/types/routes';
+import { factsOf } from '../src/utils/estimate/costRoute';
 import { encodeLine } from '../src/utils/geo/polyline';
-import { chargeRow, estimateNotices } from '../src/utils/presenters/bill';
-import { routeName, routeWarnings } from '../src/utils/presenters/route';
-import { t } from '../src/utils/i18n/translate';
+import { sumBy } from '../src/utils/lists/lists';
 import { toLira } from '../src/utils/money/kurus';
+import { chargeRow } from '../src/utils/presenters/bill';
+import { plainNotices, routeWarnings } from '../src/utils/presenters/notices';
+import { routeNames } from '../src/utils/presenters/routeNames';
+import { waypointsOf } from '../src/utils/trip/navigatorLinks';
 
 const POLYLINE_PRECISION = 5;
 
@@ -17,17 +22,24 @@ function itemJson(line: ChargeLine) {
   return { name: title, amount: line.amount === null ? null : toLira(line.amount), notes: details };
 }
 
-function routeJson(route: PricedRoute, estimate: Estimate) {
-  const { facts, lines } = route;
+function routeJson(route: OfferedRoute, name: string, plan: Plan) {
+  const { lines, km, seaKm } = route;
+  const legs = factsOf(route);
+  const shareOf = (share: (leg: RouteFacts) => number) =>
+    rounded(sumBy(legs, leg => share(leg) * (leg.km - leg.seaKm)) / (km - seaKm || 1), 4);
   return {
-    id: facts.id,
-    name: routeName(route, estimate.routes),
-    distanceKm: rounded(facts.km, 3),
-    seaKm: rounded(facts.seaKm, 3),
-    durationMin: rounded(facts.minutes, 1),
-    congestedShare: rounded(facts.congestedShare, 4),
-    highwayShare: rounded(facts.highwayShare, 4),
-    polyline: encodeLine(facts.line, POLYLINE_PRECISION),
+    id: route.id,
+    name,
+    distanceKm: rounded(km, 3),
+    seaKm: rounded(seaKm, 3),
+    durationMin: rounded(route.minutes, 1),
+    congestedShare: shareOf(leg => leg.congestedShare),
+    highwayShare: shareOf(leg => leg.highwayShare),
+    polyline: encodeLine(
+      legs.flatMap(leg => leg.line),
+      POLYLINE_PRECISION,
+    ),
+    waypoints: legs.flatMap(leg => waypointsOf(leg, plan.geometry)).map(([lng, lat]) => ({ lat, lng })),
     tollItems: lines
       .filter(line => line.kind !== 'ferry')
       .map(line => ({
@@ -44,21 +56,19 @@ function routeJson(route: PricedRoute, estimate: Estimate) {
     total: toLira(route.total),
     isComplete: route.isComplete,
     tags: route.tags,
-    warnings: [
-      ...routeWarnings(route),
-      ...(estimate.isPartial ? [t('notice.partial')] : []),
-      ...estimateNotices(estimate, [route]),
-    ],
+    warnings: [...routeWarnings(route), ...plainNotices(plan, [route])],
   };
 }
 
-export const printJson = (from: Place, to: Place, estimate: Estimate): string =>
-  JSON.stringify(
+export function printJson(plan: Plan, { routes }: Offer): string {
+  const names = routeNames(routes);
+  return JSON.stringify(
     {
-      from: placeJson(from),
-      to: placeJson(to),
-      routes: estimate.routes.map(route => routeJson(route, estimate)),
+      from: placeJson(plan.legs[0].from),
+      to: placeJson(plan.legs[plan.legs.length - 1].to),
+      routes: routes.map((route, index) => routeJson(route, names[index], plan)),
     },
     null,
     2,
   );
+}

@@ -1,9 +1,15 @@
-import type { Estimate, PricedRoute } from '../src/types/estimate';
+import type { Offer, OfferedRoute } from '../src/types/estimate';
 import type { Place } from '../src/types/places';
-import { billRows, closingLines, fuelLabel } from '../src/utils/presenters/bill';
-import { routeName, routeWarnings, subtotalText, totalText, tradeText } from '../src/utils/presenters/route';
+import type { Plan } from '../src/types/plan';
 import { formatDistance, formatDuration, formatMoney } from '../src/utils/i18n/format';
 import { t } from '../src/utils/i18n/translate';
+import { billRows, fuelLabel } from '../src/utils/presenters/bill';
+import { directionRows } from '../src/utils/presenters/directions';
+import { plainNotices, routeWarnings } from '../src/utils/presenters/notices';
+import { subtotalText, totalText, tradeText } from '../src/utils/presenters/route';
+import { routeName } from '../src/utils/presenters/routeNames';
+import { hourValueText, worthText } from '../src/utils/presenters/worth';
+import { tollWorths } from '../src/utils/trip/tollWorth';
 
 /** The first and last columns are words, and those between are figures. */
 function alignColumns(rows: string[][]): string[] {
@@ -15,14 +21,13 @@ function alignColumns(rows: string[][]): string[] {
 
 const placeText = ({ label, detail }: Place) => (detail === label ? label : `${label} (${detail})`);
 
-export function printTable(from: Place, to: Place, estimate: Estimate): string {
-  const { routes } = estimate;
+export function printTable(plan: Plan, { routes, chosen }: Offer, hourValue: number): string {
   const comparison = alignColumns([
     [
       t('cost.route'),
       t('cost.distance'),
       t('cost.time'),
-      fuelLabel(estimate.fuelType),
+      fuelLabel(plan.pricing.vehicle.fuelType),
       t('cost.tolls'),
       t('cost.ferry'),
       t('cost.total'),
@@ -30,8 +35,8 @@ export function printTable(from: Place, to: Place, estimate: Estimate): string {
     ],
     ...routes.map(route => [
       routeName(route, routes),
-      formatDistance(route.facts.km),
-      formatDuration(route.facts.minutes),
+      formatDistance(route.km),
+      formatDuration(route.minutes),
       formatMoney(route.fuel),
       subtotalText(route, 'tolls'),
       subtotalText(route, 'ferries'),
@@ -39,20 +44,37 @@ export function printTable(from: Place, to: Place, estimate: Estimate): string {
       route.tags.join(', '),
     ]),
   ]);
-  const breakdownOf = (route: PricedRoute) => [
-    '',
-    [routeName(route, routes), tradeText(route)].filter(Boolean).join(': '),
-    ...alignColumns(
-      billRows(route, estimate).map(row => [`  ${row.title}`, row.amount, row.details.join('; ')]),
-    ),
-    ...routeWarnings(route).map(warning => `  ! ${warning}`),
-  ];
+  function breakdownOf(route: OfferedRoute): string[] {
+    const [fuel, ...charges] = billRows(route, plan.pricing);
+    const worths = route === chosen ? tollWorths(plan, route, hourValue).map(worthText) : [];
+    const rows = [
+      fuel,
+      ...charges.map((row, index) => ({ ...row, details: [worths[index], ...row.details] })),
+    ];
+    const advice = route.tags.includes('recommended') && ` (recommended at ${hourValueText(hourValue)})`;
+    return [
+      '',
+      [`${routeName(route, routes)}${advice || ''}`, tradeText(route)].filter(Boolean).join(': '),
+      ...alignColumns(
+        rows.map(row => [`  ${row.title}`, row.amount, row.details.filter(Boolean).join('; ')]),
+      ),
+      ...routeWarnings(route).map(warning => `  ! ${warning}`),
+    ];
+  }
+  const directions = directionRows(plan, chosen)
+    .slice(1, -1)
+    .map(({ title, details }, index) => `  ${index + 1}. ${[title, ...details].join(', ')}`);
   return [
-    `${placeText(from)} → ${placeText(to)}`,
+    [plan.legs[0].from, ...plan.legs.map(({ to }) => to)].map(placeText).join(' → '),
     '',
     ...comparison,
-    ...routes.flatMap(breakdownOf),
+    ...breakdownOf(chosen),
     '',
-    ...closingLines(estimate, routes),
+    t('directions.title'),
+    ...directions,
+    ...routes.filter(route => route !== chosen).flatMap(breakdownOf),
+    '',
+    ...plainNotices(plan, routes),
+    t('disclaimer'),
   ].join('\n');
 }

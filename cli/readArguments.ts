@@ -1,13 +1,15 @@
 import { parseArgs } from 'node:util';
 import type { FuelType } from '../src/types/fuel';
 import type { Quantity } from '../src/types/input';
-import type { TollClass } from '../src/types/tolls';
+import type { Body, TollClass, VehicleKind } from '../src/types/tolls';
 import type { TripOptions } from '../src/types/trip';
 import type { Consumption, Vehicle } from '../src/types/vehicles';
+import { DEFAULT_HOUR_VALUE } from '../src/utils/estimate/hourValue';
 import { FUEL_TYPES } from '../src/utils/fuel/unitPrice';
 import { t } from '../src/utils/i18n/translate';
 import { fold } from '../src/utils/text/fold';
 import { readQuantity } from '../src/utils/text/readQuantity';
+import { BODIES, CLASSES_OF, kindOfBody, kindOfClass } from '../src/utils/vehicles/bodies';
 import { TYPICAL_CAR } from '../src/utils/vehicles/figures';
 
 export const USAGE = `Usage: trip-cost FROM TO [options]
@@ -16,11 +18,13 @@ FROM and TO are place names, plate codes or lat,lng. With no options it prices
 a typical petrol car of class 1 with one person in it.
 
   --class N                toll class, 1 to 6
+  --body B                 ${BODIES.join(', ')}
   --fuel F                 ${FUEL_TYPES.join(', ')}
   --city L --highway L     litres per 100 km
   --kwh N                  kWh per 100 km, for an electric vehicle
   --price P                your own price for a litre or kWh, in lira
   --passengers N           1 to 9, with the driver
+  --hour-value N           what an hour is worth, in lira (${DEFAULT_HOUR_VALUE})
   --ac, --roof-box, --avoid-ferries
   --json                   print {from, to, routes}
 
@@ -35,10 +39,11 @@ export interface Request {
   vehicle: Vehicle;
   options: TripOptions;
   price?: number;
+  hourValue: number;
   isJson: boolean;
 }
 
-const VALUE_FLAGS = ['class', 'fuel', 'city', 'highway', 'kwh', 'price', 'passengers'];
+const VALUE_FLAGS = ['class', 'body', 'hour-value', 'fuel', 'city', 'highway', 'kwh', 'price', 'passengers'];
 const SWITCHES = ['ac', 'roof-box', 'avoid-ferries', 'json'];
 const NEGATIVE_NUMBER = /^-[\d.,]/;
 
@@ -90,10 +95,21 @@ export function readArguments(args: string[]): Request {
     throw new Refusal(`Give the ${fuelType} vehicle's consumption with both --city and --highway.`);
   }
 
+  function kind(): VehicleKind {
+    const tollClass = numberOf('class', 'tollClass') as TollClass | undefined;
+    if (values.body === undefined) return kindOfClass(tollClass ?? 1);
+    const body = fold(String(values.body)) as Body;
+    if (!BODIES.includes(body)) throw new Refusal(`--body must be one of ${BODIES.join(', ')}.`);
+    if (tollClass && !CLASSES_OF[body].includes(tollClass)) {
+      throw new Refusal(`--body ${body} needs --class ${[...CLASSES_OF[body]].sort().join(' or ')}.`);
+    }
+    return kindOfBody(body, tollClass);
+  }
+
   return {
     from: positionals[0].trim(),
     to: positionals[1].trim(),
-    vehicle: { ...consumption(), tollClass: (numberOf('class', 'tollClass') ?? 1) as TollClass },
+    vehicle: { ...consumption(), ...kind() },
     options: {
       passengers: numberOf('passengers', 'passengers') ?? 1,
       ac: 'ac' in values,
@@ -101,6 +117,7 @@ export function readArguments(args: string[]): Request {
       avoidFerries: 'avoid-ferries' in values,
     },
     price: numberOf('price', 'price'),
+    hourValue: numberOf('hour-value', 'hourValue') ?? DEFAULT_HOUR_VALUE,
     isJson: 'json' in values,
   };
 }

@@ -1,17 +1,15 @@
 import type { Gazetteer, Place } from '../src/types/places';
 import type { RadarSettings } from '../src/types/radar';
-import { findAtlasRoutes } from '../src/utils/atlas/findAtlasRoutes';
-import { dayOf, estimateTrip } from '../src/utils/estimate/estimateTrip';
+import { offerRoutes } from '../src/utils/estimate/offerRoutes';
 import { soldFuelOf } from '../src/utils/fuel/unitPrice';
 import { t } from '../src/utils/i18n/translate';
 import { toKurus } from '../src/utils/money/kurus';
-import { checkTrip } from '../src/utils/places/checkTrip';
 import { searchPlaces } from '../src/utils/places/searchPlaces';
-import { findRadarRoutes } from '../src/utils/radar/findRadarRoutes';
 import { searchAddresses } from '../src/utils/radar/searchAddresses';
 import { loadTables } from '../src/utils/tables/loadTables';
 import { MAX_QUERY_LENGTH } from '../src/utils/text/fold';
-import { barredCrossings } from '../src/utils/tolls/tollClasses';
+import { dayOf } from '../src/utils/time/days';
+import { planTrip } from '../src/utils/trip/planTrip';
 import { printJson } from './printJson';
 import { printTable } from './printTable';
 import { Refusal, USAGE, readArguments } from './readArguments';
@@ -35,26 +33,16 @@ async function findPlace(query: string, gazetteer: Gazetteer, radar?: RadarSetti
 /** What the command prints. It throws a Refusal for bad input or no route. */
 export async function run(args: string[], radar: RadarSettings | undefined, now: Date): Promise<string> {
   if (args.includes('--help') || args.includes('-h')) return USAGE;
-  const { vehicle, options, price, isJson, ...names } = readArguments(args);
+  const { vehicle, options, price, hourValue, isJson, from, to } = readArguments(args);
   const tables = loadTables();
-  const from = await findPlace(names.from, tables.gazetteer, radar);
-  const to = await findPlace(names.to, tables.gazetteer, radar);
-  const problem = checkTrip(from, to, tables.gazetteer);
-  if (problem) throw new Refusal(t(`failure.${problem}`));
+  const waypoints: Place[] = [];
+  for (const name of [from, to]) waypoints.push(await findPlace(name, tables.geometry.gazetteer, radar));
 
-  const { avoidFerries } = options;
-  const routing = radar
-    ? await findRadarRoutes(radar, { from, to, avoidFerries }, tables)
-    : findAtlasRoutes(
-        from,
-        to,
-        { avoidFerries, barred: barredCrossings(vehicle.tollClass, tables.tollMap) },
-        tables,
-      );
-  if (routing.failure) throw new Refusal(t(`failure.${routing.failure}`));
-
-  const today = dayOf(now);
-  const ownPrices = price ? { [soldFuelOf(vehicle.fuelType)]: { kurus: toKurus(price), date: today } } : {};
-  const estimate = estimateTrip(routing.value, { origin: from, vehicle, options, ownPrices, today }, tables);
-  return (isJson ? printJson : printTable)(from, to, estimate);
+  const ownPrices = price
+    ? { [soldFuelOf(vehicle.fuelType)]: { kurus: toKurus(price), date: dayOf(now) } }
+    : {};
+  const request = { waypoints, vehicle, options, ownPrices, skips: [], hourValue, time: now };
+  const { value: plan, failure } = await planTrip(request, tables, { radar });
+  if (failure) throw new Refusal(t(`failure.${failure}`));
+  return (isJson ? printJson : printTable)(plan, offerRoutes(plan, hourValue), hourValue);
 }

@@ -59,6 +59,9 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
       await inspect('breakdown');
       await press(page, words.panel.move.half);
       await inspect('routes');
+      await press(page, words.directions.title);
+      await inspect('directions');
+      await press(page, words.action.back);
       await press(page, words.panel.move.full);
       await panelTop(page);
       await press(page, words.home.options);
@@ -112,12 +115,12 @@ test('a trip can be planned, changed and compared with the keyboard alone', asyn
   await tabTo('switch', /Roof box/, 'Space');
   await expect(page.getByRole('switch', { name: /Roof box/ })).toBeChecked();
   await tabTo('button', 'Done');
-  const fastest = await totalOf(page).innerText();
+  const recommended = await totalOf(page).innerText();
   await tabTo('button', en.panel.move.collapsed);
   await tabTo('button', en.price.setOwn, 'Shift');
   await expect(page.getByRole('button', { name: en.price.setOwn })).toBeInViewport();
   await expect(page.getByRole('button', { name: /^Vehicle/ })).toBeInViewport();
   await tabTo('button', en.panel.move.half, 'Space');
   await tabTo('radio', /^Toll-free/, 'Space');
-  await expect(totalOf(page)).not.toHaveText(fastest);
+  await expect(totalOf(page)).not.toHaveText(recommended);
 });

@@ -33,6 +33,9 @@ export const panelOf = page => page.getByRole('region', { name: /Trip cost|Yol m
 
 export const totalOf = page => panelOf(page).getByRole('heading', { name: /₺/ });
 
+export const cardsOf = page =>
+  page.getByRole('radiogroup', { name: /^(Routes|Rotalar)$/ }).getByRole('radio');
+
 export const liraIn = text => Number(/([\d,.]+)\s₺/.exec(text)[1].replace(/[,.]/g, ''));
 
 export async function choosePlace(page, field, name) {

@@ -1,6 +1,6 @@
 import { en } from '../src/utils/i18n/en';
-import { loadTollMap } from '../src/utils/tables/loadTollMap';
-import { refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
+import { loadTolls } from '../src/utils/tables/loadTolls';
+import { avoidsTolls, refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
 import { lineThrough, sectionsFrom } from '../testing/gateRoute';
 import { KNOWN } from '../testing/knownTrips';
 import { motorwayRoute, radarRoute } from '../testing/radarReplies';
@@ -18,7 +18,7 @@ import {
 } from './app';
 import { PORTS } from './browser';
 
-const map = loadTollMap();
+const { map } = loadTolls();
 const tolled = motorwayRoute(
   lineThrough(map, sectionsFrom(map, 'anadolu-camlica-akinci', 'anadolu-camlica', 'akinci')),
   'O-4',
@@ -36,7 +36,7 @@ const directionsAsked = () => radar.asked.filter(({ path }) => path.endsWith('/d
 const hasLayer = (page, id) => askMap(page, (element, layer) => !!element.map?.getLayer(layer), id);
 
 function serve({
-  directions = ({ query }) => routesAnswer(query.avoid ? free : tolled),
+  directions = ({ query }) => routesAnswer(avoidsTolls(query) ? free : tolled),
   addresses = () => ({ body: { addresses: [] } }),
   styles = () => ({ body: style }),
 } = {}) {
@@ -54,7 +54,7 @@ test.beforeEach(async ({ page }) => {
 });
 test.afterEach(() => radar.close());
 
-test("Radar's routes are priced on its map, and options and vehicles ask for nothing more", async ({
+test("Radar's routes are priced on its map, and options and another car ask for nothing more", async ({
   page,
 }) => {
   await planTrip(page, 'Kadıköy', 'Ankara');
@@ -63,19 +63,21 @@ test("Radar's routes are priced on its map, and options and vehicles ask for not
   await expect.poll(() => routesDrawn(page, 'other-routes')).toBe(1);
   expect(await hasLayer(page, 'radar-ground')).toBe(true);
 
-  const before = await totalOf(page).innerText();
+  await expect(page.getByRole('radio', { name: /^Recommended/ })).toBeVisible();
+  const [before, asked] = [await totalOf(page).innerText(), directionsAsked().length];
   await press(page, 'Options');
   for (const name of [/Air/, /Roof/]) await press(page, name, 'switch');
   await press(page, 'One passenger more');
   await press(page, 'Done');
   await press(page, /^Vehicle/);
   await press(page, 'Catalogue', 'tab');
-  await page.getByRole('textbox').fill('transit');
-  await press(page, /^Transit/);
+  await page.getByRole('textbox').fill('clio 2019 dizel');
+  await press(page, /^Clio/);
   await press(page, 'Save');
-  await press(page, /^Ford Transit/);
+  await press(page, /^Renault Clio/);
   await expect(totalOf(page)).not.toHaveText(before);
-  expect(directionsAsked()).toHaveLength(2);
+  expect(directionsAsked()).toHaveLength(asked);
+  expect(asked).toBeLessThanOrEqual(6);
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await expect.poll(() => radar.asked.map(({ path }) => path)).toContain('/maps/styles/radar-dark-v1');
@@ -89,7 +91,7 @@ test('the first route shows at once with no tag, and a late reply never replaces
   const held = new Promise(resolve => (release = resolve));
   serve({
     directions: async ({ query }) =>
-      query.avoid ? held.then(() => routesAnswer(free)) : routesAnswer(tolled),
+      avoidsTolls(query) ? held.then(() => routesAnswer(free)) : routesAnswer(tolled),
   });
   await planTrip(page, 'Kadıköy', 'Ankara');
   await expect(panelOf(page)).toContainText('via O-4');
@@ -137,7 +139,7 @@ for (const [name, failure, answer] of [
 }
 
 test('one failed request keeps the other routes, with a warning', async ({ page }) => {
-  serve({ directions: ({ query }) => (query.avoid ? refusal(502) : routesAnswer(tolled)) });
+  serve({ directions: ({ query }) => (avoidsTolls(query) ? refusal(502) : routesAnswer(tolled)) });
   await planTrip(page, 'Kadıköy', 'Ankara');
   await expect(shown(page, en.panel.caution.doubt)).toBeVisible();
   await press(page, en.panel.move.collapsed);

@@ -1,11 +1,11 @@
 import { KNOWN, sumOf } from '../testing/knownTrips';
 import {
   askMap,
+  cardsOf,
   choosePlace,
   dragPanelTo,
   expect,
   liraIn,
-  panelOf,
   panelTop,
   planTrip,
   press,
@@ -20,7 +20,7 @@ test.beforeEach(({ page }) => page.goto('./'));
 test('acceptance 5: routes are compared, with the tags on the right ones', async ({ page }) => {
   await planTrip(page, 'Kadıköy', 'İzmir');
   expect(await dragPanelTo(page, 30)).toBeLessThan(20);
-  const cards = await page.getByRole('radio').allInnerTexts();
+  const cards = await cardsOf(page).allInnerTexts();
   expect(cards).toHaveLength(3);
   const minutesIn = card =>
     /(\d+) h (\d+)/
@@ -38,6 +38,7 @@ test('acceptance 5: routes are compared, with the tags on the right ones', async
 
 test('acceptance 6: the breakdown lists each ticket and bridge, and adds up', async ({ page }) => {
   await planTrip(page, 'Kadıköy', 'İzmir');
+  await press(page, /^Fastest/, 'radio');
   await expect(page.getByRole('listitem')).toHaveCount(0);
   const half = await dragPanelTo(page, 320);
   expect(half).toBeGreaterThan(250);
@@ -62,7 +63,7 @@ test('acceptance 7: avoiding ferries drops the ferry route', async ({ page }) =>
   await press(page, /Avoid ferries/, 'switch');
   await press(page, 'Done');
   await dragPanelTo(page, 30);
-  await expect(page.getByRole('radio', { name: /Osmangazi/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /^via Osmangazi/ })).toBeVisible();
   await expect(page.getByRole('radio', { name: /ferry/i })).toHaveCount(0);
 });
 
@@ -104,9 +105,14 @@ test('the map frames the chosen route above the panel, and a tap on a grey one c
   const pixelOf = point => askMap(page, ({ map }, at) => map.project(at), point);
   expect((await pixelOf([29.06, 40.19])).y).toBeLessThan(await panelTop(page));
 
-  const ferry = await pixelOf([29.428, 40.73]);
-  await page.mouse.click(ferry.x, ferry.y);
-  await expect(panelOf(page)).toContainText('via Eskihisar ferry');
+  // Only the toll-free route runs along the gulf's southern shore.
+  const grey = await askMap(page, async ({ map }) => {
+    const { features } = await map.getSource('routes').getData();
+    const gap = ([lng, lat]) => Math.hypot(lng - 29.65, lat - 40.69);
+    return map.project(features.at(-1).geometry.coordinates.sort((a, b) => gap(a) - gap(b))[0]);
+  });
+  await page.mouse.click(grey.x, grey.y);
+  await expect(page.getByRole('radio', { name: /Toll-free/ })).toBeChecked();
 });
 
 test('a trip with no route says why, and offers the way on', async ({ page }) => {

@@ -18,6 +18,8 @@ export const refusal = (status: number, message = ''): Answer => ({
   body: { meta: { code: status, message } },
 });
 
+export const avoidsTolls = (query: Asked['query']): boolean => query.avoid.split(',').includes('tolls');
+
 export const routesAnswer = (...routes: unknown[]): Answer => ({ body: { meta: { code: 200 }, routes } });
 
 /** A server on loopback that stands in for Radar, written from its reference. Set `answer` to say what it replies. */

@@ -2,7 +2,7 @@
 export const KNOWN = {
   kadikoyToIzmir: [49, 1170, 370, 1355],
   kadikoyToAnkara: 338,
-  bosphorusBridge: 59,
+  camlikGantry: 49,
   eskihisarFerry: 730,
   gokceadaReturnTicket: 1400,
 };

@@ -2,6 +2,7 @@ import { act, configure, render, screen, userEvent } from '@testing-library/reac
 import { useGarage } from '../src/hooks/saved/useGarage';
 import { usePreferences } from '../src/hooks/saved/usePreferences';
 import { useStorageNotice } from '../src/hooks/saved/useStorageNotice';
+import { usePlanning } from '../src/hooks/trip/usePlanner';
 import { useTrip } from '../src/hooks/trip/useTrip';
 import { useTablesStore } from '../src/hooks/useTables';
 import { App } from '../src/views/App';
@@ -15,7 +16,7 @@ export const press = async (name, role = 'button') =>
 /** Starts the phone app as after a restart: only what is in storage is left. */
 export async function renderApp() {
   if (screen.isDetached === undefined) screen.unmount();
-  for (const store of [useGarage, usePreferences, useStorageNotice, useTrip, useTablesStore]) {
+  for (const store of [useGarage, usePreferences, useStorageNotice, useTrip, usePlanning, useTablesStore]) {
     store.setState(store.getInitialState(), true);
   }
   render(<App />);

@@ -1,7 +1,8 @@
-import type { FerryLine } from '../src/types/ferries';
+import type { Tolling } from '../src/types/estimate';
 import type { LngLat } from '../src/types/geo';
-import type { Crossing, Gate, Section, TollSystem } from '../src/types/tolls';
-import { buildTollMap } from '../src/utils/tolls/tollMap';
+import type { Gate, Section, TollClass } from '../src/types/tolls';
+import { type TollRows, splitTollRows } from '../src/utils/tables/splitTollRows';
+import { kindOfClass } from '../src/utils/vehicles/bodies';
 import { moved } from './distortLine';
 
 /**
@@ -9,7 +10,8 @@ import { moved } from './distortLine';
  *
  * T-1 runs east along north = 0 with an interchange every 20 km: A, B, C, D. Their plazas are 500 m
  * to the north, except A's and D's, which stand across the ends. The bridge is at 50, inside the
- * ticket. N-2 runs along north = 30 and has plazas but no gates.
+ * ticket. N-2 runs along north = 30 and has plazas but no gates. A link road runs east along
+ * north = 10 under one gantry, and along north = 12 a main road and its side road, 24 m apart, have one each.
  */
 export const at = (east: number, north = 0): LngLat =>
   moved(moved([33, 39], east * 1000, 90), north * 1000, 0);
@@ -22,11 +24,10 @@ const faresOf = (rows: number[][]) => {
   return { 1: times(1), 2: times(2), 3: times(3), 4: times(4), 5: times(5), 6: times(0.5) };
 };
 
-const systems: TollSystem[] = [
+const systems: TollRows['systemRows'] = [
   {
     id: 't1',
     road: 'T-1',
-    isPrivate: true,
     validFrom: '2026-07-01',
     bridge: { id: 'bridge', farSide: ['d'] },
     plazas: NAMES.map((id, index) => ({
@@ -44,7 +45,6 @@ const systems: TollSystem[] = [
   {
     id: 'n2',
     road: 'N-2',
-    isPrivate: true,
     validFrom: '2027-01-01',
     plazas: [0, 20, 20, 40].map((east, index) => ({
       id: `n${index}`,
@@ -60,7 +60,7 @@ const systems: TollSystem[] = [
   },
 ];
 
-const crossings: Crossing[] = [
+const crossings: TollRows['crossingRows'] = [
   {
     ...{
       id: 'bridge',
@@ -88,7 +88,9 @@ const crossings: Crossing[] = [
   },
 ];
 
-const ferry = (id: string, north: number, more: Partial<FerryLine>): FerryLine => ({
+type FerryRow = TollRows['ferryRows'][number];
+
+const ferry = (id: string, north: number, more: Partial<FerryRow>): FerryRow => ({
   ...{
     id,
     shortName: id,
@@ -128,10 +130,68 @@ function sectionOf(from: number, to: number): Section {
   };
 }
 
-export const toyMap = buildTollMap(systems, crossings, ferries, {
-  sections: [0, 1, 2].flatMap(index => [sectionOf(index, index + 1), sectionOf(index + 1, index)]),
-  linkRoads: [{ name: 'Spur', gates: [2, 3, 4].map((km): Gate => [...at(km, 10), 90, 100, km * 1000]) }],
-  booths: systems.flatMap(({ id, plazas }) =>
-    plazas.map((plaza): [string, string, number, number] => [id, plaza.id, 60, 15]),
-  ),
+const gantryRows: TollRows['gantryRows'] = [
+  {
+    id: 'spur',
+    name: 'Spur',
+    position: at(3, 10),
+    heading: 90,
+    validFrom: '2026-07-01',
+    fares: { 1: 16.5, 2: 26 },
+  },
+  {
+    id: 'main',
+    name: 'Main',
+    position: at(3, 12),
+    heading: 90,
+    validFrom: '2026-07-01',
+    fares: { 1: 20, 6: 12 },
+  },
+  {
+    id: 'side',
+    name: 'Side',
+    position: at(3, 12.024),
+    heading: 90,
+    validFrom: '2026-07-01',
+    fares: { 1: 12, 6: 12 },
+  },
+];
+
+const fuel = {
+  pumps: {
+    publisher: 'Pumps',
+    date: '2027-01-01',
+    byProvince: {
+      '06': { petrol: 50, diesel: 45, lpg: 25 },
+      '34-europe': { petrol: 52 },
+      '34-asia': { petrol: 54 },
+    },
+  },
+  chargers: { date: '2026-12-01', byOperator: { a: 10, b: 14, c: 15, d: 30 } },
+};
+
+export const { map: toyMap, prices: toyPrices } = splitTollRows(
+  { systemRows: systems, crossingRows: crossings, gantryRows, ferryRows: ferries, fuel },
+  {
+    sections: [0, 1, 2].flatMap(index => [sectionOf(index, index + 1), sectionOf(index + 1, index)]),
+    linkRoads: gantryRows.map(({ id, position }) => ({
+      gantry: id,
+      gates: [-1, 0, 1].map((km): Gate => [
+        ...moved(position, km * 1000, 90),
+        90,
+        id === 'spur' ? 100 : 18,
+        0,
+      ]),
+    })),
+    booths: systems.flatMap(({ id, plazas }) =>
+      plazas.map((plaza): [string, string, number, number] => [id, plaza.id, 60, 15]),
+    ),
+  },
+);
+
+export const toyTolling = (tollClass: TollClass = 1): Tolling => ({
+  vehicle: kindOfClass(tollClass),
+  day: '2027-01-05',
+  map: toyMap,
+  prices: toyPrices,
 });

@@ -1,52 +1,52 @@
-import FlatQueue from 'flatqueue';
+import { draftGraph } from './draftGraph';
+import { AIMS, type Aim, type Draft, type Stop, costOf } from './drafts';
 
-export interface Stop {
-  /** Towns and terminals are driven to, from and through. A motorway's gate is only left or only reached. */
-  isStreet: boolean;
+interface Ways {
+  stops: Stop[];
+  /** The best free way's cost between every two stops. */
+  costs: Float64Array[];
+  limitOf(a: number, b: number): number;
+  draftOf(a: number, b: number): Draft;
 }
 
-/**
- * A greedy spanner: shortest pairs first, two stops are linked only when the links so far take longer
- * than `limitOf` allows. `minutes[a][b]` is Infinity where no link is wanted.
- */
-export function chooseLinks(
-  stops: Stop[],
-  minutes: Float64Array[],
-  limitOf: (a: number, b: number) => number,
-): [from: number, to: number][] {
-  const leaving: number[][] = stops.map(() => []);
-  const linked: [number, number][] = [];
-  const bounds = stops.map(() => new Float64Array(stops.length).fill(Infinity));
-  const isTwoWay = (a: number, b: number) => stops[a].isStreet && stops[b].isStreet;
-  const minutesOf = (a: number, b: number) => (isTwoWay(a, b) && a > b ? minutes[b][a] : minutes[a][b]);
+/** A greedy spanner: shortest pairs first, two stops are linked only when the links so far exceed the limit. */
+export function addLinks(drafts: Draft[], aim: Aim, { stops, costs, limitOf, draftOf }: Ways): Draft[] {
+  const graph = draftGraph(drafts);
+  const added: Draft[] = [];
+  const weigh = (draft: Draft) => costOf(draft, aim);
+  const bounds = stops.map(() => (_stop: Stop) => Infinity);
 
-  function tightenBounds(source: number) {
-    const cost = bounds[source].fill(Infinity);
-    const queue = new FlatQueue<number>();
-    queue.push(source, (cost[source] = 0));
-    for (let stop = queue.pop(); stop !== undefined; stop = queue.pop()) {
-      if (stop !== source && !stops[stop].isStreet) continue;
-      for (const next of leaving[stop]) {
-        const total = cost[stop] + minutesOf(stop, next);
-        if (total < cost[next]) queue.push(next, (cost[next] = total));
-      }
-    }
-  }
-
-  const pairs = stops.flatMap((_, a) =>
-    stops.flatMap((__, b): [number, number][] =>
-      minutes[a][b] < Infinity && (isTwoWay(a, b) ? a < b : true) ? [[a, b]] : [],
-    ),
+  const count = stops.length;
+  const pairs = costs.flatMap((row, a) =>
+    [...row.keys()].flatMap(b => (row[b] < Infinity ? a * count + b : [])),
   );
-  pairs.sort(([a, b], [c, d]) => minutes[a][b] - minutes[c][d]);
-  for (const [a, b] of pairs) {
+  const costAt = (pair: number) => costs[Math.floor(pair / count)][pair % count];
+  for (const pair of pairs.sort((first, second) => costAt(first) - costAt(second))) {
+    const [a, b] = [Math.floor(pair / count), pair % count];
     const limit = limitOf(a, b);
-    if (a === b || bounds[a][b] <= limit) continue;
-    tightenBounds(a);
-    if (bounds[a][b] <= limit) continue;
-    linked.push([a, b]);
-    leaving[a].push(b);
-    if (isTwoWay(a, b)) leaving[b].push(a);
+    if (bounds[a](stops[b]) <= limit) continue;
+    bounds[a] = graph.costsFrom(stops[a], weigh, 2 * limit);
+    if (bounds[a](stops[b]) <= limit) continue;
+    const draft = draftOf(a, b);
+    added.push(draft);
+    graph.add(draft);
   }
-  return linked;
+  return [...drafts, ...added];
+}
+
+const NEEDLESS = { factor: 1.002, minutes: 0.1 };
+
+/** Drops each link that the shorter ones all but match, whatever the aim. */
+export function dropNeedless(drafts: Draft[]): Draft[] {
+  const graph = draftGraph();
+  return [...drafts]
+    .sort((a, b) => a.minutes - b.minutes)
+    .filter(draft => {
+      const isNeeded = (Object.keys(AIMS) as Aim[]).some(aim => {
+        const limit = NEEDLESS.factor * costOf(draft, aim) + NEEDLESS.minutes;
+        return graph.costsFrom(draft.from, other => costOf(other, aim), limit)(draft.to) > limit;
+      });
+      if (isNeeded) graph.add(draft);
+      return isNeeded;
+    });
 }

@@ -1,9 +1,11 @@
 import type { LngLat } from '../../src/types/geo';
 import type { TollMap } from '../../src/types/tollMap';
+import { degreesApart } from '../../src/utils/geo/distance';
+import { isSurelyPassed } from '../../src/utils/tolls/traceSections';
 import { scanLine } from '../../src/utils/geo/scanLine';
 import { growPathTree, weighArcs } from '../roads/pathTree';
 import { type Arc, arcs, pointsOf } from '../roads/roadGraph';
-import { degreesApart, roadsNear } from '../roads/segmentIndex';
+import { roadsNear } from '../roads/segmentIndex';
 
 export interface TolledRoads {
   /** Runs of road that the atlas drives whole or not at all, each with the name of its start and end. */
@@ -39,7 +41,7 @@ export function findTolledRoads(map: TollMap): TolledRoads {
   const booths = new Set<Arc>();
   for (const arc of arcs.filter(({ kind }) => kind === 'motorway')) {
     for (const { subject, gap } of scanLine(map.grid, pointsOf(arc)).hits) {
-      if (subject.kind === 'booth' && gap <= subject.sureWithin) booths.add(arc);
+      if (subject.kind === 'booth' && isSurelyPassed({ subject, gap })) booths.add(arc);
       if (subject.kind !== 'sectionGate' && subject.kind !== 'linkGate') continue;
       const key = `${subject.kind} ${subject.road} ${subject.index}`;
       arcsAtGate.set(key, [...(arcsAtGate.get(key) ?? []), arc]);
@@ -56,9 +58,9 @@ export function findTolledRoads(map: TollMap): TolledRoads {
       path: pathOf('sectionGate', road, gates.length),
       names: [from, to],
     })),
-    ...map.linkRoads.map(({ gates, name }, road) => ({
+    ...map.linkRoads.map(({ gates, gantry }, road) => ({
       path: pathOf('linkGate', road, gates.length),
-      names: [name, name],
+      names: [gantry, gantry],
     })),
     ...[...map.crossings.values()].flatMap(({ position, name }) =>
       bothWaysOver(position).map(arc => ({ path: [arc], names: [name, name] })),

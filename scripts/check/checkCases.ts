@@ -1,14 +1,12 @@
 import { readFileSync } from 'node:fs';
-import type { AddressInfo } from 'node:net';
 import type { ChargeLine } from '../../src/types/estimate';
 import type { LngLat } from '../../src/types/geo';
 import type { TollClass } from '../../src/types/tolls';
 import { placeAt } from '../../src/utils/places/locate';
-import { findRadarRoutes } from '../../src/utils/radar/findRadarRoutes';
-import { priceCharges } from '../../src/utils/tolls/priceCharges';
+import { offerFor } from '../../testing/tripRequest';
 import { sharedPath } from '../roads/sharedFolder';
 import { DISTORTIONS } from './distortions';
-import { type Reference, billOf, hasUnknown, liraOf, tables } from './reference';
+import { type Reference, billOf, hasUnknown, linesOf, liraOf, tables, withStandIn } from './reference';
 import { reportShare } from './report';
 
 interface TollCase {
@@ -37,18 +35,16 @@ export async function checkCases(reference: Reference): Promise<void> {
   const cases: TollCase[] = JSON.parse(readFileSync(sharedPath('roads/toll_cases.json'), 'utf8'));
   const drives = cases.map(({ from, to, avoid }) => reference.drive(from, to, { avoid }));
 
-  const server = await reference.serve();
-  const settings = { key: 'stand-in', url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` };
   const served: boolean[] = [];
-  for (const [index, trip] of cases.entries()) {
-    const [from, to] = [trip.from, trip.to].map(point => placeAt(point, '', tables.gazetteer));
-    const { value } = await findRadarRoutes(settings, { from, to, avoidFerries: false }, tables);
-    const km = drives[index].reduce((sum, road) => sum + road.metres, 0) / 1000;
-    // The client keeps the quicker of two routes that are all but the same.
-    const [route] = [...(value?.routes ?? [])].sort((a, b) => Math.abs(a.km - km) - Math.abs(b.km - km));
-    served.push(!!route && isRight(trip, priceCharges(route.charges, trip.tollClass, tables.tollMap)));
-  }
-  server.close();
+  await withStandIn(reference, async radar => {
+    for (const [index, trip] of cases.entries()) {
+      const ends = [trip.from, trip.to].map(point => placeAt(point, '', tables.geometry.gazetteer));
+      const { plan } = await offerFor(tables, ends, {}, { radar });
+      const km = drives[index].reduce((sum, road) => sum + road.metres, 0) / 1000;
+      const [route] = [...plan.legs[0].routes].sort((a, b) => Math.abs(a.km - km) - Math.abs(b.km - km));
+      served.push(isRight(trip, linesOf(route.charges, trip.tollClass)));
+    }
+  });
   reportShare('Toll cases right to the lira, through the Radar client', served, 1);
 
   const routes = drives.map(roads => reference.routeOf([roads], { units: 'metric' }));

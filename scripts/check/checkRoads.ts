@@ -1,12 +1,17 @@
+import { parseArgs } from 'node:util';
 import { checkAtlas } from './checkAtlas';
 import { checkCases } from './checkCases';
 import { checkDistricts } from './checkDistricts';
+import { checkMixes } from './checkMixes';
 import { loadReference } from './reference';
 
-const seed = Number(process.argv[2] ?? 20_270_105);
+const PARTS = { cases: checkCases, districts: checkDistricts, atlas: checkAtlas, mixes: checkMixes };
+
+const { values, positionals } = parseArgs({ options: { only: { type: 'string' } }, allowPositionals: true });
+const seed = Number(positionals[0] ?? 20_270_105);
 
 loadReference().then(async reference => {
-  await checkCases(reference);
-  checkDistricts(reference, seed);
-  checkAtlas(reference, seed);
+  for (const [name, check] of Object.entries(PARTS)) {
+    if (!values.only || values.only === name) await check(reference, seed);
+  }
 });

@@ -22,6 +22,7 @@ export const DISTORTIONS = {
   }),
   'every second point dropped': redrawn(line => thinned(line, 2)),
   'two points in three dropped': redrawn(line => thinned(line, 3)),
+  'three times denser': redrawn(line => densified(line, 3)),
   'ten times denser': redrawn(line => densified(line, 10)),
   'street names removed': (route: ReplyRoute): ReplyRoute => ({
     ...route,

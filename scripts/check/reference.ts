@@ -1,11 +1,17 @@
 import type { Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { pathToFileURL } from 'node:url';
 import type { ChargeLine } from '../../src/types/estimate';
 import type { LngLat } from '../../src/types/geo';
+import type { RadarSettings } from '../../src/types/radar';
+import type { Charge } from '../../src/types/routes';
 import type { TollClass } from '../../src/types/tolls';
 import { readRoute } from '../../src/utils/radar/readRoute';
 import { loadTables } from '../../src/utils/tables/loadTables';
-import { priceCharges } from '../../src/utils/tolls/priceCharges';
+import { priceCharges } from '../../src/utils/pricing/priceCharges';
+import { dayOf } from '../../src/utils/time/days';
+import { kindOfClass } from '../../src/utils/vehicles/bodies';
+import { TEST_TIME } from '../../testing/tripRequest';
 import { type Arc, pointsOf } from '../roads/roadGraph';
 import { sharedPath } from '../roads/sharedFolder';
 
@@ -28,15 +34,32 @@ export async function loadReference(): Promise<Reference> {
   return { ...(await load('roads.mjs')), ...(await load('directions.mjs')) };
 }
 
+export async function withStandIn(
+  reference: Reference,
+  check: (radar: RadarSettings, server: Server) => Promise<void>,
+) {
+  const server = await reference.serve();
+  await check({ key: 'stand-in', url: `http://127.0.0.1:${(server.address() as AddressInfo).port}` }, server);
+  server.close();
+}
+
 export const tables = loadTables();
 
 export const replyOf = (reference: Reference, path: Arc[]): ReplyRoute =>
   reference.routeOf([path.map(arc => ({ ...arc, points: pointsOf(arc) }))], { units: 'metric' });
 
+export const linesOf = (charges: Charge[], tollClass: TollClass): ChargeLine[] =>
+  priceCharges(charges, {
+    vehicle: kindOfClass(tollClass),
+    day: dayOf(TEST_TIME),
+    map: tables.geometry.tollMap,
+    prices: tables.prices,
+  });
+
 export function billOf(route: ReplyRoute, tollClass: TollClass = 1): ChargeLine[] {
-  const read = readRoute(route, tables.tollMap);
+  const read = readRoute(route, tables.geometry.tollMap);
   if (!read) throw new Error('The client refused a route of the stand-in.');
-  return priceCharges(read.charges, tollClass, tables.tollMap);
+  return linesOf(read.charges, tollClass);
 }
 
 export const tollsIn = (lines: ChargeLine[]): ChargeLine[] => lines.filter(line => line.kind !== 'ferry');

@@ -1,19 +1,21 @@
+import gantries from '../../data/linkFees.json';
 import tariffs from '../../data/tariffs.json';
 import type { LngLat } from '../../src/types/geo';
-import type { Booth, LinkRoad, Section, TollSystem } from '../../src/types/tolls';
-import { metresBetween } from '../../src/utils/geo/distance';
+import type { Booth, Gantry, LinkRoad, Section, TollSystem } from '../../src/types/tolls';
+import { degreesApart, metresBetween } from '../../src/utils/geo/distance';
 import { plazaOf } from '../../src/utils/tolls/tollMap';
-import type { Arc } from '../roads/roadGraph';
-import { degreesApart, roadsNear } from '../roads/segmentIndex';
+import { type Arc, leaving } from '../roads/roadGraph';
+import { roadsNear } from '../roads/segmentIndex';
 import { writeTable } from '../writeTable';
 import { type Carriageway, carriagewayBetween, unbrokenCarriagewayAround } from './carriageway';
-import { type Interchange, LINK_ROADS, MOTORWAYS, WIDE_PLAZAS } from './motorways';
+import { type Interchange, MOTORWAYS, WIDE_PLAZAS } from './motorways';
 import { placeGates } from './placeGates';
 
 const INTERCHANGE_SPREAD = 3500;
 const MAX_RAMP_MARGIN = 800;
 const BOOTH_REACH = 60;
-const LINK_ROAD_RADIUS = 200;
+const GANTRY_RADIUS = 40;
+const SAME_WAY_DEGREES = 45;
 
 const systems = tariffs as TollSystem[];
 const throughArcs = new Set<Arc>();
@@ -65,15 +67,21 @@ function sectionsAlong(system: TollSystem, interchanges: Interchange[], isRevers
   });
 }
 
-function linkRoadsAt(name: string, point: LngLat): LinkRoad[] {
-  const roads = roadsNear(point, LINK_ROAD_RADIUS).filter(road => road.arc.kind === 'motorway');
-  const opposite = roads.find(
-    road => road.arc.isRamp === roads[0].arc.isRamp && degreesApart(road.bearing, roads[0].bearing) > 135,
+function linkRoadUnder({ id, position, heading }: Gantry): LinkRoad {
+  const road = roadsNear(position, GANTRY_RADIUS).find(
+    ({ arc, bearing }) => arc.kind === 'motorway' && degreesApart(bearing, heading) < SAME_WAY_DEGREES,
   );
-  return (opposite ? [roads[0], opposite] : [roads[0]]).map(({ arc }) => {
-    const carriageway = unbrokenCarriagewayAround(arc);
-    return { name, gates: placeGates(carriageway, spanBetweenRamps(carriageway, 0, carriageway.length), 0) };
-  });
+  if (!road) throw new Error(`No motorway runs under the gantry ${id} in its direction.`);
+  const nearest = unbrokenCarriagewayAround(road.arc);
+  const onward = leaving[[...nearest.arcs][nearest.arcs.size - 1].to];
+  // A gantry where two roads merge charges both.
+  const isAtMerge = onward.length === 1 && nearest.length - nearest.locate(position) < GANTRY_RADIUS;
+  const carriageway = isAtMerge ? unbrokenCarriagewayAround(onward[0]) : nearest;
+  // With no width, since the main road beside a side road has another fee, or none.
+  return {
+    gantry: id,
+    gates: placeGates(carriageway, spanBetweenRamps(carriageway, 0, carriageway.length), 0, 0),
+  };
 }
 
 function boothsOf(system: TollSystem, sections: Section[]): Booth[] {
@@ -98,12 +106,8 @@ const sections = systems.flatMap(system =>
   }),
 );
 
-const linkRoads = Object.entries(LINK_ROADS).flatMap(([name, points]) =>
-  points.flatMap(point => linkRoadsAt(name, point)),
-);
-
 writeTable('gates.json', {
   sections,
-  linkRoads: [...new Map(linkRoads.map(road => [String(road.gates), road])).values()],
+  linkRoads: (gantries as unknown as Gantry[]).map(linkRoadUnder),
   booths: systems.flatMap(system => boothsOf(system, sections)),
 });

@@ -104,16 +104,3 @@ export const WIDE_PLAZAS: Record<string, number> = {
   'cesmeli-kizkalesi:kumkuyu-sgs': 150,
   'cesmeli-kizkalesi:kizkalesi': 150,
 };
-
-/** O-7 link roads that charge flat fees, each with one point between every two of its interchanges. */
-// prettier-ignore
-export const LINK_ROADS: Record<string, LngLat[]> = {
-  'Mahmutbey–Fenertepe': [[28.8135, 41.079], [28.8135, 41.093], [28.8152, 41.109], [28.81, 41.125], [28.809, 41.165]],
-  'Hasdal–Başakşehir': [[28.826, 41.117], [28.865, 41.117]],
-  'İstanbul Havalimanı': [[28.7386, 41.2446], [28.7365, 41.2437], [28.7465, 41.2446], [28.7485, 41.2433], [28.7683, 41.2446]],
-  'Çamlık–Reşadiye': [[29.15, 41.0495], [29.225, 41.0445]],
-  'Çekmeköy–Sarıgazi': [[29.194, 41.039], [29.1965, 41.023]],
-  'Hüseyinli–Kömürlük': [[29.35, 41.1245]],
-  'Mermerciler–Dilovası': [[29.538, 40.852], [29.532, 40.818], [29.52, 40.804]],
-  'İzmit Doğu–Kartepe': [[30.045, 40.7685]],
-};

@@ -1,7 +1,8 @@
 import type { Gate } from '../../src/types/tolls';
+import { degreesApart } from '../../src/utils/geo/distance';
 import { nearestOnSegment } from '../../src/utils/geo/segment';
 import { isCarriageway } from '../roads/roadGraph';
-import { bearingOf, degreesApart, roadsNear } from '../roads/segmentIndex';
+import { bearingOf, roadsNear } from '../roads/segmentIndex';
 import type { Carriageway } from './carriageway';
 
 const MIN_REACH = 18;
@@ -19,6 +20,7 @@ function gateAt(
   carriageway: Carriageway,
   metres: number,
   sectionStart: number,
+  width: number,
 ): { gate: Gate; margin: number } {
   const point = carriageway.pointAt(metres);
   const bearing = bearingOf(
@@ -26,8 +28,7 @@ function gateAt(
     carriageway.pointAt(metres + SAMPLE_SPACING),
   );
   const rival = roadsNear(point, 2 * MAX_REACH).find(road => {
-    const isSameMotorway =
-      carriageway.arcs.has(road.arc) || (isCarriageway(road.arc) && road.metres < MOTORWAY_WIDTH);
+    const isSameMotorway = carriageway.arcs.has(road.arc) || (isCarriageway(road.arc) && road.metres < width);
     return !isSameMotorway && degreesApart(road.bearing, bearing) < SAME_WAY_DEGREES;
   });
   const room = rival ? rival.metres / 2 : MAX_REACH;
@@ -45,11 +46,15 @@ function gateAt(
   };
 }
 
-/** Gates near both ends of the span and between them, each where other roads keep furthest away. */
+/**
+ * Gates near both ends of the span and between them, each where other roads keep furthest away.
+ * A carriageway within `width` metres counts as the same road.
+ */
 export function placeGates(
   carriageway: Carriageway,
   [start, end]: [number, number],
   sectionStart: number,
+  width = MOTORWAY_WIDTH,
 ): Gate[] {
   const count = Math.max(MIN_GATES, Math.ceil((end - start) / MAX_GATE_SPACING) + 1);
   const window = Math.min(MAX_SEARCH_WINDOW, (end - start) / (count + 0.5));
@@ -57,7 +62,7 @@ export function placeGates(
     const from = start + (index * (end - start - window)) / (count - 1);
     const options = [];
     for (let metres = from; metres <= from + window; metres += SAMPLE_SPACING) {
-      options.push(gateAt(carriageway, metres, sectionStart));
+      options.push(gateAt(carriageway, metres, sectionStart, width));
     }
     return options.sort((a, b) => b.margin - a.margin)[0].gate;
   });

@@ -15,8 +15,6 @@ export function bearingOf(a: LngLat, b: LngLat): number {
   return (Math.atan2(east, b[1] - a[1]) / RADIANS_PER_DEGREE + 360) % 360;
 }
 
-export const degreesApart = (a: number, b: number): number => Math.abs(((a - b + 540) % 360) - 180);
-
 const lines = arcs.map(pointsOf);
 const index = new Flatbush(arcs.length);
 for (const line of lines) {

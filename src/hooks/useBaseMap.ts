@@ -26,15 +26,15 @@ export function useBaseMap(isDark: boolean, hasRadarRoutes: boolean): BaseMap {
   const outline = useMemo((): Outline | undefined => {
     if (styleUrl || !tables) return undefined;
     return {
-      land: tables.land.map(rings => rings.map(ring => decodeLine(ring, OUTLINE_PRECISION))),
-      turkey: tables.gazetteer.outline.map(ring => [ring]),
+      land: tables.geometry.land.map(rings => rings.map(ring => decodeLine(ring, OUTLINE_PRECISION))),
+      turkey: tables.geometry.gazetteer.outline.map(ring => [ring]),
     };
   }, [styleUrl, tables]);
 
   return {
     styleUrl,
     outline,
-    towns: tables?.gazetteer.towns,
+    towns: tables?.geometry.gazetteer.towns,
     onStyleFail: useCallback(() => setHasFailed(true), []),
   };
 }

@@ -7,9 +7,14 @@ import { fetchTables } from './useTables';
 
 async function restoreSavedState(): Promise<void> {
   try {
-    const { vehicles, defaultVehicleId, options, ownPrices, unreadableCount } = await loadSavedState();
+    const { vehicles, defaultVehicleId, options, hourValue, ownPrices, unreadableCount } =
+      await loadSavedState();
     useGarage.setState({ vehicles, defaultId: defaultVehicleId });
-    usePreferences.setState({ ownPrices, ...(options && { options }) });
+    usePreferences.setState(defaults => ({
+      ownPrices,
+      options: options ?? defaults.options,
+      hourValue: hourValue ?? defaults.hourValue,
+    }));
     if (unreadableCount) {
       useStorageNotice.setState({ notice: { kind: 'unreadable', items: unreadableCount } });
     }

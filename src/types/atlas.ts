@@ -1,32 +1,44 @@
 import type { LngLat } from './geo';
-import type { Passage } from './routes';
+import type { Charge } from './routes';
 
-/** Places are numbered: first the towns, in the order of places.json, then the atlas's own. */
+/** A drive in one direction. Places are numbered: first the towns, as in places.json, then the atlas's own. */
 export interface Link {
   from: number;
   to: number;
-  /** Links to, from and along a tolled road or ferry run one way, and the rest both. */
-  ways: number;
   metres: number;
   seconds: number;
   openRoadPercent: number;
+  motorwayPercent: number;
+  trunkPercent: number;
   /** The numbers of the places that its line is drawn through, with spaces between. */
   drawnThrough: string;
-  /** Its place in `passageLists`, where 0 is the empty list. */
-  passages: number;
+  /** Its place in `chargeLists`, where 0 is the empty list. */
+  charges: number;
 }
 
 /** A column for each field, which is half the size of rows in Hermes bytecode. */
 export type LinkColumns = { [Field in keyof Link]: Link[Field][] };
 
-export interface AtlasTable extends LinkColumns {
-  /** Motorway gates, crossings, ferry terminals, and the villages and plazas that lines are drawn through. */
-  places: [name: string, lng: number, lat: number][];
-  passageLists: Passage[][];
+/** A piece of tolled motorway with no way on or off. Tickets are made of these. */
+export interface Stretch extends Pick<Link, 'metres' | 'seconds' | 'drawnThrough' | 'charges'> {
+  sections: number[];
+  entries: [plaza: string, place: number][];
+  exits: [plaza: string, place: number][];
+  /** The stretches that follow with no plaza passed, each with the drive through the interchange. */
+  onward: [stretch: number, metres: number, seconds: number][];
 }
 
-/** One direction of a link is an arc. The arcs of place p are first[p] to first[p + 1] - 1. */
-export interface ArcTable {
+export interface AtlasTable extends LinkColumns {
+  /** Motorway gates, crossings, ferry terminals, signposts, and the places that lines are drawn through. */
+  places: [name: string, lng: number, lat: number][];
+  /** Places on a free through road, where a waypoint holds another router to that road. */
+  signposts: number[];
+  chargeLists: Charge[][];
+  stretches: Stretch[];
+}
+
+/** The links of place p, and the place at each one's other end, are at first[p] to first[p + 1] - 1. */
+export interface LinkIndex {
   first: Int32Array;
   place: Int32Array;
   link: Int32Array;
@@ -34,11 +46,19 @@ export interface ArcTable {
 
 export interface Atlas {
   positions: LngLat[];
+  signposts: Set<number>;
+  /** The measured links, then one for each ticket. */
   links: LinkColumns;
-  passageLists: Passage[][];
-  leaving: ArcTable;
-  arriving: ArcTable;
-  /** For each link, a bit for each kind of charge on it. */
-  traits: Uint16Array;
-  crossingTraits: Map<string, number>;
+  chargeLists: Charge[][];
+  chargedLinks: number[];
+  ferryLinks: number[];
+  leaving: LinkIndex;
+  arriving: LinkIndex;
+}
+
+/** For each link, what it takes of one vehicle. A closed link is below zero in both. */
+export interface Weights {
+  seconds: Int32Array;
+  /** Kuruş: fuel, charges, and the time at the least value of an hour. */
+  cost: Int32Array;
 }

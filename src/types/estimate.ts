@@ -1,37 +1,85 @@
+import type { UnitPrice } from './fuel';
 import type { LngLat } from './geo';
-import type { FuelType, UnitPrice } from './fuel';
-import type { RouteFacts, RouteSource } from './routes';
+import type { Prices } from './prices';
+import type { Charge, RouteFacts } from './routes';
+import type { TollMap } from './tollMap';
+import type { VehicleKind } from './tolls';
+import type { TripOptions } from './trip';
+import type { Vehicle } from './vehicles';
 
 /** Money in hundredths of a lira, always a whole number. */
 export type Kurus = number;
 
+/** What decides a toll or a fare. */
+export interface Tolling {
+  vehicle: VehicleKind;
+  /** In Turkey, as YYYY-MM-DD. */
+  day: string;
+  map: TollMap;
+  prices: Prices;
+}
+
+/** What turns a route's facts into money. */
+export interface Pricing extends Tolling {
+  vehicle: Vehicle;
+  options: TripOptions;
+  unitPrice: UnitPrice;
+}
+
 export type UnknownReason =
-  'untraced' | 'noPair' | 'linkFee' | 'unmatchedToll' | 'unlistedFerry' | 'noFare' | 'noFareForClass';
+  | 'untraced'
+  | 'noPair'
+  | 'unclearGantry'
+  | 'unmatchedToll'
+  | 'unlistedFerry'
+  | 'notInTables'
+  | 'noFare'
+  | 'noFareForClass';
 
 export type ChargeNote = 'barred' | 'returnTicket' | 'alreadyPaid' | 'unconfirmed';
 
-/** One line of the bill. `amount` is null exactly when there is an `unknownReason`. */
-export interface ChargeLine {
-  kind: 'highway' | 'bridge' | 'tunnel' | 'ferry';
-  id: string;
-  /** A crossing's name, a road's number or a ferry's operator. */
-  name?: string;
-  shortName?: string;
-  /** Plazas or terminals. An end that is not known is missing. */
-  ends?: { from?: string; to?: string };
+/** `amount` is null exactly when there is an `unknownReason`. */
+export interface Fare {
   amount: Kurus | null;
   unknownReason?: UnknownReason;
   notes: ChargeNote[];
   night?: { hours: string; amount: Kurus };
   validFrom?: string;
+}
+
+export interface ChargeLabel {
+  kind: 'highway' | 'bridge' | 'tunnel' | 'ferry';
+  id: string;
+  /** A crossing's or gantry's name, a road's number or a ferry's operator. */
+  name?: string;
+  shortName?: string;
+  /** Plazas or terminals. An end that is not known is missing. */
+  ends?: { from?: string; to?: string };
+  /** Where it is paid. */
   position?: LngLat;
 }
 
-export type RouteTag = 'cheapest' | 'fastest';
+/** One line of the bill. */
+export interface ChargeLine extends ChargeLabel, Fare {
+  charge: Charge;
+}
 
-export interface RouteCost {
+export interface LegCost {
   facts: RouteFacts;
+  /** This vehicle's. */
+  minutes: number;
   /** Litres, or kWh for an electric vehicle. */
+  fuelQuantity: number;
+  lines: ChargeLine[];
+}
+
+/** One way to drive the whole trip, priced. */
+export interface RouteCost {
+  id: string;
+  legs: LegCost[];
+  km: number;
+  seaKm: number;
+  minutes: number;
   fuelQuantity: number;
   fuel: Kurus;
   tolls: Kurus;
@@ -41,30 +89,32 @@ export interface RouteCost {
   lines: ChargeLine[];
   isComplete: boolean;
   isBarred: boolean;
-}
-
-export interface PricedRoute extends RouteCost {
-  tags: RouteTag[];
-  /** Unknown charges leave the cheapest route in doubt: it `mayBeUndercut` by one that `mayBeCheaper`. */
-  doubt?: 'mayBeCheaper' | 'mayBeUndercut';
-  /** Against the fastest route, which has none. Unknown charges make the money a bound, or leave it open. */
-  trade?: { money: Kurus; minutes: number; certainty: 'exact' | 'atLeast' | 'unknown' };
-  /** The biggest town that no other offered route passes. */
-  viaTown?: string;
   /** The year of the oldest tariff used, if tolls have had a January to rise since. */
   oldTariffYear?: number;
 }
 
-export interface Estimate {
-  /** The fastest first. */
-  routes: PricedRoute[];
-  fuelType: FuelType;
-  price: UnitPrice;
-  arePricesStale: boolean;
-  source: RouteSource;
-  isPartial: boolean;
-  /** The router went over a crossing that is closed to the vehicle, and so may have missed its best way. */
-  metBarredCrossing: boolean;
+/** A route that is the best one while an hour is worth from `from` up to `to` lira. */
+export interface WorthTaking {
+  route: RouteCost;
+  from: number;
+  to: number;
+}
+
+export type RouteTag = 'recommended' | 'cheapest' | 'fastest';
+
+export interface OfferedRoute extends RouteCost {
+  tags: RouteTag[];
+  /** Unknown charges leave the cheapest route in doubt: it `mayBeUndercut` by one that `mayBeCheaper`. */
+  doubt?: 'mayBeCheaper' | 'mayBeUndercut';
+  /** Against the first route, which has none. Unknown charges make the money a bound, or leave it open. */
+  trade?: { money: Kurus; minutes: number; certainty: 'exact' | 'atLeast' | 'unknown' };
+}
+
+export interface Offer {
+  /** At most three, in order of time. */
+  routes: OfferedRoute[];
+  /** The driver's choice, or else the recommended route. */
+  chosen: OfferedRoute;
 }
 
 export type CostKind = ChargeLine['kind'] | 'fuel' | 'charging';

@@ -1,5 +1,4 @@
 import type { LngLat } from './geo';
-import type { Fares, NightFares } from './tolls';
 
 export interface Terminal {
   name: string;
@@ -15,8 +14,4 @@ export interface FerryLine {
   b: Terminal;
   isInAtlas: boolean;
   isReturnTicket: boolean;
-  isConfirmed: boolean;
-  validFrom?: string;
-  fares: Fares;
-  night?: NightFares;
 }

@@ -18,8 +18,20 @@ export interface Hit<Subject> {
   gap: number;
 }
 
+/** A checkpoint with its trigonometry done. */
+export interface GridEntry<Subject> extends Omit<Checkpoint<Subject>, 'bearing'> {
+  lng: number;
+  lat: number;
+  /** A degree of longitude there, in degrees of latitude. */
+  squeeze: number;
+  isGate: boolean;
+  /** A gate's direction, to multiply differences in degrees by. */
+  aheadEast: number;
+  aheadNorth: number;
+}
+
 export interface CheckpointGrid<Subject> {
   /** For each cell, its place in `buckets`. 0 is the empty bucket. */
   cells: Uint16Array;
-  buckets: Checkpoint<Subject>[][];
+  buckets: GridEntry<Subject>[][];
 }

@@ -1,6 +1,6 @@
 export type NumberProblem = 'blank' | 'notANumber' | 'ambiguous';
 
-export type Quantity = 'litres' | 'kwh' | 'price' | 'passengers' | 'tollClass';
+export type Quantity = 'litres' | 'kwh' | 'price' | 'passengers' | 'tollClass' | 'hourValue';
 
 /** Why typed text was refused. A quantity's name means that it is out of that quantity's range. */
 export type InputProblem = NumberProblem | Quantity | 'nicknameBlank' | 'nicknameLong';

@@ -6,5 +6,6 @@ export type Screens = {
   TripOptions: undefined;
   VehiclePicker: { tab?: 'garage' | 'catalogue' };
   VehicleForm: { vehicleId?: string; catalogueId?: string };
+  Directions: undefined;
   About: undefined;
 };

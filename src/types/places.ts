@@ -33,6 +33,7 @@ export interface Town extends Place {
 
 export interface Gazetteer {
   towns: Town[];
+  townCells: Map<number, Town[]>;
   provinceNames: Map<string, string>;
   /** Turkey's mainland parts and islands. */
   outline: LngLat[][];

@@ -1,4 +1,8 @@
 import type { LngLat } from './geo';
+import type { Town } from './places';
+
+/** Links of the atlas, in travel order. */
+export type Path = number[];
 
 /** One instruction's worth of a route, as a router gives it. */
 export interface Step {
@@ -12,16 +16,17 @@ export interface Step {
 
 /** A priced road, crossing or ferry that a route uses. It holds no money. */
 export type Charge =
-  /** An end is missing when the route cannot be traced to a plaza there. */
-  | { kind: 'ticket'; system: string; entry?: string; exit?: string; position?: LngLat }
+  /** An end is missing when the route cannot be traced to a plaza there, and `sections` when no gate showed it. */
+  | { kind: 'ticket'; system: string; entry?: string; exit?: string; sections: number[] }
   | { kind: 'crossing'; crossing: string }
-  | { kind: 'linkFee'; name: string; position: LngLat }
+  /** One gantry, or two side by side when the route may have passed under either. */
+  | { kind: 'linkFee'; gantries: string[] }
   /** The router says that the route is tolled, and no toll was matched. */
   | { kind: 'unmatchedToll' }
   /** `line` is missing for a ferry that is not in the table. */
   | { kind: 'ferry'; line?: string; isFromB: boolean; position: LngLat };
 
-/** What a route goes through, in order: found on a line by the matcher, or listed by the atlas. */
+/** What the matcher finds on a line, in order. */
 export type Passage =
   | { kind: 'section'; section: number; isEntryUntraced?: boolean; isExitUntraced?: boolean }
   | { kind: 'plaza'; system: string; plaza: string }
@@ -35,35 +40,36 @@ export interface PlacedPassage {
   passage: Passage;
 }
 
+/** Where a car goes faster than a truck may. */
+export type FastRoads = Record<'motorway' | 'other', { km: number; minutes: number }>;
+
 export interface FoundRoute {
   /** With `seaKm` included. */
   km: number;
   seaKm: number;
+  /** A car's. */
   minutes: number;
+  fastRoads: FastRoads;
   highwayShare: number;
   congestedShare: number;
   charges: Charge[];
   line: LngLat[];
+  /** The atlas's links, for a route of the atlas. */
+  path?: Path;
+  /** Tickets that the atlas cannot offer, on motorways newer than its roads that run beside this route. */
+  unmapped?: TicketCharge[];
+  /** What held Radar to this route: none for its quickest, and missing for an alternative of its own. */
+  waypoints?: LngLat[];
 }
 
+/** One way to drive one leg. */
 export interface RouteFacts extends FoundRoute {
   id: string;
-  /** Names of towns on the way, biggest first. */
-  towns: string[];
+  /** In travel order. */
+  towns: Town[];
 }
 
 export type RouteSource = 'atlas' | 'radar';
-
-/** Every distinct route found for a trip. */
-export interface RouteSet {
-  source: RouteSource;
-  /** The fastest first. */
-  routes: RouteFacts[];
-  /** `overlap[a][b]` is the share of route a that route b also drives. */
-  overlap: number[][];
-  /** A request failed, so a cheaper or faster route may be missing. */
-  isPartial?: boolean;
-}
 
 export type TicketCharge = Extract<Charge, { kind: 'ticket' }>;
 

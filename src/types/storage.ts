@@ -3,7 +3,7 @@ import type { TripOptions } from './trip';
 import type { GarageVehicle } from './vehicles';
 
 /** A record's key decides its value's type. */
-export type StoredRecords = { options: TripOptions; 'default-vehicle': string } & {
+export type StoredRecords = { options: TripOptions; 'default-vehicle': string; 'hour-value': number } & {
   [key: `vehicle/${string}`]: GarageVehicle;
 } & Record<`price/${SoldFuel}`, OwnPrice>;
 
@@ -12,6 +12,7 @@ export interface SavedState {
   vehicles: GarageVehicle[];
   defaultVehicleId?: string;
   options?: TripOptions;
+  hourValue?: number;
   ownPrices: OwnPrices;
   unreadableCount: number;
 }

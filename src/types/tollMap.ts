@@ -1,6 +1,6 @@
 import type { FerryLine } from './ferries';
 import type { CheckpointGrid } from './geo';
-import type { Crossing, LinkRoad, Section, TollSystem } from './tolls';
+import type { Crossing, Gantry, LinkRoad, Section, TollSystem } from './tolls';
 
 /** `road` is a place in `sections` or `linkRoads`, and `index` a place in that road's gates. */
 export interface GateLandmark {
@@ -24,10 +24,13 @@ export interface TerminalLandmark {
 
 export type Landmark = GateLandmark | BoothLandmark | TerminalLandmark | { kind: 'crossing'; id: string };
 
-/** The toll and ferry tables, indexed for matching and pricing. */
+/** Where tolls and ferries are, indexed for matching. */
 export interface TollMap {
   systems: Map<string, TollSystem>;
+  /** Newer than the road map, so they have no gates and are not in the atlas. */
+  unmappedSystems: TollSystem[];
   crossings: Map<string, Crossing>;
+  gantries: Map<string, Gantry>;
   ferries: FerryLine[];
   sections: Section[];
   linkRoads: LinkRoad[];

@@ -2,12 +2,12 @@ import type { LngLat } from './geo';
 
 export type TollClass = 1 | 2 | 3 | 4 | 5 | 6;
 
-/** Lira by toll class, as published. A missing class has no known price. */
-export type Fares = Partial<Record<TollClass, number>>;
+export type Body = 'car' | 'van' | 'towing' | 'truck' | 'bus' | 'motorcycle';
 
-export interface NightFares {
-  hours: string;
-  fares: Fares;
+/** All that a plaza or a crossing asks of a vehicle. */
+export interface VehicleKind {
+  tollClass: TollClass;
+  body: Body;
 }
 
 export interface Plaza {
@@ -20,13 +20,9 @@ export interface Plaza {
 export interface TollSystem {
   id: string;
   road: string;
-  isPrivate: boolean;
-  validFrom: string;
   /** A ticket with exactly one end on the far side has this bridge's toll inside its price. */
   bridge?: { id: string; farSide: string[] };
   plazas: Plaza[];
-  /** A row for each entry and a cell for each exit, in the order of `plazas`. "-" is no price. */
-  fares: Record<TollClass, string[]>;
 }
 
 export interface Crossing {
@@ -36,9 +32,16 @@ export interface Crossing {
   kind: 'bridge' | 'tunnel';
   position: LngLat;
   openTo: TollClass[];
-  validFrom: string;
-  fares: Fares;
-  night?: NightFares;
+  /** Whatever their class. */
+  closedTo?: Body[];
+}
+
+/** Charges a flat fee to the traffic on one carriageway of an O-7 link road. */
+export interface Gantry {
+  id: string;
+  name: string;
+  position: LngLat;
+  heading: number;
 }
 
 /** A line across one carriageway, `reach` metres to each side and `offset` metres into its section. */
@@ -56,9 +59,9 @@ export interface Section {
   gates: Gate[];
 }
 
-/** One direction of an O-7 link road, which charges flat fees at points that are not known. */
+/** The piece of road, with no way on or off, that runs under a gantry. */
 export interface LinkRoad {
-  name: string;
+  gantry: string;
   gates: Gate[];
 }
 

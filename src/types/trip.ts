@@ -1,5 +1,3 @@
-import type { RouteSet } from './routes';
-
 export interface TripOptions {
   /** With the driver. */
   passengers: number;
@@ -15,9 +13,8 @@ export type PlaceFailure = 'samePlace' | 'outsideTurkey' | 'carFree';
 export type RadarFailure =
   'offline' | 'unavailable' | 'busy' | 'badKey' | 'quota' | 'badReply' | 'replyTooLarge';
 
-export type TripFailure = PlaceFailure | RadarFailure | 'sameTown' | 'noRoute' | 'needsFerry';
+export type TripFailure =
+  PlaceFailure | RadarFailure | 'sameTown' | 'noRoute' | 'needsFerry' | 'needsToll' | 'unexpected';
 
 export type Outcome<Value, Failure> =
   { value: Value; failure?: undefined } | { value?: undefined; failure: Failure };
-
-export type Routing = Outcome<RouteSet, TripFailure>;

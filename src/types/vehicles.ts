@@ -1,11 +1,11 @@
 import type { FuelType } from './fuel';
-import type { TollClass } from './tolls';
+import type { TollClass, VehicleKind } from './tolls';
 
 export type Consumption =
   | { fuelType: Exclude<FuelType, 'electric'>; cityL100: number; highwayL100: number }
   | { fuelType: 'electric'; kwh100: number };
 
-export type Vehicle = Consumption & { tollClass: TollClass };
+export type Vehicle = Consumption & VehicleKind;
 
 export type VehicleDetails = Vehicle & { nickname: string; catalogueId?: string };
 
@@ -35,8 +35,7 @@ export interface CatalogueModel extends CatalogueRow {
 }
 
 /** The vehicle form's fields, with numbers as they were typed. */
-export interface VehicleForm extends Record<keyof Figures, string> {
+export interface VehicleForm extends Record<keyof Figures, string>, VehicleKind {
   nickname: string;
   fuelType: FuelType;
-  tollClass: TollClass;
 }

@@ -1,7 +1,8 @@
 import { LocationManager } from '@maplibre/maplibre-react-native';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { press, renderApp } from '../../testing/renderApp';
+import * as offers from '../utils/estimate/offerRoutes';
 import { storage } from '../utils/storage/records';
 import version1 from '../utils/storage/samples/version1.json';
 
@@ -24,18 +25,16 @@ test('an example trip is priced, drawn, chosen on the map and shared as text', a
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await renderApp();
   await press(/Kadıköy → Bursa/);
-  expect(await screen.findByText('via Osmangazi')).toBeOnTheScreen();
+  expect(await screen.findByText(/^O-5 to/)).toBeOnTheScreen();
 
   const { data, onPress } = drawnRoutes();
   expect(data.features).toHaveLength(3);
-  act(() => onPress({ nativeEvent: { features: [data.features[1]] } }));
-  expect(screen.getByText('via Eskihisar ferry')).toBeOnTheScreen();
+  act(() => onPress({ nativeEvent: { features: [data.features[2]] } }));
+  expect(screen.getByText('Toll-free')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Share as text', { includeHiddenElements: true }));
   await act(async () => {});
-  expect(share.mock.calls[0][0].message).toMatch(
-    /^Kadıköy → Bursa: [\d,]+\s₺[^]*Eskihisar → Topçular[^]*estimate\.$/,
-  );
+  expect(share.mock.calls[0][0].message).toMatch(/^Kadıköy → Bursa: [\d,]+\s₺\nToll-free[^]*estimate\.$/);
 });
 
 test('changing an option reprices and does not redraw the routes', async () => {
@@ -49,6 +48,50 @@ test('changing an option reprices and does not redraw the routes', async () => {
   await screen.findByRole('button', { name: 'Options, 1 changed' });
   expect(total()).not.toBe(before);
   expect(drawnRoutes().data).toBe(data);
+});
+
+test("the phone's slider moves the recommendation, and its value outlasts a restart", async () => {
+  await renderApp();
+  await press(/Beşiktaş → Bodrum/);
+  await press('Show the breakdown');
+  await press('Show the routes');
+  const slider = () => screen.getByLabelText('What an hour is worth to you', { includeHiddenElements: true });
+  expect(slider().props.accessibilityIncrements[slider().props.value]).toBe('1000');
+  await act(async () => fireEvent(slider(), 'valueChange', 0));
+
+  await renderApp();
+  await press(/Beşiktaş → Bodrum/);
+  expect(await screen.findByText('Without O-5')).toBeOnTheScreen();
+});
+
+test('directions open in another app, and say so when that fails', async () => {
+  const open = jest
+    .spyOn(Linking, 'openURL')
+    .mockRejectedValueOnce(new Error('no app'))
+    .mockResolvedValue(true);
+  await renderApp();
+  await press(/Beşiktaş → Bodrum/);
+  fireEvent.press(await screen.findByText('Directions', { includeHiddenElements: true }));
+  await press('Open in Yandex');
+  expect(await screen.findByText(/could not be opened/)).toBeOnTheScreen();
+  await press('Open in Apple Maps');
+  expect(open.mock.calls.at(-1)[0]).toMatch(/^https:\/\/maps\.apple\.com\/directions\?source=41.*&waypoint=/);
+  expect(screen.queryByText(/could not be opened/)).toBeNull();
+});
+
+test('a screen that throws gives a failure with a way on, and not a blank app', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const offerRoutes = jest.spyOn(offers, 'offerRoutes');
+  await renderApp();
+  await act(() => new Promise(resolve => setTimeout(resolve, 300)));
+  offerRoutes.mockImplementation(() => {
+    throw new Error('broken');
+  });
+  await press(/Kadıköy → Bursa/);
+  await press('Start a new trip');
+  offerRoutes.mockRestore();
+  await press(/Kadıköy → Bursa/);
+  expect(await screen.findByRole('heading', { name: /₺/ })).toBeOnTheScreen();
 });
 
 test('the first vehicle is the default, deleting the default promotes the next, and both outlast a restart', async () => {

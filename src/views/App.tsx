@@ -1,11 +1,14 @@
+import { ErrorBoundary } from 'react-error-boundary';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { startAfresh } from '../hooks/trip/usePlanner';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useStartUp } from '../hooks/useStartUp';
 import { deviceLocale } from '../utils/i18n/deviceLocale';
 import { followLocale } from '../utils/i18n/translate';
+import { CrashScreen } from './CrashScreen';
 import { Navigator } from './Navigator';
 
 followLocale(deviceLocale());
@@ -18,7 +21,9 @@ export function App() {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider theme={theme}>
           <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-          <Navigator />
+          <ErrorBoundary FallbackComponent={CrashScreen} onReset={startAfresh}>
+            <Navigator />
+          </ErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import type { Screens } from '../types/navigation';
 import { t } from '../utils/i18n/translate';
 import { AboutScreen } from './AboutScreen';
+import { DirectionsScreen } from './DirectionsScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { PlaceSearchScreen } from './places/PlaceSearchScreen';
 import { TripOptionsScreen } from './TripOptionsScreen';
@@ -19,6 +20,7 @@ export function Navigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, contentStyle }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Directions" component={DirectionsScreen} />
         <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
         <Stack.Screen name="VehiclePicker" component={VehiclePickerScreen} />
         <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />

@@ -31,7 +31,8 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
   const fuel = soldFuelOf(useVehicleInUse().vehicle.fuelType);
   const { own, control, markEdited, guard, finish } = useOwnPriceForm(fuel);
 
-  const listed = tables && listedPrice(fuel, origin, tables.fuelPrices, tables.gazetteer.provinceNames);
+  const listed =
+    tables && listedPrice(fuel, origin, tables.prices.fuel, tables.geometry.gazetteer.provinceNames);
   const hint = [
     own && t('options.ownPriceTyped', { date: formatDate(own.date) }),
     fuel === 'electric' && t('options.homeCharging'),

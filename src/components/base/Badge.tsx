@@ -2,12 +2,14 @@ import styled from 'styled-components/native';
 import { radius, space } from '../../theme/scales';
 import { Text } from './Text';
 
-type Tone = 'good' | 'accent' | 'warning';
+const GROUNDS = { good: 'goodSoft', accent: 'accentSoft', warning: 'warningSoft', text: 'hairline' } as const;
+
+type Tone = keyof typeof GROUNDS;
 
 const Ground = styled.View<{ $tone: Tone }>`
   padding: ${space.hair}px ${space.sm}px;
   border-radius: ${radius.sm}px;
-  background-color: ${({ theme, $tone }) => theme.colors[`${$tone}Soft`]};
+  background-color: ${({ theme, $tone }) => theme.colors[GROUNDS[$tone]]};
   max-width: 100%;
 `;
 

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { radius, size, space } from '../../theme/scales';
-import type { PricedRoute } from '../../types/estimate';
+import type { RouteCost } from '../../types/estimate';
 import type { FuelType } from '../../types/fuel';
 import { fuelLabel } from '../../utils/presenters/bill';
 import { subtotalText } from '../../utils/presenters/route';
@@ -23,7 +23,7 @@ const Legend = styled(Row)`
 `;
 
 interface Props {
-  route: PricedRoute;
+  route: RouteCost;
   fuelType: FuelType;
   /** The total that fills the bar's width, so that several bars compare. */
   scale?: number;

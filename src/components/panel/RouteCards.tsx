@@ -1,7 +1,9 @@
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
 import type { FuelType } from '../../types/fuel';
-import { lengthText, routeName, routeWarnings, totalText, tradeText } from '../../utils/presenters/route';
+import { routeWarnings } from '../../utils/presenters/notices';
+import { lengthText, totalText, tradeText } from '../../utils/presenters/route';
+import { routeNames } from '../../utils/presenters/routeNames';
 import { t } from '../../utils/i18n/translate';
 import { Choice } from '../base/Choice';
 import { Heading } from '../base/Heading';
@@ -22,21 +24,22 @@ export function RouteCards({
   onChoose,
   fuelType,
 }: RouteChoiceProps & { fuelType: FuelType }) {
+  const names = routeNames(routes);
   const dearest = Math.max(...routes.map(route => route.total));
   return (
     <Stack $gap="sm">
       <Heading>{t('panel.routes')}</Heading>
       <Stack $gap="sm" role="radiogroup" aria-label={t('panel.routes')}>
-        {routes.map(route => (
+        {routes.map((route, index) => (
           <Card
-            key={route.facts.id}
+            key={route.id}
             role="radio"
             aria-checked={route === chosen}
             $isChosen={route === chosen}
-            onPress={() => onChoose(route.facts.id)}
+            onPress={() => onChoose(route)}
           >
             <Row $gap="sm" $spread $wrap>
-              <Text variant="heading">{routeName(route, routes)}</Text>
+              <Text variant="heading">{names[index]}</Text>
               <Text variant="title">{totalText(route)}</Text>
             </Row>
             <Row $gap="sm" $wrap>

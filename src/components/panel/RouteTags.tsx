@@ -2,7 +2,13 @@ import type { RouteTag } from '../../types/estimate';
 import { t } from '../../utils/i18n/translate';
 import { Badge } from '../base/Badge';
 
-export const TAG_TONES = { cheapest: 'good', fastest: 'accent' } as const;
+const TONES = { recommended: 'accent', fastest: 'text', cheapest: 'good' } as const;
+
+/** The advice first. */
+export const shownTags = (tags: RouteTag[]) =>
+  (Object.keys(TONES) as RouteTag[])
+    .filter(tag => tags.includes(tag))
+    .map(tag => ({ label: t(`route.${tag}`), tone: TONES[tag] }));
 
 export const RouteTags = ({ tags }: { tags: RouteTag[] }) =>
-  tags.map(tag => <Badge key={tag} label={t(`route.${tag}`)} tone={TAG_TONES[tag]} />);
+  shownTags(tags).map(tag => <Badge key={tag.label} {...tag} />);

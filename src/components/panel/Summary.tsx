@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
-import type { Estimate, PricedRoute } from '../../types/estimate';
-import { lengthText, routeName } from '../../utils/presenters/route';
+import type { RouteCost } from '../../types/estimate';
+import type { FuelType } from '../../types/fuel';
+import { lengthText } from '../../utils/presenters/route';
 import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { Badge } from '../base/Badge';
@@ -24,27 +25,16 @@ const Beside = styled.View`
 `;
 
 interface Props {
-  route: PricedRoute;
-  estimate: Estimate;
+  route: RouteCost;
+  name: string;
+  fuelType: FuelType;
+  cautions: string[];
   /** Leaves out what the panel's body repeats, where there is little room. */
   isBrief: boolean;
   children?: ReactNode;
 }
 
-function cautionsOf(
-  { isBarred, isComplete, doubt, oldTariffYear }: PricedRoute,
-  estimate: Estimate,
-): string[] {
-  const isOutdated = estimate.arePricesStale || !!oldTariffYear;
-  return [
-    isBarred && t('charge.note.barred'),
-    !isComplete && t('panel.caution.incomplete'),
-    (doubt === 'mayBeUndercut' || estimate.isPartial) && t('panel.caution.doubt'),
-    isOutdated && t('price.stale'),
-  ].filter(caution => caution !== false);
-}
-
-export function Summary({ route, estimate, isBrief, children }: Props) {
+export function Summary({ route, name, fuelType, cautions, isBrief, children }: Props) {
   return (
     <Padded $gap="sm">
       <Headline $wrap aria-live="polite">
@@ -55,19 +45,17 @@ export function Summary({ route, estimate, isBrief, children }: Props) {
         <Beside>
           <Text variant="chip">{lengthText(route)}</Text>
           <Text variant="note" color="quiet" numberOfLines={1}>
-            {routeName(route, estimate.routes)}
+            {name}
           </Text>
         </Beside>
       </Headline>
-      <CostBar route={route} fuelType={estimate.fuelType} hasLegend={!isBrief} />
+      <CostBar route={route} fuelType={fuelType} hasLegend={!isBrief} />
       {children}
       <Headline $wrap $spread $gap="xs">
         <Text variant="note" color="quiet">
           {t('disclaimer')}
         </Text>
-        {cautionsOf(route, estimate).map(caution => (
-          <Badge key={caution} label={caution} tone="warning" />
-        ))}
+        {cautions.length > 0 && <Badge label={cautions.join(' · ')} tone="warning" />}
       </Headline>
     </Padded>
   );

@@ -40,6 +40,7 @@ export function GarageCard({ vehicle, isDefault, isInUse, onUse, onMakeDefault, 
         details={[
           [
             t(`fuel.${vehicle.fuelType}`),
+            t(`body.${vehicle.body}`),
             t('garage.tollClass', { number: vehicle.tollClass }),
             isInUse && t('garage.inUse'),
           ]

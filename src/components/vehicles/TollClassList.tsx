@@ -3,28 +3,23 @@ import type { TollClass } from '../../types/tolls';
 import { t } from '../../utils/i18n/translate';
 import { ListRow } from '../base/ListRow';
 
-// The commonest first.
-const ORDER: TollClass[] = [1, 2, 6, 3, 4, 5];
-
-export const TollClassList = ({
-  value,
-  onChange,
-}: {
+interface Props {
+  choices: TollClass[];
   value: TollClass;
   onChange(value: TollClass): void;
-}) => (
+}
+
+export const TollClassList = ({ choices, value, onChange }: Props) => (
   <View role="radiogroup" aria-label={t('vehicle.tollClass')}>
-    {ORDER.map(tollClass => (
+    {[...choices].sort().map(tollClass => (
       <ListRow
         key={tollClass}
         role="radio"
         aria-checked={tollClass === value}
         icon={tollClass === value ? 'radiobox-marked' : 'radiobox-blank'}
         iconColor={tollClass === value ? 'accent' : 'quiet'}
-        title={t(`tollClass.class${tollClass}.name`)}
-        details={[
-          `${t('garage.tollClass', { number: tollClass })} · ${t(`tollClass.class${tollClass}.hint`)}`,
-        ]}
+        title={t('garage.tollClass', { number: tollClass })}
+        details={[t(`tollClass.class${tollClass}`)]}
         onPress={() => onChange(tollClass)}
       />
     ))}

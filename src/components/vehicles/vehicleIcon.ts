@@ -1,8 +1,15 @@
+import type { Body } from '../../types/tolls';
 import type { Vehicle } from '../../types/vehicles';
 import type { IconName } from '../base/Icon';
 
-export function vehicleIcon({ tollClass, fuelType }: Pick<Vehicle, 'tollClass' | 'fuelType'>): IconName {
-  if (tollClass === 6) return 'motorbike';
-  if (tollClass > 1) return tollClass === 2 ? 'van-utility' : 'truck-outline';
-  return fuelType === 'electric' ? 'car-electric-outline' : 'car-outline';
-}
+const ICONS: Record<Body, IconName> = {
+  car: 'car-outline',
+  van: 'van-utility',
+  towing: 'caravan',
+  truck: 'truck-outline',
+  bus: 'bus',
+  motorcycle: 'motorbike',
+};
+
+export const vehicleIcon = ({ body, fuelType }: Pick<Vehicle, 'body' | 'fuelType'>): IconName =>
+  body === 'car' && fuelType === 'electric' ? 'car-electric-outline' : ICONS[body];

@@ -2,7 +2,9 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { FuelType } from '../../types/fuel';
+import type { Body } from '../../types/tolls';
 import type { CatalogueModel, Figures, GarageVehicle, VehicleForm } from '../../types/vehicles';
+import { kindOfBody } from '../../utils/vehicles/bodies';
 import { figuresNeededBy } from '../../utils/vehicles/figures';
 import {
   initialVehicleForm,
@@ -22,6 +24,7 @@ export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
   const [typed, setTyped] = useState<ReadonlySet<keyof Figures>>(new Set());
   const [isSaved, setIsSaved] = useState(false);
   const fuelType = useWatch({ control, name: 'fuelType' });
+  const body = useWatch({ control, name: 'body' });
 
   function changeFuel(next: FuelType) {
     const form = withFuel(getValues(), next, car, typed);
@@ -30,11 +33,18 @@ export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
     }
   }
 
+  function changeBody(next: Body) {
+    setValue('body', next, { shouldDirty: true });
+    setValue('tollClass', kindOfBody(next, getValues('tollClass')).tollClass, { shouldDirty: true });
+  }
+
   const shownFigures = figuresNeededBy(fuelType);
   return {
     control,
     fuelType,
     changeFuel,
+    body,
+    changeBody,
     shownFigures,
     /** Whether a figure on screen is the catalogue's and not the driver's. */
     hasSuggestion:

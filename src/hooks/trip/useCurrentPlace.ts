@@ -23,7 +23,9 @@ export function useCurrentPlace(onFound: (place: Place) => void) {
     setStatus('locating');
     const { value, failure } = await readPosition();
     setStatus(failure);
-    if (value && isWanted.current) onFound(placeAt(value, t('search.currentLocation'), tables.gazetteer));
+    if (value && isWanted.current) {
+      onFound(placeAt(value, t('search.currentLocation'), tables.geometry.gazetteer));
+    }
   }
   return { status, locate };
 }

@@ -30,7 +30,7 @@ function useSettled(text: string): string {
 }
 
 export function usePlaceSearch(text: string, near?: Place): PlaceResults {
-  const gazetteer = useTables()?.gazetteer;
+  const gazetteer = useTables()?.geometry.gazetteer;
   const query = text.trim();
   const towns = useMemo(() => {
     if (!gazetteer) return [];

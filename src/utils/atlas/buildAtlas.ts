@@ -1,71 +1,49 @@
-import type { ArcTable, Atlas, AtlasTable } from '../../types/atlas';
+import type { Atlas, AtlasTable, LinkColumns, LinkIndex } from '../../types/atlas';
 import type { LngLat } from '../../types/geo';
-import type { Passage } from '../../types/routes';
 import type { TollMap } from '../../types/tollMap';
+import { usesFerry } from '../tolls/sharesRoad';
+import { addTicketLinks } from './ticketLinks';
 
-export const TRAITS = { stateToll: 1, privateToll: 2, ferry: 4, unpriced: 8 } as const;
-const FIRST_CROSSING_TRAIT = 16;
-
-function groupArcs(near: number[], far: number[], ways: number[], placeCount: number): ArcTable {
+function indexLinks(near: number[], far: number[], placeCount: number): LinkIndex {
   const first = new Int32Array(placeCount + 1);
-  for (let link = 0; link < ways.length; link++) {
-    first[near[link] + 1]++;
-    if (ways[link] === 2) first[far[link] + 1]++;
-  }
+  for (let link = 0; link < near.length; link++) first[near[link] + 1]++;
   for (let place = 0; place < placeCount; place++) first[place + 1] += first[place];
 
-  const table = { first, place: new Int32Array(first[placeCount]), link: new Int32Array(first[placeCount]) };
-  const free = first.slice();
-  function add(from: number, to: number, link: number) {
-    table.place[free[from]] = to;
-    table.link[free[from]++] = link;
+  const [place, link, free] = [new Int32Array(near.length), new Int32Array(near.length), first.slice()];
+  for (let next = 0; next < near.length; next++) {
+    const at = free[near[next]]++;
+    place[at] = far[next];
+    link[at] = next;
   }
-  for (let link = 0; link < ways.length; link++) {
-    add(near[link], far[link], link);
-    if (ways[link] === 2) add(far[link], near[link], link);
-  }
-  return table;
+  return { first, place, link };
 }
 
 export function buildAtlas(
-  { places, passageLists, ...links }: AtlasTable,
+  { places, signposts, chargeLists: measuredLists, stretches, ...measured }: AtlasTable,
   townPositions: LngLat[],
   map: TollMap,
 ): Atlas {
-  const positions = [...townPositions, ...places.map((row): LngLat => [row[1], row[2]])];
-  const crossingTraits = new Map(
-    [...map.crossings.keys()].map((id, index) => [id, FIRST_CROSSING_TRAIT << index]),
-  );
-  const tollOf = (system: string) =>
-    map.systems.get(system)?.isPrivate ? TRAITS.privateToll : TRAITS.stateToll;
+  const positions = townPositions.concat(places.map((row): LngLat => [row[1], row[2]]));
+  const chargeLists = [...measuredLists];
+  const links = Object.fromEntries(
+    Object.entries(measured).map(([field, column]) => [field, [...column]]),
+  ) as LinkColumns;
+  addTicketLinks(links, chargeLists, stretches, map.sections);
 
-  function traitOf(passage: Passage): number {
-    switch (passage.kind) {
-      case 'section':
-        return tollOf(map.sections[passage.section].system);
-      case 'ticket':
-        return tollOf(passage.system);
-      case 'crossing':
-        return crossingTraits.get(passage.crossing) ?? 0;
-      case 'linkFee':
-        return TRAITS.privateToll | TRAITS.unpriced;
-      case 'ferry':
-        return (
-          TRAITS.ferry | (map.ferries.find(({ id }) => id === passage.line)?.fares[1] ? 0 : TRAITS.unpriced)
-        );
-      default:
-        return 0;
-    }
-  }
-
-  const listTraits = passageLists.map(list => list.reduce((all, passage) => all | traitOf(passage), 0));
+  const chargedLinks: number[] = [];
+  for (let link = 0; link < links.charges.length; link++) if (links.charges[link]) chargedLinks.push(link);
   return {
     positions,
+    signposts: new Set(signposts),
     links,
-    passageLists,
-    crossingTraits,
-    traits: new Uint16Array(links.passages.map(list => listTraits[list])),
-    leaving: groupArcs(links.from, links.to, links.ways, positions.length),
-    arriving: groupArcs(links.to, links.from, links.ways, positions.length),
+    chargeLists,
+    chargedLinks,
+    ferryLinks: chargedLinks.filter(
+      link => link < measured.from.length && usesFerry(chargeLists[links.charges[link]]),
+    ),
+    leaving: indexLinks(links.from, links.to, positions.length),
+    arriving: indexLinks(links.to, links.from, positions.length),
   };
 }
+
+export const chargesOn = ({ chargeLists, links }: Atlas, link: number) => chargeLists[links.charges[link]];

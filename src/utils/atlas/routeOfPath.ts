@@ -1,29 +1,47 @@
 import type { Atlas } from '../../types/atlas';
-import type { FoundRoute, Passage } from '../../types/routes';
-import type { TollMap } from '../../types/tollMap';
-import { pairTickets } from '../tolls/pairTickets';
-import { TRAITS } from './buildAtlas';
-import type { AtlasPath } from './searchAtlas';
+import type { Charge, FastRoads, FoundRoute, Path } from '../../types/routes';
+import { usesFerry } from '../tolls/sharesRoad';
+import { chargesOn } from './buildAtlas';
 
-export function routeOfPath({ links, places }: AtlasPath, atlas: Atlas, map: TollMap): FoundRoute {
-  const line = [atlas.positions[places[0]]];
-  const passages: Passage[] = [];
-  let [km, seaKm, openRoadKm, minutes] = [0, 0, 0, 0];
+/** The speeds that the atlas's times assume of a car. */
+export const ATLAS_KMH = { motorway: 115, trunk: 88 };
 
-  const { from, metres, seconds, openRoadPercent, drawnThrough } = atlas.links;
-  links.forEach((link, index) => {
-    const linkKm = metres[link] / 1000;
-    km += linkKm;
-    minutes += seconds[link] / 60;
-    openRoadKm += (linkKm * openRoadPercent[link]) / 100;
-    if (atlas.traits[link] & TRAITS.ferry) seaKm += linkKm;
-    passages.push(...atlas.passageLists[atlas.links.passages[link]]);
-    const through = drawnThrough[link] ? drawnThrough[link].split(' ') : [];
-    if (from[link] !== places[index]) through.reverse();
-    through.forEach(place => line.push(atlas.positions[Number(place)]));
-    line.push(atlas.positions[places[index + 1]]);
-  });
+export const fastRoadsOf = (motorwayMetres: number, trunkMetres: number): FastRoads => ({
+  motorway: { km: motorwayMetres / 1000, minutes: (0.06 * motorwayMetres) / ATLAS_KMH.motorway },
+  other: { km: trunkMetres / 1000, minutes: (0.06 * trunkMetres) / ATLAS_KMH.trunk },
+});
 
-  const highwayShare = km > seaKm ? Math.min(1, openRoadKm / (km - seaKm)) : 0;
-  return { km, seaKm, minutes, highwayShare, congestedShare: 0, charges: pairTickets(passages, map), line };
+export function routeOfPath(path: Path, atlas: Atlas): FoundRoute {
+  const { positions, links } = atlas;
+  const line = [positions[links.from[path[0]]]];
+  const charges: Charge[] = [];
+  let [total, sea, openRoad, motorway, trunk, seconds] = [0, 0, 0, 0, 0, 0];
+
+  for (const link of path) {
+    const metres = links.metres[link];
+    total += metres;
+    seconds += links.seconds[link];
+    openRoad += metres * links.openRoadPercent[link];
+    motorway += metres * links.motorwayPercent[link];
+    trunk += metres * links.trunkPercent[link];
+    if (links.charges[link]) {
+      charges.push(...chargesOn(atlas, link));
+      if (usesFerry(chargesOn(atlas, link))) sea += metres;
+    }
+    const through = links.drawnThrough[link];
+    if (through) for (const place of through.split(' ')) line.push(positions[Number(place)]);
+    line.push(positions[links.to[link]]);
+  }
+
+  return {
+    km: total / 1000,
+    seaKm: sea / 1000,
+    minutes: seconds / 60,
+    fastRoads: fastRoadsOf(motorway / 100, trunk / 100),
+    highwayShare: total > sea ? Math.min(1, openRoad / 100 / (total - sea)) : 0,
+    congestedShare: 0,
+    charges,
+    line,
+    path,
+  };
 }

@@ -1,29 +1,35 @@
-import type { ChargeLine, Kurus, RouteCost } from '../../types/estimate';
+import type { ChargeLine, Kurus, LegCost, Pricing, RouteCost } from '../../types/estimate';
 import type { RouteFacts } from '../../types/routes';
-import type { TollMap } from '../../types/tollMap';
-import type { TripOptions } from '../../types/trip';
-import type { Vehicle } from '../../types/vehicles';
 import { fuelQuantity } from '../fuel/fuelQuantity';
+import { sumBy } from '../lists/lists';
 import { KURUS_PER_LIRA, roundToLira } from '../money/kurus';
-import { priceCharges } from '../tolls/priceCharges';
+import { priceCharges } from '../pricing/priceCharges';
+import { yearOf } from '../time/days';
+import { extraMinutes } from '../vehicles/speedLimits';
 
-const sumOf = (lines: ChargeLine[]): Kurus => lines.reduce((sum, line) => sum + (line.amount ?? 0), 0);
+const sumOf = (lines: ChargeLine[]): Kurus => sumBy(lines, line => line.amount ?? 0);
 
-export function costRoute(
-  facts: RouteFacts,
-  vehicle: Vehicle,
-  options: TripOptions,
-  unitPrice: Kurus,
-  map: TollMap,
-): RouteCost {
-  const quantity = fuelQuantity(facts, vehicle, options);
-  const lines = priceCharges(facts.charges, vehicle.tollClass, map);
+export const costLeg = (facts: RouteFacts, pricing: Pricing): LegCost => ({
+  facts,
+  minutes: facts.minutes + extraMinutes(facts.fastRoads, pricing.vehicle.body),
+  fuelQuantity: fuelQuantity(facts, pricing.vehicle, pricing.options),
+  lines: priceCharges(facts.charges, pricing),
+});
+
+export function joinLegs(legs: LegCost[], { unitPrice, day }: Pricing): RouteCost {
+  const quantity = sumBy(legs, leg => leg.fuelQuantity);
+  const lines = legs.flatMap(leg => leg.lines);
   const charges = sumOf(lines);
   const ferries = sumOf(lines.filter(line => line.kind === 'ferry'));
-  const rounded = roundToLira(Math.round(quantity * unitPrice) + charges);
+  const rounded = roundToLira(Math.round(quantity * unitPrice.kurus) + charges);
   const total = rounded < charges ? rounded + KURUS_PER_LIRA : rounded;
+  const oldestYear = Math.min(...lines.map(({ validFrom = day }) => yearOf(validFrom)));
   return {
-    facts,
+    id: legs.map(({ facts }) => facts.id).join('+'),
+    legs,
+    km: sumBy(legs, ({ facts }) => facts.km),
+    seaKm: sumBy(legs, ({ facts }) => facts.seaKm),
+    minutes: sumBy(legs, leg => leg.minutes),
     fuelQuantity: quantity,
     // Fuel is the only line that is an estimate, so it takes the rounding and tariffs stay exact.
     fuel: total - charges,
@@ -33,5 +39,15 @@ export function costRoute(
     lines,
     isComplete: lines.every(line => line.amount !== null),
     isBarred: lines.some(line => line.notes.includes('barred')),
+    oldTariffYear: oldestYear < yearOf(day) ? oldestYear : undefined,
   };
 }
+
+/** `legs` has one route for each leg. */
+export const costRoute = (legs: RouteFacts[], pricing: Pricing): RouteCost =>
+  joinLegs(
+    legs.map(facts => costLeg(facts, pricing)),
+    pricing,
+  );
+
+export const factsOf = ({ legs }: RouteCost): RouteFacts[] => legs.map(({ facts }) => facts);

@@ -9,3 +9,5 @@ export function metresBetween(a: LngLat, b: LngLat): number {
   const north = b[1] - a[1];
   return Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
 }
+
+export const degreesApart = (a: number, b: number): number => Math.abs(((a - b + 540) % 360) - 180);

@@ -1,6 +1,6 @@
 import type { Bounds, LngLat } from '../../types/geo';
 import { metresBetween } from './distance';
-import { pointBetween } from './segment';
+import { nearestOnSegment, pointBetween } from './segment';
 
 export function pointAlong(line: LngLat[], metres: number): LngLat {
   let left = metres;
@@ -35,4 +35,25 @@ export function isInsideRing([lng, lat]: LngLat, ring: LngLat[]): boolean {
     }
   }
   return isInside;
+}
+
+const COARSE_POINTS = 600;
+
+/** Few enough points to measure against one by one, where a kilometre or two does not matter. */
+export function thinLine(line: LngLat[]): LngLat[] {
+  const stride = Math.ceil(line.length / COARSE_POINTS);
+  if (stride < 2) return line;
+  const kept: LngLat[] = [];
+  for (let index = 0; index < line.length - 1; index += stride) kept.push(line[index]);
+  return [...kept, line[line.length - 1]];
+}
+
+/** Where a line comes nearest to a point, as a segment's number and a fraction, and how near that is. */
+export function nearestOnLine(point: LngLat, line: LngLat[]): { at: number; metres: number } {
+  const nearest = { at: 0, metres: Infinity };
+  for (let index = 1; index < line.length; index++) {
+    const { fraction, metres } = nearestOnSegment(point, line[index - 1], line[index]);
+    if (metres < nearest.metres) Object.assign(nearest, { at: index - 1 + fraction, metres });
+  }
+  return nearest;
 }

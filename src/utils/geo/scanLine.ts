@@ -1,41 +1,27 @@
-import type { Hit, LngLat, Checkpoint, CheckpointGrid } from '../../types/geo';
-import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './distance';
+import type { CheckpointGrid, GridEntry, Hit, LngLat } from '../../types/geo';
 import { LOOK_AHEAD_METRES, checkpointsNear } from './checkpointGrid';
-import { nearestOnSegment, pointBetween } from './segment';
-
-interface Touch {
-  fraction: number;
-  metres: number;
-  isBackwards?: boolean;
-}
+import { METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './distance';
+import { pointBetween } from './segment';
+import { MIN_STEP_METRES, type Touch, crossingOfGate, nearestToCircle } from './touches';
 
 /** A shaky line crosses a gate to and fro, so `forwards` counts the crossings that are not undone. */
 type Pass<Subject> = Hit<Subject> & { lastAt: number; forwards: number };
 
 // Touches of one checkpoint this close together along the line are one pass.
 const SAME_PASS_METRES = 300;
-// Points closer than this add nothing but work: the chord between them is within 1.5 m of a 50 m bend.
-const MIN_STEP_METRES = 24;
-
-function crossingOfGate(position: LngLat, bearing: number, a: LngLat, b: LngLat): Touch | undefined {
-  const squeeze = Math.cos(position[1] * RADIANS_PER_DEGREE);
-  const aheadEast = Math.sin(bearing * RADIANS_PER_DEGREE) * squeeze;
-  const aheadNorth = Math.cos(bearing * RADIANS_PER_DEGREE);
-  const before = (a[0] - position[0]) * aheadEast + (a[1] - position[1]) * aheadNorth;
-  const after = (b[0] - position[0]) * aheadEast + (b[1] - position[1]) * aheadNorth;
-  if (before < 0 === after < 0) return undefined;
-  const fraction = before / (before - after);
-  const east = (a[0] + fraction * (b[0] - a[0]) - position[0]) * squeeze;
-  const north = a[1] + fraction * (b[1] - a[1]) - position[1];
-  const metres = Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
-  return { fraction, metres, isBackwards: after < 0 };
-}
+// A stride covers at most this share of a line's points, so a short or sparse line is walked point by point.
+const MAX_STRIDE_SHARE = 1 / 500;
+const MIN_DENSE_POINTS = 4000;
+// A stride's chord stands for the road in the distance driven: within 1% on a bend of 1 km.
+const MAX_STRIDE_METRES = 500;
+// A degree of longitude changes by under 0.1% in this distance.
+const SQUEEZE_METRES = 5000;
 
 function passRecorder<Subject>() {
   const passes: Pass<Subject>[] = [];
-  const latest = new Map<Checkpoint<Subject>, Pass<Subject>>();
+  const latest = new Map<GridEntry<Subject>, Pass<Subject>>();
 
-  function record(checkpoint: Checkpoint<Subject>, touch: Touch, start: number, metres: number) {
+  function record(checkpoint: GridEntry<Subject>, touch: Touch, start: number, metres: number) {
     const at = start + touch.fraction * metres;
     let pass = latest.get(checkpoint);
     if (!pass || start - pass.lastAt > SAME_PASS_METRES) {
@@ -53,8 +39,9 @@ function passRecorder<Subject>() {
 }
 
 /**
- * Walks the line once and gives its length and each pass of a checkpoint, in travel order. Each look at
- * the grid also tells how far off the nearest checkpoint is, and the walk goes that far before the next.
+ * Walks the line once and gives its length and each pass of a checkpoint, in travel order. A dense
+ * line is walked in strides, whose points are read only beside a checkpoint. Each look at the grid
+ * also tells how far off the nearest checkpoint is, and the walk goes that far before the next.
  */
 export function scanLine<Subject>(
   grid: CheckpointGrid<Subject>,
@@ -63,53 +50,77 @@ export function scanLine<Subject>(
   const { passes, record } = passRecorder<Subject>();
   const { sqrt } = Math;
 
-  /** Tests a segment of at most LOOK_AHEAD_METRES, and gives the clear way from its start. */
-  function look(a: LngLat, b: LngLat, start: number, metres: number, metresPerLng: number): number {
-    const checkpoints = checkpointsNear(grid, a);
+  /** Tests a stretch of at most LOOK_AHEAD_METRES, and gives the clear way from its start. */
+  function look(points: LngLat[], first: number, last: number, start: number, metres: number): number {
+    const from = points[first];
+    const entries = checkpointsNear(grid, from);
+    if (!entries.length) return LOOK_AHEAD_METRES;
+    const lng = from[0];
+    const lat = from[1];
     let clear = LOOK_AHEAD_METRES;
-    for (let index = 0; index < checkpoints.length; index++) {
-      const checkpoint = checkpoints[index];
-      const { position, bearing, reach } = checkpoint;
-      const east = (position[0] - a[0]) * metresPerLng;
-      const north = (position[1] - a[1]) * METRES_PER_DEGREE;
-      const gap = sqrt(east * east + north * north) - reach;
+    for (let index = 0; index < entries.length; index++) {
+      const entry = entries[index];
+      const east = (entry.lng - lng) * entry.squeeze;
+      const north = entry.lat - lat;
+      const gap = (sqrt(east * east + north * north) * METRES_PER_DEGREE - entry.reach) | 0;
       if (gap < clear) clear = gap;
       if (gap > metres) continue;
-      const touch =
-        bearing === undefined ? nearestOnSegment(position, a, b) : crossingOfGate(position, bearing, a, b);
-      if (touch && touch.metres <= reach) record(checkpoint, touch, start, metres);
+      const touch = entry.isGate
+        ? crossingOfGate(entry, points, first, last)
+        : nearestToCircle(entry, points, first, last, metres);
+      if (touch && touch.metres <= entry.reach) record(entry, touch, start, metres);
     }
     return clear;
   }
 
-  let a = line[0];
+  /** A straight piece too long for one look. */
+  function lookAlong(a: LngLat, b: LngLat, start: number, metres: number): void {
+    const pieces = Math.ceil(metres / LOOK_AHEAD_METRES);
+    const points = [a];
+    for (let piece = 1; piece <= pieces; piece++) {
+      points.push(pointBetween(a, b, piece / pieces));
+      look(points, piece - 1, piece, start + (metres * (piece - 1)) / pieces, metres / pieces);
+    }
+  }
+
+  const last = line.length - 1;
+  const maxStride = last < MIN_DENSE_POINTS ? 1 : (last * MAX_STRIDE_SHARE) | 0;
   let length = 0;
   let clearUntil = 0;
-  let metresPerLng = METRES_PER_DEGREE * Math.cos(a[1] * RADIANS_PER_DEGREE);
-  for (let index = 1, last = line.length - 1; index <= last; index++) {
-    const b = line[index];
-    const east = (b[0] - a[0]) * metresPerLng;
-    const north = (b[1] - a[1]) * METRES_PER_DEGREE;
-    const squared = east * east + north * north;
-    if (squared < MIN_STEP_METRES * MIN_STEP_METRES && index < last) continue;
-    const metres = sqrt(squared);
-
-    if (length + metres >= clearUntil) {
-      const pieces = Math.ceil(metres / LOOK_AHEAD_METRES);
-      let from = a;
-      for (let piece = 1; piece <= pieces; piece++) {
-        const to = piece === pieces ? b : pointBetween(a, b, piece / pieces);
-        const start = length + (metres * (piece - 1)) / pieces;
-        clearUntil = start + look(from, to, start, metres / pieces, metresPerLng);
-        from = to;
-      }
-      metresPerLng = METRES_PER_DEGREE * Math.cos(b[1] * RADIANS_PER_DEGREE);
+  let squeezeUntil = 0;
+  let squeeze = 1;
+  let lng = line[0][0];
+  let lat = line[0][1];
+  for (let first = 0, done = 0, stride = 1; done < last;) {
+    if (length >= squeezeUntil) {
+      squeeze = Math.cos(lat * RADIANS_PER_DEGREE);
+      squeezeUntil = length + SQUEEZE_METRES;
     }
+    const index = done + stride < last ? done + stride : last;
+    const b = line[index];
+    const nextLng = b[0];
+    const nextLat = b[1];
+    const east = (nextLng - lng) * squeeze;
+    const north = nextLat - lat;
+    // Whole metres, since an engine with no JIT is far quicker with integers.
+    const metres = (sqrt(east * east + north * north) * METRES_PER_DEGREE + 0.5) | 0;
+    if (metres > MAX_STRIDE_METRES && stride > 1) {
+      stride = ((stride * MAX_STRIDE_METRES) / metres) | 0 || 1;
+      continue;
+    }
+    if (3 * metres < 2 * MAX_STRIDE_METRES && stride < maxStride) stride += (stride + 1) >> 1;
+    done = index;
+    if (metres < MIN_STEP_METRES && index < last) continue;
+
+    if (metres > LOOK_AHEAD_METRES) lookAlong(line[first], b, length, metres);
+    else if (length + metres >= clearUntil) clearUntil = length + look(line, first, index, length, metres);
     length += metres;
-    a = b;
+    first = index;
+    lng = nextLng;
+    lat = nextLat;
   }
   return {
-    hits: passes.filter(pass => pass.forwards > 0).sort((first, second) => first.at - second.at),
+    hits: passes.filter(pass => pass.forwards > 0).sort((earlier, later) => earlier.at - later.at),
     length,
   };
 }

@@ -1,6 +1,7 @@
 import type { Gazetteer, TownRow } from '../../types/places';
 import { OUTLINE_PRECISION, decodeLine } from '../geo/polyline';
 import { fold } from '../text/fold';
+import { buildTownCells } from './townsAlong';
 
 export function buildGazetteer(rows: TownRow[], outline: string[]): Gazetteer {
   const provinces = rows.filter(row => row[2] === 'province');
@@ -14,5 +15,10 @@ export function buildGazetteer(rows: TownRow[], outline: string[]): Gazetteer {
     const detail = provinceNames.get(cityCode) ?? '';
     return { label: row[0], detail, cityCode, kind: row[2], lng: row[3], lat: row[4], rank, names, words };
   });
-  return { towns, provinceNames, outline: outline.map(ring => decodeLine(ring, OUTLINE_PRECISION)) };
+  return {
+    towns,
+    townCells: buildTownCells(towns),
+    provinceNames,
+    outline: outline.map(ring => decodeLine(ring, OUTLINE_PRECISION)),
+  };
 }

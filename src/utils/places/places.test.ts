@@ -5,7 +5,7 @@ import { placeAt } from './locate';
 import { isInEurope } from './regions';
 import { searchPlaces } from './searchPlaces';
 
-const { gazetteer } = loadTables();
+const { gazetteer } = loadTables().geometry;
 const find = text => searchPlaces(text, gazetteer);
 
 describe('search', () => {

@@ -1,5 +1,7 @@
-import type { BillRow, ChargeLine, Estimate, PricedRoute } from '../../types/estimate';
+import type { BillRow, ChargeLabel, ChargeLine, Pricing, RouteCost } from '../../types/estimate';
 import type { FuelType, UnitPrice } from '../../types/fuel';
+import type { Charge } from '../../types/routes';
+import { labelOf } from '../tolls/labelOf';
 import { toLira } from '../money/kurus';
 import { formatDate, formatMoney, formatNumber } from '../i18n/format';
 import { t } from '../i18n/translate';
@@ -15,15 +17,20 @@ export const unitPriceText = ({ kurus }: UnitPrice, fuelType: FuelType): string 
 export const priceSourceText = ({ source, side, province, date }: UnitPrice): string =>
   t(`price.${side ?? source}`, { province, date: formatDate(date) });
 
-function headingOf({ kind, name, ends, unknownReason }: ChargeLine): [title: string, subject?: string] {
+function headingOf({ kind, name, ends }: ChargeLabel): [title: string, subject?: string] {
   const span = ends && `${ends.from ?? '?'} → ${ends.to ?? '?'}`;
   if (kind === 'ferry') {
     return span ? [span, t('charge.ferry', { operator: name })] : [t('charge.unlistedFerry')];
   }
-  if (kind !== 'highway') return [name ?? '', t(`charge.${kind}`)];
-  if (span) return [span, t('charge.ticket', { road: name })];
-  return [unknownReason === 'linkFee' ? t('charge.linkRoad', { name }) : t('charge.unmatched')];
+  if (kind !== 'highway') return [name ?? t(`charge.${kind}`), t(`charge.${kind}`)];
+  if (span) return [span, t('charge.ticket', { road: name ?? '' }).trim()];
+  return name ? [t('charge.gantry', { name }), t('charge.linkFee')] : [t('charge.unmatched')];
 }
+
+export const chargeTitle = (label: ChargeLabel): string => headingOf(label)[0];
+
+export const amountText = ({ amount }: ChargeLine): string =>
+  amount === null ? t('cost.unknown') : formatMoney(amount);
 
 export function chargeRow(line: ChargeLine): BillRow {
   const { amount, night, notes, unknownReason, validFrom } = line;
@@ -40,13 +47,19 @@ export function chargeRow(line: ChargeLine): BillRow {
     kind: line.kind,
     title,
     details: details.filter((detail): detail is string => !!detail),
-    amount: amount === null ? t('cost.unknown') : formatMoney(amount),
+    amount: amountText(line),
     isUnknown: amount === null,
   };
 }
 
+/** A toll that the driver has switched off: its name alone. */
+export function skippedRow(charge: Charge, { map }: Pricing): BillRow {
+  const label = labelOf(charge, map);
+  return { kind: label.kind, title: chargeTitle(label), details: [], amount: '', isUnknown: false };
+}
+
 /** The breakdown, as the panel, the shared text and the terminal all show it. */
-export function billRows(route: PricedRoute, { fuelType, price }: Estimate): BillRow[] {
+export function billRows(route: RouteCost, { vehicle: { fuelType }, unitPrice: price }: Pricing): BillRow[] {
   const quantity = `${formatNumber(route.fuelQuantity, 1)} ${unitOf(fuelType)}`;
   const fuel: BillRow = {
     kind: fuelType === 'electric' ? 'charging' : 'fuel',
@@ -57,23 +70,3 @@ export function billRows(route: PricedRoute, { fuelType, price }: Estimate): Bil
   };
   return [fuel, ...route.lines.map(chargeRow)];
 }
-
-/** What an estimate leaves out, or may have wrong. */
-export function estimateNotices({ source, metBarredCrossing }: Estimate, routes: PricedRoute[]): string[] {
-  const oldYears = routes.flatMap(({ oldTariffYear }) => oldTariffYear ?? []);
-  const percent = Math.round(100 * Math.max(...routes.map(({ facts }) => facts.congestedShare)));
-  return [
-    oldYears.length > 0 && t('notice.oldTariff', { year: Math.min(...oldYears) }),
-    metBarredCrossing && routes.every(({ isBarred }) => !isBarred) && t('notice.barredLeftOut'),
-    percent ? t('notice.jammed', { percent }) : t(`notice.${source}`),
-    routes.some(({ facts }) => facts.seaKm > 0) && t('notice.ferryWait'),
-  ].filter(notice => typeof notice === 'string');
-}
-
-/** How an estimate ends in plain text, which has no badges or banners to carry its warnings. */
-export const closingLines = (estimate: Estimate, routes: PricedRoute[]): string[] => [
-  ...(estimate.isPartial ? [t('notice.partial')] : []),
-  ...(estimate.arePricesStale ? [`${t('price.stale')}.`] : []),
-  ...estimateNotices(estimate, routes),
-  t('disclaimer'),
-];

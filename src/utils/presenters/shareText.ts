@@ -1,21 +1,23 @@
-import type { Estimate, PricedRoute } from '../../types/estimate';
-import { billRows, closingLines } from './bill';
-import { lengthText, routeName, routeWarnings, totalText } from './route';
+import type { Offer } from '../../types/estimate';
+import type { Plan } from '../../types/plan';
+import { t } from '../i18n/translate';
+import { billRows } from './bill';
+import { plainNotices, routeWarnings } from './notices';
+import { lengthText, totalText } from './route';
+import { routeName } from './routeNames';
 
-export function shareText(
-  trip: { from: string; to: string; vehicle: string },
-  route: PricedRoute,
-  estimate: Estimate,
-): string {
+export function shareText(plan: Plan, { routes, chosen }: Offer, vehicleName: string): string {
+  const places = [plan.legs[0].from, ...plan.legs.map(({ to }) => to)];
   return [
-    `${trip.from} → ${trip.to}: ${totalText(route)}`,
-    `${routeName(route, estimate.routes)} · ${lengthText(route)} · ${trip.vehicle}`,
+    `${places.map(({ label }) => label).join(' → ')}: ${totalText(chosen)}`,
+    `${routeName(chosen, routes)} · ${lengthText(chosen)} · ${vehicleName}`,
     '',
-    ...billRows(route, estimate).map(
+    ...billRows(chosen, plan.pricing).map(
       ({ title, amount, details }) => `• ${title}: ${amount} (${details.join('; ')})`,
     ),
     '',
-    ...routeWarnings(route),
-    ...closingLines(estimate, [route]),
+    ...routeWarnings(chosen),
+    ...plainNotices(plan, [chosen]),
+    t('disclaimer'),
   ].join('\n');
 }

@@ -1,3 +1,4 @@
+import type { Editions } from '../../types/prices';
 import type { Tables } from '../../types/tables';
 import { formatDate } from '../i18n/format';
 import { t } from '../i18n/translate';
@@ -10,20 +11,19 @@ function spanOf(values: string[], format: (value: string) => string = formatDate
 }
 
 /** Each publisher, with dates read from the tables so that they follow an update. */
-export function describeSources({
-  tollMap,
-  fuelPrices: { pumps, chargers },
-  cars,
-}: Tables): { name: string; text: string }[] {
+export function describeSources({ prices, catalogue }: Tables): { name: string; text: string }[] {
+  const { pumps, chargers } = prices.fuel;
+  const datesOf = (...tables: Editions<{ validFrom?: string }>[]) =>
+    spanOf(
+      tables.flatMap(table => Object.values(table).flatMap(editions => editions?.at(-1)?.validFrom ?? [])),
+    );
   const dates: Record<string, string> = {
-    tolls: spanOf(
-      [...tollMap.systems.values(), ...tollMap.crossings.values()].map(({ validFrom }) => validFrom),
-    ),
-    ferries: spanOf(tollMap.ferries.flatMap(({ validFrom }) => validFrom ?? [])),
+    tolls: datesOf(prices.tariffs, prices.crossings, prices.linkFees),
+    ferries: datesOf(prices.ferries),
     fuel: formatDate(pumps.date),
     charging: formatDate(chargers.date),
     cars: spanOf(
-      cars.map(({ year }) => String(year)),
+      catalogue.map(({ year }) => String(year)),
       String,
     ),
   };

@@ -1,81 +1,76 @@
-import type { Place } from '../../types/places';
+import type { LngLat } from '../../types/geo';
+import type { LegRequest, LegRoutes } from '../../types/plan';
 import type { RadarSettings } from '../../types/radar';
-import type { FoundRoute } from '../../types/routes';
-import type { Tables } from '../../types/tables';
-import type { Routing, TripFailure } from '../../types/trip';
-import { collectRoutes, usesFerry } from '../routes/collectRoutes';
-import { field, listOf } from '../text/json';
-import { readRoute } from './readRoute';
-import { request } from './request';
+import type { RouteFacts } from '../../types/routes';
+import type { Geometry } from '../../types/tables';
+import type { Outcome, TripFailure } from '../../types/trip';
+import { isAllowed } from '../routes/isAllowed';
+import { usesFerry } from '../tolls/sharesRoad';
+import { type Question, askDirections, parametersOf } from './askDirections';
 
-export interface RadarTrip {
-  from: Place;
-  to: Place;
-  avoidFerries: boolean;
+interface Means extends Pick<LegRoutes, 'answers'> {
   cancel?: AbortSignal;
+  /** Waypoints for at most `count` routes that would improve on these. */
+  mixesFor(routes: RouteFacts[], count: number): LngLat[][];
   /** Called with the routes so far, each time that a reply brings some. */
-  onProgress?(routing: Routing): void;
+  onProgress(sofar: LegRoutes): void;
 }
 
-type Avoided = 'tolls' | 'ferries';
+const MAX_REQUESTS = 6;
 
-const MAX_ROUTES_A_REPLY = 5;
-
-/** Asks for the quickest routes and a toll-free one, and again by land for each answer that is all ferries. */
+/**
+ * Asks for the quickest routes and a toll-free one, again by land for each answer that is all
+ * ferries, and then for mixes of tolled and free roads.
+ */
 export async function findRadarRoutes(
   settings: RadarSettings,
-  { from, to, avoidFerries, cancel, onProgress }: RadarTrip,
-  { tollMap, gazetteer }: Pick<Tables, 'tollMap' | 'gazetteer'>,
-): Promise<Routing> {
-  const locations = [from, to].map(({ lat, lng }) => `${lat},${lng}`).join('|');
-  const offered: FoundRoute[] = [];
+  leg: LegRequest,
+  geometry: Geometry,
+  { cancel, mixesFor, onProgress, ...earlier }: Means,
+): Promise<Outcome<LegRoutes, TripFailure>> {
+  const { avoidFerries } = leg.pricing.options;
+  const answers = new Map(earlier.answers);
+  const found: RouteFacts[] = [];
   const failures: TripFailure[] = [];
-  let hasDroppedFerry = false;
+  let [requests, hasQuickest] = [0, false];
 
-  const routing = (): Routing => {
-    const isPartial = failures.some(failure => failure !== 'noRoute');
-    return { value: { ...collectRoutes('radar', offered, gazetteer), isPartial } };
-  };
+  const allowed = () => found.filter(route => isAllowed(route, leg));
+  const sofar = (isWhole: boolean): LegRoutes => ({
+    routes: allowed(),
+    mayLack: isWhole ? undefined : hasQuickest ? 'cheaper' : 'fastest',
+    answers,
+  });
 
-  async function ask(avoid: Avoided[]): Promise<void> {
-    const reply = await request(
-      settings,
-      '/v1/route/directions',
-      {
-        locations,
-        mode: 'car',
-        units: 'metric',
-        geometry: 'polyline6',
-        ...(!avoid.includes('tolls') && { alternatives: 'true' }),
-        ...(avoid.length > 0 && { avoid: avoid.join(',') }),
-      },
-      cancel,
-    );
-    if (reply.failure) {
-      failures.push(reply.failure);
-      return;
-    }
-    const listed = field(reply.value, 'routes');
-    const read = listOf(listed)
-      .slice(0, MAX_ROUTES_A_REPLY)
-      .map(route => readRoute(route, tollMap));
-    const routes = read.filter(route => route !== undefined);
-    if (!Array.isArray(listed) || routes.length < read.length) failures.push('badReply');
+  async function ask(question: Question): Promise<void> {
+    requests++;
+    const key = JSON.stringify(parametersOf(leg, question));
+    const known = answers.get(key);
+    const { routes, failure } = known
+      ? { routes: known, failure: undefined }
+      : await askDirections(settings, leg, question, geometry, cancel);
+    if (failure) failures.push(failure);
+    else answers.set(key, routes);
+    hasQuickest ||= !failure && !question.avoidsTolls && !question.waypoints;
 
-    // To Radar, "avoid" is only a preference.
-    const allowed = routes.filter(route => !avoidFerries || !usesFerry(route));
-    hasDroppedFerry ||= allowed.length < routes.length;
-    offered.push(...allowed);
-    if (allowed.length) onProgress?.(routing());
-    if (routes.length && routes.every(usesFerry) && !avoid.includes('ferries')) {
-      await ask([...avoid, 'ferries']);
+    found.push(...routes);
+    if (!known && routes.some(route => isAllowed(route, leg))) onProgress(sofar(false));
+    const isAllFerries = routes.length > 0 && routes.every(({ charges }) => usesFerry(charges));
+    if (isAllFerries && !question.avoidsFerries && !question.waypoints) {
+      await ask({ ...question, avoidsFerries: true });
     }
   }
 
-  const always: Avoided[] = avoidFerries ? ['ferries'] : [];
-  await Promise.all([ask(always), ask(['tolls', ...always])]);
-  if (offered.length) return routing();
-  return {
-    failure: failures.find(failure => failure !== 'noRoute') ?? (hasDroppedFerry ? 'needsFerry' : 'noRoute'),
-  };
+  await Promise.all([false, true].map(avoidsTolls => ask({ avoidsTolls, avoidsFerries: avoidFerries })));
+  if (found.length && !cancel?.aborted) {
+    const mixes = mixesFor(allowed(), MAX_REQUESTS - requests);
+    // Answers kept from an earlier plan have not been shown yet.
+    if (earlier.answers && mixes.length && allowed().length) onProgress(sofar(false));
+    await Promise.all(mixes.map(waypoints => ask({ waypoints, avoidsFerries: avoidFerries })));
+  }
+
+  if (allowed().length) return { value: sofar(!failures.length) };
+  if (failures.length || !found.length) return { failure: failures[0] ?? 'noRoute' };
+  // To Radar, "avoid" is only a preference.
+  const needsFerry = avoidFerries && found.every(({ charges }) => usesFerry(charges));
+  return { failure: needsFerry ? 'needsFerry' : 'needsToll' };
 }

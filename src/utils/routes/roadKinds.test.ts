@@ -23,7 +23,11 @@ test.each([
 
 test('open road includes state roads, and the sea counts for nothing', () => {
   const steps = [step(10, 30), step(40, 85, 'D750'), step(50, 115, 'O-21'), step(20, 20, '', true)];
-  expect(sharesOf(steps)).toEqual({ highwayShare: 0.9, congestedShare: 0 });
+  expect(sharesOf(steps)).toEqual({
+    highwayShare: 0.9,
+    congestedShare: 0,
+    fastRoads: { motorway: { km: 50, minutes: expect.closeTo(26.09) }, other: { km: 0, minutes: 0 } },
+  });
 });
 
 test('a jam is a step far slower than its kind of road', () => {

@@ -1,4 +1,5 @@
-import type { Step } from '../../types/routes';
+import type { FastRoads, FoundRoute, Step } from '../../types/routes';
+import { LOWEST_LIMIT_KMH } from '../vehicles/speedLimits';
 
 // \b does not know Turkish letters, so each number is anchored on a separator instead.
 const MOTORWAY_NAME = /(^|[\s;,/(])(O[- ]?\d{1,2}A?|TEM)($|[\s;,/)])|otoyol/i;
@@ -24,8 +25,9 @@ function kindOf(step: Step): keyof typeof JAM_KMH {
 
 export const isMotorwayStep = (step: Step): boolean => !step.isFerry && kindOf(step) === 'motorway';
 
-/** The parts of the distance on land that are open-road driving, and that are jammed. */
-export function sharesOf(steps: Step[]): { highwayShare: number; congestedShare: number } {
+/** The parts of the distance on land that are open-road driving, that are jammed, and that are fast. */
+export function sharesOf(steps: Step[]): Pick<FoundRoute, 'highwayShare' | 'congestedShare' | 'fastRoads'> {
+  const fastRoads: FastRoads = { motorway: { km: 0, minutes: 0 }, other: { km: 0, minutes: 0 } };
   let [land, openRoad, jammed] = [0, 0, 0];
   for (const step of steps) {
     if (step.isFerry) continue;
@@ -33,8 +35,11 @@ export function sharesOf(steps: Step[]): { highwayShare: number; congestedShare:
     land += step.metres;
     if (kind === 'motorway' || kmh >= OPEN_ROAD_KMH) openRoad += step.metres;
     if (step.metres >= MIN_JAM_METRES && kmh > 0 && kmh < JAM_KMH[kind]) jammed += step.metres;
+    if (kmh > LOWEST_LIMIT_KMH) {
+      const fast = fastRoads[kind === 'motorway' ? 'motorway' : 'other'];
+      fast.km += step.metres / 1000;
+      fast.minutes += step.minutes;
+    }
   }
-  return land
-    ? { highwayShare: openRoad / land, congestedShare: jammed / land }
-    : { highwayShare: 0, congestedShare: 0 };
+  return { highwayShare: land && openRoad / land, congestedShare: land && jammed / land, fastRoads };
 }

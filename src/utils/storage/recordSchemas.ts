@@ -3,6 +3,7 @@ import type { Quantity } from '../../types/input';
 import type { Figures } from '../../types/vehicles';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { IS_IN_RANGE } from '../text/readQuantity';
+import { BODIES } from '../vehicles/bodies';
 import { figuresNeededBy } from '../vehicles/figures';
 
 const inRange = (quantity: Quantity) => number().required().test(IS_IN_RANGE[quantity]);
@@ -21,11 +22,13 @@ export const RECORD_SCHEMAS: Record<string, Schema | undefined> = {
     catalogueId: string(),
     fuelType: string().oneOf(FUEL_TYPES).required(),
     tollClass: inRange('tollClass'),
+    body: string().oneOf(BODIES).required(),
     cityL100: figure('cityL100', 'litres'),
     highwayL100: figure('highwayL100', 'litres'),
     kwh100: figure('kwh100', 'kwh'),
   }).required(),
   'default-vehicle': string().required(),
+  'hour-value': inRange('hourValue'),
   options: object({
     passengers: inRange('passengers'),
     ac: boolean().required(),

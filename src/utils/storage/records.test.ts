@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { loadSavedState, storage, writeRecord } from './records';
 import version1 from './samples/version1.json';
+import version2 from './samples/version2.json';
 
 const [TOGG_KEY] = Object.keys(version1);
 
@@ -13,7 +14,7 @@ test('what version 1 stored opens whole', async () => {
   const state = await loadSavedState();
   expect(state).toMatchObject({
     vehicles: [
-      { nickname: 'Tüplü Egea', fuelType: 'lpg', cityL100: 10, highwayL100: 8.5, tollClass: 1 },
+      { nickname: 'Tüplü Egea', fuelType: 'lpg', cityL100: 10, highwayL100: 8.5, tollClass: 1, body: 'car' },
       { nickname: 'Togg', fuelType: 'electric', kwh100: 19.7, tollClass: 1 },
     ],
     defaultVehicleId: state.vehicles[1].id,
@@ -23,9 +24,33 @@ test('what version 1 stored opens whole', async () => {
   });
 });
 
-test('a record is written as the sample has it', async () => {
-  await writeRecord('price/electric', { kurus: 311, date: '2027-01-05' });
-  expect(await storage.getItem('price/electric')).toBe(version1['price/electric']);
+test.each([
+  [2, 'van'],
+  [3, 'towing'],
+  [4, 'truck'],
+  [5, 'truck'],
+  [6, 'motorcycle'],
+])('a vehicle of class %i from version 1 is a %s', async (tollClass, body) => {
+  await storage.setItem(TOGG_KEY, version1[TOGG_KEY].replace('"tollClass":1', `"tollClass":${tollClass}`));
+  expect((await loadSavedState()).vehicles[1]).toMatchObject({ nickname: 'Togg', tollClass, body });
+});
+
+test('what version 2 stored opens whole, beside records that are still in version 1', async () => {
+  await storage.setMany(version2);
+  expect(await loadSavedState()).toMatchObject({
+    vehicles: [
+      { nickname: 'Tüplü Egea' },
+      { nickname: 'Togg' },
+      { nickname: 'Kamyon', tollClass: 2, body: 'truck' },
+    ],
+    hourValue: 600,
+    unreadableCount: 0,
+  });
+});
+
+test('a record is written as the newest sample has it', async () => {
+  await writeRecord('hour-value', 600);
+  expect(await storage.getItem('hour-value')).toBe(version2['hour-value']);
 });
 
 test('any damaged record is kept aside and reported once, and the rest open', async () => {
@@ -50,7 +75,7 @@ test('any damaged record is kept aside and reported once, and the rest open', as
 });
 
 test("a later release's record is left where it is", async () => {
-  const later = JSON.stringify({ version: 2, value: {} });
+  const later = JSON.stringify({ version: 99, value: {} });
   await storage.setItem(TOGG_KEY, later);
   expect((await loadSavedState()).unreadableCount).toBe(1);
   expect(await storage.getItem(TOGG_KEY)).toBe(later);

@@ -4,10 +4,8 @@ import type { SavedState, StoredRecords } from '../../types/storage';
 import type { TripOptions } from '../../types/trip';
 import type { GarageVehicle } from '../../types/vehicles';
 import { field, parseJson } from '../text/json';
+import { FORMAT_VERSION, migrate } from './migrations';
 import { RECORD_SCHEMAS } from './recordSchemas';
-
-/** Raise it only with a migration here and a new file in samples/. */
-const FORMAT_VERSION = 1;
 
 export const storage = createAsyncStorage('trip-cost');
 
@@ -31,14 +29,16 @@ export async function loadSavedState(): Promise<SavedState> {
   for (const [key, text] of Object.entries(await storage.getMany(keys))) {
     const [kind, name] = key.split('/');
     const record = parseJson(text ?? '');
-    const [version, value] = [field(record, 'version'), field(record, 'value')];
-    if (version !== FORMAT_VERSION || !RECORD_SCHEMAS[kind]?.isValidSync(value, { strict: true })) {
+    const version = field(record, 'version');
+    const value = migrate(kind, version, field(record, 'value'));
+    if (!RECORD_SCHEMAS[kind]?.isValidSync(value, { strict: true })) {
       state.unreadableCount++;
       // A later release's record stays where that release will look for it. So does one that cannot be moved.
       if (!(Number(version) > FORMAT_VERSION)) await setAside(key, text ?? '').catch(() => undefined);
     } else if (kind === 'vehicle') state.vehicles.push(value as GarageVehicle);
     else if (kind === 'price') state.ownPrices[name as SoldFuel] = value as OwnPrice;
     else if (kind === 'options') state.options = value as TripOptions;
+    else if (kind === 'hour-value') state.hourValue = value as number;
     else state.defaultVehicleId = value as string;
   }
   state.vehicles.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));

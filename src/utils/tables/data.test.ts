@@ -1,10 +1,11 @@
 import moment from 'moment';
-import { ticketFare } from '../tolls/priceCharges';
-import { TOLL_CLASSES } from '../tolls/tollClasses';
+import { ticketFare } from '../pricing/ticketFare';
+import { BODIES, TOLL_CLASSES } from '../vehicles/bodies';
 import { TYPICAL_CAR, officialFigures } from '../vehicles/figures';
 import { loadTables } from './loadTables';
 
-const { tollMap, gazetteer, fuelPrices, cars, atlas } = loadTables();
+const { geometry, prices, catalogue: cars } = loadTables();
+const { tollMap, gazetteer, atlas } = geometry;
 const systems = [...tollMap.systems.values()];
 
 const isDate = text => moment(text, ['YYYY-MM-DD', 'YYYY-MM'], true).isValid();
@@ -12,10 +13,12 @@ const isInRegion = ([lng, lat]) => lng > 25 && lng < 45 && lat > 35 && lat < 43;
 const isLira = amount => typeof amount === 'number' && amount > 0 && Number(amount.toFixed(2)) === amount;
 
 describe.each(systems.map(system => [system.id, system]))('the tariff of %s', (_, system) => {
-  const { plazas, fares, bridge } = system;
+  const { plazas, bridge } = system;
+  const [tariff] = prices.tariffs[system.id];
+  const { fares } = tariff;
 
   test('has a date, and a price or a dash for every class, entry and exit', () => {
-    expect(isDate(system.validFrom)).toBe(true);
+    expect(isDate(tariff.validFrom)).toBe(true);
     expect(plazas.filter(({ position }) => position && !isInRegion(position))).toEqual([]);
     const faults = TOLL_CLASSES.flatMap(tollClass =>
       plazas.flatMap(({ id }, row) => {
@@ -34,10 +37,10 @@ describe.each(systems.map(system => [system.id, system]))('the tariff of %s', (_
   test('prices the same pairs for every class, and none below the bridge inside it', () => {
     const faults = plazas.flatMap(({ id: entry }) =>
       plazas.flatMap(({ id: exit }) => {
-        const amounts = TOLL_CLASSES.map(tollClass => ticketFare(system, entry, exit, tollClass));
+        const amounts = TOLL_CLASSES.map(tollClass => ticketFare(tariff, entry, exit, tollClass));
         const isOverBridge = bridge && bridge.farSide.includes(entry) !== bridge.farSide.includes(exit);
         const floors = TOLL_CLASSES.map(tollClass =>
-          isOverBridge ? 100 * tollMap.crossings.get(bridge.id).fares[tollClass] : 0,
+          isOverBridge ? 100 * prices.crossings[bridge.id][0].fares[tollClass] : 0,
         );
         const isGood =
           amounts.every(amount => amount === null) ||
@@ -59,18 +62,22 @@ test.each([
       .filter(other => other.id !== kept && other.id !== dropped)
       .flatMap(other =>
         TOLL_CLASSES.map(tollClass => [
-          ticketFare(system, plaza, other.id, tollClass),
-          ticketFare(system, other.id, plaza, tollClass),
+          ticketFare(prices.tariffs[id][0], plaza, other.id, tollClass),
+          ticketFare(prices.tariffs[id][0], other.id, plaza, tollClass),
         ]),
       );
   expect(faresOf(kept)).toEqual(faresOf(dropped));
 });
 
-test('crossings and ferries have positions, dates and fares in lira', () => {
-  for (const { id, position, a, b, fares, night, validFrom, openTo = [] } of [
-    ...tollMap.crossings.values(),
-    ...tollMap.ferries,
+test('crossings, gantries and ferries have positions, dates and fares in lira', () => {
+  const withFares = (places, table) =>
+    [...places.values()].map(place => ({ ...place, ...table[place.id][0] }));
+  for (const { id, position, a, b, fares, night, validFrom, openTo = [], closedTo = [] } of [
+    ...withFares(tollMap.crossings, prices.crossings),
+    ...withFares(tollMap.gantries, prices.linkFees),
+    ...withFares(tollMap.ferries, prices.ferries),
   ]) {
+    expect(BODIES).toEqual(expect.arrayContaining(closedTo));
     const amounts = [
       ...Object.values(fares),
       ...Object.values(night?.fares ?? {}),
@@ -94,10 +101,15 @@ test('the gates and the atlas refer only to what the tables hold', () => {
     ),
   ).toEqual([]);
 
-  const passages = atlas.passageLists.flat();
+  const charges = atlas.chargeLists.flat();
   const used = kind =>
-    new Set(passages.filter(passage => passage.kind === kind).map(passage => passage[kind] ?? passage.line));
-  expect(used('section')).toEqual(new Set(tollMap.sections.keys()));
+    new Set(
+      charges
+        .filter(charge => charge.kind === kind)
+        .flatMap(charge => charge.sections ?? charge.gantries ?? charge.line ?? charge.crossing),
+    );
+  expect(used('ticket')).toEqual(new Set(tollMap.sections.keys()));
+  expect(used('linkFee')).toEqual(new Set(tollMap.gantries.keys()));
   expect(used('crossing')).toEqual(new Set(tollMap.crossings.keys()));
   expect(used('ferry')).toEqual(new Set(tollMap.ferries.filter(line => line.isInAtlas).map(({ id }) => id)));
   expect(new Set(Object.values(atlas.links).map(column => column.length)).size).toBe(1);
@@ -110,7 +122,7 @@ test('there are 81 provinces and 973 districts', () => {
 });
 
 test('fuel prices are dated, belong to provinces, and lie within a quarter of each other', () => {
-  const { pumps, chargers } = fuelPrices;
+  const { pumps, chargers } = prices.fuel;
   expect([pumps.date, chargers.date].every(isDate)).toBe(true);
   expect(Object.values(chargers.byOperator).every(isLira)).toBe(true);
   const keys = [...gazetteer.provinceNames.keys()].flatMap(code =>
@@ -118,9 +130,9 @@ test('fuel prices are dated, belong to provinces, and lie within a quarter of ea
   );
   expect(keys).toEqual(expect.arrayContaining(Object.keys(pumps.byProvince)));
   for (const fuel of ['petrol', 'diesel', 'lpg']) {
-    const prices = Object.values(pumps.byProvince).flatMap(province => province[fuel] ?? []);
-    expect(prices.every(isLira)).toBe(true);
-    expect(Math.max(...prices) / Math.min(...prices)).toBeLessThan(1.25);
+    const listed = Object.values(pumps.byProvince).flatMap(province => province[fuel] ?? []);
+    expect(listed.every(isLira)).toBe(true);
+    expect(Math.max(...listed) / Math.min(...listed)).toBeLessThan(1.25);
   }
 });
 
@@ -131,5 +143,7 @@ test("every car has its own id and its fuel's figures, and the typical car is th
     return car.fuelType === 'electric' ? !kwh100 : !cityL100 || !highwayL100;
   };
   expect(cars.filter(lacksFigures)).toEqual([]);
-  expect(cars.find(({ model, year }) => model === 'Egea' && year === 2022)).toMatchObject(TYPICAL_CAR);
+  const { body, ...figures } = TYPICAL_CAR;
+  expect(body).toBe('car');
+  expect(cars.find(({ model, year }) => model === 'Egea' && year === 2022)).toMatchObject(figures);
 });

@@ -4,6 +4,8 @@ import { readNumber } from './readNumber';
 
 export const MAX_PASSENGERS = 9;
 
+export const MAX_HOUR_VALUE = 100_000;
+
 const isWholeUpTo = (most: number) => (value: number) =>
   Number.isInteger(value) && value >= 1 && value <= most;
 
@@ -14,9 +16,11 @@ export const IS_IN_RANGE: Record<Quantity, (value: number) => boolean> = {
   price: value => value >= 0.01 && value < 1000,
   passengers: isWholeUpTo(MAX_PASSENGERS),
   tollClass: isWholeUpTo(6),
+  hourValue: value => value >= 0 && value <= MAX_HOUR_VALUE,
 };
 
 export function readQuantity(text: string, quantity: Quantity): Outcome<number, InputProblem> {
-  const read = readNumber(text);
+  // Nobody values an hour to a thousandth of a lira, so there "1.000" is a thousand.
+  const read = readNumber(text, { isLarge: quantity === 'hourValue' });
   return read.failure || IS_IN_RANGE[quantity](read.value) ? read : { failure: quantity };
 }

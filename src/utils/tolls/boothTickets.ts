@@ -66,7 +66,7 @@ export function findBoothTickets(
   booths: BoothHit[],
   drives: Drive[],
   track: StepTrack,
-  { systems, sections }: TollMap,
+  { systems, unmappedSystems }: TollMap,
 ): PlacedPassage[] {
   const isPartOfDrive = ({ at, subject }: BoothHit) =>
     drives.some(({ system, span }) => {
@@ -82,7 +82,7 @@ export function findBoothTickets(
   ).flatMap(group => {
     const [first, last] = [group[0], group[group.length - 1]];
     const system = systems.get(first.subject.system) as TollSystem;
-    const hasGates = sections.some(section => section.system === system.id);
+    const hasGates = !unmappedSystems.includes(system);
     const evidence = weighGroup(group, system, hasGates, track);
     if (evidence === 'none') return [];
 
@@ -97,13 +97,7 @@ export function findBoothTickets(
         ? plaza
         : undefined;
     };
-    const position = plazaOf(system, last.subject.plaza)?.position;
-    const ticket = {
-      system: system.id,
-      entry: endAt(first, last, -1),
-      exit: endAt(last, first, 1),
-      position,
-    };
-    return [{ at: first.at, passage: { kind: 'ticket', ...ticket } }];
+    const ends = { entry: endAt(first, last, -1), exit: endAt(last, first, 1) };
+    return [{ at: first.at, passage: { kind: 'ticket', system: system.id, ...ends, sections: [] } }];
   });
 }

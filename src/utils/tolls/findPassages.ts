@@ -6,11 +6,10 @@ import { scanLine } from '../geo/scanLine';
 import { layStepTrack } from '../routes/stepTrack';
 import { findBoothTickets } from './boothTickets';
 import { findGateRuns } from './gateRuns';
+import { findLinkFees } from './linkFees';
 import { traceSections } from './traceSections';
 
 const SECTION_GATES_NEEDED = 3;
-// Some link roads are slow, nameless ramps, which no router calls a motorway.
-const LINK_GATES_NEEDED = 2;
 
 /** Everything priced that a route goes through, in order, and how much of it is at sea. */
 export function findPassages(
@@ -35,14 +34,11 @@ export function findPassages(
   const found: PlacedPassage[] = [
     ...drives.flatMap(drive => drive.passages),
     ...findBoothTickets(booths, drives, track, map),
+    ...findLinkFees(hitsOf('linkGate'), track, map),
     ...sailings.map(({ span, charge }) => ({ at: span[0], passage: charge })),
   ];
   for (const { at, subject } of booths) {
     found.push({ at, passage: { kind: 'plaza', system: subject.system, plaza: subject.plaza } });
-  }
-  for (const { road, first } of findGateRuns(hitsOf('linkGate'), track, LINK_GATES_NEEDED)) {
-    const { name, gates } = map.linkRoads[road];
-    found.push({ at: first.at, passage: { kind: 'linkFee', name, position: [gates[0][0], gates[0][1]] } });
   }
   for (const { at, subject } of hitsOf('crossing')) {
     // Ferries sail under the bridges and over the tunnel.

@@ -1,7 +1,7 @@
 import type { Charge, Passage, TicketCharge } from '../../types/routes';
 import type { TollMap } from '../../types/tollMap';
 import type { Section } from '../../types/tolls';
-import { leadsInto, plazaOf } from './tollMap';
+import { leadsInto } from './tollMap';
 
 /** The plaza used at one end of a ticket, looking back (side -1) or ahead (side 1) from its section. */
 function plazaBeside(passages: Passage[], index: number, side: -1 | 1, section: Section): string | undefined {
@@ -18,17 +18,15 @@ function plazaBeside(passages: Passage[], index: number, side: -1 | 1, section: 
   return choices.find(plaza => passed.includes(plaza));
 }
 
-/** Joins each unbroken run of sections into one ticket, entry to exit. Radar's routes and the atlas's both end here. */
-export function pairTickets(passages: Passage[], { sections, systems }: TollMap): Charge[] {
+/** Joins each unbroken run of sections into one ticket, entry to exit. */
+export function pairTickets(passages: Passage[], { sections }: TollMap): Charge[] {
   const charges: Charge[] = [];
   let open: { ticket: TicketCharge; section: Section; index: number; isExitUntraced?: boolean } | undefined;
 
   function closeTicket() {
     if (!open) return;
     const { ticket, section, index, isExitUntraced } = open;
-    const [lng, lat] = section.gates[section.gates.length - 1];
     ticket.exit = isExitUntraced ? undefined : plazaBeside(passages, index, 1, section);
-    ticket.position = plazaOf(systems.get(section.system), ticket.exit)?.position ?? [lng, lat];
     open = undefined;
   }
 
@@ -40,16 +38,15 @@ export function pairTickets(passages: Passage[], { sections, systems }: TollMap)
         kind: 'ticket',
         system: section.system,
         entry: passage.isEntryUntraced ? undefined : plazaBeside(passages, index, -1, section),
+        sections: [],
       };
+      ticket.sections.push(passage.section);
       if (!open) charges.push(ticket);
       open = { ticket, section, index, isExitUntraced: passage.isExitUntraced };
     } else if (passage.kind === 'leave') {
       closeTicket();
     } else if (passage.kind !== 'plaza') {
-      const isRepeat =
-        passage.kind === 'linkFee' &&
-        charges.some(charge => charge.kind === 'linkFee' && charge.name === passage.name);
-      if (!isRepeat) charges.push(passage);
+      charges.push(passage);
     }
   });
   closeTicket();

@@ -1,6 +1,6 @@
 import type { FerryLine } from '../../types/ferries';
 import type { Checkpoint } from '../../types/geo';
-import type { Crossing, Gate, GateTable, Plaza, Section, TollSystem } from '../../types/tolls';
+import type { Crossing, Gantry, Gate, GateTable, Plaza, Section, TollSystem } from '../../types/tolls';
 import type { Landmark, TollMap } from '../../types/tollMap';
 import { terminalCheckpoints } from '../ferries/findFerries';
 import { buildCheckpointGrid } from '../geo/checkpointGrid';
@@ -18,10 +18,15 @@ const gateCheckpoint = ([lng, lat, bearing, reach]: Gate, subject: Landmark): Ch
   bearing,
 });
 
+export interface TollPlaces {
+  systems: TollSystem[];
+  crossings: Crossing[];
+  gantries: Gantry[];
+  ferries: FerryLine[];
+}
+
 export function buildTollMap(
-  systems: TollSystem[],
-  crossings: Crossing[],
-  ferries: FerryLine[],
+  { systems, crossings, gantries, ferries }: TollPlaces,
   table: GateTable,
 ): TollMap {
   const systemsById = new Map(systems.map(system => [system.id, system]));
@@ -45,7 +50,9 @@ export function buildTollMap(
   ];
   return {
     systems: systemsById,
+    unmappedSystems: systems.filter(({ id }) => table.sections.every(({ system }) => system !== id)),
     crossings: new Map(crossings.map(crossing => [crossing.id, crossing])),
+    gantries: new Map(gantries.map(gantry => [gantry.id, gantry])),
     ferries,
     sections: table.sections,
     linkRoads: table.linkRoads,

@@ -25,7 +25,7 @@ const MIN_SURE_METRES = 5;
 /** The longest link road between a motorway and one of its plazas. */
 export const PLAZA_LINK_METRES = 12_000;
 
-export const isSurelyPassed = ({ gap, subject }: Hit<BoothLandmark>): boolean =>
+export const isSurelyPassed = ({ gap, subject }: Omit<Hit<BoothLandmark>, 'at'>): boolean =>
   subject.sureWithin >= MIN_SURE_METRES && gap <= subject.sureWithin;
 
 function sectionsBetween(sections: Section[], from: Section, to: Section): Section[] | undefined {

@@ -1,21 +1,22 @@
 import type { Tables } from '../../types/tables';
-import { findAtlasRoutes } from '../atlas/findAtlasRoutes';
-import { DEFAULT_OPTIONS, dayOf, estimateTrip } from '../estimate/estimateTrip';
+import { DEFAULT_HOUR_VALUE } from '../estimate/hourValue';
+import { offerRoutes } from '../estimate/offerRoutes';
+import { DEFAULT_OPTIONS } from '../estimate/pricing';
 import { billRows } from '../presenters/bill';
 import { TYPICAL_CAR } from '../vehicles/figures';
+import { planTrip } from './planTrip';
 
 /** Prices a trip that nobody sees, while the app is idle: a first run of this code and of Intl is several times slower. */
-export function rehearseTrip(tables: Tables): void {
-  const [origin, end] = tables.gazetteer.towns;
-  const { value } = findAtlasRoutes(origin, end, { avoidFerries: false, barred: [] }, tables);
-  if (!value) return;
-  const input = {
-    origin,
+export async function rehearseTrip(tables: Tables): Promise<void> {
+  const request = {
+    waypoints: tables.geometry.gazetteer.towns.slice(0, 2),
     vehicle: TYPICAL_CAR,
     options: DEFAULT_OPTIONS,
     ownPrices: {},
-    today: dayOf(new Date()),
+    skips: [],
+    hourValue: DEFAULT_HOUR_VALUE,
+    time: new Date(),
   };
-  const estimate = estimateTrip(value, input, tables);
-  billRows(estimate.routes[0], estimate);
+  const { value: plan } = await planTrip(request, tables);
+  if (plan) billRows(offerRoutes(plan, DEFAULT_HOUR_VALUE).chosen, plan.pricing);
 }

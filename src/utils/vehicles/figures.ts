@@ -7,6 +7,7 @@ export const TYPICAL_CAR = {
   cityL100: 7.7,
   highwayL100: 6.5,
   tollClass: 1,
+  body: 'car',
 } satisfies Vehicle;
 
 // The older test understates use by about this much more than WLTP does.

@@ -1,13 +1,13 @@
 import { type ObjectSchema, mixed, object, string } from 'yup';
 import type { FuelType } from '../../types/fuel';
 import type { Quantity } from '../../types/input';
-import type { TollClass } from '../../types/tolls';
+import type { Body, TollClass } from '../../types/tolls';
 import type { CatalogueModel, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { formatTyped } from '../i18n/format';
 import { quantityField } from '../text/quantityField';
 import { readNumber } from '../text/readNumber';
-import { TOLL_CLASSES } from '../tolls/tollClasses';
+import { BODIES, TOLL_CLASSES, kindOfClass } from './bodies';
 import { figuresNeededBy, suggestedFigures } from './figures';
 
 type FigureName = keyof Figures;
@@ -26,6 +26,7 @@ export const vehicleFormSchema: ObjectSchema<VehicleForm> = object({
   nickname: string().trim().required('nicknameBlank').max(MAX_NICKNAME_LENGTH, 'nicknameLong'),
   fuelType: mixed<FuelType>().oneOf(FUEL_TYPES).required(),
   tollClass: mixed<TollClass>().oneOf(TOLL_CLASSES).required(),
+  body: mixed<Body>().oneOf(BODIES).required(),
   cityL100: figureField('cityL100', 'litres'),
   highwayL100: figureField('highwayL100', 'litres'),
   kwh100: figureField('kwh100', 'kwh'),
@@ -43,14 +44,15 @@ export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel)
       nickname: saved.nickname,
       fuelType: saved.fuelType,
       tollClass: saved.tollClass,
+      body: saved.body,
       ...textsOf(saved),
     };
   }
-  if (!car) return { nickname: '', fuelType: 'petrol', tollClass: 1, ...textsOf({}) };
+  if (!car) return { nickname: '', fuelType: 'petrol', ...kindOfClass(1), ...textsOf({}) };
   return {
     nickname: `${car.make} ${car.model}`,
     fuelType: car.fuelType,
-    tollClass: car.tollClass,
+    ...kindOfClass(car.tollClass),
     ...textsOf(suggestedFigures(car)),
   };
 }
@@ -80,9 +82,9 @@ export function withFuel(
 
 /** For a form that the schema has passed. */
 export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleDetails {
-  const { fuelType, tollClass } = form;
+  const { fuelType, tollClass, body } = form;
   const figure = (name: FigureName) => readNumber(form[name]).value as number;
-  const details = { nickname: form.nickname.trim(), tollClass, catalogueId };
+  const details = { nickname: form.nickname.trim(), tollClass, body, catalogueId };
   return fuelType === 'electric'
     ? { ...details, fuelType, kwh100: figure('kwh100') }
     : { ...details, fuelType, cityL100: figure('cityL100'), highwayL100: figure('highwayL100') };

@@ -5,7 +5,7 @@ import { searchCatalogue } from './catalogue';
 import { suggestedFigures } from './figures';
 import { initialVehicleForm, vehicleFormSchema, vehicleOfForm, withFuel } from './vehicleForm';
 
-const { cars } = loadTables();
+const { catalogue: cars } = loadTables();
 const car = text => searchCatalogue(text, cars)[0];
 const nothingTyped = new Set();
 
@@ -69,6 +69,7 @@ describe('the form', () => {
       nickname: 'Mine',
       fuelType: 'petrol',
       tollClass: 1,
+      body: 'car',
       cityL100: 5.5,
       highwayL100: 4.5,
     });

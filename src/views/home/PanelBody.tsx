@@ -3,54 +3,66 @@ import { Heading } from '../../components/base/Heading';
 import { Stack } from '../../components/base/layout';
 import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
-import { Breakdown } from '../../components/panel/Breakdown';
 import { Notices } from '../../components/panel/Notices';
 import { RouteCards } from '../../components/panel/RouteCards';
 import { useVehicleInUse } from '../../hooks/saved/useVehicleInUse';
-import { chooseAtlas, chooseRoute, useTrip } from '../../hooks/trip/useTrip';
+import type { PlannedOffer } from '../../hooks/trip/useOffer';
+import { planAgain } from '../../hooks/trip/usePlanner';
+import { chooseAtlas, pickRoute, useTrip } from '../../hooks/trip/useTrip';
 import { useShare } from '../../hooks/useShare';
-import type { Estimate, PricedRoute } from '../../types/estimate';
-import { estimateNotices } from '../../utils/presenters/bill';
-import { routeWarnings } from '../../utils/presenters/route';
-import { shareText } from '../../utils/presenters/shareText';
 import { t } from '../../utils/i18n/translate';
+import { isPartial, planNotices, routeWarnings, unmappedNotices } from '../../utils/presenters/notices';
+import { shareText } from '../../utils/presenters/shareText';
+import type { ScreenProps } from '../screenProps';
+import { TimeOrMoney } from './TimeOrMoney';
+import { TripBreakdown } from './TripBreakdown';
 
 interface Props {
-  estimate: Estimate;
-  chosen: PricedRoute;
+  offer: PlannedOffer;
   showsCards: boolean;
+  navigation: ScreenProps<'Home'>['navigation'];
   onCompare(): void;
-  onRetry(): void;
-  onSetPrice(): void;
 }
 
-export function PanelBody({ estimate, chosen, showsCards, onCompare, onRetry, onSetPrice }: Props) {
-  const { from, to, isAtlasChosen } = useTrip();
-  const names = { from: from?.label ?? '', to: to?.label ?? '', vehicle: useVehicleInUse().name };
-  const { share, status } = useShare(shareText(names, chosen, estimate));
-  const { routes, fuelType, isPartial, metBarredCrossing } = estimate;
+export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
+  const { plan, routes, chosen } = offer;
+  const isAtlasChosen = useTrip(trip => trip.isAtlasChosen);
+  const { share, status } = useShare(shareText(plan, offer, useVehicleInUse().name));
+  const warnings = [...(showsCards ? [] : routeWarnings(chosen)), ...unmappedNotices(plan, [chosen])];
 
   return (
     <Stack $gap="lg" $padX="lg" $padY="lg">
-      {isPartial && (
+      {isPartial(plan) && (
         <Warning
           text={t('notice.partial')}
-          action={<Button look="plain" label={t('action.retry')} onPress={onRetry} />}
+          action={<Button look="plain" label={t('action.retry')} onPress={planAgain} />}
         />
       )}
-      {showsCards ? (
+      {showsCards && (
         <>
-          <RouteCards routes={routes} chosen={chosen} fuelType={fuelType} onChoose={chooseRoute} />
+          <TimeOrMoney offer={offer} />
+          <RouteCards
+            routes={routes}
+            chosen={chosen}
+            fuelType={plan.pricing.vehicle.fuelType}
+            onChoose={pickRoute}
+          />
           <Heading>{t('panel.breakdown')}</Heading>
         </>
-      ) : (
-        routeWarnings(chosen).map(warning => <Warning key={warning} text={warning} />)
       )}
-      {metBarredCrossing && <Button label={t('home.useAtlas')} onPress={() => chooseAtlas(true)} />}
-      <Breakdown route={chosen} estimate={estimate} />
+      {warnings.map(warning => (
+        <Warning key={warning} text={warning} />
+      ))}
+      {plan.metBarredCrossing && <Button label={t('home.useAtlas')} onPress={() => chooseAtlas(true)} />}
+      <TripBreakdown offer={offer} />
       <Stack $gap="sm">
+        <Button
+          icon="directions"
+          label={t('directions.title')}
+          onPress={() => navigation.navigate('Directions')}
+        />
         {!showsCards && routes.length > 1 && (
-          <Button icon="call-split" label={t('panel.compare')} onPress={onCompare} />
+          <Button look="secondary" icon="call-split" label={t('panel.compare')} onPress={onCompare} />
         )}
         <Button look="secondary" icon="share-variant-outline" label={t('panel.share')} onPress={share} />
         {(status === 'copied' || status === 'failed') && (
@@ -58,12 +70,22 @@ export function PanelBody({ estimate, chosen, showsCards, onCompare, onRetry, on
             {t(status === 'copied' ? 'panel.copied' : 'panel.shareFailed')}
           </Text>
         )}
-        <Button look="secondary" icon="pencil-outline" label={t('price.setOwn')} onPress={onSetPrice} />
+        <Button
+          look="secondary"
+          icon="pencil-outline"
+          label={t('price.setOwn')}
+          onPress={() => navigation.navigate('TripOptions')}
+        />
         {isAtlasChosen && (
-          <Button look="secondary" icon="refresh" label={t('home.tryRadar')} onPress={onRetry} />
+          <Button
+            look="secondary"
+            icon="refresh"
+            label={t('home.tryRadar')}
+            onPress={() => chooseAtlas(false)}
+          />
         )}
       </Stack>
-      <Notices notices={estimateNotices(estimate, [chosen])} />
+      <Notices notices={planNotices(plan, [chosen])} />
     </Stack>
   );
 }

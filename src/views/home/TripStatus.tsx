@@ -4,7 +4,8 @@ import { Failure, type WayOn } from '../../components/home/Failure';
 import { Welcome } from '../../components/home/Welcome';
 import { useHasRadar } from '../../hooks/useHasRadar';
 import { changeOptions } from '../../hooks/saved/usePreferences';
-import { chooseAtlas, setEnds, useTrip } from '../../hooks/trip/useTrip';
+import { planAgain } from '../../hooks/trip/usePlanner';
+import { chooseAtlas, restoreAllTolls, setEnds, useTrip } from '../../hooks/trip/useTrip';
 import { fetchTables, useTablesStore } from '../../hooks/useTables';
 import type { TripEnd, TripFailure } from '../../types/trip';
 import { t } from '../../utils/i18n/translate';
@@ -12,18 +13,17 @@ import { searchPlaces } from '../../utils/places/searchPlaces';
 
 interface Props {
   failure?: TripFailure;
-  onRetry(): void;
   onChange(end: TripEnd): void;
 }
 
 /** The home screen with no total: empty, loading or failed. */
-export function TripStatus({ failure, onRetry, onChange }: Props) {
+export function TripStatus({ failure, onChange }: Props) {
   const { tables, hasFailed } = useTablesStore();
   const { from, to, isAtlasChosen } = useTrip();
   const hasRadar = useHasRadar();
 
   function waysOn(cause: TripFailure): WayOn[] {
-    const retry = { label: t('action.retry'), onPress: onRetry };
+    const retry = { label: t('action.retry'), onPress: isAtlasChosen ? () => chooseAtlas(false) : planAgain };
     const atlas = { label: t('home.useAtlas'), onPress: () => chooseAtlas(true) };
     const changeTo = { label: t('home.changeTo'), onPress: () => onChange('to') };
     const changeFrom = { label: t('home.changeFrom'), onPress: () => onChange('from') };
@@ -41,6 +41,10 @@ export function TripStatus({ failure, onRetry, onChange }: Props) {
           { label: t('home.allowFerries'), onPress: () => changeOptions({ avoidFerries: false }) },
           changeTo,
         ];
+      case 'needsToll':
+        return [{ label: t('home.useAllTolls'), onPress: restoreAllTolls }];
+      case 'unexpected':
+        return [retry, changeTo, changeFrom];
       case 'unavailable':
       case 'busy':
       case 'badReply':
@@ -55,7 +59,10 @@ export function TripStatus({ failure, onRetry, onChange }: Props) {
 
   function tryExample(start: string, end: string) {
     if (tables) {
-      setEnds({ from: searchPlaces(start, tables.gazetteer)[0], to: searchPlaces(end, tables.gazetteer)[0] });
+      setEnds({
+        from: searchPlaces(start, tables.geometry.gazetteer)[0],
+        to: searchPlaces(end, tables.geometry.gazetteer)[0],
+      });
     }
   }
 

@@ -33,7 +33,7 @@ const ModelRow = ({ car, onAdd }: { car: CatalogueModel } & Pick<Props, 'onAdd'>
 );
 
 export function CatalogueTab({ isShown, onAdd }: Props) {
-  const cars = useTables()?.cars;
+  const cars = useTables()?.catalogue;
   const [text, setText] = useState('');
   const query = text.trim();
 

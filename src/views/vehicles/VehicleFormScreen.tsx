@@ -18,13 +18,16 @@ import type { Figures } from '../../types/vehicles';
 import { FUEL_TYPES } from '../../utils/fuel/unitPrice';
 import { formatTyped } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
+import { BODIES, CLASSES_OF } from '../../utils/vehicles/bodies';
 import { isLpgConversion, officialFigures } from '../../utils/vehicles/figures';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>) {
   const saved = useGarage(({ vehicles }) => vehicles.find(({ id }) => id === route.params.vehicleId));
-  const car = useTables()?.cars.find(({ id }) => id === (saved?.catalogueId ?? route.params.catalogueId));
+  const car = useTables()?.catalogue.find(
+    ({ id }) => id === (saved?.catalogueId ?? route.params.catalogueId),
+  );
   const form = useVehicleForm(saved, car);
   const guard = useLeaveGuard(form.hasUnsavedText);
   const { control, fuelType, hasSuggestion, isSaved } = form;
@@ -91,12 +94,27 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
           <Text variant="caption" color="quiet" aria-live="polite">
             {notes.filter(Boolean).join(' ')}
           </Text>
+          <Stack $gap="xs">
+            <Text variant="label">{t('vehicle.body')}</Text>
+            <Segments
+              kind="radio"
+              label={t('vehicle.body')}
+              choices={BODIES.map(value => ({ value, label: t(`body.${value}`) }))}
+              value={form.body}
+              onChange={form.changeBody}
+            />
+            <Text variant="caption" color="quiet">
+              {t('vehicle.bodyHint')}
+            </Text>
+          </Stack>
         </Stack>
         <ListHeading>{t('vehicle.tollClass')}</ListHeading>
         <Controller
           control={control}
           name="tollClass"
-          render={({ field }) => <TollClassList value={field.value} onChange={field.onChange} />}
+          render={({ field }) => (
+            <TollClassList choices={CLASSES_OF[form.body]} value={field.value} onChange={field.onChange} />
+          )}
         />
       </ScrollView>
       <DiscardDialog subject="vehicle" {...guard} />

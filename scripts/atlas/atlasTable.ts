@@ -1,0 +1,138 @@
+import type { AtlasTable, Link, Stretch } from '../../src/types/atlas';
+import type { LngLat } from '../../src/types/geo';
+import type { TownRow } from '../../src/types/places';
+import type { Charge } from '../../src/types/routes';
+import type { TollMap } from '../../src/types/tollMap';
+import { sharesOf } from '../../src/utils/routes/roadKinds';
+import { geoNames } from '../geoNames';
+import { type RoadKind, metresOf } from '../roads/roadGraph';
+import { stepsOf } from '../roads/steps';
+import type { ChargedDraft } from './chargedLinks';
+import type { Draft, Stop } from './drafts';
+import { type NamedPlace, placesAlong } from './drawLines';
+import { plazasUsed } from './plazasUsed';
+
+const METRES_STEP = 10;
+
+const measuresOf = ({ metres, minutes }: Draft) => ({
+  metres: Math.round(metres / METRES_STEP) * METRES_STEP,
+  seconds: Math.round(60 * minutes),
+});
+
+function percentsOf({ path, metres }: Draft) {
+  const percentOf = (part: number) => (metres ? Math.round((100 * part) / metres) : 0);
+  const percentOn = (kind: RoadKind) =>
+    percentOf(metresOf(path.filter(arc => arc.kind === kind && !arc.isRamp)));
+  return {
+    openRoadPercent: percentOf(sharesOf(stepsOf(path)).highwayShare * metresOf(path)),
+    motorwayPercent: percentOn('motorway'),
+    trunkPercent: percentOn('trunk'),
+  };
+}
+
+/** Numbers things from `first`, in the order in which they are first seen. */
+function numbering<Item>(first = 0) {
+  const [items, numbers] = [[] as Item[], new Map<string, number>()];
+  function numberOf(item: Item, key = JSON.stringify(item)): number {
+    if (!numbers.has(key)) numbers.set(key, first + items.push(item) - 1);
+    return numbers.get(key) as number;
+  }
+  return { items, numberOf };
+}
+
+export interface Drafts {
+  free: Draft[];
+  flat: ChargedDraft[];
+  stretches: ChargedDraft[];
+  onward: Draft[];
+}
+
+export function atlasTable(
+  { free, flat, stretches, onward }: Drafts,
+  towns: TownRow[],
+  map: TollMap,
+): AtlasTable {
+  const places = numbering<AtlasTable['places'][number]>(towns.length);
+  const chargeLists = numbering<Charge[]>();
+  chargeLists.numberOf([]);
+
+  /** A gate is a place for each plaza that it serves, since the plaza decides the ticket. */
+  const placeOf = ({ rank, name, kind, position }: Stop, plaza?: string) =>
+    rank ?? places.numberOf([plaza ?? name, ...position], `${kind} ${position} ${plaza}`);
+  const ranks = new Map(towns.map(([, , , lng, lat], rank) => [`${lng},${lat}`, rank]));
+  const drawingPlaceOf = ({ name, position }: NamedPlace) =>
+    ranks.get(String(position)) ??
+    places.numberOf([name, ...(position.map(degrees => Number(degrees.toFixed(4))) as LngLat)]);
+  const along = placesAlong([
+    ...towns.map(([name, , , lng, lat]) => ({ name, position: [lng, lat] as LngLat })),
+    ...geoNames,
+    ...[...map.systems.values()].flatMap(({ plazas }) =>
+      plazas.flatMap(({ name, position }) => (position ? [{ name, position }] : [])),
+    ),
+  ]);
+  const drawnThrough = ({ path }: Draft) =>
+    path[0]?.kind === 'ferry' ? [] : along(path).map(drawingPlaceOf);
+
+  const linked = [
+    ...flat.map(draft => ({ draft, charges: draft.charges, exit: undefined, entry: undefined })),
+    ...free.flatMap(draft => {
+      const used = plazasUsed(draft, stretches, map);
+      return used ? [{ draft, ...used }] : [];
+    }),
+  ];
+  const links = linked
+    .map(link => ({
+      ...link,
+      from: placeOf(link.draft.from, link.exit),
+      to: placeOf(link.draft.to, link.entry),
+    }))
+    .sort((a, b) => a.from - b.from || a.to - b.to)
+    .map(({ draft, from, to, charges }): Link => ({
+      from,
+      to,
+      ...measuresOf(draft),
+      ...percentsOf(draft),
+      drawnThrough: drawnThrough(draft).join(' '),
+      charges: chargeLists.numberOf(charges),
+    }));
+
+  function plazasAt(gate: Stop, end: 'entry' | 'exit'): Stretch['entries'] {
+    const plazas = linked.flatMap(
+      link => (link.draft[end === 'entry' ? 'to' : 'from'] === gate && link[end]) || [],
+    );
+    return [...new Set(plazas)].map(plaza => [plaza, placeOf(gate, plaza)]);
+  }
+
+  const stretchRows = stretches.map((draft): Stretch => ({
+    sections: draft.sections,
+    entries: plazasAt(draft.from, 'entry'),
+    exits: plazasAt(draft.to, 'exit'),
+    ...measuresOf(draft),
+    drawnThrough: [drawingPlaceOf(draft.from), ...drawnThrough(draft), drawingPlaceOf(draft.to)].join(' '),
+    charges: chargeLists.numberOf(draft.charges),
+    onward: onward
+      .filter(({ from }) => from === draft.to)
+      .map(next => {
+        const { metres, seconds } = measuresOf(next);
+        return [stretches.findIndex(({ from }) => from === next.to), metres, seconds];
+      }),
+  }));
+
+  const signposts = linked.flatMap(({ draft: { from } }) => (from.kind === 'signpost' ? placeOf(from) : []));
+  const column = <Field extends keyof Link>(field: Field) => links.map(link => link[field]);
+  return {
+    places: places.items,
+    signposts: [...new Set(signposts)].sort((a, b) => a - b),
+    chargeLists: chargeLists.items,
+    stretches: stretchRows,
+    from: column('from'),
+    to: column('to'),
+    metres: column('metres'),
+    seconds: column('seconds'),
+    openRoadPercent: column('openRoadPercent'),
+    motorwayPercent: column('motorwayPercent'),
+    trunkPercent: column('trunkPercent'),
+    drawnThrough: column('drawnThrough'),
+    charges: column('charges'),
+  };
+}

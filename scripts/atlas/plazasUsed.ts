@@ -1,0 +1,43 @@
+import type { Charge, Passage, TicketCharge } from '../../src/types/routes';
+import type { TollMap } from '../../src/types/tollMap';
+import { findPassages } from '../../src/utils/tolls/findPassages';
+import { pairTickets } from '../../src/utils/tolls/pairTickets';
+import { isOnStreet, lineOf } from '../roads/roadGraph';
+import { stepsOf } from '../roads/steps';
+import type { ChargedDraft } from './chargedLinks';
+import { type Draft, isGate } from './drafts';
+
+export interface PlazasUsed {
+  /** Of the ticket that ends where the link starts. */
+  exit?: string;
+  /** Of the ticket that starts where the link ends. */
+  entry?: string;
+  /** A ticket between two plazas of one interchange, which passes no gate. */
+  charges: Charge[];
+}
+
+/** Asks the matcher which plazas a free link passes. Nothing, if it is no true way onto or off its motorway. */
+export function plazasUsed(draft: Draft, stretches: ChargedDraft[], map: TollMap): PlazasUsed | undefined {
+  const { from, to, path } = draft;
+  if (!isGate(from) && !isGate(to)) return { charges: [] };
+  const before = stretches.find(stretch => stretch.to === from)?.sections.at(-1);
+  const after = stretches.find(stretch => stretch.from === to)?.sections[0];
+  const isWithinSystem =
+    before !== undefined && after !== undefined && map.sections[before].system === map.sections[after].system;
+  // That is one ticket, or a U-turn.
+  if (isWithinSystem && !path.some(arc => isOnStreet[arc.to])) return undefined;
+
+  const passages = path.length ? findPassages(lineOf(path), stepsOf(path), map).passages : [];
+  const plazas = passages.filter(passage => passage.kind === 'plaza');
+  const ticketOf = (around: Passage[]) => pairTickets(around, map)[0] as TicketCharge;
+  const exit =
+    before === undefined ? undefined : ticketOf([{ kind: 'section', section: before }, ...plazas]).exit;
+  const entry =
+    after === undefined ? undefined : ticketOf([...plazas, { kind: 'section', section: after }]).entry;
+  if ((before !== undefined && !exit) || (after !== undefined && !entry)) return undefined;
+  // A link is a fragment of a trip, so the matcher's doubts about its ends mean nothing.
+  const charges = passages.flatMap(passage =>
+    passage.kind === 'ticket' && passage.entry && passage.exit ? passage : [],
+  );
+  return { exit, entry, charges };
+}

@@ -1,0 +1,78 @@
+import styled from 'styled-components/native';
+import { size, space } from '../../theme/scales';
+import type { BillRow } from '../../types/estimate';
+import { t } from '../../utils/i18n/translate';
+import { COST_LOOKS } from '../base/costLooks';
+import { KindTile } from '../base/KindTile';
+import { Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+import { Touchable } from '../base/Touchable';
+import { SwitchTrack } from '../forms/SwitchTrack';
+
+// With large text the amount drops under the name, which keeps a readable width.
+const Name = styled.View`
+  flex-grow: 1;
+  flex-shrink: 1;
+  padding-right: ${space.sm}px;
+  flex-basis: ${({ theme }) => size.row * 2.5 * theme.textScale}px;
+`;
+
+export interface TollSwitch {
+  isOn: boolean;
+  /** What the toll buys. */
+  worth?: string;
+  /** Missing where there is no way round. */
+  onToggle?(): void;
+}
+
+export function BillLine({ row, toll }: { row: BillRow; toll?: TollSwitch }) {
+  const { icon, color } = COST_LOOKS[row.kind];
+  const isOff = toll?.isOn === false;
+  const notes = (
+    <Stack $fill>
+      {row.details.map(detail => (
+        <Text key={detail} variant="caption" color="quiet">
+          {detail}
+        </Text>
+      ))}
+      {toll && (
+        <Text variant="captionStrong" color={isOff ? 'quiet' : color}>
+          {/* A blank line holds the place, so that nothing moves when the figure comes. */}
+          {toll.worth ?? ' '}
+        </Text>
+      )}
+    </Stack>
+  );
+  return (
+    <Row $gap="md" $top role="listitem">
+      <KindTile icon={icon} color={isOff ? 'outline' : color} />
+      <Stack $fill>
+        <Row $gap="xs" $wrap $top>
+          <Name>
+            <Text variant="label" color={isOff ? 'quiet' : 'text'}>
+              {row.title}
+            </Text>
+          </Name>
+          {!isOff && (
+            <Text variant="label" color={row.isUnknown ? 'warning' : 'text'}>
+              {row.amount}
+            </Text>
+          )}
+        </Row>
+        <Row $gap="sm" $top>
+          {notes}
+          {toll?.onToggle && (
+            <Touchable
+              role="switch"
+              aria-checked={toll.isOn}
+              aria-label={t('worth.use', { name: row.title })}
+              onPress={toll.onToggle}
+            >
+              <SwitchTrack isOn={toll.isOn} />
+            </Touchable>
+          )}
+        </Row>
+      </Stack>
+    </Row>
+  );
+}

@@ -1,0 +1,19 @@
+import { useMemo } from 'react';
+import type { Offer } from '../../types/estimate';
+import type { Plan } from '../../types/plan';
+import { offerRoutes } from '../../utils/estimate/offerRoutes';
+import { usePreferences } from '../saved/usePreferences';
+import { usePlanning } from './usePlanner';
+import { useTrip } from './useTrip';
+
+export interface PlannedOffer extends Offer {
+  plan: Plan;
+}
+
+/** The routes on offer for the open trip, at the driver's value of an hour. */
+export function useOffer(): PlannedOffer | undefined {
+  const plan = usePlanning(({ planning }) => planning?.value);
+  const pick = useTrip(trip => trip.pick);
+  const hourValue = usePreferences(preferences => preferences.hourValue);
+  return useMemo(() => plan && { plan, ...offerRoutes(plan, hourValue, pick) }, [plan, hourValue, pick]);
+}

@@ -1,0 +1,18 @@
+import type { ChargeLine } from './estimate';
+import type { Town } from './places';
+
+/** One part of a drive: what is paid for, or with no `line` the free roads between. */
+export interface Direction {
+  line?: ChargeLine;
+  /** The biggest few on this part, in travel order. */
+  towns: Town[];
+}
+
+export type NavigatorApp = 'google' | 'yandex' | 'apple';
+
+/** One part of a drive, in words. */
+export interface DirectionRow {
+  kind: ChargeLine['kind'] | 'road' | 'start' | 'end';
+  title: string;
+  details: string[];
+}

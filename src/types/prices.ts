@@ -1,0 +1,33 @@
+import type { FuelPriceTable } from './fuel';
+import type { TollClass } from './tolls';
+
+/** Lira by toll class, as published. A missing class has no known price. */
+export type Fares = Partial<Record<TollClass, number>>;
+
+export interface Tariff {
+  validFrom: string;
+  plazas: string[];
+  /** A row for each entry and a cell for each exit, in the order of `plazas`. "-" is no price. */
+  fares: Record<TollClass, string[]>;
+}
+
+/** The price of a crossing, a gantry or a ferry. */
+export interface FlatFare {
+  validFrom?: string;
+  fares: Fares;
+  night?: { hours: string; fares: Fares };
+  /** False for a fare that its operator has not confirmed. */
+  isConfirmed?: boolean;
+}
+
+/** By id, each with its editions, oldest first. */
+export type Editions<Edition> = Record<string, Edition[] | undefined>;
+
+/** Plain data that refers to the geometry by ids alone, so it can be replaced while the app runs. */
+export interface Prices {
+  tariffs: Editions<Tariff>;
+  crossings: Editions<FlatFare>;
+  linkFees: Editions<FlatFare>;
+  ferries: Editions<FlatFare>;
+  fuel: FuelPriceTable;
+}

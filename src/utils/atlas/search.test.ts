@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+import { tripRequest } from '../../../testing/tripRequest';
+import { costRoute } from '../estimate/costRoute';
+import { pricingOf } from '../estimate/pricing';
+import { loadTables } from '../tables/loadTables';
+import { kindOfClass } from '../vehicles/bodies';
+import { TYPICAL_CAR } from '../vehicles/figures';
+import { factsOfPath } from './findAtlasRoutes';
+import { pathFinder } from './pathFinder';
+import { measure, pathsWorthTaking } from './pathsWorthTaking';
+import { LEAST_RATE, rateOf } from './rates';
+import { weighLinks } from './weighLinks';
+
+const tables = loadTables();
+const { atlas, gazetteer } = tables.geometry;
+
+const town = fc.constantFrom(...gazetteer.towns.slice(0, 300));
+const trip = fc
+  .record({
+    from: town,
+    to: town,
+    tollClass: fc.integer({ min: 1, max: 6 }),
+    litres: fc.integer({ min: 3, max: 35 }),
+  })
+  .filter(({ from, to }) => Math.abs(from.lng - to.lng) > 0.5)
+  .map(({ from, to, tollClass, litres }) => {
+    const vehicle = { ...TYPICAL_CAR, ...kindOfClass(tollClass), cityL100: litres + 1, highwayL100: litres };
+    const pricing = pricingOf(tripRequest(tables, [from, to], { vehicle }), tables);
+    return { from: from.rank, to: to.rank, pricing };
+  });
+
+function search({ from, to, pricing }) {
+  const weights = weighLinks(atlas, pricing);
+  return { weights, paths: pathsWorthTaking(pathFinder(atlas, weights, from, to), weights) };
+}
+
+/** Relaxes every link until nothing improves (Bellman-Ford), sharing no code with the search. */
+function leastBurden({ from, to }, { cost, seconds }, rate) {
+  const least = new Float64Array(atlas.positions.length).fill(Infinity);
+  const { from: starts, to: ends } = atlas.links;
+  least[from] = 0;
+  for (let hasImproved = true; hasImproved;) {
+    hasImproved = false;
+    for (let link = 0; link < cost.length; link++) {
+      const total = least[starts[link]] + cost[link] + rate * seconds[link];
+      if (cost[link] >= 0 && total < least[ends[link]]) [least[ends[link]], hasImproved] = [total, true];
+    }
+  }
+  return least[to];
+}
+
+test('for any vehicle and value of an hour, one of the paths found is the best there is, to two lira', () => {
+  fc.assert(
+    fc.property(trip, fc.integer({ min: 100, max: 10_000 }), (asked, hourValue) => {
+      const { weights, paths } = search(asked);
+      const rate = rateOf(hourValue);
+      const burdens = paths
+        .map(path => measure(path, weights))
+        .map(({ cost, seconds }) => cost + rate * seconds);
+      expect(Math.min(...burdens) - leastBurden(asked, weights, rate)).toBeLessThan(200);
+    }),
+  );
+});
+
+test('the search weighs a path as its bill prices it, with each bridge paid once', () => {
+  fc.assert(
+    fc.property(trip, asked => {
+      const { weights, paths } = search(asked);
+      for (const path of paths) {
+        const { total, minutes, isComplete } = costRoute([factsOfPath(path, tables.geometry)], asked.pricing);
+        const { cost, seconds } = measure(path, weights);
+        expect(Math.abs(seconds / 60 - minutes)).toBeLessThan(0.5);
+        expect(isComplete && Math.abs(cost - LEAST_RATE * seconds - total) > 100).toBe(false);
+      }
+    }),
+  );
+});

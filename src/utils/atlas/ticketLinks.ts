@@ -1,0 +1,53 @@
+import type { LinkColumns, Stretch } from '../../types/atlas';
+import type { Charge } from '../../types/routes';
+import type { Section } from '../../types/tolls';
+
+interface Ride extends Pick<Stretch, 'sections' | 'metres' | 'seconds' | 'drawnThrough'> {
+  /** Bridges and gantries inside the ticket. */
+  inside: Charge[];
+}
+
+/**
+ * Adds a link from every entry to every exit of each motorway. A ticket is priced by its two ends
+ * and not hop by hop, so a search must see it whole.
+ */
+export function addTicketLinks(
+  links: LinkColumns,
+  chargeLists: Charge[][],
+  stretches: Stretch[],
+  sections: Section[],
+): void {
+  function rideOn(first: Stretch, last: Stretch, ride: Ride): void {
+    const { system } = sections[first.sections[0]];
+    for (const [entry, from] of first.entries) {
+      for (const [exit, to] of last.exits) {
+        if (entry === exit) continue;
+        const ticket: Charge = { kind: 'ticket', system, entry, exit, sections: ride.sections };
+        links.from.push(from);
+        links.to.push(to);
+        links.metres.push(ride.metres);
+        links.seconds.push(ride.seconds);
+        links.openRoadPercent.push(100);
+        links.motorwayPercent.push(100);
+        links.trunkPercent.push(0);
+        links.drawnThrough.push(ride.drawnThrough);
+        links.charges.push(chargeLists.push([ticket, ...ride.inside]) - 1);
+      }
+    }
+    for (const [index, metres, seconds] of last.onward) {
+      const next = stretches[index];
+      if (ride.sections.includes(next.sections[0])) continue;
+      rideOn(first, next, {
+        sections: ride.sections.concat(next.sections),
+        metres: ride.metres + metres + next.metres,
+        seconds: ride.seconds + seconds + next.seconds,
+        drawnThrough: `${ride.drawnThrough} ${next.drawnThrough}`,
+        inside: next.charges ? ride.inside.concat(chargeLists[next.charges]) : ride.inside,
+      });
+    }
+  }
+
+  for (const first of stretches) {
+    if (first.entries.length) rideOn(first, first, { ...first, inside: chargeLists[first.charges] });
+  }
+}

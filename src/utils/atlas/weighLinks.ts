@@ -1,0 +1,84 @@
+import type { Atlas, Weights } from '../../types/atlas';
+import type { Pricing, Tolling } from '../../types/estimate';
+import type { Charge } from '../../types/routes';
+import { fuelQuantity } from '../fuel/fuelQuantity';
+import { toKurus } from '../money/kurus';
+import { fareOf } from '../pricing/fareOf';
+import { extraMinutes } from '../vehicles/speedLimits';
+import { chargesOn } from './buildAtlas';
+import { LEAST_RATE } from './rates';
+import { fastRoadsOf } from './routeOfPath';
+
+export const CLOSED = -1;
+
+// More than any detour costs, so that an unknown charge is taken only to be fastest, or where there is no other way.
+const UNKNOWN_CHARGE = toKurus(100_000);
+
+/** A link's charges as the search sees them. Every bridge is a charge of its own in the atlas. */
+export function chargeWeigher(tolling: Tolling): (charges: Charge[]) => number {
+  const crossings = [...tolling.map.crossings.keys()];
+  return charges => {
+    let sum = 0;
+    for (let index = 0; index < charges.length; index++) {
+      const { amount, notes } = fareOf(charges[index], tolling, crossings);
+      if (notes[0] === 'barred') return CLOSED;
+      sum += amount ?? UNKNOWN_CHARGE;
+    }
+    return sum;
+  };
+}
+
+function weigh(atlas: Atlas, pricing: Pricing): Weights {
+  const { vehicle, options, unitPrice } = pricing;
+  const { metres, seconds: carSeconds, openRoadPercent, motorwayPercent, trunkPercent } = atlas.links;
+  const perMetre = (highwayShare: number) =>
+    fuelQuantity({ km: 0.001, seaKm: 0, highwayShare, congestedShare: 0 }, vehicle, options) *
+    unitPrice.kurus;
+  const [inTown, perOpenPercent] = [perMetre(0), (perMetre(1) - perMetre(0)) / 100];
+  const delayPerPercent = (motorway: number, trunk: number) =>
+    (60 * extraMinutes(fastRoadsOf(motorway, trunk), vehicle.body)) / 100;
+  const [onMotorway, onTrunk] = [delayPerPercent(1, 0), delayPerPercent(0, 1)];
+
+  const [seconds, cost] = [new Int32Array(carSeconds), new Int32Array(metres.length)];
+  for (let link = 0; link < metres.length; link++) {
+    if (onMotorway) {
+      seconds[link] +=
+        metres[link] * (motorwayPercent[link] * onMotorway + trunkPercent[link] * onTrunk) + 0.5;
+    }
+    cost[link] =
+      metres[link] * (inTown + openRoadPercent[link] * perOpenPercent) + LEAST_RATE * seconds[link];
+  }
+  for (const link of atlas.ferryLinks) cost[link] = LEAST_RATE * seconds[link];
+
+  const weighCharges = chargeWeigher(pricing);
+  for (const link of atlas.chargedLinks) {
+    const amount = weighCharges(chargesOn(atlas, link));
+    if (amount === CLOSED) cost[link] = seconds[link] = CLOSED;
+    else cost[link] += amount;
+  }
+  return { seconds, cost };
+}
+
+let last: { atlas: Atlas; pricing: Pricing; key: string; weights: Weights } | undefined;
+
+/** Remembers the last answer, since one vehicle makes many searches. */
+export function weighLinks(atlas: Atlas, pricing: Pricing): Weights {
+  const { vehicle, options, unitPrice, day, prices } = pricing;
+  const key = JSON.stringify([vehicle, options, unitPrice.kurus, day]);
+  if (last?.key !== key || last.atlas !== atlas || last.pricing.prices !== prices) {
+    last = { atlas, pricing, key, weights: weigh(atlas, pricing) };
+  }
+  return last.weights;
+}
+
+export function closeLinks(
+  weights: Weights,
+  atlas: Atlas,
+  isClosed: (charges: Charge[]) => boolean,
+): Weights {
+  const [seconds, cost] = [weights.seconds.slice(), weights.cost.slice()];
+  for (const link of atlas.chargedLinks) {
+    if (isClosed(chargesOn(atlas, link))) cost[link] = seconds[link] = CLOSED;
+  }
+  return { seconds, cost };
+}

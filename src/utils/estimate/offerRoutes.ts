@@ -1,0 +1,65 @@
+import type { Offer, OfferedRoute, RouteCost, RouteTag } from '../../types/estimate';
+import type { Plan } from '../../types/plan';
+import type { RouteFacts } from '../../types/routes';
+import { leastBy } from '../lists/lists';
+import { isAllowed } from '../routes/isAllowed';
+import { isSameWay } from './candidates';
+import { chooseThree, realCandidates } from './chooseThree';
+import { costRoute } from './costRoute';
+import { bestAt } from './hourValue';
+
+function tradeAgainst(first: RouteCost, route: RouteCost): OfferedRoute['trade'] {
+  const money = route.total - first.total;
+  const [cheaper, dearer] = money < 0 ? [route, first] : [first, route];
+  return {
+    money,
+    minutes: Math.round(route.minutes) - Math.round(first.minutes),
+    // An unknown charge on the dearer route can only widen the gap.
+    certainty: !cheaper.isComplete ? 'unknown' : dearer.isComplete ? 'exact' : 'atLeast',
+  };
+}
+
+/** The driver's pick at today's vehicle and options, even if no search would now find it, unless it is closed to them. */
+function repriced(pick: RouteFacts[], { candidates, legs, pricing }: Plan): RouteCost | undefined {
+  if (pick.length !== legs.length || !pick.every((facts, leg) => isAllowed(facts, legs[leg]))) {
+    return undefined;
+  }
+  const route = costRoute(pick, pricing);
+  return (
+    candidates.find(({ id }) => id === route.id) ??
+    candidates.find(other => isSameWay(other, route)) ??
+    (route.isBarred ? undefined : route)
+  );
+}
+
+/** The routes to show for a value of an hour. It searches for nothing, so it can follow a slider. */
+export function offerRoutes(plan: Plan, hourValue: number, pick?: RouteFacts[]): Offer {
+  const { candidates, worthTaking, mayLack } = plan;
+  const recommended = bestAt(worthTaking, hourValue);
+  const picked = pick && repriced(pick, plan);
+  const three = chooseThree(plan, recommended, picked);
+
+  // Where the cheapest has given its place to a ferry, the tag goes to the cheapest that is shown.
+  const unpicked = picked ? chooseThree(plan, recommended) : three;
+  const cheapest = mayLack
+    ? undefined
+    : leastBy(
+        [...unpicked, ...three].filter(route => route.isComplete),
+        route => route.total,
+      );
+  const holders: [RouteTag, RouteCost | false | undefined][] = [
+    ['cheapest', cheapest],
+    ['fastest', mayLack !== 'fastest' && candidates[0]],
+    ['recommended', !mayLack && recommended],
+  ];
+  const mayBeCheaper = (route: RouteCost) => !!cheapest && !route.isComplete && route.total < cheapest.total;
+  const isUndercut = (route: RouteCost) => route === cheapest && realCandidates(plan).some(mayBeCheaper);
+
+  const routes = three.map((route, index): OfferedRoute => ({
+    ...route,
+    tags: holders.flatMap(([tag, holder]) => (holder === route ? tag : [])),
+    trade: index ? tradeAgainst(three[0], route) : undefined,
+    doubt: mayBeCheaper(route) ? 'mayBeCheaper' : isUndercut(route) ? 'mayBeUndercut' : undefined,
+  }));
+  return { routes, chosen: routes[three.indexOf(picked ?? recommended)] };
+}

@@ -1,0 +1,41 @@
+import type { Direction, DirectionRow } from '../../types/directions';
+import type { RouteCost } from '../../types/estimate';
+import type { Plan } from '../../types/plan';
+import { t } from '../i18n/translate';
+import { directionsOf } from '../trip/directions';
+import { amountText, chargeTitle } from './bill';
+
+function rowsOf({ line, towns }: Direction): DirectionRow[] {
+  const names = towns.map(({ label }) => label).join(', ');
+  const beside = (key: 'through' | 'past') => (names ? [t(`directions.${key}`, { towns: names })] : []);
+  if (!line) return [{ kind: 'road', title: t('directions.freeRoads'), details: beside('through') }];
+
+  const { kind, name: road, ends, charge } = line;
+  const paid = [amountText(line)];
+  if (charge.kind !== 'ticket') {
+    const action = kind === 'highway' ? 'pass' : kind;
+    return [{ kind, title: t(`directions.${action}`, { name: chargeTitle(line) }), details: paid }];
+  }
+  const [entry, exit] = [ends?.from, ends?.to];
+  return [
+    {
+      kind,
+      title: entry ? t('directions.join', { road, plaza: entry }) : t('directions.follow', { road }),
+      details: beside('past'),
+    },
+    {
+      kind,
+      title: exit ? t('directions.leave', { road, plaza: exit }) : t('directions.leaveSomewhere', { road }),
+      details: paid,
+    },
+  ];
+}
+
+/** The whole trip as steps, from its start through each stop to its end. */
+export const directionRows = ({ legs, pricing }: Plan, route: RouteCost): DirectionRow[] => [
+  { kind: 'start', title: legs[0].from.label, details: [] },
+  ...route.legs.flatMap((leg, index): DirectionRow[] => [
+    ...directionsOf(leg, pricing.map).flatMap(rowsOf),
+    { kind: 'end', title: legs[index].to.label, details: [] },
+  ]),
+];

@@ -1,0 +1,65 @@
+import type { OfferedRoute, RouteCost } from '../../types/estimate';
+import type { Plan } from '../../types/plan';
+import { formatMoney } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { uniqueBy } from '../lists/lists';
+import { priceCharges } from '../pricing/priceCharges';
+
+const texts = (items: (string | false | undefined)[]) => items.filter(item => typeof item === 'string');
+
+const unmappedOf = ({ legs }: RouteCost) => legs.flatMap(({ facts }) => facts.unmapped ?? []);
+
+const jammedPercent = (routes: RouteCost[]) =>
+  Math.round(100 * Math.max(...routes.flatMap(({ legs }) => legs.map(({ facts }) => facts.congestedShare))));
+
+export const isPartial = ({ mayLack, isSearching }: Plan) => !!mayLack && !isSearching;
+
+export const routeWarnings = ({ isBarred, isComplete, doubt }: OfferedRoute): string[] =>
+  texts([isBarred && t('route.barred'), !isComplete && t('route.incomplete'), doubt && t(`route.${doubt}`)]);
+
+/** A sentence for each motorway that these routes run beside and the atlas lacks. */
+export function unmappedNotices({ pricing }: Plan, routes: RouteCost[]): string[] {
+  const tickets = uniqueBy(routes.flatMap(unmappedOf), ({ system }) => system);
+  return priceCharges(tickets, pricing).map(({ ends, amount }) =>
+    texts([
+      t('notice.unmapped', { from: ends?.from, to: ends?.to }),
+      amount !== null && t('notice.unmappedToll', { amount: formatMoney(amount) }),
+    ]).join(' '),
+  );
+}
+
+/** What an estimate leaves out, or may have wrong. */
+export function planNotices(plan: Plan, routes: RouteCost[]): string[] {
+  const oldYears = routes.flatMap(({ oldTariffYear }) => oldTariffYear ?? []);
+  const percent = jammedPercent(routes);
+  const { body } = plan.pricing.vehicle;
+  return texts([
+    oldYears.length > 0 && t('notice.oldTariff', { year: Math.min(...oldYears) }),
+    plan.metBarredCrossing && routes.every(({ isBarred }) => !isBarred) && t('notice.barredLeftOut'),
+    percent ? t('notice.jammed', { percent }) : t(`notice.${plan.source}`),
+    (body === 'truck' || body === 'bus') && t('notice.legalSpeeds'),
+    routes.some(({ seaKm }) => seaKm > 0) && t('notice.ferryWait'),
+  ]);
+}
+
+/** Every warning and notice, for plain text, which has no badges or banners to carry them. */
+export const plainNotices = (plan: Plan, routes: RouteCost[]): string[] =>
+  texts([
+    isPartial(plan) && t('notice.partial'),
+    ...unmappedNotices(plan, routes),
+    plan.arePricesStale && `${t('price.stale')}.`,
+    ...planNotices(plan, routes),
+  ]);
+
+/** A few words for each doubt about a total, the gravest first. */
+export const cautionsOf = (route: OfferedRoute, plan: Plan): string[] =>
+  texts([
+    route.isBarred && t('charge.note.barred'),
+    !route.isComplete && t('panel.caution.incomplete'),
+    (route.doubt === 'mayBeUndercut' || isPartial(plan)) && t('panel.caution.doubt'),
+    plan.legs.some(({ skipped }) => skipped.length) && t('panel.caution.skipped'),
+    unmappedOf(route).length > 0 && t('panel.caution.unmapped'),
+    plan.arePricesStale && t('price.stale'),
+    !!route.oldTariffYear && t('panel.caution.oldTariff', { year: route.oldTariffYear }),
+    !jammedPercent([route]) && t('panel.caution.noTraffic'),
+  ]);

@@ -1,0 +1,36 @@
+import type { WorthTaking } from '../../types/estimate';
+import type { Worth } from '../../types/plan';
+import { formatDuration, formatMoney } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { toKurus, toLira } from '../money/kurus';
+
+/** To two or three figures, since the minutes behind it are no more exact. */
+function roughMoney(lira: number): string {
+  const step = lira < 1000 ? 10 : lira < 3000 ? 50 : 100;
+  return formatMoney(toKurus(Math.max(step, Math.round(lira / step) * step)));
+}
+
+/** "Saves 58 min, 1,400 ₺ an hour". The money is the whole trip's, so fuel saved counts against the toll. */
+export function worthText(worth: Worth): string | undefined {
+  if (!worth) return worth === null ? t('worth.noWayRound') : undefined;
+  const { minutesSaved, extraCost } = worth;
+  const time = formatDuration(minutesSaved);
+  if (extraCost === null) return minutesSaved > 0 ? t('worth.time', { time }) : t('worth.noTime');
+  const amount = formatMoney(Math.abs(extraCost));
+  if (minutesSaved <= 0) return extraCost < 0 ? t('worth.money', { amount }) : t('worth.noTime');
+  if (extraCost <= 0) {
+    return extraCost ? t('worth.timeAndMoney', { time, amount }) : t('worth.time', { time });
+  }
+  return t('worth.trade', { time, rate: roughMoney((60 * toLira(extraCost)) / minutesSaved) });
+}
+
+/** The values of an hour for which a route is the best. */
+export function hourRangeText({ from, to }: WorthTaking): string {
+  if (to === Infinity) return t('hour.above', { from: roughMoney(from) });
+  return from
+    ? t('hour.between', { from: roughMoney(from), to: roughMoney(to) })
+    : t('hour.below', { to: roughMoney(to) });
+}
+
+export const hourValueText = (hourValue: number): string =>
+  t('hour.value', { amount: formatMoney(toKurus(hourValue)) });

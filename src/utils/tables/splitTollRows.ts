@@ -1,0 +1,46 @@
+import type { FerryLine } from '../../types/ferries';
+import type { FuelPriceTable } from '../../types/fuel';
+import type { Editions, FlatFare, Prices, Tariff } from '../../types/prices';
+import type { TollMap } from '../../types/tollMap';
+import type { Crossing, Gantry, GateTable, TollSystem } from '../../types/tolls';
+import { buildTollMap } from '../tolls/tollMap';
+
+/** The files in data/ keep each place beside its price, as its publisher does. */
+export interface TollRows {
+  systemRows: (TollSystem & Omit<Tariff, 'plazas'>)[];
+  crossingRows: (Crossing & FlatFare)[];
+  gantryRows: (Gantry & FlatFare)[];
+  ferryRows: (FerryLine & FlatFare)[];
+  fuel: FuelPriceTable;
+}
+
+const flatFares = (rows: (FlatFare & { id: string })[]): Editions<FlatFare> =>
+  Object.fromEntries(
+    rows.map(({ id, validFrom, fares, night, isConfirmed }) => [
+      id,
+      [{ validFrom, fares, night, isConfirmed }],
+    ]),
+  );
+
+export function splitTollRows(
+  { systemRows, crossingRows, gantryRows, ferryRows, fuel }: TollRows,
+  gates: GateTable,
+): { map: TollMap; prices: Prices } {
+  const tariffs = systemRows.map(({ id, validFrom, plazas, fares }) => [
+    id,
+    [{ validFrom, plazas: plazas.map(plaza => plaza.id), fares }],
+  ]);
+  return {
+    map: buildTollMap(
+      { systems: systemRows, crossings: crossingRows, gantries: gantryRows, ferries: ferryRows },
+      gates,
+    ),
+    prices: {
+      tariffs: Object.fromEntries(tariffs),
+      crossings: flatFares(crossingRows),
+      linkFees: flatFares(gantryRows),
+      ferries: flatFares(ferryRows),
+      fuel,
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import type { Hit } from '../../types/geo';
+import type { PlacedPassage } from '../../types/routes';
+import type { GateLandmark, TollMap } from '../../types/tollMap';
+import type { Gantry } from '../../types/tolls';
+import { degreesApart, metresBetween } from '../geo/distance';
+import type { StepTrack } from '../routes/stepTrack';
+import { type GateRun, findGateRuns } from './gateRuns';
+
+// Some link roads are slow, nameless ramps, which no router calls a motorway.
+const GATES_NEEDED = 2;
+const SIDE_BY_SIDE = { metres: 100, degrees: 45, metresAlong: 5000 };
+
+/** The gantries passed. Where a line fits a main road and its side road alike, the one fee names both. */
+export function findLinkFees(hits: Hit<GateLandmark>[], track: StepTrack, map: TollMap): PlacedPassage[] {
+  const runs = findGateRuns(hits, track, GATES_NEEDED);
+  const gantryOf = ({ road }: GateRun) => map.gantries.get(map.linkRoads[road].gantry) as Gantry;
+  const areSideBySide = (a: GateRun, b: GateRun) =>
+    Math.abs(a.first.at - b.first.at) < SIDE_BY_SIDE.metresAlong &&
+    metresBetween(gantryOf(a).position, gantryOf(b).position) < SIDE_BY_SIDE.metres &&
+    degreesApart(gantryOf(a).heading, gantryOf(b).heading) < SIDE_BY_SIDE.degrees;
+  const isWhole = ({ road, gatesCrossed }: GateRun) => gatesCrossed === map.linkRoads[road].gates.length;
+
+  return runs.flatMap((run): PlacedPassage[] => {
+    const rivals = runs.filter(other => areSideBySide(run, other));
+    if (rivals[0] !== run) return [];
+    const likely = rivals.some(isWhole) ? rivals.filter(isWhole) : rivals;
+    const gantries = [...new Set(likely.map(other => gantryOf(other).id))].sort();
+    return [{ at: run.first.at, passage: { kind: 'linkFee', gantries } }];
+  });
+}

@@ -1,0 +1,125 @@
+import fc from 'fast-check';
+import { offerFor } from '../../../testing/tripRequest';
+import { offerRoutes } from '../estimate/offerRoutes';
+import { DEFAULT_OPTIONS } from '../estimate/pricing';
+import { directionRows } from '../presenters/directions';
+import { worthText } from '../presenters/worth';
+import { loadTables } from '../tables/loadTables';
+import { usesAny } from '../tolls/sharesRoad';
+import { navigatorLinks } from './navigatorLinks';
+import { tollWorths } from './tollWorth';
+
+const tables = loadTables();
+
+describe('what a toll buys', () => {
+  test.each([
+    [{ minutesSaved: 58, extraCost: 135_300 }, /^Saves 58 min, 1,400\s₺ an hour$/],
+    [{ minutesSaved: 12, extraCost: -4000 }, /^Saves 12 min and 40\s₺$/],
+    [{ minutesSaved: -4, extraCost: -23_000 }, /^Saves 230\s₺$/],
+    [{ minutesSaved: 0, extraCost: 4900 }, /^Saves no time$/],
+    [{ minutesSaved: 70, extraCost: null }, /^Saves 1 h 10$/],
+    [null, /no way round/],
+  ])('%j reads %s', (worth, text) => {
+    expect(worthText(worth)).toMatch(text);
+  });
+
+  test('the only ferry to an island has no way round', async () => {
+    const { plan, chosen } = await offerFor(tables, ['Eceabat', 'Gökçeada']);
+    expect(tollWorths(plan, chosen, 1000)).toEqual([null]);
+  });
+
+  test('is what switching it off then costs, on the recommended route and on any that is picked', async () => {
+    const { towns } = tables.geometry.gazetteer;
+    const town = (west, east) =>
+      fc.constantFrom(...towns.slice(0, 200).filter(({ lng }) => lng > west && lng < east));
+    await fc.assert(
+      fc.asyncProperty(
+        town(26, 29),
+        town(30, 38),
+        fc.nat(),
+        fc.nat(),
+        async (from, to, routeSeed, lineSeed) => {
+          const { plan, routes } = await offerFor(tables, [from, to]);
+          const route = routes[routeSeed % routes.length];
+          fc.pre(route.lines.length > 0 && route.isComplete);
+          const index = lineSeed % route.lines.length;
+          const [{ charge }, worth] = [route.lines[index], tollWorths(plan, route, 1000)[index]];
+
+          const after = await offerFor(tables, [from, to], { skips: [{ leg: 0, charge }] });
+          const isAdvised = route.tags.includes('recommended');
+          const { chosen, routes: left } = offerRoutes(
+            after.plan,
+            1000,
+            isAdvised ? undefined : worth.without,
+          );
+          expect(left.some(({ legs }) => usesAny(legs[0].facts.charges, [charge]))).toBe(false);
+          // Near twins are one route, so the two may differ by that much.
+          expect(Math.abs(chosen.minutes - route.minutes - worth.minutesSaved)).toBeLessThan(
+            1 + 0.01 * route.minutes,
+          );
+          expect(Math.abs(route.total - chosen.total - worth.extraCost)).toBeLessThan(
+            1000 + 0.01 * route.total,
+          );
+        },
+      ),
+      { numRuns: 40 },
+    );
+  });
+});
+
+test('directions say where to join and leave each motorway, and the towns between', async () => {
+  const { plan, chosen } = await offerFor(tables, ['Bursa', 'İzmir'], { hourValue: 2000 });
+  expect(directionRows(plan, chosen).map(({ title, details }) => [title, ...details].join(', '))).toEqual([
+    'Bursa',
+    expect.stringMatching(/^Follow free roads/),
+    expect.stringMatching(/^Join the O-5 at Bursa Batı, past .*Susurluk/),
+    expect.stringMatching(/^Leave the O-5 at Balıkesir Kuzey, \d+\s₺$/),
+    expect.stringMatching(/^Follow free roads, through Balıkesir.*Akhisar.*Manisa/),
+    'İzmir',
+  ]);
+});
+
+describe('links to other apps', () => {
+  const pointsIn = links => {
+    const [google, yandex, apple] = [links.google, links.yandex, links.apple].map(
+      link => new URL(link).searchParams,
+    );
+    return {
+      google: [
+        google.get('origin'),
+        ...(google.get('waypoints')?.split('|') ?? []),
+        google.get('destination'),
+      ],
+      yandex: yandex.get('rtext').split('~'),
+      apple: [apple.get('source'), ...apple.getAll('waypoint'), apple.get('destination')],
+    };
+  };
+
+  test('the fastest route needs only its ends, latitude first', async () => {
+    const options = { ...DEFAULT_OPTIONS, avoidFerries: true };
+    const { plan, routes } = await offerFor(tables, ['Ankara', 'Konya'], { options });
+    expect(navigatorLinks(plan, routes[0])).toEqual({
+      google:
+        'https://www.google.com/maps/dir/?api=1&origin=39.91987%2C32.85427&destination=37.87683%2C32.48657&travelmode=driving&avoid=ferries',
+      yandex: 'https://yandex.ru/maps/?rtext=39.91987,32.85427~37.87683,32.48657&rtt=auto',
+      apple:
+        'https://maps.apple.com/directions?source=39.91987,32.85427&destination=37.87683,32.48657&mode=driving',
+    });
+  });
+
+  test('a mixed route is held to the free road by waypoints on it', async () => {
+    const { plan, chosen } = await offerFor(tables, ['Bursa', 'İzmir'], { hourValue: 2000 });
+    const { google, yandex, apple } = pointsIn(navigatorLinks(plan, chosen));
+    expect([yandex, apple]).toEqual([google, google]);
+    const latitudes = google.slice(1, -1).map(point => Number(point.split(',')[0]));
+    expect(latitudes.length).toBeGreaterThan(0);
+    expect(latitudes.every(lat => lat > 38.4 && lat < 39.75)).toBe(true);
+  });
+
+  test("no app gets more waypoints than it takes, and a trip's stop is always one of them", async () => {
+    const { plan, routes } = await offerFor(tables, ['Edirne', 'Bursa', 'Bodrum']);
+    const points = Object.values(pointsIn(navigatorLinks(plan, routes.at(-1))));
+    expect(points.map(({ length }) => length - 2)).toEqual([9, 8, 13]);
+    expect(points.every(list => list.includes('40.18277,29.06773'))).toBe(true);
+  });
+});

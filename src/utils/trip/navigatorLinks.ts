@@ -1,0 +1,75 @@
+import type { NavigatorApp } from '../../types/directions';
+import type { RouteCost } from '../../types/estimate';
+import type { LngLat } from '../../types/geo';
+import type { Plan } from '../../types/plan';
+import type { RouteFacts } from '../../types/routes';
+import type { Geometry } from '../../types/tables';
+import { steerPath } from '../atlas/steerPath';
+import { metresBetween } from '../geo/distance';
+import { pointAlong, thinLine } from '../geo/line';
+import { spreadOut } from '../lists/lists';
+import { positionOf } from '../places/locate';
+
+// Google documents 9. Yandex and Apple document no limit; these are what their own screens take.
+const MAX_WAYPOINTS: Record<NavigatorApp, number> = { google: 9, yandex: 8, apple: 13 };
+const SAMPLE_KM = 60;
+
+/** Points of Radar's own line, for a route that it chose without our waypoints. None is at sea. */
+function samplesOf({ line, km, seaKm, charges }: RouteFacts): LngLat[] {
+  const count = Math.ceil(km / SAMPLE_KM);
+  const coarse = thinLine(line);
+  const onRoad = (point: LngLat) =>
+    coarse.reduce((a, b) => (metresBetween(a, point) <= metresBetween(b, point) ? a : b));
+  return Array.from({ length: count }, (_, index) =>
+    onRoad(pointAlong(coarse, (1000 * km * (index + 0.5)) / count)),
+  ).filter(point =>
+    charges.every(charge => charge.kind !== 'ferry' || metresBetween(point, charge.position) > 1000 * seaKm),
+  );
+}
+
+/** The points that hold another router to a route. */
+export const waypointsOf = (facts: RouteFacts, geometry: Geometry): LngLat[] =>
+  facts.path ? steerPath(facts.path, geometry) : (facts.waypoints ?? samplesOf(facts));
+
+const textOf = ([lng, lat]: LngLat) => `${Number(lat.toFixed(5))},${Number(lng.toFixed(5))}`;
+
+function urlOf(app: NavigatorApp, points: string[], avoidFerries: boolean): string {
+  const [start, end, between] = [points[0], points[points.length - 1], points.slice(1, -1)];
+  switch (app) {
+    case 'google':
+      return [
+        'https://www.google.com/maps/dir/?api=1',
+        `origin=${encodeURIComponent(start)}`,
+        `destination=${encodeURIComponent(end)}`,
+        ...(between.length ? [`waypoints=${encodeURIComponent(between.join('|'))}`] : []),
+        'travelmode=driving',
+        ...(avoidFerries ? ['avoid=ferries'] : []),
+      ].join('&');
+    case 'yandex':
+      return `https://yandex.ru/maps/?rtext=${points.join('~')}&rtt=auto`;
+    case 'apple':
+      return [
+        `https://maps.apple.com/directions?source=${start}`,
+        ...between.map(point => `waypoint=${point}`),
+        `destination=${end}`,
+        'mode=driving',
+      ].join('&');
+  }
+}
+
+/** A link to the route in each app. The trip's own stops are always in it, and share what room is left. */
+export function navigatorLinks(
+  { legs, geometry, pricing }: Plan,
+  route: RouteCost,
+): Record<NavigatorApp, string> {
+  const holds = route.legs.map(({ facts }) => waypointsOf(facts, geometry));
+  const linkFor = (app: NavigatorApp) => {
+    const kept = spreadOut(holds.flat(), Math.max(0, MAX_WAYPOINTS[app] - (legs.length - 1)));
+    const points = legs.flatMap(({ to }, leg) => [
+      ...holds[leg].filter(point => kept.includes(point)),
+      positionOf(to),
+    ]);
+    return urlOf(app, [positionOf(legs[0].from), ...points].map(textOf), pricing.options.avoidFerries);
+  };
+  return { google: linkFor('google'), yandex: linkFor('yandex'), apple: linkFor('apple') };
+}

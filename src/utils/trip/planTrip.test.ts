@@ -1,0 +1,285 @@
+import fc from 'fast-check';
+import { avoidsTolls, refusal, routesAnswer, startFakeRadar } from '../../../testing/fakeRadar';
+import { KNOWN } from '../../../testing/knownTrips';
+import { radarRoute } from '../../../testing/radarReplies';
+import { offerFor, tripRequest } from '../../../testing/tripRequest';
+import { burdenOf } from '../estimate/hourValue';
+import { offerRoutes } from '../estimate/offerRoutes';
+import { DEFAULT_OPTIONS } from '../estimate/pricing';
+import { metresBetween } from '../geo/distance';
+import { unmappedNotices } from '../presenters/notices';
+import { routeNames } from '../presenters/routeNames';
+import { loadTables } from '../tables/loadTables';
+import { kindOfClass } from '../vehicles/bodies';
+import { TYPICAL_CAR } from '../vehicles/figures';
+import { planTrip } from './planTrip';
+
+const tables = loadTables();
+const { towns } = tables.geometry.gazetteer;
+
+const asked = ({ tollClass = 1, body, avoidFerries = false, ...more } = {}) => ({
+  vehicle: { ...TYPICAL_CAR, ...kindOfClass(tollClass), ...(body && { body }) },
+  options: { ...DEFAULT_OPTIONS, avoidFerries },
+  ...more,
+});
+const offer = (from, to, more?) => offerFor(tables, [from, to], asked(more));
+const routesOf = async (...trip) => (await offer(...trip)).routes;
+const failureOf = async (from, to, more?) =>
+  (await planTrip(tripRequest(tables, [from, to], asked(more)), tables)).failure;
+const liraOf = ({ lines }) => lines.map(({ amount }) => amount / 100);
+const idsOf = routes => routes.flatMap(({ lines }) => lines.map(({ id }) => id));
+
+describe('tolls', () => {
+  test('acceptance 6: Kadıköy and İzmir pay the same each way, with Osmangazi as its own line', async () => {
+    const [[south, ...others], [north]] = [
+      await routesOf('Kadıköy', 'İzmir'),
+      await routesOf('İzmir', 'Kadıköy'),
+    ];
+    expect(liraOf(south)).toEqual(KNOWN.kadikoyToIzmir);
+    expect(liraOf(north)).toEqual([...KNOWN.kadikoyToIzmir].reverse());
+    expect(south.lines.map(({ kind }) => kind)).toEqual(['highway', 'bridge', 'highway', 'highway']);
+    expect(others.at(-1)).toMatchObject({ tags: ['cheapest'], lines: [] });
+  });
+
+  test('Kadıköy to Ankara is one ticket', async () => {
+    expect(liraOf((await routesOf('Kadıköy', 'Ankara'))[0])).toEqual([KNOWN.kadikoyToAnkara]);
+  });
+
+  test('the O-7 across İstanbul has a whole price, link fees included', async () => {
+    const [fastest] = await routesOf('Edirne', 'Ankara');
+    expect(fastest.isComplete).toBe(true);
+    expect(fastest.lines).toContainEqual(
+      expect.objectContaining({ id: 'link:camlik-north', amount: 100 * KNOWN.camlikGantry }),
+    );
+  });
+
+  test('new prices change the search, with the same geometry', async () => {
+    const free = [{ validFrom: '2027-01-01', fares: { 1: 10 } }];
+    const prices = { ...tables.prices, crossings: { ...tables.prices.crossings, osmangazi: free } };
+    const { plan: previous, chosen } = await offer('Gebze', 'Yalova');
+    const after = await offerFor({ ...tables, prices }, ['Gebze', 'Yalova'], {}, { previous });
+    expect([chosen, after.chosen].map(route => idsOf([route]).includes('osmangazi'))).toEqual([false, true]);
+  });
+});
+
+describe('the route worth driving', () => {
+  test('Ankara to Bursa opens on the free road, which takes minutes more for under half the money', async () => {
+    const { chosen, routes } = await offer('Ankara', 'Bursa');
+    expect(chosen.lines).toEqual([]);
+    expect(chosen.total).toBeLessThan(routes[0].total / 2);
+    expect(chosen.minutes - routes[0].minutes).toBeLessThan(12);
+  });
+
+  test('Kadıköy to İzmir leaves the O-5 at Balıkesir Kuzey', async () => {
+    const { routes, chosen } = await offer('Kadıköy', 'İzmir', { hourValue: 1500 });
+    expect(routeNames(routes)).toEqual(['O-5 to İzmir', 'O-5 to Balıkesir Kuzey', 'Toll-free']);
+    expect(chosen).toBe(routes[1]);
+  });
+
+  test('Çorlu to Eskişehir keeps to the O-4 round the gulf', async () => {
+    const { chosen } = await offer('Çorlu', 'Eskişehir');
+    expect(chosen.lines.at(-1).ends.to).toMatch(/Adapazarı|Sapanca/);
+  });
+
+  test('a motorcycle from Eceabat to Kuşadası takes the 1915 bridge, and not the way round the Marmara', async () => {
+    const { routes, chosen } = await offer('Eceabat', 'Kuşadası', { tollClass: 6 });
+    expect(idsOf([chosen])).toContain('1915-canakkale');
+    expect(Math.max(...routes.map(({ km }) => km))).toBeLessThan(520);
+  });
+
+  test.each([
+    ['İzmir', 'Denizli', /Aydın Alın to Pamukkale.*add [\d,]+\s₺/],
+    ['Antalya', 'İzmir', /to Aydın Alın/],
+    ['Mersin', 'Silifke', /Çeşmeli to Kızkalesi/],
+  ])('%s to %s says that the atlas lacks its motorway', async (from, to, notice) => {
+    const { plan, routes } = await offer(from, to);
+    expect(unmappedNotices(plan, routes)).toEqual([expect.stringMatching(notice)]);
+  });
+
+  test.each([
+    ['İzmir', 'Muğla'],
+    ['Denizli', 'Uşak'],
+    ['Adana', 'Mersin'],
+  ])('%s to %s, which only comes near one, does not', async (from, to) => {
+    const { plan, routes } = await offer(from, to);
+    expect(unmappedNotices(plan, routes)).toEqual([]);
+  });
+});
+
+describe('vehicles', () => {
+  const BOSPHORUS = ['15-temmuz', 'fsm', 'avrasya', 'yavuz-sultan-selim'];
+  const crossingsFor = async kind =>
+    new Set(
+      idsOf((await offer('Bakırköy', 'Kadıköy', { ...kind, avoidFerries: true })).plan.candidates).filter(
+        id => BOSPHORUS.includes(id),
+      ),
+    );
+
+  test('a class 2 van may use FSM and Avrasya', async () => {
+    expect(await crossingsFor({ tollClass: 2 })).toEqual(new Set(['fsm', 'avrasya']));
+  });
+
+  test.each([
+    [2, 'truck'],
+    [2, 'bus'],
+    [1, 'truck'],
+    [3, 'towing'],
+  ])('a class %i %s has only the third bridge', async (tollClass, body) => {
+    expect(await crossingsFor({ tollClass, body })).toEqual(new Set(['yavuz-sultan-selim']));
+  });
+
+  test("a lorry's trip opens on a route with a whole price, and not on the Harem ferry", async () => {
+    const { chosen } = await offer('Bakırköy', 'Kadıköy', { tollClass: 4 });
+    expect([chosen.isComplete, chosen.ferries]).toEqual([true, 0]);
+  });
+
+  test('a truck never averages over 90 km/h, or a bus over 100, where a car does', async () => {
+    const kmhOf = async body => {
+      const [{ km, minutes }] = await routesOf('Kadıköy', 'Ankara', { tollClass: 2, body });
+      return (60 * km) / minutes;
+    };
+    expect(await kmhOf('truck')).toBeLessThan(90);
+    expect(await kmhOf('bus')).toBeLessThan(100);
+    expect(await kmhOf('bus')).toBeGreaterThan(90);
+    expect(await kmhOf('van')).toBeGreaterThan(100);
+  });
+});
+
+describe('ferries', () => {
+  test('acceptance 7: Gebze to Yalova offers the ferry, until ferries are avoided', async () => {
+    expect((await routesOf('Gebze', 'Yalova')).map(liraOf)).toContainEqual([KNOWN.eskihisarFerry]);
+    expect(idsOf(await routesOf('Gebze', 'Yalova', { avoidFerries: true }))).not.toContain(
+      'eskihisar-topcular',
+    );
+  });
+
+  test('a ferry that saves nothing is not offered', async () => {
+    expect(idsOf(await routesOf('Edirne', 'Ankara'))).not.toContain('sirkeci-harem');
+  });
+
+  test('a mere detour to the same ferry is not offered', async () => {
+    expect(await routesOf('Çanakkale', 'Bozcaada')).toHaveLength(1);
+  });
+
+  test("Gökçeada's ticket is paid going and not coming back", async () => {
+    expect(liraOf((await routesOf('Eceabat', 'Gökçeada'))[0])).toEqual([KNOWN.gokceadaReturnTicket]);
+    expect((await routesOf('Gökçeada', 'Eceabat'))[0].lines).toMatchObject([
+      { amount: 0, notes: ['alreadyPaid'] },
+    ]);
+  });
+});
+
+describe('failures', () => {
+  test('no route comes with its reason', async () => {
+    const skips = [{ leg: 0, charge: { kind: 'ferry', line: 'kabatepe-gokceada' } }];
+    expect(await failureOf('Ankara', 'Gökçeada', { avoidFerries: true })).toBe('needsFerry');
+    expect(await failureOf('Ankara', 'Gökçeada', { skips })).toBe('needsToll');
+    expect(await failureOf('Ankara', 'Marmara')).toBe('noRoute');
+    expect(await failureOf('Polatlı', '39.6,32.16')).toBe('sameTown');
+  });
+
+  test('an exception is logged and becomes a failure', async () => {
+    const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const broken = { ...tables, geometry: { ...tables.geometry, atlas: {} } };
+    expect(await planTrip(tripRequest(tables, ['Ankara', 'Konya']), broken)).toEqual({
+      failure: 'unexpected',
+    });
+    expect(log).toHaveBeenCalledTimes(1);
+    log.mockRestore();
+  });
+});
+
+test('a trip through stops is the sum of its legs, and only a changed leg is searched again', async () => {
+  const { plan, chosen } = await offerFor(tables, ['Kadıköy', 'Bursa', 'İzmir']);
+  const halves = [(await offer('Kadıköy', 'Bursa')).chosen, (await offer('Bursa', 'İzmir')).chosen];
+  expect(idsOf([chosen])).toEqual(idsOf(halves));
+  expect(chosen.km).toBeCloseTo(halves[0].km + halves[1].km);
+
+  const { legs } = (await offerFor(tables, ['Kadıköy', 'Bursa', 'Antalya'], {}, { previous: plan })).plan;
+  expect(legs.map((leg, index) => leg.routes === plan.legs[index].routes)).toEqual([true, false]);
+});
+
+describe('with Radar', () => {
+  let radar;
+  beforeEach(async () => (radar = await startFakeRadar()));
+  afterEach(() => radar.close());
+
+  const pointsOf = query => query.locations.split('|').map(pair => pair.split(',').map(Number).reverse());
+  // Slow and far round, so that every mix of the atlas's looks better.
+  const roundabout = query =>
+    radarRoute([{ line: [pointsOf(query)[0], [33, 39], pointsOf(query).at(-1)], kmh: 60 }]);
+  const direct = query => radarRoute([{ line: pointsOf(query), kmh: 80 }]);
+  const answer = ({ query }) => routesAnswer(pointsOf(query).length > 2 ? direct(query) : roundabout(query));
+  const byRadar = (more, previous?) =>
+    offerFor(tables, ['Kadıköy', 'İzmir'], asked(more), { radar: { url: radar.url, key: 'key' }, previous });
+
+  test("the atlas's mixes are asked for through waypoints, in at most six requests, and what comes back is offered", async () => {
+    radar.answer = answer;
+    const { chosen } = await byRadar();
+    expect(radar.asked.length).toBeGreaterThan(2);
+    expect(radar.asked.length).toBeLessThanOrEqual(6);
+    expect(chosen.legs[0].facts.waypoints.length).toBeGreaterThan(0);
+    expect(chosen.km).toBeLessThan(600);
+  });
+
+  test('a mix that comes back worse is not offered', async () => {
+    const further = query =>
+      radarRoute([{ line: [pointsOf(query)[0], [36, 39], pointsOf(query).at(-1)], kmh: 60 }]);
+    radar.answer = ({ query }) =>
+      routesAnswer(pointsOf(query).length > 2 ? further(query) : roundabout(query));
+    const { routes } = await byRadar();
+    expect(radar.asked.length).toBeGreaterThan(2);
+    expect(routes).toHaveLength(1);
+  });
+
+  test('a new load or price asks for nothing, and a retry only for what failed', async () => {
+    radar.answer = call => (avoidsTolls(call.query) ? refusal(502) : answer(call));
+    const { plan: partial } = await byRadar();
+    expect(partial.mayLack).toBe('cheaper');
+
+    radar.answer = answer;
+    radar.asked = [];
+    const { plan: whole } = await byRadar({}, partial);
+    expect([whole.mayLack, radar.asked.map(({ query }) => avoidsTolls(query))]).toEqual([undefined, [true]]);
+
+    await byRadar({ ownPrices: { petrol: { kurus: 9000, date: '2027-01-05' } } }, whole);
+    expect(radar.asked).toHaveLength(1);
+  });
+});
+
+test('every town but two islands can be reached and left', () => {
+  const { leaving, arriving } = tables.geometry.atlas;
+  const isCutOff = ({ rank }) => [leaving, arriving].some(({ first }) => first[rank] === first[rank + 1]);
+  expect(towns.filter(isCutOff).map(({ label }) => label)).toEqual(['Adalar', 'Marmara']);
+});
+
+test('any trip is longer than the crow flies, open to the vehicle, charged for nothing twice, and well compared', async () => {
+  const town = fc.constantFrom(...towns.filter(({ label }) => !['Adalar', 'Marmara'].includes(label)));
+  await fc.assert(
+    fc.asyncProperty(
+      town,
+      town,
+      fc.integer({ min: 1, max: 6 }),
+      fc.integer({ min: 100, max: 5000 }),
+      async (from, to, tollClass, hourValue) => {
+        const crowKm = metresBetween([from.lng, from.lat], [to.lng, to.lat]) / 1000;
+        fc.pre(crowKm > 20);
+        const { plan } = await offer(from, to, { tollClass });
+        const { routes, chosen } = offerRoutes(plan, hourValue);
+        expect(new Set(routeNames(routes)).size).toBe(routes.length);
+        for (const route of routes) {
+          expect(route.km).toBeGreaterThan(0.9 * crowKm);
+          expect(route.isBarred).toBe(false);
+          expect(new Set(idsOf([route])).size).toBe(route.lines.length);
+          expect(route.lines.map(({ unknownReason }) => unknownReason)).not.toContain('untraced');
+          expect(route.isComplete && burdenOf(route, hourValue) < burdenOf(chosen, hourValue)).toBe(false);
+          const isBeaten = routes.some(
+            other => other.isComplete && other.minutes < route.minutes && other.total < route.total,
+          );
+          expect(isBeaten && !route.seaKm).toBe(false);
+        }
+      },
+    ),
+    { numRuns: 300 },
+  );
+});

@@ -1,0 +1,69 @@
+import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
+import styled from 'styled-components/native';
+import { Button } from '../components/base/Button';
+import { Heading } from '../components/base/Heading';
+import { Row, Stack } from '../components/base/layout';
+import { Screen } from '../components/base/Screen';
+import { Text } from '../components/base/Text';
+import { Warning } from '../components/base/Warning';
+import { DirectionList } from '../components/directions/DirectionList';
+import { useNavigatorApps } from '../hooks/trip/useNavigatorApps';
+import { type PlannedOffer, useOffer } from '../hooks/trip/useOffer';
+import { t } from '../utils/i18n/translate';
+import { directionRows } from '../utils/presenters/directions';
+import { unmappedNotices } from '../utils/presenters/notices';
+import { lengthText, totalText } from '../utils/presenters/route';
+import { routeName } from '../utils/presenters/routeNames';
+import type { ScreenProps } from './screenProps';
+
+const Wide = styled(Button)`
+  flex-grow: 1;
+`;
+
+function Directions({ offer }: { offer: PlannedOffer }) {
+  const { plan, routes, chosen } = offer;
+  const rows = useMemo(() => directionRows(plan, chosen), [plan, chosen]);
+  const { apps, open, hasFailed } = useNavigatorApps(offer);
+  return (
+    <Stack $gap="lg" $padX="lg" $padY="sm">
+      <Stack>
+        <Heading>{routeName(chosen, routes)}</Heading>
+        <Text color="quiet">{`${lengthText(chosen)} · ${totalText(chosen)}`}</Text>
+        <Text variant="caption" color="quiet">
+          {t('disclaimer')}
+        </Text>
+      </Stack>
+      {unmappedNotices(plan, [chosen]).map(notice => (
+        <Warning key={notice} text={notice} />
+      ))}
+      <Stack $gap="sm">
+        <Row $gap="sm" $wrap>
+          {apps.map(app => (
+            <Wide
+              key={app}
+              look="secondary"
+              icon="open-in-new"
+              label={t('directions.openIn', { app: t(`directions.app.${app}`) })}
+              onPress={() => open(app)}
+            />
+          ))}
+        </Row>
+        {hasFailed && <Warning text={t('directions.failed')} />}
+        <Text variant="caption" color="quiet">
+          {t('directions.hint')}
+        </Text>
+      </Stack>
+      <DirectionList rows={rows} />
+    </Stack>
+  );
+}
+
+export function DirectionsScreen({ navigation }: ScreenProps<'Directions'>) {
+  const offer = useOffer();
+  return (
+    <Screen title={t('directions.title')} onBack={navigation.goBack}>
+      <ScrollView>{offer && <Directions offer={offer} />}</ScrollView>
+    </Screen>
+  );
+}

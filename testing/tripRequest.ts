@@ -1,0 +1,43 @@
+import type { Offer } from '../src/types/estimate';
+import type { Place } from '../src/types/places';
+import type { Plan, TripRequest } from '../src/types/plan';
+import type { Tables } from '../src/types/tables';
+import { DEFAULT_HOUR_VALUE } from '../src/utils/estimate/hourValue';
+import { offerRoutes } from '../src/utils/estimate/offerRoutes';
+import { DEFAULT_OPTIONS } from '../src/utils/estimate/pricing';
+import { searchPlaces } from '../src/utils/places/searchPlaces';
+import { type Means, planTrip } from '../src/utils/trip/planTrip';
+import { TYPICAL_CAR } from '../src/utils/vehicles/figures';
+
+export const TEST_TIME = new Date('2027-01-05T12:00:00+03:00');
+
+/** The typical car with nothing changed, between places or their names. */
+export const tripRequest = (
+  tables: Tables,
+  places: (Place | string)[],
+  more: Partial<TripRequest> = {},
+): TripRequest => ({
+  waypoints: places.map(place =>
+    typeof place === 'string' ? searchPlaces(place, tables.geometry.gazetteer)[0] : place,
+  ),
+  vehicle: TYPICAL_CAR,
+  options: DEFAULT_OPTIONS,
+  ownPrices: {},
+  skips: [],
+  hourValue: DEFAULT_HOUR_VALUE,
+  time: TEST_TIME,
+  ...more,
+});
+
+/** For a trip that must have a route. */
+export async function offerFor(
+  tables: Tables,
+  places: (Place | string)[],
+  more: Partial<TripRequest> = {},
+  means?: Means,
+): Promise<Offer & { plan: Plan }> {
+  const request = tripRequest(tables, places, more);
+  const { value: plan, failure } = await planTrip(request, tables, means);
+  if (!plan) throw new Error(`${request.waypoints.map(({ label }) => label).join(' → ')}: ${failure}`);
+  return { plan, ...offerRoutes(plan, request.hourValue) };
+}
