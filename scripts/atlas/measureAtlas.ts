@@ -5,7 +5,7 @@ import { writeTable } from '../writeTable';
 import { atlasTable } from './atlasTable';
 import { chargedLinks } from './chargedLinks';
 import { addLinks, dropNeedless } from './chooseLinks';
-import { AIMS, type Aim, type Draft } from './drafts';
+import { AIMS, type Aim, type Draft, isGate } from './drafts';
 import { freeWays } from './freeWays';
 import { linkLimits } from './linkLimits';
 import { plazasUsed } from './plazasUsed';
@@ -24,8 +24,13 @@ const spanner = (Object.keys(AIMS) as Aim[]).reduce<Draft[]>((drafts, aim) => {
   const ways = freeWays(stops, roads, aim);
   return addLinks(drafts, aim, { ...ways, stops, limitOf: linkLimits(stops, ways.costs, charged, aim) });
 }, []);
-const shared = dropNeedless(shareRoads(spanner.filter(draft => plazasUsed(draft, stretches, map))));
-const held = holdToFreeRoads(linkToGates(shared, gates, roads), charged);
+// Cutting a way that passes two plazas can leave a piece through a plaza, which would seem free.
+const isFree = ({ from, to, path }: Draft) =>
+  isGate(from) || isGate(to) || !path.some(arc => roads.booths.has(arc));
+
+const cut = shareRoads(spanner.filter(draft => plazasUsed(draft, stretches, map)));
+const shared = dropNeedless(cut.filter(isFree));
+const held = holdToFreeRoads(linkToGates(shared, gates, roads), charged).filter(isFree);
 const free = dropNeedless(linkToGates(held, gates, roads));
 
 writeTable('atlas.json', { ...atlasTable({ free, flat, stretches, onward }, towns, map) });

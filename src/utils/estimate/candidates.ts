@@ -15,7 +15,7 @@ const hasSameCharges = (a: RouteCost, b: RouteCost): boolean =>
   a.lines.length === b.lines.length && a.lines.every(({ id }, index) => id === b.lines[index].id);
 
 const roadsOf = ({ lines }: RouteCost) =>
-  String(lines.map(({ charge, id }) => (charge.kind === 'ticket' ? charge.system : id)));
+  String([...new Set(lines.map(({ charge, id }) => (charge.kind === 'ticket' ? charge.system : id)))]);
 
 const isHardlyDearer = (a: RouteCost, b: RouteCost) =>
   a.total - b.total < Math.max(SAME_PRICE.kurus, SAME_PRICE.share * a.total);

@@ -12,8 +12,8 @@ const SAME_PASS_METRES = 300;
 // A stride covers at most this share of a line's points, so a short or sparse line is walked point by point.
 const MAX_STRIDE_SHARE = 1 / 500;
 const MIN_DENSE_POINTS = 4000;
-// A stride's chord stands for the road in the distance driven: within 1% on a bend of 1 km.
-const MAX_STRIDE_METRES = 500;
+// A stride's chord stands for the road in the distance driven: within 1.5% on a bend of 1 km.
+const MAX_STRIDE_METRES = 600;
 // A degree of longitude changes by under 0.1% in this distance.
 const SQUEEZE_METRES = 5000;
 
@@ -87,15 +87,11 @@ export function scanLine<Subject>(
   const maxStride = last < MIN_DENSE_POINTS ? 1 : (last * MAX_STRIDE_SHARE) | 0;
   let length = 0;
   let clearUntil = 0;
-  let squeezeUntil = 0;
-  let squeeze = 1;
   let lng = line[0][0];
   let lat = line[0][1];
+  let squeeze = Math.cos(lat * RADIANS_PER_DEGREE);
+  let squeezeUntil = SQUEEZE_METRES;
   for (let first = 0, done = 0, stride = 1; done < last;) {
-    if (length >= squeezeUntil) {
-      squeeze = Math.cos(lat * RADIANS_PER_DEGREE);
-      squeezeUntil = length + SQUEEZE_METRES;
-    }
     const index = done + stride < last ? done + stride : last;
     const b = line[index];
     const nextLng = b[0];
@@ -118,6 +114,10 @@ export function scanLine<Subject>(
     first = index;
     lng = nextLng;
     lat = nextLat;
+    if (length > squeezeUntil) {
+      squeeze = Math.cos(lat * RADIANS_PER_DEGREE);
+      squeezeUntil = length + SQUEEZE_METRES;
+    }
   }
   return {
     hits: passes.filter(pass => pass.forwards > 0).sort((earlier, later) => earlier.at - later.at),

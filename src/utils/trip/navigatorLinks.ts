@@ -10,7 +10,7 @@ import { pointAlong, thinLine } from '../geo/line';
 import { spreadOut } from '../lists/lists';
 import { positionOf } from '../places/locate';
 
-// Google documents 9. Yandex and Apple document no limit; these are what their own screens take.
+// Google documents 9. Yandex and Apple document no limit, so theirs are what other projects have found to work.
 const MAX_WAYPOINTS: Record<NavigatorApp, number> = { google: 9, yandex: 8, apple: 13 };
 const SAMPLE_KM = 60;
 
