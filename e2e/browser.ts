@@ -1,6 +1,8 @@
 import { execSync } from 'node:child_process';
 
-export const PORTS = { app: 4731, radar: 4732 };
+const FIRST_PORT = Number(process.env.E2E_PORT ?? 4731);
+
+export const PORTS = { app: FIRST_PORT, radar: FIRST_PORT + 1 };
 
 export const urlOf = (port: number): string => `http://127.0.0.1:${port}`;
 
