@@ -8,7 +8,7 @@ import { Refusal } from './readArguments';
 import { run } from './run';
 
 const NOW = new Date(2027, 0, 5);
-const estimate = (line, radar?) => run(line.split(' '), radar, NOW);
+const estimate = (line, radar?) => run(line.split(' '), radar, NOW, () => {});
 const routesOf = async (line, radar?) => JSON.parse(await estimate(`${line} --json`, radar)).routes;
 
 const command = (args, env = {}) =>
@@ -94,6 +94,8 @@ test.each([
   ['Atlantis Ankara', /No place matches "Atlantis"/],
   ['Ankara 06', /different places/],
   ['Ankara -33.9,18.4', /in Turkey/],
+  ['Ankara 410.08,28.97', /"410.08,28.97": This is not a position/],
+  ['Ankara Avşa', /No road or known car ferry/],
   ['Ankara Adalar', /car-free/],
   ['Ankara Gökçeada --avoid-ferries', /only way .* ferry/],
   ['Ankara Konya --passengers 10', /--passengers "10".*1 to 9/],
@@ -126,6 +128,22 @@ test('the command prints a table from any folder, and one line when it fails', a
     stdout: '',
     stderr: 'No place matches "Atlantis".\n',
   });
+});
+
+test('a guess at a place is said beside the result, and a name that is spelt right is not', async () => {
+  const { status, stdout, stderr } = await command(['Istambul', 'eskisehir', '--json']);
+  expect([status, JSON.parse(stdout).from.label, stderr]).toEqual([
+    0,
+    'İstanbul',
+    'Took “Istambul” to mean İstanbul.\n',
+  ]);
+  expect((await command(['Sümela', 'Trabzon'])).stderr).toBe(
+    'Took “Sümela” to mean Sümela Manastırı (Maçka, Trabzon).\n',
+  );
+});
+
+test('--json warns of old prices, as the table does', async () => {
+  expect((await routesOf('Ankara Konya'))[0].warnings).toContain('Prices may be outdated.');
 });
 
 test('RADAR_KEY and RADAR_URL send the command to Radar', async () => {

@@ -2,7 +2,7 @@ import { radarSettings } from '../src/utils/radar/settings';
 import { Refusal } from './readArguments';
 import { run } from './run';
 
-run(process.argv.slice(2), radarSettings(), new Date()).then(console.log, (error: unknown) => {
+run(process.argv.slice(2), radarSettings(), new Date(), console.error).then(console.log, (error: unknown) => {
   console.error(error instanceof Refusal ? error.message : error);
   process.exitCode = 1;
 });

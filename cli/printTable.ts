@@ -1,11 +1,11 @@
 import type { Offer, OfferedRoute } from '../src/types/estimate';
-import type { Place } from '../src/types/places';
 import type { Plan } from '../src/types/plan';
 import { formatDistance, formatDuration, formatMoney } from '../src/utils/i18n/format';
 import { t } from '../src/utils/i18n/translate';
 import { billRows, fuelLabel } from '../src/utils/presenters/bill';
 import { directionRows } from '../src/utils/presenters/directions';
 import { plainNotices, routeWarnings } from '../src/utils/presenters/notices';
+import { placeText } from '../src/utils/presenters/place';
 import { subtotalText, totalText, tradeText } from '../src/utils/presenters/route';
 import { routeName } from '../src/utils/presenters/routeNames';
 import { hourValueText, worthText } from '../src/utils/presenters/worth';
@@ -18,8 +18,6 @@ function alignColumns(rows: string[][]): string[] {
     column && column < widths.length - 1 ? cell.padStart(widths[column]) : cell.padEnd(widths[column]);
   return rows.map(row => row.map(pad).join('  ').trimEnd());
 }
-
-const placeText = ({ label, detail }: Place) => (detail === label ? label : `${label} (${detail})`);
 
 export function printTable(plan: Plan, { routes, chosen }: Offer, hourValue: number): string {
   const comparison = alignColumns([

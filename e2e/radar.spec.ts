@@ -156,7 +156,11 @@ test('addresses come debounced under the towns, which still work when Radar fail
   });
   await press(page, /^To/);
   await page.getByRole('textbox').pressSequentially('bodrum');
-  await expect(page.getByRole('button', { name: /^Bodrum/ })).toHaveText([/BodrumMuğla/, /Bodrum <Kalesi>/]);
+  await expect(page.getByRole('button', { name: /^Bodrum/ })).toHaveText([
+    /BodrumMuğla/,
+    /Bodrum Kalesi/,
+    /Bodrum <Kalesi>/,
+  ]);
   const searches = radar.asked.filter(({ path }) => path.endsWith('/autocomplete'));
   expect(searches.length).toBeLessThan(4);
 

@@ -18,7 +18,7 @@ export const tripRequest = (
   more: Partial<TripRequest> = {},
 ): TripRequest => ({
   waypoints: places.map(place =>
-    typeof place === 'string' ? searchPlaces(place, tables.geometry.gazetteer)[0] : place,
+    typeof place === 'string' ? searchPlaces(place, tables.geometry.gazetteer).places[0] : place,
   ),
   vehicle: TYPICAL_CAR,
   options: DEFAULT_OPTIONS,

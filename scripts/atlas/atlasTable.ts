@@ -118,11 +118,15 @@ export function atlasTable(
       }),
   }));
 
-  const signposts = linked.flatMap(({ draft: { from } }) => (from.kind === 'signpost' ? placeOf(from) : []));
+  function placesOfKind(kind: Stop['kind']): number[] {
+    const numbers = linked.flatMap(({ draft: { from } }) => (from.kind === kind ? placeOf(from) : []));
+    return [...new Set(numbers)].sort((a, b) => a - b);
+  }
   const column = <Field extends keyof Link>(field: Field) => links.map(link => link[field]);
   return {
     places: places.items,
-    signposts: [...new Set(signposts)].sort((a, b) => a - b),
+    signposts: placesOfKind('signpost'),
+    spots: placesOfKind('spot'),
     chargeLists: chargeLists.items,
     stretches: stretchRows,
     from: column('from'),

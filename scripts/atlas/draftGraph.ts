@@ -27,7 +27,12 @@ export function draftGraph(drafts: Draft[] = []) {
     queue.push(start, (cost[start] = 0));
     while (queue.length) {
       const [spent, stop] = [queue.peekValue() as number, queue.pop() as number];
-      if (spent > cost[stop] || (stop !== start && !isTollsOpen && isGate(stops[stop]))) continue;
+      if (
+        spent > cost[stop] ||
+        (stop !== start && (stops[stop].kind === 'spot' || (!isTollsOpen && isGate(stops[stop]))))
+      ) {
+        continue;
+      }
       for (const { to, draft } of leaving[stop]) {
         const total = spent + weigh(draft);
         if (total < cost[to] && total <= maxCost) queue.push(to, (cost[to] = total));

@@ -9,8 +9,8 @@ export interface Join {
 
 /** A place of the atlas that links start or end at. */
 export interface Stop {
-  /** A gate is only left or only reached by free roads. The others are driven through too. */
-  kind: 'province' | 'town' | 'terminal' | 'signpost' | 'gateIn' | 'gateOut';
+  /** A gate is only left or only reached by free roads, and a spot only starts or ends a trip. The others are driven through too. */
+  kind: 'province' | 'town' | 'terminal' | 'signpost' | 'spot' | 'gateIn' | 'gateOut';
   name: string;
   position: LngLat;
   joins: Join[];

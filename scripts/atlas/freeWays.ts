@@ -1,4 +1,4 @@
-import { type PathTree, growPathTree, weighArcs } from '../roads/pathTree';
+import { type PathTree, gapArcs, growPathTree, weighArcs } from '../roads/pathTree';
 import type { Arc } from '../roads/roadGraph';
 import { type Aim, type Draft, type Join, type Stop, costOf, draftOf, isGate, streetMinutes } from './drafts';
 import type { TolledRoads } from './tolledStretches';
@@ -10,6 +10,16 @@ const TYPICAL_KMH = 80;
 // One direction is never this much worse than the other, unless the road map has a gap in it.
 const GAP_MINUTES = 5;
 
+const byLength = weighArcs(arc => arc.metres);
+const LONG_WAY_ROUND = { factor: 2, metres: 10_000 };
+
+/** A gap in a state road is a hole in the map when no other road comes close to closing it. */
+const mends = gapArcs.filter(({ from, to, metres }) => {
+  const limit = LONG_WAY_ROUND.factor * metres + LONG_WAY_ROUND.metres;
+  const isJoined = (a: number, b: number) => growPathTree(a, byLength, b, limit).cost[b] < Infinity;
+  return !isJoined(from, to) && !isJoined(to, from);
+});
+
 function mirrorOf({ from, to, path, streetMetres }: Draft): Draft {
   const back = path
     .map(arc => ({ ...arc, from: arc.to, to: arc.from, isReversed: !arc.isReversed }))
@@ -20,7 +30,10 @@ function mirrorOf({ from, to, path, streetMetres }: Draft): Draft {
 /** Measures the best way between every two stops, in each direction, on roads that charge nothing. */
 export function freeWays(stops: Stop[], { tolled, booths }: TolledRoads, aim: Aim) {
   const weigh = (isOpen: (arc: Arc) => boolean) =>
-    weighArcs(arc => (arc.kind !== 'ferry' && !tolled.has(arc) && isOpen(arc) ? costOf(arc, aim) : Infinity));
+    weighArcs(
+      arc => (arc.kind !== 'ferry' && !tolled.has(arc) && isOpen(arc) ? costOf(arc, aim) : Infinity),
+      mends,
+    );
   const [upToGates, clearOfPlazas] = [weigh(() => true), weigh(arc => !booths.has(arc))];
   const joinCost = ({ metres }: Join) => costOf({ metres, minutes: streetMinutes(metres) }, aim);
   const reach = costOf({ metres: 1000 * MAX_KM, minutes: (60 * MAX_KM) / TYPICAL_KMH }, aim);

@@ -1,5 +1,6 @@
 import places from '../../data/places.json';
-import type { TownRow } from '../../src/types/places';
+import spots from '../../data/spots.json';
+import type { SpotRow, TownRow } from '../../src/types/places';
 import { loadTolls } from '../../src/utils/tables/loadTolls';
 import { writeTable } from '../writeTable';
 import { atlasTable } from './atlasTable';
@@ -10,7 +11,8 @@ import { freeWays } from './freeWays';
 import { linkLimits } from './linkLimits';
 import { plazasUsed } from './plazasUsed';
 import { holdToFreeRoads, linkToGates, shareRoads } from './signposts';
-import { townStops } from './stops';
+import { linkSpots } from './spotLinks';
+import { spotStops, townStops } from './stops';
 import { findTolledRoads } from './tolledStretches';
 
 const { map } = loadTolls();
@@ -31,6 +33,7 @@ const isFree = ({ from, to, path }: Draft) =>
 const cut = shareRoads(spanner.filter(draft => plazasUsed(draft, stretches, map)));
 const shared = dropNeedless(cut.filter(isFree));
 const held = holdToFreeRoads(linkToGates(shared, gates, roads), charged).filter(isFree);
-const free = dropNeedless(linkToGates(held, gates, roads));
+const through = dropNeedless(linkToGates(held, gates, roads));
+const free = linkSpots(through, spotStops(spots.known as SpotRow[]), roads);
 
 writeTable('atlas.json', { ...atlasTable({ free, flat, stretches, onward }, towns, map) });

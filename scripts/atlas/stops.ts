@@ -1,11 +1,12 @@
 import type { LngLat } from '../../src/types/geo';
-import type { TownRow } from '../../src/types/places';
+import type { SpotRow, TownRow } from '../../src/types/places';
 import { metresBetween } from '../../src/utils/geo/distance';
 import { isCarFree, isInEurope } from '../../src/utils/places/regions';
 import { isOnStreet, nearestStreetNode, nodes } from '../roads/roadGraph';
 import type { Join, Stop } from './drafts';
 
 const JOIN_SPREAD_METRES = 1500;
+const MAX_SPOT_JOIN_METRES = 6000;
 const STREET_DETOUR = 1.3;
 // A town's centre is no sharper than this.
 const CENTRE_METRES = 500;
@@ -27,6 +28,14 @@ export const townStops = (towns: TownRow[]): Stop[] =>
     const position: LngLat = [lng, lat];
     if (isCarFree(position)) return [];
     return [{ kind: kind === 'province' ? kind : 'town', name, position, rank, joins: joinsOf(position) }];
+  });
+
+/** A spot with no road near it, as on an island, is left out. */
+export const spotStops = (spots: SpotRow[]): Stop[] =>
+  spots.flatMap(([name, , , lng, lat]): Stop[] => {
+    const position: LngLat = [lng, lat];
+    const joins = joinsOf(position).filter(({ metres }) => metres < MAX_SPOT_JOIN_METRES);
+    return joins.length ? [{ kind: 'spot', name, position, joins }] : [];
   });
 
 export const stopAt = (node: number, kind: Stop['kind'], name: string): Stop => ({

@@ -3,9 +3,16 @@ import { checkAtlas } from './checkAtlas';
 import { checkCases } from './checkCases';
 import { checkDistricts } from './checkDistricts';
 import { checkMixes } from './checkMixes';
+import { checkPlaces } from './checkPlaces';
 import { loadReference } from './reference';
 
-const PARTS = { cases: checkCases, districts: checkDistricts, atlas: checkAtlas, mixes: checkMixes };
+const PARTS = {
+  cases: checkCases,
+  districts: checkDistricts,
+  atlas: checkAtlas,
+  mixes: checkMixes,
+  places: checkPlaces,
+};
 
 const { values, positionals } = parseArgs({ options: { only: { type: 'string' } }, allowPositionals: true });
 const seed = Number(positionals[0] ?? 20_270_105);

@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { metresBetween } from '../../src/utils/geo/distance';
-import { decodeLine } from '../../src/utils/geo/polyline';
+import { decodeLine, encodeLine } from '../../src/utils/geo/polyline';
 import type { LngLat } from '../../src/types/geo';
 import { sharedPath } from './sharedFolder';
 
 // The reference router's assumptions, so that both find the same routes; check:roads verifies it.
-export const KMH = {
+const KMH = {
   motorway: 115,
   trunk: 88,
   primary: 70,
@@ -70,6 +70,28 @@ for (const [start, end, metres, kindIndex, flags, refIndex, nameIndex, line] of 
   if (!isRamp && kind !== 'motorway' && kind !== 'ferry' && kind !== 'connector') {
     isOnStreet[start] = isOnStreet[end] = 1;
   }
+}
+
+// A state road bends about this much over a few kilometres.
+const BENDS = 1.15;
+
+/** A road that the map lacks. It has no id. */
+export function straightArc(from: number, to: number, ref: string): Arc {
+  const metres = BENDS * metresBetween(nodes[from], nodes[to]);
+  const [minutes, line] = [(60 * metres) / 1000 / KMH.trunk, encodeLine([nodes[from], nodes[to]], 5)];
+  return {
+    id: -1,
+    from,
+    to,
+    metres,
+    minutes,
+    kind: 'trunk',
+    isRamp: false,
+    ref,
+    name: '',
+    line,
+    isReversed: false,
+  };
 }
 
 export const isCarriageway = (arc: Arc): boolean => arc.kind === 'motorway' && !arc.isRamp;

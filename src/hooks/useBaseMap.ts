@@ -27,7 +27,7 @@ export function useBaseMap(isDark: boolean, hasRadarRoutes: boolean): BaseMap {
     if (styleUrl || !tables) return undefined;
     return {
       land: tables.geometry.land.map(rings => rings.map(ring => decodeLine(ring, OUTLINE_PRECISION))),
-      turkey: tables.geometry.gazetteer.outline.map(ring => [ring]),
+      turkey: tables.geometry.gazetteer.shore.rings.map(ring => [ring]),
     };
   }, [styleUrl, tables]);
 

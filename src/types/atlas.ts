@@ -33,6 +33,8 @@ export interface AtlasTable extends LinkColumns {
   places: [name: string, lng: number, lat: number][];
   /** Places on a free through road, where a waypoint holds another router to that road. */
   signposts: number[];
+  /** Airports, sights and the like, where a trip can start or end but which none passes through. */
+  spots: number[];
   chargeLists: Charge[][];
   stretches: Stretch[];
 }
@@ -42,11 +44,14 @@ export interface LinkIndex {
   first: Int32Array;
   place: Int32Array;
   link: Int32Array;
+  /** 1 for each place that a search enters only as its target. */
+  isEnd: Uint8Array;
 }
 
 export interface Atlas {
   positions: LngLat[];
   signposts: Set<number>;
+  spots: number[];
   /** The measured links, then one for each ticket. */
   links: LinkColumns;
   chargeLists: Charge[][];
@@ -61,4 +66,18 @@ export interface Weights {
   seconds: Int32Array;
   /** Kuruş: fuel, charges, and the time at the least value of an hour. */
   cost: Int32Array;
+}
+
+/** The way between a position and a place of the atlas, estimated from the straight line. */
+export interface Approach {
+  place: number;
+  from: LngLat;
+  to: LngLat;
+  metres: number;
+}
+
+/** Where a leg joins and leaves the atlas. With one place for both, the leg is its `start` alone. */
+export interface Ends {
+  start: Approach;
+  end: Approach;
 }

@@ -4,10 +4,12 @@ export interface Place {
   label: string;
   lat: number;
   lng: number;
-  /** The province's plate code, such as "06". */
+  /** The province's plate code, such as "06". Empty abroad. */
   cityCode: string;
   /** A second line for a list: the province, or the rest of an address. */
   detail: string;
+  /** Where the device is. Its label means nothing to anyone else. */
+  isHere?: boolean;
 }
 
 export type TownKind = 'province' | 'district' | 'resort';
@@ -21,20 +23,54 @@ export type TownRow = [
   ...aliases: string[],
 ];
 
-export interface Town extends Place {
+export type SpotKind =
+  'airport' | 'border' | 'ferry' | 'ski' | 'sight' | 'beach' | 'neighbourhood' | 'village';
+
+export type SpotRow = [
+  name: string,
+  town: number,
+  kind: SpotKind,
+  lng: number,
+  lat: number,
+  ...aliases: string[],
+];
+
+/** Places that are not towns, each under the rank of its town. The atlas measures the way to the `known` ones. */
+export type SpotTable = Record<'known' | 'others', SpotRow[]>;
+
+/** A place that search can find. */
+export interface ListedPlace extends Place {
+  kind: TownKind | SpotKind;
+  aliases: string[];
+}
+
+export interface Town extends ListedPlace {
   /** Its row in the table: 0 is the biggest. The atlas knows a town by this number. */
   rank: number;
   kind: TownKind;
-  /** Folded for search. */
-  names: string[];
-  /** Its names and its province's, each word after a space. */
-  words: string;
+}
+
+/** Turkey's coasts and borders. */
+export interface Shore {
+  /** The mainland's parts and the islands. */
+  rings: LngLat[][];
+  /** The edges in each band of latitude. */
+  bands: Map<number, [LngLat, LngLat][]>;
 }
 
 export interface Gazetteer {
   towns: Town[];
+  spots: SpotTable;
   townCells: Map<number, Town[]>;
   provinceNames: Map<string, string>;
-  /** Turkey's mainland parts and islands. */
-  outline: LngLat[][];
+  shore: Shore;
+}
+
+export type SearchProblem = 'badPosition' | 'linkWithoutPosition';
+
+export interface FoundPlaces {
+  places: Place[];
+  /** Of the first place: it has this very name, its name starts so, or the text may be a misspelling of it. */
+  match: 'exact' | 'partial' | 'near';
+  problem?: SearchProblem;
 }

@@ -56,6 +56,8 @@ export interface FoundRoute {
   line: LngLat[];
   /** The atlas's links, for a route of the atlas. */
   path?: Path;
+  /** Of `km`, the way to and from the atlas, which is estimated from the straight line. */
+  approximateKm?: number;
   /** Tickets that the atlas cannot offer, on motorways newer than its roads that run beside this route. */
   unmapped?: TicketCharge[];
   /** What held Radar to this route: none for its quickest, and missing for an alternative of its own. */

@@ -13,8 +13,7 @@ export type PlaceFailure = 'samePlace' | 'outsideTurkey' | 'carFree';
 export type RadarFailure =
   'offline' | 'unavailable' | 'busy' | 'badKey' | 'quota' | 'badReply' | 'replyTooLarge';
 
-export type TripFailure =
-  PlaceFailure | RadarFailure | 'sameTown' | 'noRoute' | 'needsFerry' | 'needsToll' | 'unexpected';
+export type TripFailure = PlaceFailure | RadarFailure | 'noRoute' | 'needsFerry' | 'needsToll' | 'unexpected';
 
 export type Outcome<Value, Failure> =
   { value: Value; failure?: undefined } | { value?: undefined; failure: Failure };

@@ -8,6 +8,11 @@ const Centred = styled(Stack)`
   align-items: center;
 `;
 
+// A title can quote one long typed word, which has to break.
+const Title = styled(Text)`
+  align-self: stretch;
+`;
+
 interface Props {
   icon: IconName;
   title: string;
@@ -18,9 +23,9 @@ interface Props {
 export const EmptyState = ({ icon, title, hint, children }: Props) => (
   <Centred $gap="md" $padX="xl" $padY="xxl">
     <Icon name={icon} scale="xl" />
-    <Text variant="heading" align="center">
+    <Title variant="heading" align="center">
       {title}
-    </Text>
+    </Title>
     <Text color="quiet" align="center">
       {hint}
     </Text>

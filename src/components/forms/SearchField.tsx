@@ -1,5 +1,5 @@
 import { t } from '../../utils/i18n/translate';
-import { MAX_QUERY_LENGTH } from '../../utils/text/fold';
+import { MAX_PASTE_LENGTH } from '../../utils/text/fold';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 import { Stack } from '../base/layout';
@@ -17,7 +17,7 @@ export const SearchField = ({ label, ...props }: Props) => (
       aria-label={label}
       autoCapitalize="none"
       enterKeyHint="search"
-      maxLength={MAX_QUERY_LENGTH}
+      maxLength={MAX_PASTE_LENGTH}
       leading={<Icon name="magnify" />}
       trailing={
         props.value ? (

@@ -3,6 +3,7 @@ import { radius, space } from '../../theme/scales';
 import type { Place } from '../../types/places';
 import type { TripEnd } from '../../types/trip';
 import { t } from '../../utils/i18n/translate';
+import { detailOf } from '../../utils/presenters/place';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 import { Hairline, Row, Stack, floating } from '../base/layout';
@@ -22,6 +23,7 @@ interface Props extends Partial<Record<TripEnd, Place>> {
 
 function EndField({ end, place, onChoose }: { end: TripEnd; place?: Place } & Pick<Props, 'onChoose'>) {
   const shown = place?.label ?? t(`home.${end}Hint`);
+  const detail = place && detailOf(place);
   return (
     <Touchable aria-label={`${t(`home.${end}`)}: ${shown}`} onPress={() => onChoose(end)}>
       <Row $gap="md">
@@ -31,9 +33,7 @@ function EndField({ end, place, onChoose }: { end: TripEnd; place?: Place } & Pi
         />
         <Text variant="place" color={place ? 'text' : 'quiet'} numberOfLines={1}>
           {shown}
-          {place && place.detail !== place.label && (
-            <Text variant="place" color="quiet">{`, ${place.detail}`}</Text>
-          )}
+          {!!detail && <Text variant="place" color="quiet">{`, ${detail}`}</Text>}
         </Text>
       </Row>
     </Touchable>

@@ -24,7 +24,7 @@ export function useCurrentPlace(onFound: (place: Place) => void) {
     const { value, failure } = await readPosition();
     setStatus(failure);
     if (value && isWanted.current) {
-      onFound(placeAt(value, t('search.currentLocation'), tables.geometry.gazetteer));
+      onFound({ ...placeAt(value, t('search.currentLocation'), tables.geometry.gazetteer), isHere: true });
     }
   }
   return { status, locate };

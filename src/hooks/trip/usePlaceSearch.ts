@@ -1,7 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import type { Place } from '../../types/places';
-import { searchPlaces } from '../../utils/places/searchPlaces';
+import type { FoundPlaces, Place } from '../../types/places';
+import { isAddressLike, searchPlaces } from '../../utils/places/searchPlaces';
 import { searchAddresses } from '../../utils/radar/searchAddresses';
 import { radarSettings } from '../../utils/radar/settings';
 import { queryClient } from '../queryClient';
@@ -13,7 +13,7 @@ const SUGGESTIONS = 12;
 // Addresses come under the towns, and must not be pushed out of reach.
 const TOWNS_ABOVE_ADDRESSES = 5;
 
-export interface PlaceResults {
+export interface PlaceResults extends Omit<FoundPlaces, 'places'> {
   query: string;
   towns: Place[];
   addresses: Place[];
@@ -32,12 +32,12 @@ function useSettled(text: string): string {
 export function usePlaceSearch(text: string, near?: Place): PlaceResults {
   const gazetteer = useTables()?.geometry.gazetteer;
   const query = text.trim();
-  const towns = useMemo(() => {
-    if (!gazetteer) return [];
-    return query ? searchPlaces(query, gazetteer) : gazetteer.towns.slice(0, SUGGESTIONS);
+  const listed = useMemo((): FoundPlaces => {
+    if (gazetteer && query) return searchPlaces(query, gazetteer);
+    return { places: gazetteer?.towns.slice(0, SUGGESTIONS) ?? [], match: 'partial' };
   }, [query, gazetteer]);
 
-  const radar = query.length >= MIN_ADDRESS_LETTERS ? radarSettings() : undefined;
+  const radar = query.length >= MIN_ADDRESS_LETTERS && isAddressLike(query) ? radarSettings() : undefined;
   const isSettled = useSettled(radar ? query : '') === query;
   const { data } = useQuery(
     {
@@ -54,11 +54,14 @@ export function usePlaceSearch(text: string, near?: Place): PlaceResults {
   const isAsked = !!radar;
   return useMemo(() => {
     const addresses = data?.value ?? [];
+    const { places: towns, match, problem } = listed;
     return {
       query,
+      match,
+      problem,
       towns: addresses.length ? towns.slice(0, TOWNS_ABOVE_ADDRESSES) : towns,
       addresses,
       addressStatus: data?.failure ? 'failed' : isAsked && !data ? 'searching' : 'idle',
     };
-  }, [query, towns, data, isAsked]);
+  }, [query, listed, data, isAsked]);
 }

@@ -4,7 +4,8 @@ import type { TollMap } from '../../types/tollMap';
 import { usesFerry } from '../tolls/sharesRoad';
 import { addTicketLinks } from './ticketLinks';
 
-function indexLinks(near: number[], far: number[], placeCount: number): LinkIndex {
+function indexLinks(near: number[], far: number[], isEnd: Uint8Array): LinkIndex {
+  const placeCount = isEnd.length;
   const first = new Int32Array(placeCount + 1);
   for (let link = 0; link < near.length; link++) first[near[link] + 1]++;
   for (let place = 0; place < placeCount; place++) first[place + 1] += first[place];
@@ -15,11 +16,11 @@ function indexLinks(near: number[], far: number[], placeCount: number): LinkInde
     place[at] = far[next];
     link[at] = next;
   }
-  return { first, place, link };
+  return { first, place, link, isEnd };
 }
 
 export function buildAtlas(
-  { places, signposts, chargeLists: measuredLists, stretches, ...measured }: AtlasTable,
+  { places, signposts, spots, chargeLists: measuredLists, stretches, ...measured }: AtlasTable,
   townPositions: LngLat[],
   map: TollMap,
 ): Atlas {
@@ -30,19 +31,22 @@ export function buildAtlas(
   ) as LinkColumns;
   addTicketLinks(links, chargeLists, stretches, map.sections);
 
+  const isEnd = new Uint8Array(positions.length);
+  for (const spot of spots) isEnd[spot] = 1;
   const chargedLinks: number[] = [];
   for (let link = 0; link < links.charges.length; link++) if (links.charges[link]) chargedLinks.push(link);
   return {
     positions,
     signposts: new Set(signposts),
+    spots,
     links,
     chargeLists,
     chargedLinks,
     ferryLinks: chargedLinks.filter(
       link => link < measured.from.length && usesFerry(chargeLists[links.charges[link]]),
     ),
-    leaving: indexLinks(links.from, links.to, positions.length),
-    arriving: indexLinks(links.to, links.from, positions.length),
+    leaving: indexLinks(links.from, links.to, isEnd),
+    arriving: indexLinks(links.to, links.from, isEnd),
   };
 }
 

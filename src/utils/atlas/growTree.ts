@@ -24,8 +24,12 @@ export interface Left {
   share: number;
 }
 
+export type Start = [place: number, cost: number];
+
 export interface Goal {
   target?: number;
+  /** Other places that may be entered, though no trip passes through them. */
+  entered?: number[];
   /** Gives up on anything that would cost more than this by the end. */
   limit?: number;
   /** Gives up on anything that has cost more than this so far. */
@@ -34,16 +38,20 @@ export interface Goal {
 }
 
 /** The cheapest ways from a place, until the goal is met. This loop is most of a trip's work. */
-export function growTree(index: LinkIndex, source: number, scale: Scale, goal: Goal): Tree {
+export function growTree(index: LinkIndex, source: number | Start[], scale: Scale, goal: Goal): Tree {
   const { first, place: farEnd, link: linkAt } = index;
   const { base, seconds, rate } = scale;
-  const { target = -1, limit = UNREACHED, reach = UNREACHED, left } = goal;
+  const { target = -1, entered = [], limit = UNREACHED, reach = UNREACHED, left } = goal;
   const { base: leftBase = base, slope = base, share = 0 } = left ?? {};
   const cost = new Int32Array(first.length).fill(UNREACHED);
   const cameBy = new Int32Array(first.length).fill(-1);
-  const isSettled = new Uint8Array(first.length);
+  const isSettled = index.isEnd.slice();
+  for (const end of [target, ...entered]) if (end >= 0) isSettled[end] = 0;
   const queue = new FlatQueue<number>();
-  queue.push(source, (cost[source] = 0));
+  for (const [place, spent] of typeof source === 'number' ? [[source, 0]] : source) {
+    isSettled[place] = 0;
+    queue.push(place, (cost[place] = spent));
+  }
 
   for (let place = queue.pop(); place !== undefined && place !== target; place = queue.pop()) {
     if (isSettled[place]) continue;

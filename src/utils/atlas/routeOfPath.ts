@@ -1,6 +1,8 @@
-import type { Atlas } from '../../types/atlas';
+import type { Atlas, Ends } from '../../types/atlas';
 import type { Charge, FastRoads, FoundRoute, Path } from '../../types/routes';
+import { metresBetween } from '../geo/distance';
 import { usesFerry } from '../tolls/sharesRoad';
+import { approachOpenRoad, approachSeconds } from './approaches';
 import { chargesOn } from './buildAtlas';
 
 /** The speeds that the atlas's times assume of a car. */
@@ -11,12 +13,17 @@ export const fastRoadsOf = (motorwayMetres: number, trunkMetres: number): FastRo
   other: { km: trunkMetres / 1000, minutes: (0.06 * trunkMetres) / ATLAS_KMH.trunk },
 });
 
-export function routeOfPath(path: Path, atlas: Atlas): FoundRoute {
+export function routeOfPath(path: Path, { start, end }: Ends, atlas: Atlas): FoundRoute {
   const { positions, links } = atlas;
-  const line = [positions[links.from[path[0]]]];
+  const line = start.metres ? [start.from, start.to] : [start.to];
   const charges: Charge[] = [];
   let [total, sea, openRoad, motorway, trunk, seconds] = [0, 0, 0, 0, 0, 0];
 
+  for (const { metres } of [start, end]) {
+    total += metres;
+    seconds += approachSeconds(metres);
+    openRoad += 100 * approachOpenRoad(metres);
+  }
   for (const link of path) {
     const metres = links.metres[link];
     total += metres;
@@ -33,7 +40,12 @@ export function routeOfPath(path: Path, atlas: Atlas): FoundRoute {
     line.push(positions[links.to[link]]);
   }
 
+  if (end.metres) line.push(end.to);
+  // Towns are measured from the edge of their centres, which must not beat the crow.
+  total = Math.max(total, metresBetween(start.from, end.to));
+
   return {
+    approximateKm: (start.metres + end.metres) / 1000,
     km: total / 1000,
     seaKm: sea / 1000,
     minutes: seconds / 60,

@@ -29,6 +29,8 @@ const trip = fc
     return { from: from.rank, to: to.rank, pricing };
   });
 
+const atPlace = place => ({ place, from: atlas.positions[place], to: atlas.positions[place], metres: 0 });
+
 function search({ from, to, pricing }) {
   const weights = weighLinks(atlas, pricing);
   return { weights, paths: pathsWorthTaking(pathFinder(atlas, weights, from, to), weights) };
@@ -43,7 +45,9 @@ function leastBurden({ from, to }, { cost, seconds }, rate) {
     hasImproved = false;
     for (let link = 0; link < cost.length; link++) {
       const total = least[starts[link]] + cost[link] + rate * seconds[link];
-      if (cost[link] >= 0 && total < least[ends[link]]) [least[ends[link]], hasImproved] = [total, true];
+      if (cost[link] >= 0 && !atlas.leaving.isEnd[ends[link]] && total < least[ends[link]]) {
+        [least[ends[link]], hasImproved] = [total, true];
+      }
     }
   }
   return least[to];
@@ -67,7 +71,10 @@ test('the search weighs a path as its bill prices it, with each bridge paid once
     fc.property(trip, asked => {
       const { weights, paths } = search(asked);
       for (const path of paths) {
-        const { total, minutes, isComplete } = costRoute([factsOfPath(path, tables.geometry)], asked.pricing);
+        const { total, minutes, isComplete } = costRoute(
+          [factsOfPath(path, { start: atPlace(asked.from), end: atPlace(asked.to) }, tables.geometry)],
+          asked.pricing,
+        );
         const { cost, seconds } = measure(path, weights);
         expect(Math.abs(seconds / 60 - minutes)).toBeLessThan(0.5);
         expect(isComplete && Math.abs(cost - LEAST_RATE * seconds - total) > 100).toBe(false);

@@ -23,7 +23,12 @@ function firstStray(
 ): Stray | undefined {
   const seconds = new Int32Array(atlas.links.seconds);
   const limit = times[path.length] - times[start];
-  const tree = growTree(atlas.leaving, places[start], { base: seconds, seconds, rate: 0 }, { limit });
+  const tree = growTree(
+    atlas.leaving,
+    places[start],
+    { base: seconds, seconds, rate: 0 },
+    { limit, entered: places.slice(-1) },
+  );
   const chargesOf = (links: Path) => links.flatMap(link => chargesOn(atlas, link));
 
   for (let step = start + 1; step < places.length; step++) {
@@ -42,6 +47,7 @@ function firstStray(
 
 /** The few points that hold a router, which would take the quickest way, to this path. */
 export function steerPath(path: Path, { atlas, gazetteer }: Geometry): LngLat[] {
+  if (!path.length) return [];
   const places = [atlas.links.from[path[0]], ...path.map(link => atlas.links.to[link])];
   const times = [0];
   path.forEach((link, index) => times.push(times[index] + atlas.links.seconds[link]));

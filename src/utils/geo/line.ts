@@ -24,15 +24,16 @@ export function boundsOf(line: LngLat[]): Bounds {
   return [west, south, east, north];
 }
 
-/** By the even-odd rule. The ring need not repeat its first point. */
-export function isInsideRing([lng, lat]: LngLat, ring: LngLat[]): boolean {
+/** Whether an edge crosses the ray that runs east from a point. An odd number of them puts the point inside. */
+export const crossesRayFrom = (point: LngLat, a: LngLat, b: LngLat): boolean =>
+  a[1] > point[1] !== b[1] > point[1] &&
+  point[0] < a[0] + ((b[0] - a[0]) * (point[1] - a[1])) / (b[1] - a[1]);
+
+/** The ring need not repeat its first point. */
+export function isInsideRing(point: LngLat, ring: LngLat[]): boolean {
   let isInside = false;
   for (let index = 0, previous = ring.length - 1; index < ring.length; previous = index++) {
-    const a = ring[index];
-    const b = ring[previous];
-    if (a[1] > lat !== b[1] > lat && lng < a[0] + ((b[0] - a[0]) * (lat - a[1])) / (b[1] - a[1])) {
-      isInside = !isInside;
-    }
+    if (crossesRayFrom(point, ring[index], ring[previous])) isInside = !isInside;
   }
   return isInside;
 }

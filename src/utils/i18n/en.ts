@@ -54,6 +54,7 @@ export const en = {
       incomplete: 'A charge is unknown',
       doubt: 'Another route may be cheaper',
       skipped: 'A toll is switched off',
+      approximate: '{{km}} is approximate',
       unmapped: 'A new motorway is missing',
       oldTariff: '{{year}} tolls',
       noTraffic: 'No traffic',
@@ -184,7 +185,9 @@ export const en = {
   },
   notice: {
     oldTariff: 'Tolls and fares are from {{year}}. They usually rise each January.',
-    atlas: 'Atlas routes run between town centres, are drawn approximately and leave out traffic.',
+    atlas: 'Atlas routes are drawn approximately and leave out traffic.',
+    approximate:
+      'Of the distance, {{km}} is the way to or from the nearest place that the atlas knows. It is estimated from the straight line, with no tolls.',
     radar: 'Traffic is not included, except where the route’s own times show a jam.',
     jammed: 'Slow traffic on {{percent}}% of the way is included in the fuel.',
     barredLeftOut: 'Routes over a crossing that is closed to your vehicle are left out.',
@@ -197,9 +200,8 @@ export const en = {
   },
   failure: {
     samePlace: 'From and To must be different places, more than 1 km apart.',
-    outsideTurkey: 'From and To must both be in Turkey.',
+    outsideTurkey: 'From and To must both be in Turkey, and on land.',
     carFree: 'Adalar is car-free, so there is no driving route to or from it.',
-    sameTown: 'Both places are in one town, and the atlas only has routes between towns.',
     noRoute: 'No road or known car ferry joins these places.',
     needsFerry: 'The only way between these places is by ferry, and ferries are avoided.',
     needsToll: 'No route was found without the tolls that you switched off.',
@@ -227,9 +229,15 @@ export const en = {
   },
   search: {
     label: 'Search for a place',
-    hint: 'Province, district or resort',
+    hint: 'Town, airport, sight or position',
     hintWithAddresses: 'Town, address or place',
     currentLocation: 'Current location',
+    didYouMean: 'Did you mean',
+    took: 'Took “{{query}}” to mean {{place}}.',
+    badPosition:
+      'This is not a position. Give the latitude and then the longitude, such as 41.0082, 28.9784.',
+    linkWithoutPosition:
+      'This link holds no position that can be read. Copy the place’s coordinates from the map instead.',
     locating: 'Finding your position…',
     denied: 'Location is not allowed for this app. Type a place instead.',
     unavailable: 'Your position could not be found. Try again, or type a place.',
@@ -239,6 +247,7 @@ export const en = {
     searching: 'Searching addresses…',
     none: 'No place matches “{{query}}”',
     noneHint: 'Check the spelling, or try the nearest district.',
+    noPosition: 'No position found',
   },
   options: {
     title: 'Trip options',
@@ -345,7 +354,10 @@ export const en = {
         name: 'Roads and plazas',
         text: '© OpenStreetMap contributors (ODbL); roads as of August 2021',
       },
-      places: { name: 'Places', text: 'GeoNames (CC BY 4.0), turkiye-api (MIT) and OpenStreetMap (ODbL)' },
+      places: {
+        name: 'Places',
+        text: 'GeoNames and airport-data-js (CC BY 4.0), turkiye-api (MIT) and OpenStreetMap (ODbL)',
+      },
       cars: {
         name: 'Cars',
         text: 'UK VCA (Open Government Licence), ADEME (Licence Ouverte), makers and the press; models of {{dates}}',

@@ -6,7 +6,7 @@ import { isCarFree } from './regions';
 
 const MIN_TRIP_METRES = 1000;
 
-export const areTooClose = (a: Place, b: Place): boolean =>
+const areTooClose = (a: Place, b: Place): boolean =>
   metresBetween(positionOf(a), positionOf(b)) <= MIN_TRIP_METRES;
 
 /** Why no router should be asked for this trip, if there is a reason. */

@@ -1,17 +1,17 @@
 import type { LngLat } from '../../types/geo';
 import type { Gazetteer, Place, Town } from '../../types/places';
 import { RADIANS_PER_DEGREE, metresBetween } from '../geo/distance';
-import { isInsideRing } from '../geo/line';
-import { isCarFree, isInEurope } from './regions';
+import { addressOf } from './gazetteer';
+import { areOnOneSide } from './regions';
+import { isOnLand } from './shore';
 
-// The outline is coarse: quays, headlands and small islands lie outside it.
-const SHORE_METRES = 6000;
+// The outline lacks small islands and some headlands, but the places on them are known.
+const BESIDE_PLACE_METRES = 2000;
 
 export const positionOf = ({ lng, lat }: Pick<Place, 'lng' | 'lat'>): LngLat => [lng, lat];
 
 /** On the point's own side of the straits: the town across the water is a toll away. */
-export function nearestTown(point: LngLat, { towns }: Gazetteer): Town {
-  const [isEuropean, isOnAdalar] = [isInEurope(point), isCarFree(point)];
+export function nearestTown(point: LngLat, towns: Town[]): Town {
   const squeeze = Math.cos(point[1] * RADIANS_PER_DEGREE);
   let [nearest, least] = [towns[0], Infinity];
   for (let index = 0; index < towns.length && least > 0; index++) {
@@ -19,11 +19,7 @@ export function nearestTown(point: LngLat, { towns }: Gazetteer): Town {
     const east = (town.lng - point[0]) * squeeze;
     const north = town.lat - point[1];
     const squared = east * east + north * north;
-    if (
-      squared < least &&
-      isInEurope(positionOf(town)) === isEuropean &&
-      isCarFree(positionOf(town)) === isOnAdalar
-    ) {
+    if (squared < least && areOnOneSide(point, positionOf(town))) {
       nearest = town;
       least = squared;
     }
@@ -31,17 +27,24 @@ export function nearestTown(point: LngLat, { towns }: Gazetteer): Town {
   return nearest;
 }
 
-export function isInTurkey(point: LngLat, gazetteer: Gazetteer): boolean {
-  const isNear = (other: LngLat) => metresBetween(point, other) < SHORE_METRES;
+/** On land, and not at sea. */
+export function isInTurkey(point: LngLat, { shore, towns, spots }: Gazetteer): boolean {
+  const isBeside = (lng: number, lat: number) => metresBetween(point, [lng, lat]) < BESIDE_PLACE_METRES;
   return (
-    isNear(positionOf(nearestTown(point, gazetteer))) ||
-    gazetteer.outline.some(ring => isInsideRing(point, ring) || ring.some(isNear))
+    isOnLand(point, shore) ||
+    towns.some(({ lng, lat }) => isBeside(lng, lat)) ||
+    [spots.known, spots.others].some(rows => rows.some(row => isBeside(row[3], row[4])))
   );
 }
 
-/** A place for any position. Its province is that of the nearest town. */
+/** A place for any position. In Turkey, its province is that of the nearest town. */
 export function placeAt(point: LngLat, label: string, gazetteer: Gazetteer): Place {
-  const town = nearestTown(point, gazetteer);
-  const detail = town.kind === 'province' ? town.label : `${town.label}, ${town.detail}`;
-  return { label, detail, lng: point[0], lat: point[1], cityCode: town.cityCode };
+  const town = isInTurkey(point, gazetteer) ? nearestTown(point, gazetteer.towns) : undefined;
+  return {
+    label,
+    lng: point[0],
+    lat: point[1],
+    detail: town ? addressOf(town) : '',
+    cityCode: town?.cityCode ?? '',
+  };
 }

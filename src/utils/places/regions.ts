@@ -17,3 +17,7 @@ export const isInEurope = (point: LngLat): boolean => isInsideRing(point, EUROPE
 
 /** Adalar, where private cars are not allowed. */
 export const isCarFree = (point: LngLat): boolean => isInsideRing(point, PRINCES_ISLANDS);
+
+/** No strait, and no sea round Adalar, lies between them. */
+export const areOnOneSide = (a: LngLat, b: LngLat): boolean =>
+  isInEurope(a) === isInEurope(b) && isCarFree(a) === isCarFree(b);

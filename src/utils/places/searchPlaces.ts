@@ -1,42 +1,98 @@
-import type { LngLat } from '../../types/geo';
-import type { Gazetteer, Place, Town } from '../../types/places';
-import { MAX_QUERY_LENGTH, fold, wordMatcher } from '../text/fold';
+import UFuzzy from '@leeoniya/ufuzzy';
+import type { FoundPlaces, Gazetteer } from '../../types/places';
+import { MAX_PASTE_LENGTH, MAX_QUERY_LENGTH, fold } from '../text/fold';
 import { placeAt } from './locate';
+import { parsePosition } from './parsePosition';
+import { AIRPORT_CODE, type SearchEntry, type SearchIndex, searchIndexOf } from './searchIndex';
 
 const PLATE_CODE = /^\d{1,2}$/;
-const COORDINATES = [
-  /^(-?\d+(?:\.\d+)?)\s*[,;\s]\s*(-?\d+(?:\.\d+)?)$/,
-  /^(-?\d+,\d+)\s*[,;\s]\s*(-?\d+,\d+)$/,
-];
+const CASE_ENDING = /['’`´]\p{L}*/gu;
+const BARE_CASE_ENDING = /(y?[ae]|[dt][ae]n?)$/;
+const FILLER =
+  / (sehir merkezi|merkezi?|ili|ilcesi|mahallesi|mah|koyu|turkiye|turkey|city|centre|center)(?= |$)/g;
+const INITIAL = /^(\p{L})\.\s*(\p{L}{3,})$/u;
+const MIN_GUESS_LETTERS = 5;
+const MAX_RESULTS = 60;
 
-function readCoordinates(text: string): LngLat | undefined {
-  const match = COORDINATES.map(form => form.exec(text)).find(Boolean);
-  if (!match) return undefined;
-  const [lat, lng] = [match[1], match[2]].map(degrees => Number(degrees.replace(',', '.')));
-  return [lng, lat];
-}
+const NOTHING: FoundPlaces = { places: [], match: 'exact' };
 
-/** Whole names first, then names that start so, then towns whose name and province hold the words. */
-function searchTowns(query: string, towns: Town[]): Town[] {
-  if (PLATE_CODE.test(query)) return towns.filter(town => town.cityCode === query.padStart(2, '0'));
-  const hasWords = wordMatcher(query);
-  const tiers: Town[][] = [[], [], []];
-  for (let index = 0; index < towns.length; index++) {
-    const town = towns[index];
-    if (!hasWords(town.words)) continue;
-    tiers[town.names.includes(query) ? 0 : town.names.some(name => name.startsWith(query)) ? 1 : 2].push(
-      town,
-    );
+/** One letter wrong, missing, added or swapped with its neighbour, anywhere in a whole name. */
+const misspelt = new UFuzzy({ intraMode: 1, interLft: 2, interRgt: 2, intraSlice: [0, Infinity] });
+
+const squash = (query: string) => query.replaceAll(' ', '');
+
+/** In three tiers: whole names, whole words ("edremit van"), and names and then words that start so. */
+function searchNames(query: string, entries: SearchEntry[]): SearchEntry[][] {
+  const [start, whole] = [`|${squash(query)}`, `|${squash(query)}|`];
+  const starts = query.split(' ').map(word => ` ${word}`);
+  const tiers: SearchEntry[][] = [[], [], [], []];
+  for (let index = 0; index < entries.length; index++) {
+    const entry = entries[index];
+    if (entry.names.includes(start)) tiers[entry.names.includes(whole) ? 0 : 2].push(entry);
+    else if (entry.words.includes(starts[0]) && starts.every(word => entry.words.includes(word))) {
+      const isNamed =
+        starts.length > 1 &&
+        starts.every(word => entry.words.includes(`${word} `)) &&
+        starts.some(word => entry.names.includes(`|${word.slice(1)}`));
+      tiers[isNamed ? 1 : 3].push(entry);
+    }
   }
-  return tiers.flat();
+  return [tiers[0], tiers[1], tiers[2].concat(tiers[3])];
 }
 
-/** Places for a name, a plate code or "lat,lng", biggest first. */
-export function searchPlaces(text: string, gazetteer: Gazetteer): Place[] {
-  const typed = text.trim();
-  if (typed.length > MAX_QUERY_LENGTH) return [];
-  const point = readCoordinates(typed);
-  if (point) return [placeAt(point, `${point[1]}, ${point[0]}`, gazetteer)];
-  const query = fold(typed);
-  return query ? searchTowns(query, gazetteer.towns) : [];
+/** What the text may be a short form or a misspelling of: "K.Maraş", "ankaraya", "Istambul". */
+function guess(typed: string, query: string, { guessable, guessableNames }: SearchIndex): SearchEntry[] {
+  const [, initial, ending] = INITIAL.exec(typed) ?? [];
+  if (initial) {
+    const shortened = new RegExp(`\\|${fold(initial)}\\w*${fold(ending)}\\|`);
+    return guessable.filter(({ names }) => shortened.test(names));
+  }
+  const name = squash(query);
+  if (name.length < MIN_GUESS_LETTERS) return [];
+  const stem = `|${name.replace(BARE_CASE_ENDING, '')}|`;
+  const inflected = guessable.filter(({ names }) => names.includes(stem));
+  if (inflected.length) return inflected;
+  const close = misspelt.filter(guessableNames, name) ?? [];
+  return close.length ? misspelt.info(close, guessableNames, name).idx.map(index => guessable[index]) : [];
 }
+
+const found = (entries: SearchEntry[], match: FoundPlaces['match']): FoundPlaces => ({
+  places: entries.slice(0, MAX_RESULTS).map(({ place }) => place),
+  match,
+});
+
+/** Places for a name, a plate code, a position or a link to one, the best known first. */
+export function searchPlaces(text: string, gazetteer: Gazetteer): FoundPlaces {
+  const typed = text.trim();
+  const position = typed.length > MAX_PASTE_LENGTH ? undefined : parsePosition(typed);
+  if (position?.failure) return { ...NOTHING, problem: position.failure };
+  if (position) {
+    const [lng, lat] = position.value;
+    return { places: [placeAt([lng, lat], `${lat}, ${lng}`, gazetteer)], match: 'exact' };
+  }
+  const query = typed.length > MAX_QUERY_LENGTH ? '' : fold(typed);
+  if (!query) return NOTHING;
+  if (PLATE_CODE.test(query)) {
+    return {
+      places: gazetteer.towns.filter(town => town.cityCode === query.padStart(2, '0')),
+      match: 'exact',
+    };
+  }
+
+  const index = searchIndexOf(gazetteer);
+  const plain = fold(typed.replace(CASE_ENDING, '')).replace(FILLER, '') || query;
+  const results = [...new Set([query, plain])].map(words => searchNames(words, index.entries));
+  // "izmir merkez" is İzmir itself, before a place there that has "Merkez" in its name.
+  const [names, words, starts] = [0, 1, 2].map(tier => results.flatMap(tiers => tiers[tier]));
+  // In small letters, "ist" is more likely the start of İstanbul than its airport's code.
+  const airport = index.byCode.get(query);
+  const isCode = AIRPORT_CODE.test(typed) || !starts.length;
+  if (airport) (isCode ? names : starts).splice(isCode ? names.length : 1, 0, airport);
+  const entries = [...new Set([...names, ...words, ...starts])];
+  if (!entries.length) return found(guess(typed, plain, index), 'near');
+  return found(entries, names.length || words.length ? 'exact' : 'partial');
+}
+
+/** Only a name is worth sending to an address search. A position or a link stays on the device. */
+export const isAddressLike = (text: string): boolean =>
+  text.length <= MAX_QUERY_LENGTH && !parsePosition(text);

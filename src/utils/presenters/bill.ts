@@ -2,7 +2,7 @@ import type { BillRow, ChargeLabel, ChargeLine, Pricing, RouteCost } from '../..
 import type { FuelType, UnitPrice } from '../../types/fuel';
 import type { Charge } from '../../types/routes';
 import { labelOf } from '../tolls/labelOf';
-import { toLira } from '../money/kurus';
+import { KURUS_PER_LIRA, toLira } from '../money/kurus';
 import { formatDate, formatMoney, formatNumber } from '../i18n/format';
 import { t } from '../i18n/translate';
 
@@ -58,9 +58,17 @@ export function skippedRow(charge: Charge, { map }: Pricing): BillRow {
   return { kind: label.kind, title: chargeTitle(label), details: [], amount: '', isUnknown: false };
 }
 
+/** With as many decimals as it takes to multiply out to the amount beside it, which holds the total's rounding. */
+function quantityText({ fuel }: RouteCost, { kurus }: UnitPrice): string {
+  const quantity = fuel / kurus;
+  const isEnough = (decimals: number) =>
+    Math.abs(Number(quantity.toFixed(decimals)) * kurus - fuel) < KURUS_PER_LIRA / 2;
+  return formatNumber(quantity, [1, 2, 3].find(isEnough) ?? 4);
+}
+
 /** The breakdown, as the panel, the shared text and the terminal all show it. */
 export function billRows(route: RouteCost, { vehicle: { fuelType }, unitPrice: price }: Pricing): BillRow[] {
-  const quantity = `${formatNumber(route.fuelQuantity, 1)} ${unitOf(fuelType)}`;
+  const quantity = `${quantityText(route, price)} ${unitOf(fuelType)}`;
   const fuel: BillRow = {
     kind: fuelType === 'electric' ? 'charging' : 'fuel',
     title: `${t(`fuel.${fuelType}`)}: ${quantity} × ${unitPriceText(price, fuelType)}`,

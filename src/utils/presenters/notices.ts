@@ -1,13 +1,21 @@
 import type { OfferedRoute, RouteCost } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
-import { formatMoney } from '../i18n/format';
+import { formatDistance, formatMoney } from '../i18n/format';
 import { t } from '../i18n/translate';
-import { uniqueBy } from '../lists/lists';
+import { sumBy, uniqueBy } from '../lists/lists';
 import { priceCharges } from '../pricing/priceCharges';
 
 const texts = (items: (string | false | undefined)[]) => items.filter(item => typeof item === 'string');
 
 const unmappedOf = ({ legs }: RouteCost) => legs.flatMap(({ facts }) => facts.unmapped ?? []);
+
+// Less than this is within the error of any town's centre.
+const NOTED_APPROXIMATE_KM = 0.5;
+
+function approximateText(routes: RouteCost[]): string | undefined {
+  const km = Math.max(...routes.map(({ legs }) => sumBy(legs, ({ facts }) => facts.approximateKm ?? 0)));
+  return km < NOTED_APPROXIMATE_KM ? undefined : formatDistance(km);
+}
 
 const jammedPercent = (routes: RouteCost[]) =>
   Math.round(100 * Math.max(...routes.flatMap(({ legs }) => legs.map(({ facts }) => facts.congestedShare))));
@@ -33,7 +41,9 @@ export function planNotices(plan: Plan, routes: RouteCost[]): string[] {
   const oldYears = routes.flatMap(({ oldTariffYear }) => oldTariffYear ?? []);
   const percent = jammedPercent(routes);
   const { body } = plan.pricing.vehicle;
+  const km = approximateText(routes);
   return texts([
+    km && t('notice.approximate', { km }),
     oldYears.length > 0 && t('notice.oldTariff', { year: Math.min(...oldYears) }),
     plan.metBarredCrossing && routes.every(({ isBarred }) => !isBarred) && t('notice.barredLeftOut'),
     percent ? t('notice.jammed', { percent }) : t(`notice.${plan.source}`),
@@ -52,14 +62,17 @@ export const plainNotices = (plan: Plan, routes: RouteCost[]): string[] =>
   ]);
 
 /** A few words for each doubt about a total, the gravest first. */
-export const cautionsOf = (route: OfferedRoute, plan: Plan): string[] =>
-  texts([
+export function cautionsOf(route: OfferedRoute, plan: Plan): string[] {
+  const km = approximateText([route]);
+  return texts([
     route.isBarred && t('charge.note.barred'),
     !route.isComplete && t('panel.caution.incomplete'),
     (route.doubt === 'mayBeUndercut' || isPartial(plan)) && t('panel.caution.doubt'),
     plan.legs.some(({ skipped }) => skipped.length) && t('panel.caution.skipped'),
     unmappedOf(route).length > 0 && t('panel.caution.unmapped'),
+    km && t('panel.caution.approximate', { km }),
     plan.arePricesStale && t('price.stale'),
     !!route.oldTariffYear && t('panel.caution.oldTariff', { year: route.oldTariffYear }),
     !jammedPercent([route]) && t('panel.caution.noTraffic'),
   ]);
+}

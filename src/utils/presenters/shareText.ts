@@ -3,13 +3,14 @@ import type { Plan } from '../../types/plan';
 import { t } from '../i18n/translate';
 import { billRows } from './bill';
 import { plainNotices, routeWarnings } from './notices';
+import { sharedName } from './place';
 import { lengthText, totalText } from './route';
 import { routeName } from './routeNames';
 
 export function shareText(plan: Plan, { routes, chosen }: Offer, vehicleName: string): string {
   const places = [plan.legs[0].from, ...plan.legs.map(({ to }) => to)];
   return [
-    `${places.map(({ label }) => label).join(' → ')}: ${totalText(chosen)}`,
+    `${places.map(sharedName).join(' → ')}: ${totalText(chosen)}`,
     `${routeName(chosen, routes)} · ${lengthText(chosen)} · ${vehicleName}`,
     '',
     ...billRows(chosen, plan.pricing).map(

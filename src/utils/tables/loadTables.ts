@@ -2,8 +2,9 @@ import atlas from '../../../data/atlas.json';
 import cars from '../../../data/cars.json';
 import outline from '../../../data/outline.json';
 import places from '../../../data/places.json';
+import spots from '../../../data/spots.json';
 import type { AtlasTable } from '../../types/atlas';
-import type { TownRow } from '../../types/places';
+import type { SpotTable, TownRow } from '../../types/places';
 import type { Tables } from '../../types/tables';
 import type { CatalogueRow } from '../../types/vehicles';
 import { buildAtlas } from '../atlas/buildAtlas';
@@ -14,7 +15,7 @@ import { loadTolls } from './loadTolls';
 
 export function loadTables(): Tables {
   const { map: tollMap, prices } = loadTolls();
-  const gazetteer = buildGazetteer(places.towns as TownRow[], outline.turkey);
+  const gazetteer = buildGazetteer(places.towns as TownRow[], spots as SpotTable, outline.turkey);
   return {
     geometry: {
       tollMap,

@@ -175,7 +175,7 @@ describe('failures', () => {
     expect(await failureOf('Ankara', 'Gökçeada', { avoidFerries: true })).toBe('needsFerry');
     expect(await failureOf('Ankara', 'Gökçeada', { skips })).toBe('needsToll');
     expect(await failureOf('Ankara', 'Marmara')).toBe('noRoute');
-    expect(await failureOf('Polatlı', '39.6,32.16')).toBe('sameTown');
+    expect(await failureOf('Ankara', 'Avşa')).toBe('noRoute');
   });
 
   test('an exception is logged and becomes a failure', async () => {

@@ -2,6 +2,7 @@ import type { Tables } from '../../types/tables';
 import { DEFAULT_HOUR_VALUE } from '../estimate/hourValue';
 import { offerRoutes } from '../estimate/offerRoutes';
 import { DEFAULT_OPTIONS } from '../estimate/pricing';
+import { searchIndexOf } from '../places/searchIndex';
 import { billRows } from '../presenters/bill';
 import { TYPICAL_CAR } from '../vehicles/figures';
 import { planTrip } from './planTrip';
@@ -17,6 +18,7 @@ export async function rehearseTrip(tables: Tables): Promise<void> {
     hourValue: DEFAULT_HOUR_VALUE,
     time: new Date(),
   };
+  searchIndexOf(tables.geometry.gazetteer);
   const { value: plan } = await planTrip(request, tables);
   if (plan) billRows(offerRoutes(plan, DEFAULT_HOUR_VALUE).chosen, plan.pricing);
 }

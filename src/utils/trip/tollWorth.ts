@@ -4,7 +4,8 @@ import type { Leg, Plan, Worth } from '../../types/plan';
 import type { Charge } from '../../types/routes';
 import type { Geometry } from '../../types/tables';
 import { chargesOn } from '../atlas/buildAtlas';
-import { endsOf, factsOfPath, weightsFor } from '../atlas/findAtlasRoutes';
+import { factsOfPath, weightsFor } from '../atlas/findAtlasRoutes';
+import { joinAtlas } from '../atlas/joinAtlas';
 import { pathFinder } from '../atlas/pathFinder';
 import { rateOf } from '../atlas/rates';
 import { chargeWeigher, closeLinks } from '../atlas/weighLinks';
@@ -32,18 +33,18 @@ function withPaid(paid: Charge[], leg: Leg, geometry: Geometry): Weights {
 function worthsOnLeg(plan: Plan, route: RouteCost, index: number, hourValue: number): Worth[] {
   const { geometry, pricing } = plan;
   const [leg, { facts, lines }] = [plan.legs[index], route.legs[index]];
-  const ends = lines.length ? endsOf(leg, geometry) : undefined;
+  const ends = lines.length ? joinAtlas(leg, weightsFor(leg, geometry), geometry) : undefined;
   // A route that the driver picked against the advice keeps its other tolls, so that each is weighed alone.
   const isAdvised = !!facts.path && route.id === bestAt(plan.worthTaking, hourValue).id;
   const weights = ends && withPaid(isAdvised ? [] : facts.charges, leg, geometry);
-  const finder = weights && pathFinder(geometry.atlas, weights, ...ends);
+  const finder = weights && pathFinder(geometry.atlas, weights, ends.start.place, ends.end.place);
   if (!finder) return lines.map(() => undefined);
 
   const rate = rateOf(hourValue);
   const tripWith = (changed: typeof facts) =>
     factsOf(route).map((other, at) => (at === index ? changed : other));
   // Radar's times and the atlas's cannot be compared, so there the atlas's own version of the route stands in.
-  const base = facts.path ? facts : factsOfPath(finder.best(rate) ?? [], geometry);
+  const base = facts.path ? facts : factsOfPath(finder.best(rate) ?? [], ends, geometry);
   const baseCost = costRoute(tripWith(base), pricing);
 
   return lines.map(({ charge }) => {
@@ -52,7 +53,7 @@ function worthsOnLeg(plan: Plan, route: RouteCost, index: number, hourValue: num
       weights: closeLinks(weights, geometry.atlas, charges => usesAny(charges, [charge])),
     });
     if (!path) return null;
-    const without = tripWith(factsOfPath(path, geometry));
+    const without = tripWith(factsOfPath(path, ends, geometry));
     const other = costRoute(without, pricing);
     return {
       minutesSaved: Math.round(other.minutes) - Math.round(baseCost.minutes),

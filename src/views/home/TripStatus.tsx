@@ -32,7 +32,6 @@ export function TripStatus({ failure, onChange }: Props) {
       case 'outsideTurkey':
       case 'carFree':
         return [changeTo, changeFrom];
-      case 'sameTown':
       case 'noRoute':
         if (isAtlasChosen) return [retry, changeTo];
         return hasRadar ? [atlas, changeTo] : [changeTo, changeFrom];
@@ -60,8 +59,8 @@ export function TripStatus({ failure, onChange }: Props) {
   function tryExample(start: string, end: string) {
     if (tables) {
       setEnds({
-        from: searchPlaces(start, tables.geometry.gazetteer)[0],
-        to: searchPlaces(end, tables.geometry.gazetteer)[0],
+        from: searchPlaces(start, tables.geometry.gazetteer).places[0],
+        to: searchPlaces(end, tables.geometry.gazetteer).places[0],
       });
     }
   }

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { EmptyState } from '../../components/base/EmptyState';
+import type { IconName } from '../../components/base/Icon';
 import { Stack } from '../../components/base/layout';
 import { ListHeading } from '../../components/base/ListHeading';
 import { ListRow } from '../../components/base/ListRow';
@@ -8,11 +9,24 @@ import { Progress } from '../../components/base/Progress';
 import { Warning } from '../../components/base/Warning';
 import { useCurrentPlace } from '../../hooks/trip/useCurrentPlace';
 import type { PlaceResults } from '../../hooks/trip/usePlaceSearch';
-import type { Place, Town } from '../../types/places';
+import type { ListedPlace, Place } from '../../types/places';
 import { t } from '../../utils/i18n/translate';
+import { detailOf } from '../../utils/presenters/place';
 import { SEARCH_LIST } from '../searchList';
 
-const ICONS = { province: 'city-variant-outline', district: 'home-city-outline', resort: 'beach' } as const;
+const ICONS: Record<ListedPlace['kind'], IconName> = {
+  province: 'city-variant-outline',
+  district: 'home-city-outline',
+  resort: 'beach',
+  beach: 'beach',
+  airport: 'airplane',
+  border: 'boom-gate-outline',
+  ferry: 'ferry',
+  ski: 'ski',
+  sight: 'pillar',
+  neighbourhood: 'home-group',
+  village: 'home-outline',
+};
 
 function CurrentLocation({ onChoose }: { onChoose(place: Place): void }) {
   const { status, locate } = useCurrentPlace(onChoose);
@@ -32,19 +46,29 @@ function CurrentLocation({ onChoose }: { onChoose(place: Place): void }) {
   );
 }
 
-function PlaceRow({ place, onChoose }: { place: Place & Partial<Town>; onChoose(place: Place): void }) {
-  const detail = place.kind === 'province' ? t('search.province', { code: place.cityCode }) : place.detail;
+function PlaceRow({
+  place,
+  onChoose,
+}: {
+  place: Place & Partial<ListedPlace>;
+  onChoose(place: Place): void;
+}) {
+  const detail = place.kind === 'province' ? t('search.province', { code: place.cityCode }) : detailOf(place);
   return (
     <ListRow
       icon={place.kind ? ICONS[place.kind] : 'map-marker-outline'}
       title={place.label}
-      details={[detail]}
+      details={detail ? [detail] : []}
       onPress={() => onChoose(place)}
     />
   );
 }
 
-function ListEnd({ results: { query, towns, addresses, addressStatus } }: { results: PlaceResults }) {
+function ListEnd({
+  results: { query, towns, addresses, addressStatus, problem },
+}: {
+  results: PlaceResults;
+}) {
   const isEmpty = !!query && !towns.length && !addresses.length && addressStatus !== 'searching';
   return (
     <Stack $padX="lg" $padY="md">
@@ -53,8 +77,8 @@ function ListEnd({ results: { query, towns, addresses, addressStatus } }: { resu
       {isEmpty && (
         <EmptyState
           icon="map-search-outline"
-          title={t('search.none', { query })}
-          hint={t('search.noneHint')}
+          title={problem ? t('search.noPosition') : t('search.none', { query })}
+          hint={t(`search.${problem ?? 'noneHint'}`)}
         />
       )}
     </Stack>
@@ -63,7 +87,9 @@ function ListEnd({ results: { query, towns, addresses, addressStatus } }: { resu
 
 export const PlaceList = memo(
   ({ results, onChoose }: { results: PlaceResults; onChoose(place: Place): void }) => {
-    const { query, towns, addresses } = results;
+    const { query, match, addresses } = results;
+    const towns =
+      match === 'near' && results.towns.length ? [t('search.didYouMean'), ...results.towns] : results.towns;
     return (
       <FlashList<Place | string>
         {...SEARCH_LIST}

@@ -23,7 +23,8 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     },
     [end, navigation],
   );
-  const first = results.towns[0] ?? results.addresses[0];
+  // A guess is only offered: the Enter key does not take it.
+  const first = results.match === 'near' ? results.addresses[0] : (results.towns[0] ?? results.addresses[0]);
 
   return (
     <Screen title={t(`home.${end}`)} onBack={navigation.goBack}>

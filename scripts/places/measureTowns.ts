@@ -1,10 +1,10 @@
-import type { LngLat } from '../src/types/geo';
-import type { TownKind, TownRow } from '../src/types/places';
-import { metresBetween } from '../src/utils/geo/distance';
-import { fold } from '../src/utils/text/fold';
-import { geoNames } from './geoNames';
-import { readSharedCsv } from './roads/sharedFolder';
-import { writeTable } from './writeTable';
+import type { LngLat } from '../../src/types/geo';
+import type { TownKind, TownRow } from '../../src/types/places';
+import { metresBetween } from '../../src/utils/geo/distance';
+import { fold } from '../../src/utils/text/fold';
+import { geoNames } from '../geoNames';
+import { readSharedCsv } from '../roads/sharedFolder';
+import { writeTable } from '../writeTable';
 
 // Further off than this, a GeoNames entry is a namesake, or the middle of a district and not its town.
 const SAME_TOWN_METRES = 3000;
@@ -12,6 +12,7 @@ const SAME_TOWN_METRES = 3000;
 const SAME_CENTRE_METRES = 500;
 const RESORT_TO_DISTRICT_METRES = 45_000;
 
+/** By name, with the plate code where towns share one. */
 const ALIASES: Record<string, string[]> = {
   Afyonkarahisar: ['Afyon'],
   Gaziantep: ['Antep'],
@@ -22,6 +23,12 @@ const ALIASES: Record<string, string[]> = {
   Behram: ['Assos'],
   Göreme: ['Kapadokya', 'Cappadocia'],
   Gelibolu: ['Gallipoli'],
+  'Ereğli 67': ['Karadeniz Ereğli', 'Karadeniz Ereğlisi', 'Kdz. Ereğli'],
+  'Ereğli 42': ['Konya Ereğlisi'],
+  '19 Mayıs': ['Ondokuzmayıs'],
+  Kahramankazan: ['Kazan'],
+  Marmara: ['Marmara Adası'],
+  Gökçeada: ['İmroz'],
 };
 
 /** Resort towns that are not districts, by the district that holds them. */
@@ -99,7 +106,7 @@ const towns = [...provinces, ...districts, ...resorts]
     cityCode,
     kind,
     ...position,
-    ...(ALIASES[name] ?? []),
+    ...(ALIASES[`${name} ${cityCode}`] ?? ALIASES[name] ?? []),
   ]);
 
 writeTable('places.json', { towns });

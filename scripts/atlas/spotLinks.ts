@@ -1,0 +1,22 @@
+import { addLinks } from './chooseLinks';
+import { type Draft, type Stop, isGate } from './drafts';
+import { freeWays } from './freeWays';
+import type { TolledRoads } from './tolledStretches';
+
+const MAX_MINUTES = 100;
+// A signpost faces one way, so many are hard to reach that no trip would want.
+const TOLERANCES = { town: [1.07, 3], signpost: [1.3, 8] };
+
+/** Links each spot, both ways, to the few towns and signposts that lead on from it. */
+export function linkSpots(drafts: Draft[], spots: Stop[], roads: TolledRoads): Draft[] {
+  const stops = [...new Set(drafts.map(({ from }) => from).filter(stop => !isGate(stop))), ...spots];
+  const ways = freeWays(stops, roads, 'quick');
+  const isWanted = (a: number, b: number) =>
+    (stops[a].kind === 'spot' || stops[b].kind === 'spot') && ways.costs[a][b] < MAX_MINUTES;
+  function limitOf(a: number, b: number): number {
+    const isSignpost = stops[a].kind === 'signpost' || stops[b].kind === 'signpost';
+    const [factor, minutes] = TOLERANCES[isSignpost ? 'signpost' : 'town'];
+    return isWanted(a, b) ? factor * ways.costs[a][b] + minutes : Infinity;
+  }
+  return addLinks(drafts, 'quick', { ...ways, stops, limitOf });
+}

@@ -1,0 +1,51 @@
+import { readFileSync } from 'node:fs';
+import { gunzipSync } from 'node:zlib';
+import { parse } from 'csv-parse/sync';
+import type { LngLat } from '../../src/types/geo';
+import { metresBetween } from '../../src/utils/geo/distance';
+import { leastBy } from '../../src/utils/lists/lists';
+import { fold } from '../../src/utils/text/fold';
+import { geoNames } from '../geoNames';
+import { sharedPath } from '../roads/sharedFolder';
+
+export interface Named {
+  name: string;
+  position: LngLat;
+  /** OpenStreetMap's kind of place. GeoNames' entries have none. */
+  kind?: string;
+  iata?: string;
+}
+
+const NEAR_TOWN_METRES = 50_000;
+const BUSINESSES = ['hotel', 'university'];
+
+const rows: Record<'kind' | 'name' | 'lat' | 'lng' | 'iata', string>[] = parse(
+  gunzipSync(readFileSync(sharedPath('roads/named_places.csv.gz'))),
+  { columns: true },
+);
+
+export const mapped: Named[] = rows.map(({ kind, name, lng, lat, iata }) => ({
+  kind,
+  iata,
+  name: name.replace(/\s+(Mah\.?|Mahallesi|Mh\.?|Köyü)$/i, '').trim(),
+  position: [Number(lng), Number(lat)],
+}));
+
+export const squash = (name: string): string => fold(name).replace(/ /g, '');
+
+const all = [...geoNames, ...mapped].map((place: Named) => ({ place, key: squash(place.name) }));
+
+/** The place of that name nearest to a town, or failing that one whose name holds it. A hotel is the last resort. */
+export function lookUp(name: string, near: LngLat): Named | undefined {
+  const key = squash(name);
+  const found = all.filter(
+    other => other.key.includes(key) && metresBetween(other.place.position, near) < NEAR_TOWN_METRES,
+  );
+  const doubtOf = ({ place, key: theirs }: (typeof found)[number]) =>
+    (theirs === key ? 0 : 2) +
+    (BUSINESSES.includes(place.kind ?? '') ? 3 : place.kind === 'locality' ? 1 : 0);
+  return leastBy(
+    found,
+    entry => doubtOf(entry) * NEAR_TOWN_METRES + metresBetween(entry.place.position, near),
+  )?.place;
+}

@@ -1,0 +1,54 @@
+import type { Approach } from '../../types/atlas';
+import type { LngLat } from '../../types/geo';
+import type { Geometry } from '../../types/tables';
+import { METRES_PER_DEGREE, metresBetween } from '../geo/distance';
+import { areOnOneSide } from '../places/regions';
+import { staysOnLand } from '../places/shore';
+
+/** A road is about this much longer than the straight line. */
+const DETOUR = 1.3;
+// The first kilometres are streets, and the rest a country road.
+const STREETS = { metres: 4000, kmh: 30 };
+const COUNTRY_KMH = 60;
+const AT_PLACE_METRES = 50;
+const MAX_CHOICES = 8;
+// A place far beyond the nearest is likely to be over a mountain or a lake.
+const SPREAD = { factor: 4, metres: 1000 };
+const MAX_METRES = 60_000;
+
+export const approachOpenRoad = (metres: number): number => Math.max(0, metres - STREETS.metres);
+
+export const approachSeconds = (metres: number): number =>
+  3.6 * (Math.min(metres, STREETS.metres) / STREETS.kmh + approachOpenRoad(metres) / COUNTRY_KMH);
+
+export const approachOf = (place: number, from: LngLat, to: LngLat): Approach => ({
+  place,
+  from,
+  to,
+  metres: DETOUR * metresBetween(from, to),
+});
+
+export const canDriveStraight = (a: LngLat, b: LngLat, { gazetteer }: Geometry): boolean =>
+  areOnOneSide(a, b) && staysOnLand(a, b, gazetteer.shore);
+
+/** The ways from a position to the nearest few towns and spots that no water or border cuts it off from. The nearest first. */
+export function approachesFrom(point: LngLat, geometry: Geometry): Approach[] {
+  const { positions, spots } = geometry.atlas;
+  const { towns } = geometry.gazetteer;
+  const town = towns.find(({ lng, lat }) => lng === point[0] && lat === point[1]);
+  if (town) return [approachOf(town.rank, point, point)];
+
+  const nearby = [...towns.keys(), ...spots]
+    .filter(place => Math.abs(positions[place][1] - point[1]) < MAX_METRES / METRES_PER_DEGREE)
+    .map(place => ({ place, gap: metresBetween(point, positions[place]) }))
+    .filter(({ gap }) => gap < MAX_METRES)
+    .sort((a, b) => a.gap - b.gap);
+  if (nearby[0]?.gap < AT_PLACE_METRES) return [approachOf(nearby[0].place, point, point)];
+
+  const chosen: typeof nearby = [];
+  for (const near of nearby) {
+    if (chosen.length === MAX_CHOICES || near.gap > SPREAD.factor * chosen[0]?.gap + SPREAD.metres) break;
+    if (canDriveStraight(point, positions[near.place], geometry)) chosen.push(near);
+  }
+  return chosen.map(({ place }) => approachOf(place, point, positions[place]));
+}
