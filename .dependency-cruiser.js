@@ -15,7 +15,7 @@ module.exports = {
     only('components', ['^src/(theme|types)/', '^src/utils/(money|text|i18n|presenters)/']),
     only('views', [
       '^src/(components|hooks|theme|types)/',
-      '^src/utils/(?!radar/|storage/|device/)',
+      '^src/utils/(?!http/|radar/|storage/|device/)',
       '^package.json$',
     ]),
     {
@@ -35,6 +35,12 @@ module.exports = {
       severity: 'error',
       from: { path: '^src/utils/(?!device/)' },
       to: { path: '^node_modules/react-native/' },
+    },
+    {
+      name: 'http-knows-no-service',
+      severity: 'error',
+      from: { path: '^src/utils/http/' },
+      to: { path: '^src/(types/radar|utils/(?!http/|text/json))' },
     },
     {
       name: 'cli-takes-only-rules',

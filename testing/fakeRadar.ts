@@ -1,5 +1,6 @@
-import { type IncomingMessage, createServer } from 'node:http';
+import { type IncomingMessage, type ServerResponse, createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { LngLat } from '../src/types/geo';
 
 export interface Asked {
   path: string;
@@ -7,11 +8,8 @@ export interface Asked {
   headers: IncomingMessage['headers'];
 }
 
-/** A text body is sent as it is, and anything else as JSON. */
-export interface Answer {
-  status?: number;
-  body: unknown;
-}
+/** A text body is sent as it is, and anything else as JSON. A function writes the reply itself. */
+export type Answer = { status?: number; body: unknown } | ((response: ServerResponse) => void);
 
 export const refusal = (status: number, message = ''): Answer => ({
   status,
@@ -19,6 +17,13 @@ export const refusal = (status: number, message = ''): Answer => ({
 });
 
 export const avoidsTolls = (query: Asked['query']): boolean => query.avoid.split(',').includes('tolls');
+
+export const avoidsFerries = (query: Asked['query']): boolean => query.avoid.split(',').includes('ferries');
+
+export const pointsAsked = (query: Asked['query']): LngLat[] =>
+  query.locations.split('|').map(pair => pair.split(',').map(Number).reverse() as LngLat);
+
+export const noRoute = refusal(400, 'Route not found.');
 
 export const routesAnswer = (...routes: unknown[]): Answer => ({ body: { meta: { code: 200 }, routes } });
 
@@ -46,7 +51,9 @@ export async function startFakeRadar(port = 0) {
       headers: request.headers,
     };
     radar.asked.push(asked);
-    const { status = 200, body } = await radar.answer(asked);
+    const answer = await radar.answer(asked);
+    if (typeof answer === 'function') return answer(response);
+    const { status = 200, body } = answer;
     response.statusCode = status;
     return response.end(typeof body === 'string' ? body : JSON.stringify(body));
   });

@@ -1,0 +1,44 @@
+export interface HttpRequest {
+  url: string;
+  query?: Record<string, string>;
+  headers?: Record<string, string>;
+  cancel?: AbortSignal;
+}
+
+/** What a service is allowed, and how it is tried again. */
+export interface HttpPolicy {
+  /** For one try, to the end of its reply. */
+  timeoutMs: number;
+  /** Characters of the reply, unpacked. */
+  maxLength: number;
+  /** JSON values in the reply. Parsed, "{}" takes twenty times the room of its text. */
+  maxValues: number;
+  retriedStatuses: number[];
+  /** The wait before each retry. */
+  backOffMs: number[];
+}
+
+export interface HttpHead {
+  status: number;
+  header(name: string): string | null;
+}
+
+export interface HttpReply extends HttpHead {
+  /** Missing if it is not JSON. */
+  body: unknown;
+}
+
+export type HttpFailure = 'unreachable' | 'timedOut' | 'tooLarge' | 'cancelled';
+
+/** A request as a platform sends it, and those who watch its reply arrive. */
+export interface Exchange {
+  url: string;
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onHead(head: HttpHead): void;
+  onText(piece: string): void;
+}
+
+export interface Received extends HttpHead {
+  text: string;
+}

@@ -1,0 +1,20 @@
+const [QUOTE, BACKSLASH, COMMA, LIST, OBJECT] = [...'"\\,[{'].map(mark => mark.charCodeAt(0));
+
+/**
+ * Sizes up JSON piece by piece, without parsing it. Each value but the outermost follows a comma or an
+ * opening bracket, so those are counted; an empty list or object counts twice.
+ */
+export function jsonMeter(): (piece: string) => { length: number; values: number } {
+  let [length, values, isInString, isEscaped] = [0, 1, false, false];
+  return piece => {
+    for (let index = 0; index < piece.length; index++) {
+      const code = piece.charCodeAt(index);
+      if (isEscaped) isEscaped = false;
+      else if (code === QUOTE) isInString = !isInString;
+      else if (isInString) isEscaped = code === BACKSLASH;
+      else if (code === COMMA || code === LIST || code === OBJECT) values++;
+    }
+    length += piece.length;
+    return { length, values };
+  };
+}

@@ -1,0 +1,55 @@
+import type { HttpFailure, HttpPolicy, HttpReply, HttpRequest } from '../../types/http';
+import type { Outcome } from '../../types/trip';
+import { parseJson } from '../text/json';
+import { exchange } from './exchange';
+import { jsonMeter } from './jsonMeter';
+
+// React Native's URL joins paths in its own way.
+function addressOf({ url, query = {} }: HttpRequest): string {
+  const pairs = Object.entries(query).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return pairs.length ? `${url}?${pairs.join('&')}` : url;
+}
+
+/** One try, which is broken off at the first limit that it meets. */
+export function tryOnce(
+  request: HttpRequest,
+  { timeoutMs, maxLength, maxValues }: HttpPolicy,
+): Promise<Outcome<HttpReply, HttpFailure>> {
+  const { headers = {}, cancel } = request;
+  return new Promise(resolve => {
+    // React Native has neither AbortSignal.timeout nor AbortSignal.any.
+    const controller = new AbortController();
+    const timer = setTimeout(() => fail('timedOut'), timeoutMs);
+    const onCancel = () => fail('cancelled');
+    cancel?.addEventListener('abort', onCancel);
+
+    function finish(outcome: Outcome<HttpReply, HttpFailure>) {
+      clearTimeout(timer);
+      cancel?.removeEventListener('abort', onCancel);
+      resolve(outcome);
+    }
+    function fail(failure: HttpFailure) {
+      finish({ failure });
+      controller.abort();
+    }
+
+    const meter = jsonMeter();
+    exchange({
+      url: addressOf(request),
+      headers,
+      signal: controller.signal,
+      onHead({ header }) {
+        if (Number(header('content-length')) > maxLength) fail('tooLarge');
+      },
+      onText(piece) {
+        const { length, values } = meter(piece);
+        if (length > maxLength || values > maxValues) fail('tooLarge');
+      },
+    }).then(
+      ({ text, ...head }) => {
+        if (!controller.signal.aborted) finish({ value: { ...head, body: parseJson(text) } });
+      },
+      () => fail('unreachable'),
+    );
+  });
+}
