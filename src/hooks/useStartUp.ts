@@ -3,6 +3,7 @@ import { loadSavedState } from '../utils/storage/records';
 import { useGarage } from './saved/useGarage';
 import { usePreferences } from './saved/usePreferences';
 import { useStorageNotice } from './saved/useStorageNotice';
+import { followConnection } from './useConnection';
 import { fetchTables } from './useTables';
 
 async function restoreSavedState(): Promise<void> {
@@ -26,6 +27,7 @@ async function restoreSavedState(): Promise<void> {
 
 /** Reads what the driver saved at once, and the tables after the first screen is drawn. */
 export function useStartUp(): void {
+  useEffect(followConnection, []);
   useEffect(() => {
     restoreSavedState();
     const frame = requestAnimationFrame(() => setTimeout(fetchTables));

@@ -1,0 +1,22 @@
+import { useEffect, useRef } from 'react';
+import { create } from 'zustand';
+import { watchConnection } from '../utils/device/watchConnection';
+
+export const useConnection = create(() => ({ isOffline: false, reconnections: 0 }));
+
+export const followConnection = (): (() => void) =>
+  watchConnection({
+    onChange: isOffline => useConnection.setState({ isOffline }),
+    onReconnect: () => useConnection.setState(({ reconnections }) => ({ reconnections: reconnections + 1 })),
+  });
+
+/** Retries a failed search when the connection comes back, also if that happened while the search was out. */
+export function useRetryOnReconnect(status: 'idle' | 'searching' | 'failed', retry: () => void): void {
+  const reconnections = useConnection(connection => connection.reconnections);
+  const seen = useRef(reconnections);
+  useEffect(() => {
+    if (status === 'searching' || seen.current === reconnections) return;
+    seen.current = reconnections;
+    if (status === 'failed') retry();
+  }, [status, reconnections, retry]);
+}

@@ -1,0 +1,16 @@
+/* eslint-env jest */
+// Plays the native halves of XMLHttpRequest and NetInfo, under their real JavaScript.
+
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => ({
+  __esModule: true,
+  default: require('./nativeNetworking').nativeNetworking,
+}));
+// eslint-disable-next-line @react-native/no-deep-imports -- it is only ever a global
+global.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
+
+require('react-native').NativeModules.RNCNetInfo = {
+  configure() {},
+  addListener() {},
+  removeListeners() {},
+  getCurrentState: async () => require('./nativeNetInfo').connection.state,
+};
