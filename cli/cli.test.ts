@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
+import { cutReply } from '../testing/brokenReplies';
 import { refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
 import { KNOWN } from '../testing/knownTrips';
 import { radarRoute } from '../testing/radarReplies';
@@ -146,9 +147,15 @@ test('RADAR_KEY and RADAR_URL send the command to Radar', async () => {
   const found = await command(['Ankara', 'Konya', '--json'], env);
   radar.answer = () => refusal(504);
   const failed = await command(['Ankara', 'Konya'], env);
+  radar.answer = () => cutReply;
+  const cut = await command(['Ankara', 'Konya'], env);
   await radar.close();
   expect(JSON.parse(found.stdout).routes).toMatchObject([
     { distanceKm: expect.closeTo(230, 0), tags: ['cheapest', 'fastest', 'recommended'] },
   ]);
   expect(failed).toEqual({ status: 1, stdout: '', stderr: "Routes can't be calculated, try again\n" });
+  expect(cut).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^The route service could not be reached/),
+  });
 });

@@ -1,6 +1,7 @@
 import type { LngLat } from '../src/types/geo';
 import { metresBetween } from '../src/utils/geo/distance';
 import { encodeLine } from '../src/utils/geo/polyline';
+import { densified } from './distortLine';
 
 export interface Stretch {
   line: LngLat[];
@@ -47,3 +48,21 @@ export const motorwayRoute = (line: LngLat[], name: string) =>
     { line: line.slice(1, -1), kmh: 110, step: { street_name: name } },
     { line: line.slice(-2), kmh: 35 },
   ]);
+
+/** As bulky as Radar makes a route: every field of a step, and the line again in its leg and its steps. */
+export function denseRoute(ends: [LngLat, LngLat], { points, steps }: { points: number; steps: number }) {
+  const corners = densified(ends, steps);
+  const words = 'Şehit Öğretmen Caddesi yönünde sağa dönün';
+  const route = radarRoute(
+    corners.slice(1).map((corner, index) => {
+      const line = densified([corners[index], corner], points / steps - 1);
+      const step = {
+        geometry: { polyline: encodeLine(line, 6) },
+        ...{ street_name: 'D100', bearing_before: 90, bearing_after: 90 },
+        ...{ instructions: words, banner_instructions: words, voice_instructions: words },
+      };
+      return { line, kmh: 80, step };
+    }),
+  );
+  return { ...route, legs: [{ ...route.legs[0], geometry: route.geometry }] };
+}

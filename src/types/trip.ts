@@ -11,10 +11,12 @@ export type TripEnd = 'from' | 'to';
 export type PlaceFailure = 'samePlace' | 'outsideTurkey' | 'carFree';
 
 export type RadarFailure =
-  'offline' | 'unavailable' | 'busy' | 'badKey' | 'quota' | 'badReply' | 'replyTooLarge';
+  'unreachable' | 'unavailable' | 'busy' | 'badKey' | 'quota' | 'badReply' | 'wrongRoute' | 'replyTooLarge';
 
 export type TripFailure =
   PlaceFailure | RadarFailure | 'sameTown' | 'noRoute' | 'needsFerry' | 'needsToll' | 'unexpected';
+
+export type ShownFailure = TripFailure | 'offline';
 
 export type Outcome<Value, Failure> =
   { value: Value; failure?: undefined } | { value?: undefined; failure: Failure };

@@ -193,6 +193,10 @@ export const en = {
     unmapped:
       'The motorway from {{from}} to {{to}} is newer than the atlas, so this route keeps to the old road. A navigator will probably take it.',
     unmappedToll: 'Its toll would add {{amount}}.',
+    roadEnd: {
+      from: 'The route starts {{distance}} from {{place}}, at the nearest road. The way there is not included.',
+      to: 'The route ends {{distance}} from {{place}}, at the nearest road. The rest is not included.',
+    },
     partial: 'Some routes could not be fetched, so a cheaper or faster one may exist.',
   },
   failure: {
@@ -205,11 +209,13 @@ export const en = {
     needsToll: 'No route was found without the tolls that you switched off.',
     unexpected: 'Something went wrong while planning this trip.',
     offline: "You're offline; routes can't be calculated",
+    unreachable: 'The route service could not be reached. Check the connection and try again.',
     unavailable: "Routes can't be calculated, try again",
     busy: 'The route service is busy, so wait a moment and try again.',
     badKey: 'The route service refused this app’s key.',
     quota: 'The route service’s quota is used up.',
     badReply: 'The route service sent a reply that could not be read.',
+    wrongRoute: 'The route service sent a route that does not join these places.',
     replyTooLarge: 'The route service sent a reply that is too large.',
   },
   input: {

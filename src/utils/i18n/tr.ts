@@ -195,6 +195,10 @@ export const tr: typeof en = {
     unmapped:
       '{{from}} – {{to}} otoyolu atlastan daha yeni olduğu için bu rota eski yoldan gidiyor. Navigasyon büyük olasılıkla otoyolu seçer.',
     unmappedToll: 'Ücreti toplama {{amount}} ekler.',
+    roadEnd: {
+      from: '{{place}}: rota {{distance}} ötede, en yakın yolda başlıyor. Aradaki mesafe dahil değildir.',
+      to: '{{place}}: rota {{distance}} ötede, en yakın yolda bitiyor. Kalan mesafe dahil değildir.',
+    },
     partial: 'Bazı rotalar alınamadı; daha ucuz ya da daha hızlı bir rota olabilir.',
   },
   failure: {
@@ -207,11 +211,13 @@ export const tr: typeof en = {
     needsToll: 'Kapattığınız geçişleri kullanmayan bir rota bulunamadı.',
     unexpected: 'Bu yolculuk planlanırken bir sorun çıktı.',
     offline: 'Çevrimdışısınız; rotalar hesaplanamıyor',
+    unreachable: 'Rota servisine ulaşılamadı. Bağlantıyı kontrol edip yeniden deneyin.',
     unavailable: 'Rotalar hesaplanamıyor, yeniden deneyin',
     busy: 'Rota servisi yoğun; biraz bekleyip yeniden deneyin.',
     badKey: 'Rota servisi bu uygulamanın anahtarını kabul etmedi.',
     quota: 'Rota servisinin kotası doldu.',
     badReply: 'Rota servisinin yanıtı okunamadı.',
+    wrongRoute: 'Rota servisinin verdiği rota bu iki yeri bağlamıyor.',
     replyTooLarge: 'Rota servisinin yanıtı çok büyük.',
   },
   input: {

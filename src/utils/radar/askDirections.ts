@@ -8,9 +8,9 @@ import { loopsAtAny } from '../geo/loops';
 import { spreadOut } from '../lists/lists';
 import { positionOf } from '../places/locate';
 import { routeFacts } from '../routes/routeFacts';
-import { field, listOf } from '../text/json';
+import { askRadar } from './askRadar';
+import { fitsTrip } from './fitsTrip';
 import { readRoute } from './readRoute';
-import { request } from './request';
 
 export interface Question {
   avoidsTolls?: boolean;
@@ -22,10 +22,18 @@ const MAX_ROUTES_A_REPLY = 5;
 // Radar takes 25 locations, with the ends.
 const MAX_WAYPOINTS = 23;
 
-export function parametersOf({ from, to }: LegRequest, { avoidsTolls, avoidsFerries, waypoints }: Question) {
-  const points = [positionOf(from), ...spreadOut(waypoints ?? [], MAX_WAYPOINTS), positionOf(to)];
+const pointsOf = ({ from, to }: LegRequest, { waypoints = [] }: Question) => [
+  positionOf(from),
+  ...spreadOut(waypoints, MAX_WAYPOINTS),
+  positionOf(to),
+];
+
+export function parametersOf(leg: LegRequest, question: Question) {
+  const { avoidsTolls, avoidsFerries, waypoints } = question;
   return {
-    locations: points.map(([lng, lat]) => `${lat},${lng}`).join('|'),
+    locations: pointsOf(leg, question)
+      .map(([lng, lat]) => `${lat},${lng}`)
+      .join('|'),
     mode: 'car',
     units: 'metric',
     geometry: 'polyline6',
@@ -42,27 +50,21 @@ export async function askDirections(
   { tollMap, gazetteer }: Geometry,
   cancel?: AbortSignal,
 ): Promise<{ routes: RouteFacts[]; failure?: RadarFailure }> {
-  const { value, failure } = await request(
-    settings,
-    '/v1/route/directions',
-    parametersOf(leg, question),
-    cancel,
-  );
-  if (failure) return { routes: [], failure: failure === 'noRoute' ? undefined : failure };
+  const reply = await askRadar(settings, 'directions', { query: parametersOf(leg, question), cancel });
+  if (reply.failure) return { routes: [], failure: reply.failure };
 
-  const listed = field(value, 'routes');
-  const read = listOf(listed)
-    .slice(0, MAX_ROUTES_A_REPLY)
-    .map(route => readRoute(route, tollMap));
+  const read = reply.value.slice(0, MAX_ROUTES_A_REPLY).map(route => readRoute(route, tollMap));
   const readable = read.filter(route => route !== undefined);
+  const fitting = readable.filter(route => fitsTrip(route, pointsOf(leg, question), gazetteer));
   const { waypoints = [] } = question;
-  const isQuickest = (index: number) => !index && !question.avoidsTolls;
+  const quickest = question.avoidsTolls ? undefined : read[0];
   return {
-    routes: readable
+    routes: fitting
       .filter(({ line }) => !loopsAtAny(line, waypoints))
-      .map((route, index) =>
-        routeFacts({ ...route, waypoints: isQuickest(index) ? waypoints : undefined }, 'radar', gazetteer),
+      .map(route =>
+        routeFacts({ ...route, waypoints: route === quickest ? waypoints : undefined }, 'radar', gazetteer),
       ),
-    failure: Array.isArray(listed) && readable.length === read.length ? undefined : 'badReply',
+    failure:
+      readable.length < read.length ? 'badReply' : fitting.length < read.length ? 'wrongRoute' : undefined,
   };
 }

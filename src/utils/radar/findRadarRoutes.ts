@@ -4,11 +4,14 @@ import type { RadarSettings } from '../../types/radar';
 import type { RouteFacts } from '../../types/routes';
 import type { Geometry } from '../../types/tables';
 import type { Outcome, TripFailure } from '../../types/trip';
+import { uniqueBy } from '../lists/lists';
 import { isAllowed } from '../routes/isAllowed';
 import { usesFerry } from '../tolls/sharesRoad';
 import { type Question, askDirections, parametersOf } from './askDirections';
 
 interface Means extends Pick<LegRoutes, 'answers'> {
+  /** What an unfinished search for this leg found. It is kept, whatever happens to this one. */
+  shown?: RouteFacts[];
   cancel?: AbortSignal;
   /** Waypoints for at most `count` routes that would improve on these. */
   mixesFor(routes: RouteFacts[], count: number): LngLat[][];
@@ -18,6 +21,9 @@ interface Means extends Pick<LegRoutes, 'answers'> {
 
 const MAX_REQUESTS = 6;
 
+const areAllFerries = (routes: RouteFacts[]) =>
+  routes.length > 0 && routes.every(({ charges }) => usesFerry(charges));
+
 /**
  * Asks for the quickest routes and a toll-free one, again by land for each answer that is all
  * ferries, and then for mixes of tolled and free roads.
@@ -26,22 +32,24 @@ export async function findRadarRoutes(
   settings: RadarSettings,
   leg: LegRequest,
   geometry: Geometry,
-  { cancel, mixesFor, onProgress, ...earlier }: Means,
+  { shown = [], cancel, mixesFor, onProgress, ...earlier }: Means,
 ): Promise<Outcome<LegRoutes, TripFailure>> {
   const { avoidFerries } = leg.pricing.options;
+  const forQuickest: Question = { avoidsFerries: avoidFerries };
   const answers = new Map(earlier.answers);
   const found: RouteFacts[] = [];
   const failures: TripFailure[] = [];
   let [requests, hasQuickest] = [0, false];
 
   const allowed = () => found.filter(route => isAllowed(route, leg));
+  const inHand = () => uniqueBy([...allowed(), ...shown], route => route.id);
   const sofar = (isWhole: boolean): LegRoutes => ({
-    routes: allowed(),
+    routes: inHand(),
     mayLack: isWhole ? undefined : hasQuickest ? 'cheaper' : 'fastest',
     answers,
   });
 
-  async function ask(question: Question): Promise<void> {
+  async function ask(question: Question): Promise<RouteFacts[]> {
     requests++;
     const key = JSON.stringify(parametersOf(leg, question));
     const known = answers.get(key);
@@ -49,18 +57,30 @@ export async function findRadarRoutes(
       ? { routes: known, failure: undefined }
       : await askDirections(settings, leg, question, geometry, cancel);
     if (failure) failures.push(failure);
-    else answers.set(key, routes);
-    hasQuickest ||= !failure && !question.avoidsTolls && !question.waypoints;
+    // If another request finds a route, "no route" to this one was wrong, and a retry must ask again.
+    else if (routes.length || question !== forQuickest) answers.set(key, routes);
+    const isQuickest = !failure && !question.avoidsTolls && !question.waypoints;
+    hasQuickest ||= isQuickest && routes.length > 0 && isAllowed(routes[0], leg);
 
     found.push(...routes);
     if (!known && routes.some(route => isAllowed(route, leg))) onProgress(sofar(false));
-    const isAllFerries = routes.length > 0 && routes.every(({ charges }) => usesFerry(charges));
-    if (isAllFerries && !question.avoidsFerries && !question.waypoints) {
+    if (areAllFerries(routes) && !question.avoidsFerries && !question.waypoints) {
       await ask({ ...question, avoidsFerries: true });
     }
+    return routes;
   }
 
-  await Promise.all([false, true].map(avoidsTolls => ask({ avoidsTolls, avoidsFerries: avoidFerries })));
+  /** Told to avoid ferries, Radar may find no way to an island, or stop at the shore. */
+  async function whyNoneFound(): Promise<TripFailure> {
+    const failure = failures[0] ?? 'noRoute';
+    if (!avoidFerries || failures.some(other => other !== 'wrongRoute')) return failure;
+    const byAnyMeans = await askDirections(settings, leg, { avoidsFerries: false }, geometry, cancel);
+    return areAllFerries(byAnyMeans.routes) ? 'needsFerry' : (byAnyMeans.failure ?? failure);
+  }
+
+  const asked = [forQuickest, { ...forQuickest, avoidsTolls: true }].map(ask);
+  if (shown.length) onProgress(sofar(false));
+  const [quickest] = await Promise.all(asked);
   if (found.length && !cancel?.aborted) {
     const mixes = mixesFor(allowed(), MAX_REQUESTS - requests);
     // Answers kept from an earlier plan have not been shown yet.
@@ -68,9 +88,8 @@ export async function findRadarRoutes(
     await Promise.all(mixes.map(waypoints => ask({ waypoints, avoidsFerries: avoidFerries })));
   }
 
-  if (allowed().length) return { value: sofar(!failures.length) };
-  if (failures.length || !found.length) return { failure: failures[0] ?? 'noRoute' };
+  if (inHand().length) return { value: sofar(!failures.length && quickest.length > 0 && !cancel?.aborted) };
+  if (!found.length) return { failure: await whyNoneFound() };
   // To Radar, "avoid" is only a preference.
-  const needsFerry = avoidFerries && found.every(({ charges }) => usesFerry(charges));
-  return { failure: needsFerry ? 'needsFerry' : 'needsToll' };
+  return { failure: avoidFerries && areAllFerries(found) ? 'needsFerry' : (failures[0] ?? 'needsToll') };
 }

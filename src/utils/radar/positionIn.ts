@@ -3,5 +3,6 @@ import { field } from '../text/json';
 
 export function positionIn(value: unknown): LngLat | undefined {
   const [lng, lat] = [field(value, 'longitude'), field(value, 'latitude')];
-  return typeof lng === 'number' && typeof lat === 'number' ? [lng, lat] : undefined;
+  if (typeof lng !== 'number' || typeof lat !== 'number') return undefined;
+  return Math.abs(lng) <= 180 && Math.abs(lat) <= 90 ? [lng, lat] : undefined;
 }

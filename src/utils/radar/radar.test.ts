@@ -1,19 +1,28 @@
 import fc from 'fast-check';
-import { avoidsTolls, refusal, routesAnswer, startFakeRadar } from '../../../testing/fakeRadar';
-import { radarRoute } from '../../../testing/radarReplies';
+import { HUGE_REPLIES, cutReply } from '../../../testing/brokenReplies';
+import {
+  avoidsFerries,
+  avoidsTolls,
+  noRoute,
+  refusal,
+  routesAnswer,
+  startFakeRadar,
+} from '../../../testing/fakeRadar';
+import { denseRoute, radarRoute } from '../../../testing/radarReplies';
 import { at, toyMap } from '../../../testing/toyRoads';
 import { loadTables } from '../tables/loadTables';
 import { findRadarRoutes } from './findRadarRoutes';
 import { readRoute } from './readRoute';
-import { MAX_REPLY_LENGTH } from './request';
 import { searchAddresses } from './searchAddresses';
 
 const { gazetteer } = loadTables().geometry;
-const trip = { from: { lat: 39, lng: 33 }, to: { lat: 39.1, lng: 33.5 } };
+const trip = { from: { lat: 39, lng: 32.97 }, to: { lat: 39, lng: 33.73 } };
 const tolled = radarRoute([{ line: [at(-3), at(63)], kmh: 115 }]);
 const free = radarRoute([{ line: [at(-3), at(30, 9), at(63)], kmh: 70 }]);
 const byFerry = radarRoute([
-  { line: [at(10, -40), at(18, -40)], kmh: 20, step: { maneuver: 'ferry-enter' } },
+  { line: [at(-3), at(10, -20)], kmh: 70 },
+  { line: [at(10, -20), at(18, -20)], kmh: 20, step: { maneuver: 'ferry-enter' } },
+  { line: [at(18, -20), at(63)], kmh: 70 },
 ]);
 
 let radar;
@@ -46,7 +55,7 @@ describe('directions', () => {
     radar.answer = ({ query }) => routesAnswer(avoidsTolls(query) ? free : tolled);
     const { value } = await find();
     expect(value.routes.map(({ charges }) => charges.length)).toEqual([2, 0]);
-    const common = { locations: '39,33|39.1,33.5', mode: 'car', units: 'metric', geometry: 'polyline6' };
+    const common = { locations: '39,32.97|39,33.73', mode: 'car', units: 'metric', geometry: 'polyline6' };
     expect(radar.asked.map(({ query }) => query)).toEqual(
       expect.arrayContaining([
         { ...common, alternatives: 'true', avoid: 'borderCrossings' },
@@ -70,6 +79,28 @@ describe('directions', () => {
     expect(avoidsAsked()).toEqual(['ferries', 'tolls,ferries']);
   });
 
+  const toTheShore = routesAnswer(radarRoute([{ line: [at(-3), at(10, -20)], kmh: 70 }]));
+  test.each([
+    ['needsFerry', noRoute, routesAnswer(byFerry)],
+    ['needsFerry', toTheShore, routesAnswer(byFerry)],
+    ['noRoute', noRoute, noRoute],
+    ['unavailable', noRoute, refusal(502)],
+  ])(
+    'with no way by land, one request with ferries allowed tells %s (%#)',
+    async (failure, byLand, byAnyMeans) => {
+      radar.answer = ({ query }) => (avoidsFerries(query) ? byLand : byAnyMeans);
+      expect(await find({ avoidFerries: true })).toEqual({ failure });
+      expect(avoidsAsked()).toEqual(['', 'ferries', 'tolls,ferries']);
+    },
+  );
+
+  test('three routes of 200,000 points and 2,000 steps are read', async () => {
+    const dense = denseRoute([at(-3, -1), at(63, -1)], { points: 200_000, steps: 2000 });
+    radar.answer = ({ query }) => (avoidsTolls(query) ? noRoute : routesAnswer(dense, dense, dense));
+    const { mayLack, routes } = (await find()).value;
+    expect([mayLack, routes[0].line.length]).toEqual([undefined, 200_000]);
+  });
+
   test('reports the first route before the other reply comes', async () => {
     let release;
     const firstShown = new Promise(resolve => (release = resolve));
@@ -87,6 +118,48 @@ describe('directions', () => {
       routes: [{ minutes: tolled.duration.value }],
     });
   });
+
+  test.each([
+    ['fails', refusal(502)],
+    ['finds nothing', noRoute],
+    ['has a bad first route', routesAnswer({}, free)],
+  ])(
+    'the fastest may be missing when the quickest request %s, and a retry asks for it',
+    async (_, answer) => {
+      radar.answer = ({ query }) => (avoidsTolls(query) ? routesAnswer(free) : answer);
+      const { mayLack, answers, routes } = (await find()).value;
+      expect([mayLack, routes.map(({ waypoints }) => waypoints)]).toEqual(['fastest', [undefined]]);
+
+      radar.asked = [];
+      radar.answer = () => routesAnswer(tolled);
+      expect((await find({ answers, shown: routes })).value.mayLack).toBeUndefined();
+      expect(avoidsAsked()).toEqual(['']);
+    },
+  );
+
+  test('so may it when the quickest route is ruled out and a mix fails', async () => {
+    radar.answer = ({ query }) =>
+      query.alternatives ? routesAnswer(tolled) : avoidsTolls(query) ? routesAnswer(free) : refusal(502);
+    const skipped = readRoute(tolled, toyMap).charges;
+    expect((await find({ skipped, mixesFor: () => [[at(30, 4)]] })).value.mayLack).toBe('fastest');
+  });
+
+  test('a retry shows the earlier routes at once, and keeps them when it fails', async () => {
+    radar.answer = ({ query }) => (avoidsTolls(query) ? refusal(502) : routesAnswer(tolled, {}));
+    const { answers, routes } = (await find()).value;
+    radar.answer = () => cutReply;
+    const onProgress = jest.fn();
+    const retry = find({ answers, shown: routes, onProgress });
+    expect(onProgress).toHaveBeenCalledTimes(1);
+    expect((await retry).value).toMatchObject({ routes, mayLack: 'fastest' });
+  });
+
+  test('a search that is cancelled before its mixes is not whole', async () => {
+    const controller = new AbortController();
+    radar.answer = ({ query }) => routesAnswer(avoidsTolls(query) ? free : tolled);
+    const onProgress = ({ routes }) => routes.length === 2 && controller.abort();
+    expect((await find({ cancel: controller.signal, onProgress })).value.mayLack).toBe('cheaper');
+  });
 });
 
 describe('mixes', () => {
@@ -100,7 +173,7 @@ describe('mixes', () => {
   test('are asked for through their waypoints, and priced as they come back', async () => {
     answerWith(mix);
     const { value } = await find({ mixesFor: () => [[waypoint]] });
-    expect(radar.asked[2].query.locations).toBe(`39,33|${waypoint[1]},${waypoint[0]}|39.1,33.5`);
+    expect(radar.asked[2].query.locations).toBe(`39,32.97|${waypoint[1]},${waypoint[0]}|39,33.73`);
     expect(radar.asked[2].query.alternatives).toBeUndefined();
     expect(value.routes[2]).toMatchObject({ minutes: mix.duration.value, waypoints: [waypoint] });
   });
@@ -109,12 +182,18 @@ describe('mixes', () => {
     ['goes out and back to its waypoint', [at(-3), at(30, 2), waypoint, at(30.02, 2), at(63)]],
     [
       'finds it on the other carriageway',
-      [at(-3, 4), at(32, 4), at(32, 4.02), at(28, 4.02), at(28, 4), at(63, 4)],
+      [at(-3), at(0, 4), at(32, 4), at(32, 4.02), at(28, 4.02), at(28, 4), at(60, 4), at(63)],
     ],
   ])('one that %s is dropped', async (_, line) => {
     answerWith(radarRoute([{ line, kmh: 80 }]));
     const { value } = await find({ mixesFor: () => [[waypoint]] });
     expect([value.routes.length, value.mayLack]).toEqual([2, undefined]);
+  });
+
+  test('one that misses its waypoint is a failure, and is not priced', async () => {
+    answerWith(radarRoute([{ line: [at(-3), at(30, -4), at(63)], kmh: 80 }]));
+    const { value } = await find({ mixesFor: () => [[waypoint]] });
+    expect([value.routes.length, value.mayLack]).toEqual([2, 'cheaper']);
   });
 
   test('get what is left of six requests', async () => {
@@ -129,7 +208,7 @@ describe('mixes', () => {
 
 describe('failures', () => {
   test.each([
-    ['noRoute', refusal(400, 'Route not found.')],
+    ['noRoute', noRoute],
     ['noRoute', routesAnswer()],
     ['unavailable', refusal(400, 'Invalid locations.')],
     ['badKey', refusal(401)],
@@ -140,20 +219,13 @@ describe('failures', () => {
     ['badReply', { body: {} }],
     ['badReply', routesAnswer({ ...free, geometry: { polyline: '??' } })],
     ['badReply', routesAnswer({ ...free, distance: { value: '12' } })],
+    ['wrongRoute', routesAnswer(radarRoute([{ line: [at(-3, 90), at(63, 90)], kmh: 70 }]))],
+    ['unreachable', cutReply],
+    ...Object.values(HUGE_REPLIES).map(huge => ['replyTooLarge', huge]),
   ])('%s, with no retry (%#)', async (failure, answer) => {
     radar.answer = () => answer;
     expect(await find()).toEqual({ failure });
     expect(radar.asked).toHaveLength(2);
-  });
-
-  test('a reply over the limit is refused', async () => {
-    radar.answer = () => ({ body: ' '.repeat(MAX_REPLY_LENGTH + 1) });
-    expect(await find()).toEqual({ failure: 'replyTooLarge' });
-  });
-
-  test('no connection is offline', async () => {
-    await radar.close();
-    expect(await find()).toEqual({ failure: 'offline' });
   });
 
   describe('that take time', () => {
@@ -241,4 +313,12 @@ test('address search sends text as text, and takes the province from the positio
     { label: 'Deniz Otel', detail: 'Bodrum TR', cityCode: '48' },
     { label: expect.stringContaining('İstanbul'), cityCode: '34' },
   ]);
+});
+
+test.each([
+  [{ failure: 'badReply' }, {}],
+  [{ value: [] }, { addresses: [{ latitude: 410.08, longitude: 28.97 }] }],
+])('address search gives %j for %j', async (outcome, body) => {
+  radar.answer = () => ({ body });
+  expect(await searchAddresses(settings(), { query: 'kale' }, gazetteer)).toEqual(outcome);
 });

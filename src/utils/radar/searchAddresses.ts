@@ -2,9 +2,9 @@ import type { Gazetteer, Place } from '../../types/places';
 import type { RadarSettings } from '../../types/radar';
 import type { Outcome, TripFailure } from '../../types/trip';
 import { placeAt } from '../places/locate';
-import { field, listOf, textOf } from '../text/json';
+import { field, textOf } from '../text/json';
+import { askRadar } from './askRadar';
 import { positionIn } from './positionIn';
-import { request } from './request';
 
 const MAX_ADDRESSES = 10;
 // About a kilometre: enough to rank results, and no more of the driver's position than that needs.
@@ -37,8 +37,7 @@ export async function searchAddresses(
     countryCode: 'TR',
     ...(near && { near: `${near.lat.toFixed(NEAR_DECIMALS)},${near.lng.toFixed(NEAR_DECIMALS)}` }),
   };
-  const reply = await request(settings, '/v1/search/autocomplete', parameters, cancel);
+  const reply = await askRadar(settings, 'autocomplete', { query: parameters, cancel });
   if (reply.failure) return reply;
-  const addresses = listOf(field(reply.value, 'addresses')).slice(0, MAX_ADDRESSES);
-  return { value: addresses.flatMap(address => readAddress(address, gazetteer)) };
+  return { value: reply.value.slice(0, MAX_ADDRESSES).flatMap(address => readAddress(address, gazetteer)) };
 }

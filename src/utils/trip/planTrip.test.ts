@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { avoidsTolls, refusal, routesAnswer, startFakeRadar } from '../../../testing/fakeRadar';
+import { avoidsTolls, pointsAsked, refusal, routesAnswer, startFakeRadar } from '../../../testing/fakeRadar';
 import { KNOWN } from '../../../testing/knownTrips';
 import { radarRoute } from '../../../testing/radarReplies';
 import { offerFor, tripRequest } from '../../../testing/tripRequest';
@@ -7,6 +7,7 @@ import { burdenOf } from '../estimate/hourValue';
 import { offerRoutes } from '../estimate/offerRoutes';
 import { DEFAULT_OPTIONS } from '../estimate/pricing';
 import { metresBetween } from '../geo/distance';
+import { positionOf } from '../places/locate';
 import { unmappedNotices } from '../presenters/notices';
 import { routeNames } from '../presenters/routeNames';
 import { loadTables } from '../tables/loadTables';
@@ -204,12 +205,12 @@ describe('with Radar', () => {
   beforeEach(async () => (radar = await startFakeRadar()));
   afterEach(() => radar.close());
 
-  const pointsOf = query => query.locations.split('|').map(pair => pair.split(',').map(Number).reverse());
   // Slow and far round, so that every mix of the atlas's looks better.
   const roundabout = query =>
-    radarRoute([{ line: [pointsOf(query)[0], [33, 39], pointsOf(query).at(-1)], kmh: 60 }]);
-  const direct = query => radarRoute([{ line: pointsOf(query), kmh: 80 }]);
-  const answer = ({ query }) => routesAnswer(pointsOf(query).length > 2 ? direct(query) : roundabout(query));
+    radarRoute([{ line: [pointsAsked(query)[0], [33, 39], pointsAsked(query).at(-1)], kmh: 60 }]);
+  const direct = query => radarRoute([{ line: pointsAsked(query), kmh: 80 }]);
+  const answer = ({ query }) =>
+    routesAnswer(pointsAsked(query).length > 2 ? direct(query) : roundabout(query));
   const byRadar = (more, previous?) =>
     offerFor(tables, ['Kadıköy', 'İzmir'], asked(more), { radar: { url: radar.url, key: 'key' }, previous });
 
@@ -223,10 +224,9 @@ describe('with Radar', () => {
   });
 
   test('a mix that comes back worse is not offered', async () => {
-    const further = query =>
-      radarRoute([{ line: [pointsOf(query)[0], [36, 39], pointsOf(query).at(-1)], kmh: 60 }]);
+    const further = query => radarRoute([{ line: pointsAsked(query).toSpliced(-1, 0, [36, 39]), kmh: 60 }]);
     radar.answer = ({ query }) =>
-      routesAnswer(pointsOf(query).length > 2 ? further(query) : roundabout(query));
+      routesAnswer(pointsAsked(query).length > 2 ? further(query) : roundabout(query));
     const { routes } = await byRadar();
     expect(radar.asked.length).toBeGreaterThan(2);
     expect(routes).toHaveLength(1);
@@ -244,6 +244,32 @@ describe('with Radar', () => {
 
     await byRadar({ ownPrices: { petrol: { kurus: 9000, date: '2027-01-05' } } }, whole);
     expect(radar.asked).toHaveLength(1);
+  });
+
+  test('no route is tagged when only the quickest request fails, and a failed retry keeps them all', async () => {
+    radar.answer = call => (call.query.alternatives ? refusal(502) : answer(call));
+    const { plan: partial, routes } = await byRadar();
+    expect(routes.flatMap(({ tags }) => tags)).toEqual([]);
+
+    // At another value of an hour, other mixes are asked for.
+    radar.answer = () => refusal(502);
+    const { plan } = await byRadar({ hourValue: 100 }, partial);
+    expect(new Set(plan.legs[0].routes)).toEqual(new Set(partial.legs[0].routes));
+  });
+
+  test("a lorry's slow route is not the fastest when the quickest is barred and a request failed", async () => {
+    const means = { radar: { url: radar.url, key: 'key' } };
+    const [from, to] = tripRequest(tables, ['Bakırköy', 'Kadıköy']).waypoints.map(positionOf);
+    const overFsm = radarRoute([{ line: [from, [29.04, 41.0914], [29.08, 41.0914], to], kmh: 60 }]);
+    const roundTheSea = radarRoute([{ line: [from, [26, 41], [26, 39], [30, 39], to], kmh: 60 }]);
+    radar.answer = ({ query }) =>
+      query.alternatives
+        ? routesAnswer(overFsm)
+        : avoidsTolls(query)
+          ? routesAnswer(roundTheSea)
+          : refusal(502);
+    const { plan, chosen } = await offerFor(tables, ['Bakırköy', 'Kadıköy'], asked({ tollClass: 4 }), means);
+    expect([plan.metBarredCrossing, chosen.tags]).toEqual([true, []]);
   });
 });
 

@@ -50,11 +50,13 @@ async function plan(request: TripRequest, tables: Tables, means: Means): Promise
       legs.map(leg => leg.routes),
       pricing,
     );
+    const lack = (['fastest', 'cheaper'] as const).find(kind => legs.some(leg => leg.mayLack === kind));
     return {
       ...{ legs: [...legs], pricing, geometry, candidates, metBarredCrossing, isSearching },
       source: radar ? 'radar' : 'atlas',
       worthTaking: worthTaking(candidates),
-      mayLack: (['fastest', 'cheaper'] as const).find(lack => legs.some(leg => leg.mayLack === lack)),
+      // Where the quickest route is barred, any that is missing may be the fastest.
+      mayLack: lack && metBarredCrossing ? 'fastest' : lack,
       arePricesStale: isFuelPriceStale(pricing),
     };
   }
@@ -73,6 +75,7 @@ async function plan(request: TripRequest, tables: Tables, means: Means): Promise
     else {
       found = await findRadarRoutes(radar, leg, geometry, {
         cancel,
+        shown: same?.routes,
         answers: earlier.find(other => other.answers)?.answers,
         mixesFor: (routes, count) => mixesToAsk(leg, routes, hourValue, count, geometry),
         onProgress(sofar) {

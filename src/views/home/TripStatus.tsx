@@ -5,9 +5,10 @@ import { Welcome } from '../../components/home/Welcome';
 import { useHasRadar } from '../../hooks/useHasRadar';
 import { changeOptions } from '../../hooks/saved/usePreferences';
 import { planAgain } from '../../hooks/trip/usePlanner';
+import { useShownFailure } from '../../hooks/trip/useShownFailure';
 import { chooseAtlas, restoreAllTolls, setEnds, useTrip } from '../../hooks/trip/useTrip';
 import { fetchTables, useTablesStore } from '../../hooks/useTables';
-import type { TripEnd, TripFailure } from '../../types/trip';
+import type { ShownFailure, TripEnd, TripFailure } from '../../types/trip';
 import { t } from '../../utils/i18n/translate';
 import { searchPlaces } from '../../utils/places/searchPlaces';
 
@@ -17,12 +18,13 @@ interface Props {
 }
 
 /** The home screen with no total: empty, loading or failed. */
-export function TripStatus({ failure, onChange }: Props) {
+export function TripStatus({ failure: planned, onChange }: Props) {
+  const failure = useShownFailure(planned);
   const { tables, hasFailed } = useTablesStore();
   const { from, to, isAtlasChosen } = useTrip();
   const hasRadar = useHasRadar();
 
-  function waysOn(cause: TripFailure): WayOn[] {
+  function waysOn(cause: ShownFailure): WayOn[] {
     const retry = { label: t('action.retry'), onPress: isAtlasChosen ? () => chooseAtlas(false) : planAgain };
     const atlas = { label: t('home.useAtlas'), onPress: () => chooseAtlas(true) };
     const changeTo = { label: t('home.changeTo'), onPress: () => onChange('to') };
@@ -45,6 +47,9 @@ export function TripStatus({ failure, onChange }: Props) {
         return [{ label: t('home.useAllTolls'), onPress: restoreAllTolls }];
       case 'unexpected':
         return [retry, changeTo, changeFrom];
+      case 'wrongRoute':
+        return [atlas, retry, changeTo];
+      case 'unreachable':
       case 'unavailable':
       case 'busy':
       case 'badReply':
