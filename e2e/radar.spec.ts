@@ -1,6 +1,15 @@
 import { en } from '../src/utils/i18n/en';
 import { loadTolls } from '../src/utils/tables/loadTolls';
-import { avoidsTolls, refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
+import { HUGE_REPLIES, cutReply } from '../testing/brokenReplies';
+import {
+  avoidsFerries,
+  avoidsTolls,
+  noRoute,
+  pointsAsked,
+  refusal,
+  routesAnswer,
+  startFakeRadar,
+} from '../testing/fakeRadar';
 import { lineThrough, sectionsFrom } from '../testing/gateRoute';
 import { KNOWN } from '../testing/knownTrips';
 import { motorwayRoute, radarRoute } from '../testing/radarReplies';
@@ -19,12 +28,15 @@ import {
 import { PORTS } from './browser';
 
 const { map } = loadTolls();
-const tolled = motorwayRoute(
-  lineThrough(map, sectionsFrom(map, 'anadolu-camlica-akinci', 'anadolu-camlica', 'akinci')),
-  'O-4',
-);
-const freeRoute = (...line) => radarRoute([{ line, kmh: 70, step: { street_name: 'D140' } }]);
+const motorway = lineThrough(map, sectionsFrom(map, 'anadolu-camlica-akinci', 'anadolu-camlica', 'akinci'));
+const tolled = motorwayRoute([[29.03, 40.99], ...motorway, [32.85, 39.92]], 'O-4');
+const freeRoute = (...line) => radarRoute([{ line, kmh: 50, step: { street_name: 'D140' } }]);
 const free = freeRoute([29.03, 40.99], [30.3, 40.3], [32.85, 39.92]);
+const isMix = query => pointsAsked(query).length > 2;
+const twoRoutes = ({ query }) => (isMix(query) ? noRoute : routesAnswer(avoidsTolls(query) ? free : tolled));
+const castle = {
+  body: { addresses: [{ latitude: 37.03, longitude: 27.42, placeLabel: 'Bodrum <Kalesi>' }] },
+};
 const style = {
   version: 8,
   sources: {},
@@ -36,7 +48,7 @@ const directionsAsked = () => radar.asked.filter(({ path }) => path.endsWith('/d
 const hasLayer = (page, id) => askMap(page, (element, layer) => !!element.map?.getLayer(layer), id);
 
 function serve({
-  directions = ({ query }) => routesAnswer(avoidsTolls(query) ? free : tolled),
+  directions = twoRoutes,
   addresses = () => ({ body: { addresses: [] } }),
   styles = () => ({ body: style }),
 } = {}) {
@@ -44,6 +56,11 @@ function serve({
     (asked.path.startsWith('/maps') ? styles : asked.path.endsWith('/directions') ? directions : addresses)(
       asked,
     );
+}
+
+function hold() {
+  let release;
+  return { held: new Promise(resolve => (release = resolve)), release };
 }
 
 test.use({ expectsRefusals: true });
@@ -87,8 +104,7 @@ test("Radar's routes are priced on its map, and options and another car ask for 
 test('the first route shows at once with no tag, and a late reply never replaces a newer trip', async ({
   page,
 }) => {
-  let release;
-  const held = new Promise(resolve => (release = resolve));
+  const { held, release } = hold();
   serve({
     directions: async ({ query }) =>
       avoidsTolls(query) ? held.then(() => routesAnswer(free)) : routesAnswer(tolled),
@@ -124,7 +140,11 @@ for (const [name, failure, answer] of [
   ['a used-up quota', 'quota', refusal(402)],
   ['a reply that is not JSON', 'badReply', { body: '<html>' }],
   ['a malformed reply', 'badReply', routesAnswer({ distance: 5 })],
-  ['no route', 'noRoute', refusal(400, 'Route not found.')],
+  ['no route', 'noRoute', noRoute],
+  ['a cut connection', 'unreachable', cutReply],
+  ['a line in another city', 'wrongRoute', routesAnswer(freeRoute([27.14, 38.42], [27.43, 38.61]))],
+  ['a distance of 1 m', 'badReply', routesAnswer({ ...free, distance: { value: 1 } })],
+  ...Object.entries(HUGE_REPLIES).map(([reply, huge]) => [reply, 'replyTooLarge', huge]),
 ]) {
   test(`${name} has its message and a way on, and the trip stays`, async ({ page }) => {
     serve({ directions: () => answer });
@@ -139,7 +159,7 @@ for (const [name, failure, answer] of [
 }
 
 test('one failed request keeps the other routes, with a warning', async ({ page }) => {
-  serve({ directions: ({ query }) => (avoidsTolls(query) ? refusal(502) : routesAnswer(tolled)) });
+  serve({ directions: asked => (avoidsTolls(asked.query) ? refusal(502) : twoRoutes(asked)) });
   await planTrip(page, 'Kadıköy', 'Ankara');
   await expect(shown(page, en.panel.caution.doubt)).toBeVisible();
   await press(page, en.panel.move.collapsed);
@@ -148,12 +168,126 @@ test('one failed request keeps the other routes, with a warning', async ({ page 
   await expect(page.getByRole('radio')).toHaveCount(2);
 });
 
-test('addresses come debounced under the towns, which still work when Radar fails', async ({ page }) => {
+test('with the quickest request lost, no route is tagged, and reconnecting fetches it', async ({
+  page,
+  context,
+}) => {
+  serve({ directions: asked => (asked.query.alternatives ? cutReply : twoRoutes(asked)) });
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(shown(page, en.panel.caution.doubt)).toBeVisible();
+  await expect(panelOf(page)).not.toContainText(/Fastest|Cheapest|Recommended/);
+
+  await context.setOffline(true);
+  serve();
+  await context.setOffline(false);
+  await expect(page.getByRole('radio', { name: /Fastest/ })).toBeVisible();
+});
+
+test('the routes stay, and the panel stays open, through a retry that fails', async ({ page }) => {
+  // A reply that is partly unreadable is asked for again.
+  serve({ directions: ({ query }) => (query.alternatives ? routesAnswer(tolled, {}) : refusal(502)) });
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(shown(page, en.panel.caution.doubt)).toBeVisible();
+  const total = await totalOf(page).innerText();
+  await press(page, en.panel.move.collapsed);
+
+  const { held, release } = hold();
+  serve({ directions: () => held.then(() => refusal(502)) });
+  await press(page, en.action.retry);
+  await expect(panelOf(page)).toContainText(en.home.loadingMore);
+  release();
+  await expect(shown(page, en.notice.partial)).toBeInViewport();
+  await expect(totalOf(page)).toHaveText(total);
+});
+
+test("the atlas's routes stay when Radar is tried again and fails", async ({ page }) => {
+  serve({ directions: () => refusal(402) });
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await press(page, en.home.useAtlas);
+  const total = await totalOf(page).innerText();
+  await press(page, en.panel.move.collapsed);
+  await press(page, en.home.tryRadar);
+  await expect(shown(page, en.failure.quota)).toBeVisible();
+  await expect(totalOf(page)).toHaveText(total);
+
+  serve();
+  await press(page, en.home.tryRadar);
+  await expect(panelOf(page)).toContainText(en.notice.radar);
+});
+
+test('a double tap on Swap finishes the search that it broke into', async ({ page }) => {
+  const { held, release } = hold();
   serve({
-    addresses: () => ({
-      body: { addresses: [{ latitude: 37.03, longitude: 27.42, placeLabel: 'Bodrum <Kalesi>' }] },
-    }),
+    directions: asked => (asked.query.alternatives ? twoRoutes(asked) : held.then(() => twoRoutes(asked))),
   });
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(panelOf(page)).toContainText(en.home.loadingMore);
+  await page.getByRole('button', { name: en.home.swap }).dblclick();
+  release();
+  await expect(page.getByRole('radio', { name: /Recommended/ })).toBeVisible();
+  await expect(panelOf(page)).not.toContainText(en.home.loadingMore);
+});
+
+test('reconnecting plans a failed trip again, and nothing else is asked of any server', async ({
+  page,
+  context,
+}) => {
+  const probes = [];
+  page.on('request', request => request.method() === 'HEAD' && probes.push(request.url()));
+  await page.reload();
+  await expect(page.getByRole('button', { name: /Bodrum/ })).toBeEnabled();
+  await context.setOffline(true);
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(page.getByRole('alert')).toContainText(en.failure.offline);
+  await context.setOffline(false);
+  await expect(totalOf(page)).toBeVisible();
+  expect(probes).toEqual([]);
+});
+
+test('an island with ferries avoided offers to allow them', async ({ page }) => {
+  const sailing = query =>
+    radarRoute([{ line: pointsAsked(query), kmh: 30, step: { maneuver: 'ferry-enter' } }]);
+  serve({ directions: ({ query }) => (avoidsFerries(query) ? noRoute : routesAnswer(sailing(query))) });
+  await press(page, 'Options');
+  await press(page, /ferries/, 'switch');
+  await press(page, 'Done');
+  await planTrip(page, 'Eceabat', 'Gökçeada');
+  await press(page, en.home.allowFerries);
+  await expect(totalOf(page)).toBeVisible();
+});
+
+test('a route to a mountain is priced, and says where the road ends', async ({ page }) => {
+  serve({ directions: ({ query }) => routesAnswer(freeRoute(pointsAsked(query)[0], [35.52, 38.54])) });
+  await choosePlace(page, 'From', 'Ankara');
+  await press(page, /^To/);
+  await page.getByRole('textbox').fill('38.532, 35.447');
+  await page.getByRole('textbox').press('Enter');
+  await press(page, en.panel.move.collapsed);
+  await expect(shown(page, /ends 6.4 km from/)).toBeInViewport();
+});
+
+test('a failed address search blames no spelling, and is retried by a tap or by reconnecting', async ({
+  page,
+  context,
+}) => {
+  serve({ addresses: () => refusal(502) });
+  await press(page, /^To/);
+  await page.getByRole('textbox').fill('sualtı müzesi');
+  await expect(page.getByRole('alert')).toContainText(en.search.addressesFailed);
+  await expect(shown(page, en.search.noneHint)).toHaveCount(0);
+  serve({ addresses: () => castle });
+  await press(page, en.action.retry);
+  await expect(shown(page, 'Bodrum <Kalesi>')).toBeVisible();
+
+  await context.setOffline(true);
+  await page.getByRole('textbox').fill('şövalye kulesi');
+  await expect(page.getByRole('alert')).toContainText(en.search.addressesFailed);
+  await context.setOffline(false);
+  await expect(shown(page, 'Bodrum <Kalesi>')).toBeVisible();
+});
+
+test('addresses come debounced under the towns, which still work when Radar fails', async ({ page }) => {
+  serve({ addresses: () => castle });
   await press(page, /^To/);
   await page.getByRole('textbox').pressSequentially('bodrum');
   await expect(page.getByRole('button', { name: /^Bodrum/ })).toHaveText([/BodrumMuğla/, /Bodrum <Kalesi>/]);

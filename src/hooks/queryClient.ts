@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-/** The client retries and reports being offline itself, and a reply is dropped once no screen shows it. */
+/** The HTTP module retries, `useRetryOnReconnect` follows the connection, and a reply is dropped once no screen shows it. */
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {

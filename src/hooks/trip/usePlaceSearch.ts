@@ -5,6 +5,7 @@ import { searchPlaces } from '../../utils/places/searchPlaces';
 import { searchAddresses } from '../../utils/radar/searchAddresses';
 import { radarSettings } from '../../utils/radar/settings';
 import { queryClient } from '../queryClient';
+import { useRetryOnReconnect } from '../useConnection';
 import { useTables } from '../useTables';
 
 const DEBOUNCE_MS = 300;
@@ -18,6 +19,7 @@ export interface PlaceResults {
   towns: Place[];
   addresses: Place[];
   addressStatus: 'idle' | 'searching' | 'failed';
+  retryAddresses(): void;
 }
 
 function useSettled(text: string): string {
@@ -39,7 +41,7 @@ export function usePlaceSearch(text: string, near?: Place): PlaceResults {
 
   const radar = query.length >= MIN_ADDRESS_LETTERS ? radarSettings() : undefined;
   const isSettled = useSettled(radar ? query : '') === query;
-  const { data } = useQuery(
+  const { data, isFetching, refetch } = useQuery(
     {
       queryKey: ['addresses', radar && query],
       queryFn:
@@ -51,14 +53,17 @@ export function usePlaceSearch(text: string, near?: Place): PlaceResults {
     queryClient,
   );
 
-  const isAsked = !!radar;
+  const isSearching = !!radar && (!data || isFetching);
+  const addressStatus = isSearching ? 'searching' : data?.failure ? 'failed' : 'idle';
+  useRetryOnReconnect(addressStatus, refetch);
   return useMemo(() => {
     const addresses = data?.value ?? [];
     return {
       query,
       towns: addresses.length ? towns.slice(0, TOWNS_ABOVE_ADDRESSES) : towns,
       addresses,
-      addressStatus: data?.failure ? 'failed' : isAsked && !data ? 'searching' : 'idle',
+      addressStatus,
+      retryAddresses: () => refetch(),
     };
-  }, [query, towns, data, isAsked]);
+  }, [query, towns, data, addressStatus, refetch]);
 }

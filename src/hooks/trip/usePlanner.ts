@@ -1,12 +1,14 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import type { Plan, Planning } from '../../types/plan';
+import type { TripFailure } from '../../types/trip';
 import { radarSettings } from '../../utils/radar/settings';
 import { dayOf } from '../../utils/time/days';
 import { planTrip } from '../../utils/trip/planTrip';
 import { useGarage } from '../saved/useGarage';
 import { usePreferences } from '../saved/usePreferences';
 import { useVehicleInUse } from '../saved/useVehicleInUse';
+import { useRetryOnReconnect } from '../useConnection';
 import { useTables } from '../useTables';
 import { clearTrip, useTrip } from './useTrip';
 
@@ -28,6 +30,17 @@ export function startAfresh(): void {
   usePlanning.setState({ planning: undefined, previous: undefined });
 }
 
+// A Wi-Fi sign-in page makes a bad reply.
+const CURED_BY_RECONNECTING: TripFailure[] = ['unreachable', 'unavailable', 'busy', 'badReply'];
+
+function statusOf({ planning }: Planner) {
+  if (!planning || planning.value?.isSearching) return 'searching';
+  const hasFailed = planning.value
+    ? planning.value.mayLack
+    : CURED_BY_RECONNECTING.includes(planning.failure);
+  return hasFailed ? 'failed' : 'idle';
+}
+
 /** Plans the open trip again whenever something that it depends on changes. */
 export function usePlanner(): void {
   const tables = useTables();
@@ -41,6 +54,8 @@ export function usePlanner(): void {
   const attempts = usePlanning(planner => planner.attempts);
   const { vehicle } = useVehicleInUse();
   const today = dayOf(new Date());
+  const status = usePlanning(statusOf);
+  useRetryOnReconnect(from && to ? status : 'idle', planAgain);
 
   useEffect(() => {
     const controller = new AbortController();

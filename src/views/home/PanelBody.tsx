@@ -12,8 +12,10 @@ import { chooseAtlas, pickRoute, useTrip } from '../../hooks/trip/useTrip';
 import { useShare } from '../../hooks/useShare';
 import { t } from '../../utils/i18n/translate';
 import { isPartial, planNotices, routeWarnings, unmappedNotices } from '../../utils/presenters/notices';
+import { roadEndNotices } from '../../utils/presenters/roadEnds';
 import { shareText } from '../../utils/presenters/shareText';
 import type { ScreenProps } from '../screenProps';
+import { RadarRetry } from './RadarRetry';
 import { TimeOrMoney } from './TimeOrMoney';
 import { TripBreakdown } from './TripBreakdown';
 
@@ -28,7 +30,11 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
   const { plan, routes, chosen } = offer;
   const isAtlasChosen = useTrip(trip => trip.isAtlasChosen);
   const { share, status } = useShare(shareText(plan, offer, useVehicleInUse().name));
-  const warnings = [...(showsCards ? [] : routeWarnings(chosen)), ...unmappedNotices(plan, [chosen])];
+  const warnings = [
+    ...(showsCards ? [] : routeWarnings(chosen)),
+    ...roadEndNotices(plan, chosen),
+    ...unmappedNotices(plan, [chosen]),
+  ];
 
   return (
     <Stack $gap="lg" $padX="lg" $padY="lg">
@@ -76,14 +82,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
           label={t('price.setOwn')}
           onPress={() => navigation.navigate('TripOptions')}
         />
-        {isAtlasChosen && (
-          <Button
-            look="secondary"
-            icon="refresh"
-            label={t('home.tryRadar')}
-            onPress={() => chooseAtlas(false)}
-          />
-        )}
+        {isAtlasChosen && <RadarRetry plan={plan} />}
       </Stack>
       <Notices notices={planNotices(plan, [chosen])} />
     </Stack>

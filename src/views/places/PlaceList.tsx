@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
+import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Stack } from '../../components/base/layout';
 import { ListHeading } from '../../components/base/ListHeading';
@@ -44,12 +45,18 @@ function PlaceRow({ place, onChoose }: { place: Place & Partial<Town>; onChoose(
   );
 }
 
-function ListEnd({ results: { query, towns, addresses, addressStatus } }: { results: PlaceResults }) {
-  const isEmpty = !!query && !towns.length && !addresses.length && addressStatus !== 'searching';
+function ListEnd({ results }: { results: PlaceResults }) {
+  const { query, towns, addresses, addressStatus, retryAddresses } = results;
+  const isEmpty = !!query && !towns.length && !addresses.length && addressStatus === 'idle';
   return (
     <Stack $padX="lg" $padY="md">
       {addressStatus === 'searching' && <Progress label={t('search.searching')} />}
-      {addressStatus === 'failed' && <Warning text={t('search.addressesFailed')} />}
+      {addressStatus === 'failed' && (
+        <Warning
+          text={t('search.addressesFailed')}
+          action={<Button look="plain" label={t('action.retry')} onPress={retryAddresses} />}
+        />
+      )}
       {isEmpty && (
         <EmptyState
           icon="map-search-outline"
