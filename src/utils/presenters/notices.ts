@@ -4,6 +4,7 @@ import { formatDistance, formatMoney } from '../i18n/format';
 import { t } from '../i18n/translate';
 import { sumBy, uniqueBy } from '../lists/lists';
 import { priceCharges } from '../pricing/priceCharges';
+import { roadEndNotices } from './roadEnds';
 
 const texts = (items: (string | false | undefined)[]) => items.filter(item => typeof item === 'string');
 
@@ -56,6 +57,7 @@ export function planNotices(plan: Plan, routes: RouteCost[]): string[] {
 export const plainNotices = (plan: Plan, routes: RouteCost[]): string[] =>
   texts([
     isPartial(plan) && t('notice.partial'),
+    ...new Set(routes.flatMap(route => roadEndNotices(plan, route))),
     ...unmappedNotices(plan, routes),
     plan.arePricesStale && `${t('price.stale')}.`,
     ...planNotices(plan, routes),
@@ -69,6 +71,7 @@ export function cautionsOf(route: OfferedRoute, plan: Plan): string[] {
     !route.isComplete && t('panel.caution.incomplete'),
     (route.doubt === 'mayBeUndercut' || isPartial(plan)) && t('panel.caution.doubt'),
     plan.legs.some(({ skipped }) => skipped.length) && t('panel.caution.skipped'),
+    roadEndNotices(plan, route).length > 0 && t('panel.caution.roadEnd'),
     unmappedOf(route).length > 0 && t('panel.caution.unmapped'),
     km && t('panel.caution.approximate', { km }),
     plan.arePricesStale && t('price.stale'),
