@@ -21,7 +21,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,cli}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,cli,testing}/**/*.test.ts'],
       setupFiles: ['<rootDir>/testing/setUp.js'],
     },
     {

@@ -1,0 +1,54 @@
+import { readFileSync, readdirSync } from 'node:fs';
+import babelConfig from '../babel.config';
+import { en } from '../src/utils/i18n/en';
+import { tr } from '../src/utils/i18n/tr';
+
+// Nothing here compiles the native projects, so these hold them to the code that they wrap.
+const read = (path: string) => readFileSync(path, 'utf8');
+const xcodeProject = read('ios/TripCost.xcodeproj/project.pbxproj');
+
+function filesInPhase(phase: 'Sources' | 'Resources') {
+  const section = xcodeProject.split(`PBX${phase}BuildPhase section`)[1];
+  return [...section.matchAll(/\/\* (\S+) in \w+ \*\//g)].map(([, name]) => name);
+}
+
+test('Xcode compiles every Swift file, the scene delegate that Info.plist names among them', () => {
+  const swiftFiles = readdirSync('ios/TripCost').filter(name => name.endsWith('.swift'));
+  expect(filesInPhase('Sources').sort()).toEqual(swiftFiles.sort());
+
+  const [, name] = /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/.exec(
+    read('ios/TripCost/Info.plist'),
+  );
+  expect(read(`ios/TripCost/${name}.swift`)).toMatch(new RegExp(`class ${name}:.*UIWindowSceneDelegate`));
+});
+
+test('every object that the Xcode project refers to is defined once', () => {
+  const defined = [...xcodeProject.matchAll(/^\t\t([\dA-F]{24}) .*= {/gm)].map(([, id]) => id);
+  expect(defined.sort()).toEqual([...new Set(xcodeProject.match(/\b[\dA-F]{24}\b/g))].sort());
+});
+
+test.each([
+  ['en', 'values', en],
+  ['tr', 'values-tr', tr],
+])('both phones have the app’s name in %s', (language, androidFolder, { appName }) => {
+  const strings = `TripCost/${language}.lproj/InfoPlist.strings`;
+  expect(read(`ios/${strings}`)).toContain(`"CFBundleDisplayName" = "${appName}";`);
+  expect(xcodeProject).toContain(`path = ${strings};`);
+  expect(filesInPhase('Resources')).toContain('InfoPlist.strings');
+  expect(read(`android/app/src/main/res/${androidFolder}/strings.xml`)).toContain(`>${appName}<`);
+});
+
+test('the privacy manifest ships, and declares the positions and search text that go to Radar', () => {
+  expect(filesInPhase('Resources')).toContain('PrivacyInfo.xcprivacy');
+  for (const kind of ['PreciseLocation', 'CoarseLocation', 'SearchHistory']) {
+    expect(read('ios/TripCost/PrivacyInfo.xcprivacy')).toContain(`NSPrivacyCollectedDataType${kind}`);
+  }
+});
+
+test('Gradle bundles again when a table, a library or any setting that Babel writes in changes', () => {
+  const [, inputs] = /BundleHermesCTask\)\.configureEach([^]*?)\n}/.exec(read('android/app/build.gradle'));
+  const [[, { include: settings }]] = babelConfig({ env: () => false }).plugins;
+  for (const input of ['../../data', '../../app.json', '../../package-lock.json', ...settings]) {
+    expect(inputs).toContain(`"${input}"`);
+  }
+});
