@@ -1,5 +1,6 @@
 const UNTRANSPILED = [
   '(jest-)?react-native.*',
+  '@maplibre/maplibre-react-native',
   '@react-native.*',
   '@react-navigation',
   '@shopify/flash-list',

@@ -4,13 +4,20 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-jest.mock('@maplibre/maplibre-react-native', () => ({
-  Map: 'Map',
-  Camera: 'Camera',
-  GeoJSONSource: 'GeoJSONSource',
-  Layer: 'Layer',
-  Checkpoint: 'Checkpoint',
-  LocationManager: { requestPermissions: jest.fn(), addListener: jest.fn(), removeListener: jest.fn() },
-}));
+// MapLibre's own JavaScript runs, over stand-ins for its native side.
+jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
+  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
+  const standInFor = name =>
+    ({ ...require('./fakeNativeMap').mapModules, ...require('./fakeNativeLocation').locationModules })[name];
+  return {
+    ...registry,
+    getEnforcing: name => (name.startsWith('MLRN') ? (standInFor(name) ?? {}) : registry.getEnforcing(name)),
+  };
+});
+
+jest.mock(
+  '../node_modules/@maplibre/maplibre-react-native/lib/commonjs/components/map/MapViewNativeComponent',
+  () => require('./fakeNativeMap').NativeMapView,
+);
 
 jest.mock('../src/utils/i18n/deviceLocale', () => ({ deviceLocale: () => 'en-GB' }));

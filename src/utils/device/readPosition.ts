@@ -2,27 +2,34 @@ import { type GeolocationPosition, LocationManager } from '@maplibre/maplibre-re
 import { PermissionsAndroid, Platform } from 'react-native';
 import { LOCATION_LIMITS, type PositionOutcome } from './locationLimits';
 
-async function isAllowed(): Promise<boolean> {
-  if (await LocationManager.requestPermissions()) return true;
+async function isAllowedOnAndroid(): Promise<boolean> {
   // MapLibre calls an approximate-only permission a refusal, and approximate is enough here.
-  return (
-    Platform.OS === 'android' &&
-    PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION)
-  );
+  const isApproximateAllowed = () =>
+    PermissionsAndroid.check(PermissionsAndroid.PERMISSIONS.ACCESS_COARSE_LOCATION);
+  if (!(await isApproximateAllowed())) await LocationManager.requestPermissions();
+  return isApproximateAllowed();
 }
 
-// MapLibre stamps a fix in seconds on iOS and in milliseconds on Android.
-const millisecondsOf = (timestamp: number) => (Platform.OS === 'ios' ? timestamp * 1000 : timestamp);
+/**
+ * iOS reports "not determined" once at first use, and MapLibre takes that for a refusal while the
+ * prompt still shows. A second request waits for the answer, or repeats a real refusal with no prompt.
+ */
+const isAllowedOnIos = async (): Promise<boolean> =>
+  (await LocationManager.requestPermissions()) || LocationManager.requestPermissions();
 
-export async function readPosition(): Promise<PositionOutcome> {
-  if (!(await isAllowed())) return { failure: 'denied' };
-  // getCurrentPosition gives only the last known fix, which may be from another city.
-  return new Promise(resolve => {
+// MapLibre stamps a fix in seconds on iOS and in milliseconds on Android.
+const isFresh = ({ timestamp }: GeolocationPosition) =>
+  Date.now() - (Platform.OS === 'ios' ? timestamp * 1000 : timestamp) <= LOCATION_LIMITS.maximumAge;
+
+/** MapLibre's getCurrentPosition gives only the last known fix, which may be from another city. */
+const nextFreshFix = (): Promise<PositionOutcome> =>
+  new Promise(resolve => {
     const timer = setTimeout(() => finish({ failure: 'unavailable' }), LOCATION_LIMITS.timeout);
-    function listener({ coords, timestamp }: GeolocationPosition) {
-      if (Date.now() - millisecondsOf(timestamp) <= LOCATION_LIMITS.maximumAge) {
-        finish({ value: [coords.longitude, coords.latitude] });
-      }
+    // addListener replays its last fix at once, and a stop that soon leaves iOS's receiver running.
+    let isReplay = true;
+    // On iOS a turn of the compass before the first fix is sent as an empty one.
+    function listener(fix?: GeolocationPosition | null) {
+      if (fix && !isReplay && isFresh(fix)) finish({ value: [fix.coords.longitude, fix.coords.latitude] });
     }
     function finish(outcome: PositionOutcome) {
       clearTimeout(timer);
@@ -30,5 +37,10 @@ export async function readPosition(): Promise<PositionOutcome> {
       resolve(outcome);
     }
     LocationManager.addListener(listener);
+    isReplay = false;
   });
+
+export async function readPosition(): Promise<PositionOutcome> {
+  const isAllowed = Platform.OS === 'ios' ? isAllowedOnIos : isAllowedOnAndroid;
+  return (await isAllowed()) ? nextFreshFix() : { failure: 'denied' };
 }

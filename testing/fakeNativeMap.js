@@ -1,0 +1,53 @@
+import { Component, createElement } from 'react';
+import { Platform } from 'react-native';
+
+const views = new Map();
+let lastTag = 1_000_000;
+
+/** The native side of MapLibre's map, written from MLRNMapView.kt, MLRNSource.kt and MLRNMapView.m. */
+export class NativeMapView extends Component {
+  _nativeTag = ++lastTag;
+  isStyleLoaded = false;
+  hasLostLayers = false;
+  /** Each stop that the camera was sent to. */
+  stops = [];
+  /** Set by the test, which knows what is drawn. */
+  bounds = undefined;
+  featuresIn = () => [];
+
+  componentDidMount() {
+    views.set(this._nativeTag, this);
+  }
+
+  componentDidUpdate({ mapStyle }) {
+    if (mapStyle === this.props.mapStyle) return;
+    // MLRNSource.removeFromMap empties the queue in which layers wait for the first style.
+    if (Platform.OS === 'android' && !this.isStyleLoaded) this.hasLostLayers = true;
+  }
+
+  componentWillUnmount() {
+    views.delete(this._nativeTag);
+  }
+
+  render() {
+    return createElement('MLRNMapView', this.props);
+  }
+}
+
+export const nativeMapView = () => [...views.values()].at(-1);
+
+const onView =
+  answer =>
+  async (tag, ...rest) => {
+    if (!views.has(tag)) throw new Error(`No map with the tag ${tag}`);
+    return answer(views.get(tag), ...rest);
+  };
+
+export const mapModules = {
+  MLRNLogModule: { onLog: () => ({ remove() {} }) },
+  MLRNCameraModule: { setStop: async (_tag, stop) => nativeMapView().stops.push(stop) },
+  MLRNMapViewModule: {
+    getBounds: onView(view => view.bounds),
+    queryRenderedFeaturesWithBounds: onView((view, box, layerIds) => view.featuresIn(box, layerIds)),
+  },
+};
