@@ -14,12 +14,13 @@ export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
 
 /** Starts the phone app as after a restart: only what is in storage is left. */
-export async function renderApp() {
+export async function renderApp({ onFirstScreen } = {}) {
   if (screen.isDetached === undefined) screen.unmount();
   for (const store of [useGarage, usePreferences, useStorageNotice, useTrip, usePlanning, useTablesStore]) {
     store.setState(store.getInitialState(), true);
   }
   render(<App />);
+  onFirstScreen?.();
   await act(async () => {
     while (!useTablesStore.getState().tables || !useGarage.getState().isLoaded) {
       await new Promise(resolve => setTimeout(resolve, 10));

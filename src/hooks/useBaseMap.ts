@@ -1,40 +1,31 @@
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { Outline } from '../types/map';
 import type { Town } from '../types/places';
 import { OUTLINE_PRECISION, decodeLine } from '../utils/geo/polyline';
-import { mapStyleUrl, radarSettings } from '../utils/radar/settings';
+import { logoUrl, radarSettings } from '../utils/radar/settings';
+import { type LiveStyle, useLiveStyle } from './useLiveStyle';
 import { useTables } from './useTables';
 
-export interface BaseMap {
-  styleUrl?: string;
+export interface BaseMap extends LiveStyle {
+  /** Radar's terms ask for its logo on its map. */
+  logoUrl?: string;
   outline?: Outline;
   towns?: Town[];
-  onStyleFail(): void;
 }
 
-/** Radar's map where there is a key. The built-in one stands in otherwise, and from a failure until Radar next answers. */
+/** Radar's map where it can be had, and otherwise the built-in one. */
 export function useBaseMap(isDark: boolean, hasRadarRoutes: boolean): BaseMap {
   const tables = useTables();
-  const [hasFailed, setHasFailed] = useState(false);
-  const radar = hasFailed ? undefined : radarSettings();
-  const styleUrl = radar && mapStyleUrl(radar, isDark);
-
-  useEffect(() => {
-    if (hasRadarRoutes) setHasFailed(false);
-  }, [hasRadarRoutes]);
+  const live = useLiveStyle(isDark, hasRadarRoutes);
+  const radar = live.styleUrl ? radarSettings() : undefined;
 
   const outline = useMemo((): Outline | undefined => {
-    if (styleUrl || !tables) return undefined;
+    if (live.styleUrl || !tables) return undefined;
     return {
       land: tables.geometry.land.map(rings => rings.map(ring => decodeLine(ring, OUTLINE_PRECISION))),
       turkey: tables.geometry.gazetteer.outline.map(ring => [ring]),
     };
-  }, [styleUrl, tables]);
+  }, [live.styleUrl, tables]);
 
-  return {
-    styleUrl,
-    outline,
-    towns: tables?.geometry.gazetteer.towns,
-    onStyleFail: useCallback(() => setHasFailed(true), []),
-  };
+  return { ...live, logoUrl: radar && logoUrl(radar), outline, towns: tables?.geometry.gazetteer.towns };
 }

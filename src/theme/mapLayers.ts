@@ -6,15 +6,15 @@ import { mapLine } from './scales';
 export const ROUTES_SOURCE = 'routes';
 
 /** A map that needs no network: land, sea and Turkey's outline. */
-export function builtInMapStyle(colors: Colors, outline?: Outline): StyleSpecification {
-  const sourceOf = (coordinates: Outline['land'] = []) =>
+export function builtInMapStyle(colors: Colors, outline: Outline): StyleSpecification {
+  const sourceOf = (coordinates: Outline['land']) =>
     ({
       type: 'geojson',
       data: { type: 'Feature', properties: {}, geometry: { type: 'MultiPolygon', coordinates } },
     }) as const;
   return {
     version: 8,
-    sources: { land: sourceOf(outline?.land), turkey: sourceOf(outline?.turkey) },
+    sources: { land: sourceOf(outline.land), turkey: sourceOf(outline.turkey) },
     layers: [
       { id: 'sea', type: 'background', paint: { 'background-color': colors.mapSea } },
       { id: 'abroad', type: 'fill', source: 'land', paint: { 'fill-color': colors.mapAbroad } },

@@ -14,6 +14,7 @@ export const size = {
   pin: 14,
   bar: 8,
   grabber: { width: 36, height: 5 },
+  logo: { width: 80, height: 38 },
   hairline: 1,
   border: 2,
   icon: { sm: 14, md: 20, lg: 24, xl: 44 },

@@ -2,12 +2,11 @@ import { type GeoJSONSource, Map as MapLibre, Marker, type StyleSpecification } 
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { ROUTES_SOURCE } from '../../theme/mapLayers';
-import { motion, size, space } from '../../theme/scales';
+import { motion } from '../../theme/scales';
 import { t } from '../../utils/i18n/translate';
 import { MIN_ZOOM, type MapCanvasProps, type MapMarker, TURKEY } from './canvasProps';
+import { routesNearTap } from './routesNearTap';
 
-// Nearest first, since routes run close together.
-const TAP_REACHES = [space.xs, space.md, size.target / 2];
 const FILL = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
 
 function PlacedMarker({ map, marker }: { map: MapLibre; marker: MapMarker }) {
@@ -33,23 +32,19 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
   // A new style starts empty, so each load counts as a reason to draw again.
   const [styleLoads, setStyleLoads] = useState(0);
   const isStyleReady = useRef(false);
+  const isDrawn = useRef(false);
 
   const reportViewport = useEffectEvent((created: MapLibre) => {
     const [[west, south], [east, north]] = created.getBounds().toArray();
     const { clientWidth: width, clientHeight: height } = created.getCanvas();
     on.onViewport({ bounds: [west, south, east, north], width, height });
   });
-  const reportPress = useEffectEvent((created: MapLibre, x: number, y: number) => {
-    const idsWithin = (reach: number) =>
-      created
-        .queryRenderedFeatures([
-          [x - reach, y - reach],
-          [x + reach, y + reach],
-        ])
-        .filter(({ source }) => source === ROUTES_SOURCE)
-        .map(({ properties }) => String(properties.id));
-    on.onRoutesPress(TAP_REACHES.map(idsWithin).find(ids => ids.length) ?? []);
-  });
+  const reportPress = useEffectEvent((created: MapLibre, x: number, y: number) =>
+    routesNearTap([x, y], box =>
+      created.queryRenderedFeatures(box).filter(({ source }) => source === ROUTES_SOURCE),
+    ).then(on.onRoutesPress),
+  );
+  const reportDrawn = useEffectEvent(on.onDrawn);
   const reportFailure = useEffectEvent(on.onStyleFail);
 
   useEffect(() => {
@@ -77,6 +72,11 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
       isStyleReady.current = true;
       setStyleLoads(count => count + 1);
     });
+    created.on('render', () => {
+      if (isDrawn.current || !isStyleReady.current || !created.loaded()) return;
+      isDrawn.current = true;
+      reportDrawn();
+    });
     created.on('moveend', () => reportViewport(created));
     created.on('click', ({ point }) => reportPress(created, point.x, point.y));
     created.on('error', () => reportFailure());
@@ -97,7 +97,8 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
 
   useEffect(() => {
     isStyleReady.current = false;
-    map?.setStyle(mapStyle as string | StyleSpecification, { diff: false });
+    isDrawn.current = false;
+    map?.setStyle((mapStyle ?? null) as string | StyleSpecification | null, { diff: false });
   }, [map, mapStyle]);
 
   useEffect(() => {

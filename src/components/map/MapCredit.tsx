@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 import { radius, space } from '../../theme/scales';
 import { Text } from '../base/Text';
+import { RadarLogo } from './RadarLogo';
 
 const OnTopEdge = styled.View`
   position: absolute;
@@ -12,11 +13,25 @@ const OnTopEdge = styled.View`
   background-color: ${({ theme }) => theme.colors.surface};
 `;
 
+const LogoCorner = styled.View`
+  position: absolute;
+  bottom: 100%;
+  left: ${space.md}px;
+  pointer-events: none;
+`;
+
 /** Rides on a sheet's top edge, where the map's own control would be covered. */
-export const MapCredit = ({ usesRadar }: { usesRadar: boolean }) => (
-  <OnTopEdge>
-    <Text variant="credit" color="quiet">
-      {usesRadar ? '© Radar © OpenStreetMap' : '© OpenStreetMap · GeoNames · Natural Earth'}
-    </Text>
-  </OnTopEdge>
+export const MapCredit = ({ usesRadar, logoUrl }: { usesRadar: boolean; logoUrl?: string }) => (
+  <>
+    {logoUrl && (
+      <LogoCorner aria-hidden>
+        <RadarLogo url={logoUrl} />
+      </LogoCorner>
+    )}
+    <OnTopEdge>
+      <Text variant="credit" color="quiet">
+        {usesRadar ? '© Radar © OpenStreetMap' : '© OpenStreetMap · GeoNames · Natural Earth'}
+      </Text>
+    </OnTopEdge>
+  </>
 );

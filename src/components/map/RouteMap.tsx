@@ -24,16 +24,20 @@ interface Props {
   charges?: ChargeLine[];
   frame: Frame;
   onChoose(id: string): void;
+  onDrawn(): void;
   onStyleFail(): void;
 }
 
 export const RouteMap = memo((props: Props) => {
-  const { styleUrl, outline, towns, from, to, routes, chosenId, charges, frame, onChoose, onStyleFail } =
-    props;
+  const { styleUrl, outline, towns, from, to, routes, chosenId, charges, frame } = props;
+  const { onChoose, onDrawn, onStyleFail } = props;
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Viewport>();
 
-  const mapStyle = useMemo(() => styleUrl ?? builtInMapStyle(colors, outline), [styleUrl, colors, outline]);
+  const mapStyle = useMemo(
+    () => styleUrl ?? (outline && builtInMapStyle(colors, outline)),
+    [styleUrl, colors, outline],
+  );
   const layers = useMemo(() => routeLayers(colors, chosenId), [colors, chosenId]);
   const lines = useMemo(
     (): MapCanvasProps['routes'] => ({
@@ -55,7 +59,7 @@ export const RouteMap = memo((props: Props) => {
 
   return (
     <MapCanvas
-      {...{ mapStyle, layers, markers, frame, onStyleFail }}
+      {...{ mapStyle, layers, markers, frame, onDrawn, onStyleFail }}
       routes={lines}
       maxZoom={styleUrl ? MAX_ZOOM.live : MAX_ZOOM.builtIn}
       onViewport={setViewport}

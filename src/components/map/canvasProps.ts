@@ -15,7 +15,8 @@ export interface MapMarker {
 
 /** What the phone's map and the browser's both take. */
 export interface MapCanvasProps {
-  mapStyle: string | StyleSpecification;
+  /** Missing until there is a map to draw. */
+  mapStyle?: string | StyleSpecification;
   routes: FeatureCollection<LineString, { id: string }>;
   layers: LineLayerSpecification[];
   markers: MapMarker[];
@@ -24,6 +25,8 @@ export interface MapCanvasProps {
   /** The routes under a tap. */
   onRoutesPress(ids: string[]): void;
   onViewport(viewport: Viewport): void;
+  /** The style and every tile in view have come. */
+  onDrawn(): void;
   onStyleFail(): void;
 }
 

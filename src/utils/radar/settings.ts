@@ -13,3 +13,5 @@ export function radarSettings(): RadarSettings | undefined {
 
 export const mapStyleUrl = ({ key, url }: RadarSettings, isDark: boolean): string =>
   `${url}/maps/styles/radar-${isDark ? 'dark' : 'light'}-v1?publishableKey=${encodeURIComponent(key)}`;
+
+export const logoUrl = ({ url }: RadarSettings): string => `${url}/maps/static/images/logo.svg`;

@@ -2,10 +2,14 @@ import { useDeferredValue, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { MapCredit } from '../../components/map/MapCredit';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
-import { useOffer } from '../../hooks/trip/useOffer';
+import { type PlannedOffer, useOffer } from '../../hooks/trip/useOffer';
 import { usePlanner, usePlanning } from '../../hooks/trip/usePlanner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBaseMap } from '../../hooks/useBaseMap';
 import type { PanelSnap } from '../../types/map';
+import { t } from '../../utils/i18n/translate';
+import { lengthText, totalText } from '../../utils/presenters/route';
+import { routeName } from '../../utils/presenters/routeNames';
 import type { ScreenProps } from '../screenProps';
 import { PanelBody } from './PanelBody';
 import { PanelHeader } from './PanelHeader';
@@ -19,6 +23,9 @@ const Ground = styled.View`
   background-color: ${({ theme }) => theme.colors.mapSea};
 `;
 
+const headlineOf = ({ chosen, routes }: PlannedOffer) =>
+  [totalText(chosen), lengthText(chosen), routeName(chosen, routes)].join(', ');
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   usePlanner();
   const failure = usePlanning(({ planning }) => planning?.failure);
@@ -29,6 +36,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const [coveredAbove, setCoveredAbove] = useState(0);
   const [coveredBelow, setCoveredBelow] = useState(0);
   if (!offer && snap !== 'collapsed') setSnap('collapsed');
+  useAnnouncement(offer ? headlineOf(offer) : failure && t(`failure.${failure}`));
 
   const onCompare = () => setSnap('full');
   const body = offer && <PanelBody {...{ offer, navigation, onCompare }} showsCards={snap === 'full'} />;
@@ -47,7 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         canMove={!!offer}
         onSnap={setSnap}
         onCover={setCoveredBelow}
-        credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} />}
+        credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} logoUrl={baseMap.logoUrl} />}
         header={
           offer ? (
             <PanelHeader {...{ offer, snap, onCompare }} />

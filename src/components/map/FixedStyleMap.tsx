@@ -1,0 +1,98 @@
+import {
+  Camera,
+  type CameraRef,
+  GeoJSONSource,
+  Layer,
+  Map,
+  type MapRef,
+  Marker,
+  type PixelPoint,
+  type PressEvent,
+} from '@maplibre/maplibre-react-native';
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ROUTES_SOURCE } from '../../theme/mapLayers';
+import { motion } from '../../theme/scales';
+import type { Bounds } from '../../types/geo';
+import { t } from '../../utils/i18n/translate';
+import { MIN_ZOOM, type MapCanvasProps } from './canvasProps';
+import { routesNearTap } from './routesNearTap';
+
+interface Props extends Omit<MapCanvasProps, 'mapStyle' | 'routes'> {
+  /** A URL or JSON, which must never change. */
+  styleText: string;
+  routesText: string;
+}
+
+// MapLibre rejects a question to a map that has just been replaced.
+const ignoreGoneMap = () => {};
+
+export function FixedStyleMap({ styleText, routesText, layers, markers, frame, maxZoom, ...on }: Props) {
+  const map = useRef<MapRef>(null);
+  const camera = useRef<CameraRef>(null);
+  const lastTouch = useRef<PixelPoint>(undefined);
+  const [isLoaded, setIsLoaded] = useState(false);
+  const [firstFrame] = useState(frame);
+  const { width, height } = useWindowDimensions();
+
+  useEffect(() => {
+    if (isLoaded) {
+      camera.current?.fitBounds(frame.bounds, {
+        padding: frame.padding,
+        duration: motion.cameraMs,
+        easing: 'ease',
+      });
+    }
+  }, [frame, isLoaded]);
+
+  /** Android leaves out bounds that it cannot work out. */
+  const reportViewport = (bounds?: Bounds) => bounds && on.onViewport({ bounds, width, height });
+
+  function reportDrawn() {
+    on.onDrawn();
+    // A camera that starts on its frame has not moved, and so may have sent no region.
+    map.current?.getBounds().then(reportViewport, ignoreGoneMap);
+  }
+
+  /** A marker takes a tap whatever its pointerEvents. Its press bubbles here, on iOS with the marker's point and not the finger's. */
+  function reportPress(press: PressEvent) {
+    const point = ('id' in press && lastTouch.current) || press.point;
+    const routeLayers = { layers: layers.map(({ id }) => id) };
+    routesNearTap(point, box => map.current?.queryRenderedFeatures(box, routeLayers) ?? []).then(
+      on.onRoutesPress,
+      ignoreGoneMap,
+    );
+  }
+
+  return (
+    <Map
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      aria-label={t('home.map')}
+      mapStyle={styleText}
+      attribution={false}
+      logo={false}
+      compass={false}
+      touchRotate={false}
+      touchPitch={false}
+      onDidFinishLoadingStyle={() => setIsLoaded(true)}
+      onDidFinishLoadingMap={reportDrawn}
+      onDidFailLoadingMap={on.onStyleFail}
+      onRegionDidChange={({ nativeEvent }) => reportViewport(nativeEvent.bounds)}
+      onTouchStart={({ nativeEvent }) => (lastTouch.current = [nativeEvent.pageX, nativeEvent.pageY])}
+      onPress={({ nativeEvent }) => reportPress(nativeEvent)}
+    >
+      <Camera ref={camera} initialViewState={firstFrame} minZoom={MIN_ZOOM} maxZoom={maxZoom} />
+      <GeoJSONSource id={ROUTES_SOURCE} data={routesText}>
+        {layers.map(layer => (
+          <Layer key={layer.id} {...layer} />
+        ))}
+      </GeoJSONSource>
+      {markers.map(({ key, position, anchor, level, element }) => (
+        <Marker key={key} id={key} lngLat={position} anchor={anchor} style={{ zIndex: level }}>
+          {element}
+        </Marker>
+      ))}
+    </Map>
+  );
+}

@@ -1,0 +1,73 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Map, Marker } from '@maplibre/maplibre-react-native';
+import { Dimensions, Platform } from 'react-native';
+import { nativeMapView } from './fakeNativeMap';
+
+const nativeViews = type => screen.UNSAFE_queryAllByType(type);
+
+const send = (event, nativeEvent = null) => act(async () => nativeMapView().props[event]?.({ nativeEvent }));
+
+/** Where a position is on the screen. Flat, which is near enough within Turkey. */
+function pixelOf([lng, lat]) {
+  const [west, south, east, north] = nativeMapView().bounds;
+  const { width, height } = Dimensions.get('window');
+  return [((lng - west) / (east - west)) * width, ((north - lat) / (north - south)) * height];
+}
+
+function routesIn([[left, top], [right, bottom]], layerIds) {
+  if (!nativeViews('MLRNLayer').some(({ props }) => layerIds.includes(props.id))) return [];
+  return phoneMap
+    .drawnRoutes()
+    .filter(({ geometry }) =>
+      geometry.coordinates.map(pixelOf).some(([x, y]) => x >= left && x <= right && y >= top && y <= bottom),
+    );
+}
+
+/** Plays the phone's part for the map on screen. */
+export const phoneMap = {
+  /** MapLibre makes its native view only once it has a size. */
+  layOut() {
+    screen.UNSAFE_queryAllByType(Map.type).forEach(map => fireEvent(map.children[0], 'layout'));
+  },
+
+  style: () => nativeMapView()?.props.mapStyle,
+
+  async loadStyle() {
+    this.layOut();
+    Object.assign(nativeMapView(), { isStyleLoaded: true, featuresIn: routesIn });
+    await send('onDidFinishLoadingStyle');
+  },
+
+  /** The style and its tiles, with the camera still. */
+  async draw(bounds = [25, 33, 45, 45]) {
+    await this.loadStyle();
+    nativeMapView().bounds = bounds;
+    await send('onDidFinishLoadingMap');
+  },
+
+  fail: () => send('onDidFailLoadingMap'),
+
+  async moveTo(bounds) {
+    nativeMapView().bounds = bounds;
+    await send('onRegionDidChange', { bounds });
+  },
+
+  cameraStops: () => nativeMapView().stops,
+
+  routesText: () => nativeViews('MLRNGeoJSONSource')[0].props.data,
+
+  drawnRoutes() {
+    const { isStyleLoaded, hasLostLayers } = nativeMapView();
+    return isStyleLoaded && !hasLostLayers ? JSON.parse(this.routesText()).features : [];
+  },
+
+  markers: () => nativeViews(Marker).map(({ props }) => props),
+
+  /** A marker under the finger takes the tap. Its press bubbles to the map, and on iOS holds the marker's own point. */
+  async tap(position, marker) {
+    const [pageX, pageY] = pixelOf(position);
+    const lngLat = marker && Platform.OS === 'ios' ? marker.lngLat : position;
+    await send('onTouchStart', { pageX, pageY });
+    await send('onPress', { ...(marker && { id: marker.id }), lngLat, point: pixelOf(lngLat) });
+  },
+};
