@@ -13,8 +13,8 @@ export default defineConfig({
   workers: 1,
   use: { launchOptions, viewport: { width: 390, height: 844 }, locale: 'en-GB', actionTimeout: 15_000 },
   projects: [
-    { name: 'atlas', testIgnore: 'radar.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/atlas/` } },
-    { name: 'radar', testMatch: 'radar.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/radar/` } },
+    { name: 'atlas', testIgnore: 'radar*.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/atlas/` } },
+    { name: 'radar', testMatch: 'radar*.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/radar/` } },
   ],
   webServer: {
     command: [

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { SvgUri } from 'react-native-svg';
 import { size } from '../../theme/scales';
@@ -6,8 +7,8 @@ import { size } from '../../theme/scales';
 const leaveOut = () => {};
 
 /** A logo that cannot be fetched or drawn is left out, and the credit beside it still names Radar. */
-export const RadarLogo = ({ url }: { url: string }) => (
+export const RadarLogo = memo(({ url }: { url: string }) => (
   <ErrorBoundary fallback={null}>
     <SvgUri uri={url} {...size.logo} onError={leaveOut} />
   </ErrorBoundary>
-);
+));

@@ -101,7 +101,10 @@ describe.each(['ios', 'android'])('on %s', system => {
     const headOfGulf = coordinates.reduce((a, b) => (a[0] > b[0] ? a : b));
     await phoneMap.tap([28.7, 41.7]);
     expect(screen.queryByText('Toll-free')).toBeNull();
-    await phoneMap.tap(headOfGulf, cover === 'bare' ? undefined : phoneMap.markers()[0]);
+    await phoneMap.tap(
+      headOfGulf,
+      cover === 'bare' ? undefined : phoneMap.markers().find(({ id }) => id === 'end-1-label'),
+    );
     expect(screen.getByText('Toll-free')).toBeOnTheScreen();
   });
 
@@ -150,9 +153,8 @@ describe.each(['ios', 'android'])('on %s', system => {
 test.each([
   ['is refused', async () => new Response('', { status: 404 })],
   ['is cut off', () => Promise.reject(new TypeError('Network request failed'))],
-  ['is no picture', async () => new Response('<svg><path')],
+  ['is no picture', async () => new Response('<html><body>Sign in to this network</body></html>')],
 ])('a logo that %s leaves the map and its credit', async (_, logo) => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
   serveRadar({ logo });
   await renderApp();
   await phoneMap.draw();
