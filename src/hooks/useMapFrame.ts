@@ -6,6 +6,8 @@ import type { Frame } from '../types/map';
 import { boundsOf } from '../utils/geo/line';
 
 const MIN_VISIBLE_HEIGHT = size.row;
+const LABEL_ROOM = space.xxl;
+const CREDIT_ROOM = space.lg;
 
 /** Frames the points in the part of the map that the controls above and the sheet below leave free. */
 export function useMapFrame(
@@ -16,7 +18,7 @@ export function useMapFrame(
 ): Frame {
   const { width, height } = useWindowDimensions();
   return useMemo(() => {
-    const [above, below] = [top + size.target, bottom + size.target];
+    const [above, below] = [top + LABEL_ROOM, bottom + LABEL_ROOM + CREDIT_ROOM];
     const squeeze = Math.min(1, (height - MIN_VISIBLE_HEIGHT) / (above + below));
     const side = Math.min(points ? size.row : space.md, width / 4);
     const padding = { top: above * squeeze, bottom: below * squeeze, left: side, right: side };

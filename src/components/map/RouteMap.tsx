@@ -52,10 +52,11 @@ export const RouteMap = memo((props: Props) => {
   );
   const markers = useMemo(() => {
     const ends = [from, to].filter(place => place !== undefined);
+    const line = routes.find(({ id }) => id === chosenId)?.line ?? [];
     return viewport
-      ? markersFor({ ends, charges: charges ?? [], towns: (!styleUrl && towns) || [] }, viewport)
+      ? markersFor({ ends, line, charges: charges ?? [], towns: (!styleUrl && towns) || [] }, viewport)
       : [];
-  }, [from, to, charges, styleUrl, towns, viewport]);
+  }, [from, to, routes, chosenId, charges, styleUrl, towns, viewport]);
 
   return (
     <MapCanvas

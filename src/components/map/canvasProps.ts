@@ -1,4 +1,4 @@
-import type { LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
+import type { Anchor, LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
 import type { FeatureCollection, LineString } from 'geojson';
 import type { ReactElement } from 'react';
 import type { Bounds, LngLat } from '../../types/geo';
@@ -7,7 +7,7 @@ import type { Frame, Viewport } from '../../types/map';
 export interface MapMarker {
   key: string;
   position: LngLat;
-  anchor: 'center' | 'left' | 'right' | 'bottom' | 'top';
+  anchor: Anchor;
   /** Higher levels are drawn on top. */
   level: number;
   element: ReactElement;

@@ -1,5 +1,6 @@
+import type { Anchor } from '@maplibre/maplibre-react-native';
 import type { ComponentProps } from 'react';
-import { space, typeScale } from '../../theme/scales';
+import { size, space, typeScale } from '../../theme/scales';
 import type { ChargeLine } from '../../types/estimate';
 import type { LngLat } from '../../types/geo';
 import type { Viewport } from '../../types/map';
@@ -15,45 +16,67 @@ const TOWN_CANDIDATES = 36;
 const MAX_END_LETTERS = 20;
 const LETTER_WIDTH = 0.6 * typeScale.map.fontSize;
 const LABEL_HEIGHT = typeScale.map.lineHeight + space.md;
+// Nearer than this, the pins of two charges would hide the line between them. Coming closer brings the rest out.
+const PIN_SPACING = 2.5 * size.pin;
+const AROUND: Anchor[] = [
+  'left',
+  'right',
+  'top',
+  'bottom',
+  'top-left',
+  'bottom-right',
+  'bottom-left',
+  'top-right',
+];
 
 interface Subjects {
   ends: Place[];
   charges: ChargeLine[];
   towns: Town[];
+  /** The chosen route, which labels keep clear of. */
+  line: LngLat[];
 }
 
-/** The trip's ends, then its charges from the dearest, then towns from the biggest, each labelled where there is room. */
-export function markersFor({ ends, charges, towns }: Subjects, viewport: Viewport): MapMarker[] {
-  const { shows, claim, reserve } = labelSpace(viewport);
+type Label = ComponentProps<typeof PinLabel>;
+
+const extentOf = ({ text, icon }: Label): [number, number] => [
+  text.length * LETTER_WIDTH + (icon ? space.xxl + space.sm : space.xl),
+  LABEL_HEIGHT,
+];
+
+/** The trip's ends, then its charges from the dearest, then towns from the biggest, each where there is room. */
+export function markersFor({ ends, charges, towns, line }: Subjects, viewport: Viewport): MapMarker[] {
+  const { shows, claim, reserve, pixelsBetween } = labelSpace(viewport, line);
   const [pins, labels, townLabels]: Omit<MapMarker, 'level'>[][] = [[], [], []];
 
-  function addPin(
-    key: string,
-    position: LngLat,
-    label: ComponentProps<typeof PinLabel>,
-    anchors: MapMarker['anchor'][],
-  ) {
+  function addPin(key: string, position: LngLat, label: Label, anchor?: Anchor) {
     pins.push({ key, position, anchor: 'center', element: <Pin $color={label.color} /> });
-    const width = label.text.length * LETTER_WIDTH + (label.icon ? space.xxl + space.sm : space.xl);
-    const anchor = claim(position, [width, LABEL_HEIGHT], anchors);
     if (anchor) labels.push({ key: `${key}-label`, position, anchor, element: <PinLabel {...label} /> });
   }
 
-  ends.forEach(({ label, lng, lat }, index) => {
-    const text = label.length > MAX_END_LETTERS ? `${label.slice(0, MAX_END_LETTERS - 1)}…` : label;
-    // On the side away from the other end, where the route is not.
-    const away = lat >= (ends[1 - index]?.lat ?? lat) ? 'bottom' : 'top';
-    addPin(`end-${index}`, [lng, lat], { text, color: 'text' }, [away, 'left', 'right']);
+  const hasRoomForPin = (position: LngLat) =>
+    pins.every(
+      (pin, index) => pixelsBetween(pin.position, position) >= (index < ends.length ? size.pin : PIN_SPACING),
+    );
+
+  ends.forEach(({ label: name, lng, lat }, index) => {
+    const text = name.length > MAX_END_LETTERS ? `${name.slice(0, MAX_END_LETTERS - 1)}…` : name;
+    const [position, label]: [LngLat, Label] = [[lng, lat], { text, color: 'text' }];
+    // First on the side away from the other end, where the route is not.
+    const anchors: Anchor[] = [lat >= (ends[1 - index]?.lat ?? lat) ? 'bottom' : 'top', ...AROUND];
+    const anchor =
+      claim(position, extentOf(label), anchors) ??
+      claim(position, extentOf(label), anchors, { mayHideLine: true });
+    addPin(`end-${index}`, position, label, anchor);
   });
 
   const dearestFirst = [...charges].sort(
     (a, b) => (b.amount ?? Number.MAX_VALUE) - (a.amount ?? Number.MAX_VALUE),
   );
   dearestFirst.forEach(({ id, kind, amount, position }, index) => {
-    const text = amount === null ? '?' : formatMoney(amount);
-    if (position) {
-      addPin(`${id}-${index}`, position, { text, ...COST_LOOKS[kind] }, ['left', 'right', 'top', 'bottom']);
-    }
+    if (!position || !hasRoomForPin(position)) return;
+    const label = { text: amount === null ? '?' : formatMoney(amount), ...COST_LOOKS[kind] };
+    addPin(`${id}-${index}`, position, label, claim(position, extentOf(label), AROUND));
   });
 
   pins.forEach(({ position }) => reserve(position, [space.xl, space.xl]));

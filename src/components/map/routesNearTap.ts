@@ -1,7 +1,6 @@
 import type { Feature } from 'geojson';
 import { size, space } from '../../theme/scales';
-
-type Pixel = [x: number, y: number];
+import type { Pixel } from './screenBoxes';
 
 type Found = Pick<Feature, 'properties'>[];
 
