@@ -18,8 +18,10 @@ export const size = {
   hairline: 1,
   border: 2,
   icon: { sm: 14, md: 20, lg: 24, xl: 44 },
-  /** Below this window height the collapsed panel has no room for the routes side by side. */
+  /** Below this window height the collapsed panel has no room for the cost bar or the routes' tags. */
   tallWindow: 640,
+  /** Below this window width, at the normal text size, three totals do not fit side by side. */
+  stripWindow: 300,
   /** Below this window width the Options chip has no room for its name. */
   narrowWindow: 380,
 } as const;

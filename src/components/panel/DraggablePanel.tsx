@@ -11,6 +11,7 @@ import { t } from '../../utils/i18n/translate';
 import { Column, Hairline, floating } from '../base/layout';
 import { Touchable } from '../base/Touchable';
 import { dragEatsClick } from './dragEatsClick';
+import { type PanelDrag, PanelScroll } from './PanelScroll';
 
 const SNAPS: PanelSnap[] = ['collapsed', 'half', 'full'];
 const FIXED_SHARE_OF_WINDOW = 0.55;
@@ -59,16 +60,22 @@ interface Props {
   onSnap(snap: PanelSnap): void;
   /** How much of the map the panel covers where it rests, short of covering it all. */
   onCover(height: number): void;
+  /** The body goes back to its top when this changes. */
+  readingKey: string;
   credit: ReactNode;
   header: ReactNode;
   children: ReactNode;
 }
 
 /** A drag moves one shared value on the UI thread. React hears only of the snap point where it ends. */
-export function DraggablePanel({ snap, canMove, onSnap, onCover, credit, header, children }: Props) {
+export function DraggablePanel(props: Props) {
+  const { snap, canMove, onSnap, onCover, readingKey, credit, header, children } = props;
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const [headerHeight, setHeaderHeight] = useState<number>();
+  const [measured, setMeasured] = useState<number>();
+  // The header can change while the panel is open, and then sends no new layout when it collapses.
+  const [headerHeight, setHeaderHeight] = useState(measured);
+  if (snap === 'collapsed' && headerHeight !== measured) setHeaderHeight(measured);
 
   const full = windowHeight - insets.top - space.sm;
   const collapsed = (headerHeight ?? size.row * 4) + insets.bottom;
@@ -84,9 +91,7 @@ export function DraggablePanel({ snap, canMove, onSnap, onCover, credit, header,
     if (headerHeight) onCover(covered);
   }, [covered, headerHeight, onCover]);
 
-  const pan = usePanGesture({
-    enabled: canMove,
-    activeOffsetY: [-space.sm, space.sm],
+  const drag: PanelDrag = {
     onActivate: () => {
       'worklet';
       heightAtGrab.set(height.get());
@@ -102,6 +107,14 @@ export function DraggablePanel({ snap, canMove, onSnap, onCover, credit, header,
       height.set(withTiming(heights[nearest], GLIDE));
       scheduleOnRN(onSnap, SNAPS[nearest]);
     },
+  };
+  // Named one by one, since the Worklets plugin refuses a spread here.
+  const pan = usePanGesture({
+    onActivate: drag.onActivate,
+    onUpdate: drag.onUpdate,
+    onDeactivate: drag.onDeactivate,
+    enabled: canMove,
+    activeOffsetY: [-space.sm, space.sm],
   });
 
   const lifted = useAnimatedStyle(() => ({ transform: [{ translateY: -height.get() }] }));
@@ -115,9 +128,7 @@ export function DraggablePanel({ snap, canMove, onSnap, onCover, credit, header,
         <GestureDetector gesture={pan}>
           <View
             collapsable={false}
-            onLayout={({ nativeEvent: { layout } }) =>
-              snap === 'collapsed' && layout.height && setHeaderHeight(layout.height)
-            }
+            onLayout={({ nativeEvent: { layout } }) => layout.height && setMeasured(layout.height)}
           >
             {canMove ? (
               <>
@@ -141,13 +152,14 @@ export function DraggablePanel({ snap, canMove, onSnap, onCover, credit, header,
         </GestureDetector>
         <Animated.View style={[styles.fill, shownWhenOpen]}>
           {canMove && <Hairline />}
-          <ScrollView
-            key={snap === 'full' ? 'routes' : 'breakdown'}
-            style={{ marginBottom: full - Math.max(resting, half) }}
-            contentContainerStyle={{ paddingBottom: insets.bottom }}
+          <PanelScroll
+            key={`${snap === 'full' ? 'routes' : 'breakdown'} ${readingKey}`}
+            drag={drag}
+            hiddenBelow={full - Math.max(resting, half)}
+            paddingBottom={insets.bottom}
           >
             {children}
-          </ScrollView>
+          </PanelScroll>
         </Animated.View>
       </Sheet>
     </Animated.View>

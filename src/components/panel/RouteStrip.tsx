@@ -9,15 +9,18 @@ import { Choice } from '../base/Choice';
 import { Text } from '../base/Text';
 import { shownTags } from './RouteTags';
 
+// As long as "47,498 ₺".
+const NARROW_PRICE_LETTERS = 8;
+
 const Strip = styled.View`
   flex-direction: row;
   gap: ${space.sm}px;
 `;
 
-const Tile = styled(Choice)`
+const Tile = styled(Choice)<{ $isNarrow: boolean }>`
   flex: 1;
   justify-content: flex-start;
-  padding: ${space.xs}px ${space.sm}px;
+  padding: ${space.xs}px ${({ $isNarrow }) => ($isNarrow ? space.xs + space.hair : space.sm)}px;
 `;
 
 export interface RouteChoiceProps {
@@ -26,9 +29,17 @@ export interface RouteChoiceProps {
   onChoose(route: OfferedRoute): void;
 }
 
+interface Props extends RouteChoiceProps {
+  /** Only each route's total and time. */
+  isBrief: boolean;
+  isNarrow: boolean;
+}
+
 /** The routes side by side, small enough for the collapsed panel. */
-export function RouteStrip({ routes, chosen, onChoose }: RouteChoiceProps) {
+export function RouteStrip({ routes, chosen, onChoose, isBrief, isNarrow }: Props) {
   const names = routeNames(routes);
+  const prices = routes.map(({ isComplete, total }) => `${isComplete ? '' : '≥ '}${formatMoney(total)}`);
+  const isTight = isNarrow && prices.some(price => price.length > NARROW_PRICE_LETTERS);
   return (
     <Strip role="radiogroup" aria-label={t('panel.routes')}>
       {routes.map((route, index) => {
@@ -39,21 +50,21 @@ export function RouteStrip({ routes, chosen, onChoose }: RouteChoiceProps) {
             role="radio"
             aria-checked={route === chosen}
             aria-label={[...tags.map(({ label }) => label), names[index], totalText(route), time].join(', ')}
+            $isNarrow={isNarrow}
             $isChosen={route === chosen}
             onPress={() => onChoose(route)}
           >
-            <Text variant="label" numberOfLines={1}>
-              {`${route.isComplete ? '' : '≥ '}${formatMoney(route.total)}`}
-            </Text>
-            <Text variant="caption" color="quiet" numberOfLines={1}>
+            <Text variant={isTight ? 'captionStrong' : 'label'}>{prices[index]}</Text>
+            <Text variant={isNarrow ? 'axis' : 'caption'} color="quiet">
               {time}
             </Text>
-            {tags.map(({ label, tone }) => (
-              <Text key={label} variant="tag" color={tone} numberOfLines={1}>
-                {label}
-              </Text>
-            ))}
-            {!tags.length && (
+            {!isBrief &&
+              tags.map(({ label, tone }) => (
+                <Text key={label} variant="tag" color={tone} numberOfLines={1}>
+                  {label}
+                </Text>
+              ))}
+            {!isBrief && !tags.length && (
               <Text variant="tag" color="quiet" numberOfLines={2}>
                 {names[index]}
               </Text>

@@ -29,12 +29,12 @@ interface Props {
   name: string;
   fuelType: FuelType;
   cautions: string[];
-  /** Leaves out what the panel's body repeats, where there is little room. */
-  isBrief: boolean;
+  /** The panel's body repeats it, so it gives way where there is little room. */
+  costBar: 'withLegend' | 'bare' | 'none';
   children?: ReactNode;
 }
 
-export function Summary({ route, name, fuelType, cautions, isBrief, children }: Props) {
+export function Summary({ route, name, fuelType, cautions, costBar, children }: Props) {
   return (
     <Padded $gap="sm">
       <Headline $wrap aria-live="polite">
@@ -49,7 +49,9 @@ export function Summary({ route, name, fuelType, cautions, isBrief, children }: 
           </Text>
         </Beside>
       </Headline>
-      <CostBar route={route} fuelType={fuelType} hasLegend={!isBrief} />
+      {costBar !== 'none' && (
+        <CostBar route={route} fuelType={fuelType} hasLegend={costBar === 'withLegend'} />
+      )}
       {children}
       <Headline $wrap $spread $gap="xs">
         <Text variant="note" color="quiet">

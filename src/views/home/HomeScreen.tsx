@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { MapCredit } from '../../components/map/MapCredit';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
+import { useFreshRoute } from '../../hooks/trip/useFreshRoute';
 import { type PlannedOffer, useOffer } from '../../hooks/trip/useOffer';
 import { usePlanner, usePlanning } from '../../hooks/trip/usePlanner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -30,6 +31,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   usePlanner();
   const failure = usePlanning(({ planning }) => planning?.failure);
   const offer = useOffer();
+  const { readingKey, pickAfresh } = useFreshRoute(offer);
   const hasRadarRoutes = offer?.plan.source === 'radar';
   const baseMap = useBaseMap(useTheme().isDark, hasRadarRoutes);
   const [snap, setSnap] = useState<PanelSnap>('collapsed');
@@ -42,12 +44,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const body = offer && <PanelBody {...{ offer, navigation, onCompare }} showsCards={snap === 'full'} />;
   // A collapsed panel hides its body, so there the total is drawn first and the body follows.
   const laterBody = useDeferredValue(body);
+  const laterKey = useDeferredValue(readingKey);
 
   return (
     <Ground role="main">
       <TripMap
         {...{ baseMap, offer, coveredAbove, coveredBelow }}
         isOutsideTurkey={failure === 'outsideTurkey'}
+        onChoose={pickAfresh}
       />
       <TripControls snap={snap} navigation={navigation} onCover={setCoveredAbove} />
       <DraggablePanel
@@ -55,10 +59,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         canMove={!!offer}
         onSnap={setSnap}
         onCover={setCoveredBelow}
+        readingKey={laterKey}
         credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} logoUrl={baseMap.logoUrl} />}
         header={
           offer ? (
-            <PanelHeader {...{ offer, snap, onCompare }} />
+            <PanelHeader {...{ offer, snap, onCompare }} onChoose={pickAfresh} />
           ) : (
             <TripStatus failure={failure} onChange={end => navigation.navigate('PlaceSearch', { end })} />
           )

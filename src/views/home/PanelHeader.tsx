@@ -5,9 +5,9 @@ import { Progress } from '../../components/base/Progress';
 import { RouteStrip } from '../../components/panel/RouteStrip';
 import { Summary } from '../../components/panel/Summary';
 import type { PlannedOffer } from '../../hooks/trip/useOffer';
-import { pickRoute } from '../../hooks/trip/useTrip';
 import { size } from '../../theme/scales';
 import { LARGE_TEXT_SCALE } from '../../theme/theme';
+import type { RouteCost } from '../../types/estimate';
 import type { PanelSnap } from '../../types/map';
 import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
@@ -17,15 +17,21 @@ import { routeName } from '../../utils/presenters/routeNames';
 interface Props {
   offer: PlannedOffer;
   snap: PanelSnap;
+  onChoose(route: RouteCost): void;
   onCompare(): void;
 }
 
 /** The total, and as much of the choice of routes as the screen has room for. */
-export function PanelHeader({ offer: { plan, routes, chosen }, snap, onCompare }: Props) {
-  const { height } = useWindowDimensions();
-  const isCramped = useTheme().textScale > LARGE_TEXT_SCALE || height < size.tallWindow;
+export function PanelHeader({ offer: { plan, routes, chosen }, snap, onChoose, onCompare }: Props) {
+  const { width, height } = useWindowDimensions();
+  const { textScale } = useTheme();
+  const fitsStrip = textScale <= LARGE_TEXT_SCALE && width / textScale >= size.stripWindow;
+  const isCramped = !fitsStrip || height < size.tallWindow;
   const { isSearching } = plan;
-  const showsStrip = !isCramped && snap !== 'full' && !isSearching && routes.length > 1;
+  // An open panel has its own way to the routes, so there a cramped header leaves them out.
+  const offersRoutes =
+    !isSearching && routes.length > 1 && (isCramped ? snap === 'collapsed' : snap !== 'full');
+  const costBar = isCramped || snap === 'full' ? 'bare' : 'withLegend';
   const cheaper = routes.find(({ tags, total }) => tags.includes('cheapest') && total < chosen.total);
 
   return (
@@ -34,18 +40,26 @@ export function PanelHeader({ offer: { plan, routes, chosen }, snap, onCompare }
       name={routeName(chosen, routes)}
       fuelType={plan.pricing.vehicle.fuelType}
       cautions={cautionsOf(chosen, plan)}
-      isBrief={isCramped || snap === 'full'}
+      costBar={isCramped && offersRoutes ? 'none' : costBar}
     >
       {isSearching && <Progress label={t('home.loadingMore')} />}
-      {showsStrip && <RouteStrip routes={routes} chosen={chosen} onChoose={pickRoute} />}
-      {isCramped && snap === 'collapsed' && cheaper && (
-        <Button
-          look="secondary"
-          textStyle="chip"
-          label={t('panel.cheaperOne', { amount: formatMoney(cheaper.total) })}
-          onPress={onCompare}
-        />
-      )}
+      {offersRoutes &&
+        (fitsStrip ? (
+          <RouteStrip
+            {...{ routes, chosen, onChoose }}
+            isBrief={isCramped}
+            isNarrow={width / textScale < size.narrowWindow}
+          />
+        ) : (
+          <Button
+            look="secondary"
+            textStyle="chip"
+            label={
+              cheaper ? t('panel.cheaperOne', { amount: formatMoney(cheaper.total) }) : t('panel.compare')
+            }
+            onPress={onCompare}
+          />
+        ))}
     </Summary>
   );
 }

@@ -3,9 +3,10 @@ import { TURKEY } from '../../components/map/canvasProps';
 import { RouteMap } from '../../components/map/RouteMap';
 import type { PlannedOffer } from '../../hooks/trip/useOffer';
 import { useRouteLines } from '../../hooks/trip/useRouteLines';
-import { pickRoute, useTrip } from '../../hooks/trip/useTrip';
+import { useTrip } from '../../hooks/trip/useTrip';
 import type { BaseMap } from '../../hooks/useBaseMap';
 import { useMapFrame } from '../../hooks/useMapFrame';
+import type { RouteCost } from '../../types/estimate';
 import { positionOf } from '../../utils/places/locate';
 
 interface Props {
@@ -15,9 +16,10 @@ interface Props {
   isOutsideTurkey: boolean;
   coveredAbove: number;
   coveredBelow: number;
+  onChoose(route?: RouteCost): void;
 }
 
-export function TripMap({ baseMap, offer, isOutsideTurkey, coveredAbove, coveredBelow }: Props) {
+export function TripMap({ baseMap, offer, isOutsideTurkey, coveredAbove, coveredBelow, onChoose }: Props) {
   const { from, to } = useTrip();
   const routes = useRouteLines(offer?.routes);
   const chosen = offer?.chosen;
@@ -39,9 +41,9 @@ export function TripMap({ baseMap, offer, isOutsideTurkey, coveredAbove, covered
       frame,
       chosenId: chosen?.id,
       charges: chosen?.lines,
-      onChoose: (id: string) => pickRoute(offer?.routes.find(route => route.id === id)),
+      onChoose: (id: string) => onChoose(offer?.routes.find(route => route.id === id)),
     }),
-    [from, to, isOutsideTurkey, routes, frame, chosen, offer],
+    [from, to, isOutsideTurkey, routes, frame, chosen, offer, onChoose],
   );
   // The total is drawn first, and the map follows.
   return <RouteMap {...baseMap} {...useDeferredValue(drawn)} />;

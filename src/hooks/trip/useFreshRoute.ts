@@ -1,0 +1,23 @@
+import { useCallback, useState } from 'react';
+import type { RouteCost } from '../../types/estimate';
+import type { PlannedOffer } from './useOffer';
+import { pickRoute, useTrip } from './useTrip';
+
+/**
+ * `readingKey` changes with the trip and with each route picked through `pickAfresh`, so that the
+ * panel's body can start again at its top. A change made inside the body leaves it alone.
+ */
+export function useFreshRoute(offer: PlannedOffer | undefined) {
+  const ends = useTrip(({ from, to }) => [from?.lng, from?.lat, to?.lng, to?.lat].join());
+  const [picks, setPicks] = useState(0);
+  const chosenId = offer?.chosen.id;
+
+  const pickAfresh = useCallback(
+    (route?: RouteCost) => {
+      pickRoute(route);
+      if (route?.id !== chosenId) setPicks(count => count + 1);
+    },
+    [chosenId],
+  );
+  return { readingKey: [ends, offer?.plan.source, picks].join(), pickAfresh };
+}
