@@ -1,5 +1,6 @@
 const UNTRANSPILED = [
   '(jest-)?react-native.*',
+  '@maplibre/maplibre-react-native',
   '@react-native.*',
   '@react-navigation',
   '@shopify/flash-list',
@@ -21,7 +22,7 @@ module.exports = {
     {
       ...shared,
       displayName: 'rules',
-      testMatch: ['<rootDir>/{src,cli}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,cli,testing}/**/*.test.ts'],
       setupFiles: ['<rootDir>/testing/setUp.js'],
     },
     {

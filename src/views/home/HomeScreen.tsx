@@ -2,10 +2,15 @@ import { useDeferredValue, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { MapCredit } from '../../components/map/MapCredit';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
-import { useOffer } from '../../hooks/trip/useOffer';
+import { useFreshRoute } from '../../hooks/trip/useFreshRoute';
+import { type PlannedOffer, useOffer } from '../../hooks/trip/useOffer';
 import { usePlanner, usePlanning } from '../../hooks/trip/usePlanner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBaseMap } from '../../hooks/useBaseMap';
 import type { PanelSnap } from '../../types/map';
+import { t } from '../../utils/i18n/translate';
+import { lengthText, totalText } from '../../utils/presenters/route';
+import { routeName } from '../../utils/presenters/routeNames';
 import type { ScreenProps } from '../screenProps';
 import { PanelBody } from './PanelBody';
 import { PanelHeader } from './PanelHeader';
@@ -19,27 +24,34 @@ const Ground = styled.View`
   background-color: ${({ theme }) => theme.colors.mapSea};
 `;
 
+const headlineOf = ({ chosen, routes }: PlannedOffer) =>
+  [totalText(chosen), lengthText(chosen), routeName(chosen, routes)].join(', ');
+
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   usePlanner();
   const failure = usePlanning(({ planning }) => planning?.failure);
   const offer = useOffer();
+  const { readingKey, pickAfresh } = useFreshRoute(offer);
   const hasRadarRoutes = offer?.plan.source === 'radar';
   const baseMap = useBaseMap(useTheme().isDark, hasRadarRoutes);
   const [snap, setSnap] = useState<PanelSnap>('collapsed');
   const [coveredAbove, setCoveredAbove] = useState(0);
   const [coveredBelow, setCoveredBelow] = useState(0);
   if (!offer && snap !== 'collapsed') setSnap('collapsed');
+  useAnnouncement(offer ? headlineOf(offer) : failure && t(`failure.${failure}`));
 
   const onCompare = () => setSnap('full');
   const body = offer && <PanelBody {...{ offer, navigation, onCompare }} showsCards={snap === 'full'} />;
   // A collapsed panel hides its body, so there the total is drawn first and the body follows.
   const laterBody = useDeferredValue(body);
+  const laterKey = useDeferredValue(readingKey);
 
   return (
     <Ground role="main">
       <TripMap
         {...{ baseMap, offer, coveredAbove, coveredBelow }}
         isOutsideTurkey={failure === 'outsideTurkey'}
+        onChoose={pickAfresh}
       />
       <TripControls snap={snap} navigation={navigation} onCover={setCoveredAbove} />
       <DraggablePanel
@@ -47,10 +59,11 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         canMove={!!offer}
         onSnap={setSnap}
         onCover={setCoveredBelow}
-        credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} />}
+        readingKey={laterKey}
+        credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} logoUrl={baseMap.logoUrl} />}
         header={
           offer ? (
-            <PanelHeader {...{ offer, snap, onCompare }} />
+            <PanelHeader {...{ offer, snap, onCompare }} onChoose={pickAfresh} />
           ) : (
             <TripStatus failure={failure} onChange={end => navigation.navigate('PlaceSearch', { end })} />
           )
