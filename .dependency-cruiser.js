@@ -12,7 +12,7 @@ module.exports = {
     only('theme', ['^src/types/']),
     only('utils', ['^src/types/', '^data/']),
     only('hooks', ['^src/(utils|theme|types)/']),
-    only('components', ['^src/(theme|types)/', '^src/utils/(money|text|i18n|presenters)/']),
+    only('components', ['^src/(theme|types)/', '^src/utils/(money|time|text|i18n|presenters)/']),
     only('views', [
       '^src/(components|hooks|theme|types)/',
       '^src/utils/(?!http/|radar/|storage/|device/)',

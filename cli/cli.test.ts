@@ -5,7 +5,7 @@ import { cutReply } from '../testing/brokenReplies';
 import { refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
 import { KNOWN } from '../testing/knownTrips';
 import { radarRoute } from '../testing/radarReplies';
-import { Refusal } from './readArguments';
+import { Refusal } from './flags';
 import { run } from './run';
 
 const NOW = new Date(2027, 0, 5);

@@ -5,7 +5,7 @@ import { isAddressLike, searchPlaces } from '../src/utils/places/searchPlaces';
 import { placeText } from '../src/utils/presenters/place';
 import { searchAddresses } from '../src/utils/radar/searchAddresses';
 import { MAX_PASTE_LENGTH, MAX_QUERY_LENGTH } from '../src/utils/text/fold';
-import { Refusal } from './readArguments';
+import { Refusal } from './flags';
 
 /** The app's first match, or else Radar's. Anything but the very name that was asked for is told. */
 export async function findPlace(

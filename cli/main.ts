@@ -1,5 +1,5 @@
 import { radarSettings } from '../src/utils/radar/settings';
-import { Refusal } from './readArguments';
+import { Refusal } from './flags';
 import { run } from './run';
 
 run(process.argv.slice(2), radarSettings(), new Date(), console.error).then(console.log, (error: unknown) => {

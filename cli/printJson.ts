@@ -1,14 +1,20 @@
-import type { ChargeLine, Offer, OfferedRoute } from '../src/types/estimate';
+import type { ChargeLine, Kurus, LegCost, Offer, OfferedRoute } from '../src/types/estimate';
+import type { Instant } from '../src/types/journey';
 import type { Place } from '../src/types/places';
 import type { Plan } from '../src/types/plan';
 import type { RouteFacts } from '../src/types/routes';
-import { factsOf } from '../src/utils/estimate/costRoute';
+import { sumOfLines } from '../src/utils/estimate/costRoute';
+import { hgsBalance, perMonth, perPerson } from '../src/utils/estimate/shares';
+import { chargingStops } from '../src/utils/fuel/charging';
+import { fuelParts } from '../src/utils/fuel/fuelCost';
 import { encodeLine } from '../src/utils/geo/polyline';
+import { hasWayBack } from '../src/utils/journey/stages';
 import { sumBy } from '../src/utils/lists/lists';
 import { toLira } from '../src/utils/money/kurus';
 import { chargeRow } from '../src/utils/presenters/bill';
 import { plainNotices, routeWarnings } from '../src/utils/presenters/notices';
 import { routeNames } from '../src/utils/presenters/routeNames';
+import { clockOf } from '../src/utils/time/days';
 import { waypointsOf } from '../src/utils/trip/navigatorLinks';
 
 const POLYLINE_PRECISION = 5;
@@ -17,29 +23,40 @@ const rounded = (value: number, decimals: number) => Number(value.toFixed(decima
 
 const placeJson = ({ label, lat, lng, cityCode }: Place) => ({ label, lat, lng, cityCode });
 
+const timeJson = (time?: Instant) => (time ? `${clockOf(time)}+03:00` : null);
+
 function itemJson(line: ChargeLine) {
   const { title, details } = chargeRow(line);
   return { name: title, amount: line.amount === null ? null : toLira(line.amount), notes: details };
 }
 
-function routeJson(route: OfferedRoute, name: string, plan: Plan) {
-  const { lines, km, seaKm } = route;
-  const legs = factsOf(route);
-  const shareOf = (share: (leg: RouteFacts) => number) =>
-    rounded(sumBy(legs, leg => share(leg) * (leg.km - leg.seaKm)) / (km - seaKm || 1), 4);
+/** The figures that a leg and a whole route both have. */
+function driveJson(legs: LegCost[], fuel: Kurus) {
+  const lines = legs.flatMap(leg => leg.lines);
+  const sumOf = (measure: (facts: RouteFacts) => number) => sumBy(legs, ({ facts }) => measure(facts));
+  const shareOf = (share: 'congestedShare' | 'highwayShare') =>
+    sumOf(facts => facts[share] * (facts.km - facts.seaKm)) / (sumOf(({ km, seaKm }) => km - seaKm) || 1);
   return {
-    id: route.id,
-    name,
-    distanceKm: rounded(km, 3),
-    seaKm: rounded(seaKm, 3),
-    durationMin: rounded(route.minutes, 1),
-    congestedShare: shareOf(leg => leg.congestedShare),
-    highwayShare: shareOf(leg => leg.highwayShare),
+    departure: timeJson(legs[0].times?.leaves),
+    arrival: timeJson(legs[legs.length - 1].times?.arrives),
+    distanceKm: rounded(
+      sumOf(({ km }) => km),
+      3,
+    ),
+    seaKm: rounded(
+      sumOf(({ seaKm }) => seaKm),
+      3,
+    ),
+    durationMin: rounded(
+      sumBy(legs, ({ minutes }) => minutes),
+      1,
+    ),
+    congestedShare: rounded(shareOf('congestedShare'), 4),
+    highwayShare: rounded(shareOf('highwayShare'), 4),
     polyline: encodeLine(
-      legs.flatMap(leg => leg.line),
+      legs.flatMap(({ facts }) => facts.line),
       POLYLINE_PRECISION,
     ),
-    waypoints: legs.flatMap(leg => waypointsOf(leg, plan.geometry)).map(([lng, lat]) => ({ lat, lng })),
     tollItems: lines
       .filter(line => line.kind !== 'ferry')
       .map(line => ({
@@ -51,22 +68,54 @@ function routeJson(route: OfferedRoute, name: string, plan: Plan) {
     ferryItems: lines
       .filter(line => line.kind === 'ferry')
       .map(line => ({ lineId: line.id, ...itemJson(line) })),
-    fuelQuantity: rounded(route.fuelQuantity, 3),
-    fuelCost: toLira(route.fuel),
-    total: toLira(route.total),
-    isComplete: route.isComplete,
-    tags: route.tags,
-    warnings: [...routeWarnings(route), ...plainNotices(plan, [route])],
+    fuelQuantity: rounded(
+      sumBy(legs, ({ fuelQuantity }) => fuelQuantity),
+      3,
+    ),
+    fuelCost: toLira(fuel),
+    total: toLira(fuel + sumOfLines(lines)),
+    isComplete: lines.every(({ amount }) => amount !== null),
   };
 }
 
-export function printJson(plan: Plan, { routes }: Offer): string {
+function routeJson(route: OfferedRoute, name: string, plan: Plan) {
+  const { journey, pricing, geometry } = plan;
+  const fuel = fuelParts(route, pricing);
+  const legs = route.legs.map((leg, index) => ({
+    from: placeJson(plan.legs[index].from),
+    to: placeJson(plan.legs[index].to),
+    ...driveJson(
+      [leg],
+      sumBy(fuel[index], ({ amount }) => amount),
+    ),
+    waypoints: waypointsOf(leg.facts, geometry).map(([lng, lat]) => ({ lat, lng })),
+  }));
+  return {
+    id: route.id,
+    name,
+    ...driveJson(route.legs, route.fuel),
+    waypoints: legs.flatMap(({ waypoints, to: { lat, lng } }) => [...waypoints, { lat, lng }]).slice(0, -1),
+    perPerson: toLira(perPerson(route, pricing.options.passengers)),
+    perMonth: journey.timesAWeek ? toLira(perMonth(route, journey.timesAWeek)) : null,
+    hgsBalance: toLira(hgsBalance(route)),
+    chargingStops: chargingStops(route.fuelQuantity, pricing.vehicle) ?? null,
+    tags: route.tags,
+    warnings: [...routeWarnings(route), ...plainNotices(plan, [route])],
+    legs,
+  };
+}
+
+export function printJson(plan: Plan, { routes }: Offer, tips: string[]): string {
+  const { journey, legs } = plan;
   const names = routeNames(routes);
   return JSON.stringify(
     {
-      from: placeJson(plan.legs[0].from),
-      to: placeJson(plan.legs[plan.legs.length - 1].to),
+      from: placeJson(journey.from),
+      to: placeJson(journey.to),
+      stops: legs.flatMap(({ stop }) => (stop ? placeJson(stop.place) : [])),
+      isRoundTrip: hasWayBack(journey),
       routes: routes.map((route, index) => routeJson(route, names[index], plan)),
+      tips,
     },
     null,
     2,

@@ -2,8 +2,11 @@ import type { Offer, OfferedRoute } from '../src/types/estimate';
 import type { Plan } from '../src/types/plan';
 import { formatDistance, formatDuration, formatMoney } from '../src/utils/i18n/format';
 import { t } from '../src/utils/i18n/translate';
-import { billRows, fuelLabel } from '../src/utils/presenters/bill';
+import { texts } from '../src/utils/lists/lists';
+import { fuelLabel } from '../src/utils/presenters/bill';
+import { billSections } from '../src/utils/presenters/billSections';
 import { directionRows } from '../src/utils/presenters/directions';
+import { hgsText, placesText, totalShares } from '../src/utils/presenters/journey';
 import { plainNotices, routeWarnings } from '../src/utils/presenters/notices';
 import { placeText } from '../src/utils/presenters/place';
 import { subtotalText, totalText, tradeText } from '../src/utils/presenters/route';
@@ -19,7 +22,7 @@ function alignColumns(rows: string[][]): string[] {
   return rows.map(row => row.map(pad).join('  ').trimEnd());
 }
 
-export function printTable(plan: Plan, { routes, chosen }: Offer, hourValue: number): string {
+export function printTable(plan: Plan, { routes, chosen }: Offer, tips: string[], hourValue: number): string {
   const comparison = alignColumns([
     [
       t('cost.route'),
@@ -42,30 +45,39 @@ export function printTable(plan: Plan, { routes, chosen }: Offer, hourValue: num
       route.tags.join(', '),
     ]),
   ]);
+  const hasHeadings = chosen.legs.length > 1 || !!chosen.legs[0].times;
+
   function breakdownOf(route: OfferedRoute): string[] {
-    const [fuel, ...charges] = billRows(route, plan.pricing);
-    const worths = route === chosen ? tollWorths(plan, route, hourValue).map(worthText) : [];
-    const rows = [
-      fuel,
-      ...charges.map((row, index) => ({ ...row, details: [worths[index], ...row.details] })),
-    ];
+    const indent = hasHeadings ? '    ' : '  ';
+    const rows = billSections(plan, route).flatMap(({ title, amount, details, fuel, charges }, leg) => {
+      const worths = route === chosen ? tollWorths(plan, route, leg, hourValue).map(worthText) : [];
+      const lines = [
+        ...fuel,
+        ...charges.map((row, index) => ({ ...row, details: texts([worths[index], ...row.details]) })),
+      ];
+      return [
+        ...(hasHeadings ? [[`  ${title}`, amount, details.join('; ')]] : []),
+        ...lines.map(row => [indent + row.title, row.amount, row.details.join('; ')]),
+      ];
+    });
     const advice = route.tags.includes('recommended') && ` (recommended at ${hourValueText(hourValue)})`;
     return [
       '',
-      [`${routeName(route, routes)}${advice || ''}`, tradeText(route)].filter(Boolean).join(': '),
-      ...alignColumns(
-        rows.map(row => [`  ${row.title}`, row.amount, row.details.filter(Boolean).join('; ')]),
-      ),
+      texts([`${routeName(route, routes)}${advice || ''}`, tradeText(route)]).join(': '),
+      ...alignColumns(rows),
+      `  ${texts([...totalShares(plan, route), hgsText(route)]).join(' · ')}`,
       ...routeWarnings(route).map(warning => `  ! ${warning}`),
     ];
   }
-  const directions = directionRows(plan, chosen)
-    .slice(1, -1)
+  const directions = chosen.legs
+    .flatMap((_, leg) => directionRows(plan, chosen, leg).slice(1))
+    .slice(0, -1)
     .map(({ title, details }, index) => `  ${index + 1}. ${[title, ...details].join(', ')}`);
   return [
-    [plan.legs[0].from, ...plan.legs.map(({ to }) => to)].map(placeText).join(' → '),
+    placesText(plan, placeText),
     '',
     ...comparison,
+    ...(tips.length ? ['', ...tips] : []),
     ...breakdownOf(chosen),
     '',
     t('directions.title'),

@@ -1,16 +1,17 @@
-import type { Place } from '../src/types/places';
 import type { RadarSettings } from '../src/types/radar';
 import { offerRoutes } from '../src/utils/estimate/offerRoutes';
-import { soldFuelOf } from '../src/utils/fuel/unitPrice';
-import { t } from '../src/utils/i18n/translate';
-import { toKurus } from '../src/utils/money/kurus';
+import { betterTimes } from '../src/utils/journey/betterTimes';
+import { texts } from '../src/utils/lists/lists';
+import { betterOrderText, betterTimeText, faultText } from '../src/utils/presenters/journey';
 import { loadTables } from '../src/utils/tables/loadTables';
-import { dayOf } from '../src/utils/time/days';
+import { betterOrder } from '../src/utils/trip/betterOrder';
 import { planTrip } from '../src/utils/trip/planTrip';
 import { findPlace } from './findPlace';
+import { Refusal, splitArguments } from './flags';
 import { printJson } from './printJson';
 import { printTable } from './printTable';
-import { Refusal, USAGE, readArguments } from './readArguments';
+import { readRequest } from './readRequest';
+import { USAGE } from './usage';
 
 /** What the command prints. It throws a Refusal for bad input or no route, and tells of any guess that it makes. */
 export async function run(
@@ -20,18 +21,20 @@ export async function run(
   tell: (note: string) => void,
 ): Promise<string> {
   if (args.includes('--help') || args.includes('-h')) return USAGE;
-  const { vehicle, options, price, hourValue, isJson, from, to } = readArguments(args);
+  const flags = splitArguments(args);
   const tables = loadTables();
-  const waypoints: Place[] = [];
-  for (const name of [from, to]) {
-    waypoints.push(await findPlace(name, tables.geometry.gazetteer, radar, tell));
-  }
+  const request = await readRequest(flags, now, name =>
+    findPlace(name, tables.geometry.gazetteer, radar, tell),
+  );
+  const planning = await planTrip(request, tables, { radar });
+  if (planning.failure) throw new Refusal(faultText(planning, planning.failure, request.journey));
 
-  const ownPrices = price
-    ? { [soldFuelOf(vehicle.fuelType)]: { kurus: toKurus(price), date: dayOf(now) } }
-    : {};
-  const request = { waypoints, vehicle, options, ownPrices, skips: [], hourValue, time: now };
-  const { value: plan, failure } = await planTrip(request, tables, { radar });
-  if (failure) throw new Refusal(t(`failure.${failure}`));
-  return (isJson ? printJson : printTable)(plan, offerRoutes(plan, hourValue), hourValue);
+  const plan = planning.value;
+  const offer = offerRoutes(plan, request.hourValue);
+  const order = await betterOrder(request, tables, { previous: plan });
+  const tips = texts([
+    order && betterOrderText(order),
+    ...betterTimes(plan, offer.chosen, Number(now)).map(betterTimeText),
+  ]);
+  return (flags.get('json') ? printJson : printTable)(plan, offer, tips, request.hourValue);
 }

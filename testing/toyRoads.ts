@@ -84,7 +84,7 @@ const crossings: TollRows['crossingRows'] = [
     },
     openTo: [1, 6],
     fares: { 1: 330, 2: 495, 6: 257.4 },
-    night: { hours: '00:00–04:59', fares: { 1: 165 } },
+    night: { from: '00:00', until: '05:00', fares: { 1: 165 } },
   },
 ];
 
@@ -107,7 +107,10 @@ const ferry = (id: string, north: number, more: Partial<FerryRow>): FerryRow => 
 });
 
 const ferries = [
-  ferry('gulf', -40, { fares: { 1: 730, 6: 400 }, night: { hours: '22:00–10:00', fares: { 1: 630 } } }),
+  ferry('gulf', -40, {
+    fares: { 1: 730, 6: 400 },
+    night: { from: '22:00', until: '10:00', fares: { 1: 630 } },
+  }),
   ferry('island', -60, { fares: { 1: 1400 }, isReturnTicket: true, isConfirmed: false }),
   ferry('unpriced', -80, {}),
 ];
@@ -157,6 +160,8 @@ const gantryRows: TollRows['gantryRows'] = [
   },
 ];
 
+const holidays = { covers: ['n2'], windows: [] };
+
 const fuel = {
   pumps: {
     publisher: 'Pumps',
@@ -171,7 +176,7 @@ const fuel = {
 };
 
 export const { map: toyMap, prices: toyPrices } = splitTollRows(
-  { systemRows: systems, crossingRows: crossings, gantryRows, ferryRows: ferries, fuel },
+  { systemRows: systems, crossingRows: crossings, gantryRows, ferryRows: ferries, holidays, fuel },
   {
     sections: [0, 1, 2].flatMap(index => [sectionOf(index, index + 1), sectionOf(index + 1, index)]),
     linkRoads: gantryRows.map(({ id, position }) => ({

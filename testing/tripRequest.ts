@@ -1,25 +1,34 @@
 import type { Offer } from '../src/types/estimate';
+import type { Journey } from '../src/types/journey';
 import type { Place } from '../src/types/places';
 import type { Plan, TripRequest } from '../src/types/plan';
 import type { Tables } from '../src/types/tables';
 import { DEFAULT_HOUR_VALUE } from '../src/utils/estimate/hourValue';
 import { offerRoutes } from '../src/utils/estimate/offerRoutes';
 import { DEFAULT_OPTIONS } from '../src/utils/estimate/pricing';
+import { journeyThrough } from '../src/utils/journey/stages';
 import { searchPlaces } from '../src/utils/places/searchPlaces';
 import { type Means, planTrip } from '../src/utils/trip/planTrip';
 import { TYPICAL_CAR } from '../src/utils/vehicles/figures';
 
 export const TEST_TIME = new Date('2027-01-05T12:00:00+03:00');
 
-/** The typical car with nothing changed, between places or their names. */
+type Changes = Partial<Omit<TripRequest, 'journey'> & { journey: Partial<Journey> }>;
+
+/** The typical car with nothing changed, through places or their names. */
 export const tripRequest = (
   tables: Tables,
   places: (Place | string)[],
-  more: Partial<TripRequest> = {},
+  { journey, ...more }: Changes = {},
 ): TripRequest => ({
-  waypoints: places.map(place =>
-    typeof place === 'string' ? searchPlaces(place, tables.geometry.gazetteer).places[0] : place,
-  ),
+  journey: {
+    ...journeyThrough(
+      places.map(place =>
+        typeof place === 'string' ? searchPlaces(place, tables.geometry.gazetteer).places[0] : place,
+      ),
+    ),
+    ...journey,
+  },
   vehicle: TYPICAL_CAR,
   options: DEFAULT_OPTIONS,
   ownPrices: {},
@@ -33,11 +42,11 @@ export const tripRequest = (
 export async function offerFor(
   tables: Tables,
   places: (Place | string)[],
-  more: Partial<TripRequest> = {},
+  more: Changes = {},
   means?: Means,
 ): Promise<Offer & { plan: Plan }> {
   const request = tripRequest(tables, places, more);
   const { value: plan, failure } = await planTrip(request, tables, means);
-  if (!plan) throw new Error(`${request.waypoints.map(({ label }) => label).join(' → ')}: ${failure}`);
+  if (!plan) throw new Error(`${request.journey.from.label} → ${request.journey.to.label}: ${failure}`);
   return { plan, ...offerRoutes(plan, request.hourValue) };
 }

@@ -1,6 +1,6 @@
 import type { Place, Town } from '../../src/types/places';
-import { metresBetween } from '../../src/utils/geo/distance';
 import { leastBy } from '../../src/utils/lists/lists';
+import { crowKm } from '../../src/utils/places/checkPlace';
 import { placeAt, positionOf } from '../../src/utils/places/locate';
 import { areOnOneSide } from '../../src/utils/places/regions';
 import { staysOnLand } from '../../src/utils/places/shore';
@@ -23,7 +23,6 @@ const OUTLIER = { factor: 2.5, km: 5 };
 
 const { gazetteer } = tables.geometry;
 const provinces = gazetteer.towns.filter(({ kind }) => kind === 'province');
-const crowKm = (a: Place, b: Place) => metresBetween(positionOf(a), positionOf(b)) / 1000;
 
 /** Every route's length, the fastest first. */
 async function lengthsOf(from: Place, to: Place): Promise<number[]> {

@@ -34,13 +34,12 @@ export function useLiveStyle(isDark: boolean, hasRadarRoutes: boolean): LiveStyl
   }, [isInView, styleUrl, drawnUrl, onStyleFail]);
 
   // Asked first, so that a style that still hangs does not blank the map just as the routes come.
-  const tryAgain = useEffectEvent(async (request: AbortController) => {
-    if (hasFailed && wantedUrl && (await styleAnswers(wantedUrl, request.signal))) setHasFailed(false);
-    request.abort();
+  const tryAgain = useEffectEvent(async (cancel: AbortSignal) => {
+    if (hasFailed && wantedUrl && (await styleAnswers(wantedUrl, cancel))) setHasFailed(false);
   });
   useEffect(() => {
     const request = new AbortController();
-    if (hasRadarRoutes) tryAgain(request);
+    if (hasRadarRoutes) tryAgain(request.signal);
     return () => request.abort();
   }, [hasRadarRoutes]);
 

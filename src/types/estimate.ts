@@ -1,6 +1,7 @@
 import type { UnitPrice } from './fuel';
 import type { LngLat } from './geo';
-import type { Prices } from './prices';
+import type { Instant, Leaving, LegTimes } from './journey';
+import type { Hours, Prices } from './prices';
 import type { Charge, RouteFacts } from './routes';
 import type { TollMap } from './tollMap';
 import type { VehicleKind } from './tolls';
@@ -15,6 +16,8 @@ export interface Tolling {
   vehicle: VehicleKind;
   /** In Turkey, as YYYY-MM-DD. */
   day: string;
+  /** When the charge is passed. Without it, the day price holds and no holiday does. */
+  time?: Instant;
   map: TollMap;
   prices: Prices;
 }
@@ -24,6 +27,12 @@ export interface Pricing extends Tolling {
   vehicle: Vehicle;
   options: TripOptions;
   unitPrice: UnitPrice;
+  /** Of an electric vehicle's first charge. */
+  homePrice?: UnitPrice;
+  /** Which of the two an extra kilometre will probably cost. */
+  marginalPrice: UnitPrice;
+  /** When each leg starts. */
+  schedule: Leaving[];
 }
 
 export type UnknownReason =
@@ -36,14 +45,17 @@ export type UnknownReason =
   | 'noFare'
   | 'noFareForClass';
 
-export type ChargeNote = 'barred' | 'returnTicket' | 'alreadyPaid' | 'unconfirmed';
+export type ChargeNote = 'barred' | 'returnTicket' | 'alreadyPaid' | 'unconfirmed' | 'night' | 'holiday';
 
 /** `amount` is null exactly when there is an `unknownReason`. */
 export interface Fare {
   amount: Kurus | null;
   unknownReason?: UnknownReason;
   notes: ChargeNote[];
-  night?: { hours: string; amount: Kurus };
+  /** The night price, where it is not the one charged. */
+  night?: Hours & { amount: Kurus };
+  /** What it would be but for a holiday. */
+  waived?: Kurus;
   validFrom?: string;
 }
 
@@ -68,9 +80,15 @@ export interface LegCost {
   facts: RouteFacts;
   /** This vehicle's. */
   minutes: number;
+  times?: LegTimes;
   /** Litres, or kWh for an electric vehicle. */
   fuelQuantity: number;
   lines: ChargeLine[];
+}
+
+export interface FuelPart {
+  price: UnitPrice;
+  amount: Kurus;
 }
 
 /** One way to drive the whole trip, priced. */
@@ -126,4 +144,14 @@ export interface BillRow {
   details: string[];
   amount: string;
   isUnknown: boolean;
+}
+
+/** One leg of the breakdown, in words. */
+export interface BillSection {
+  title: string;
+  details: string[];
+  amount: string;
+  fuel: BillRow[];
+  /** One for each of the leg's lines. */
+  charges: BillRow[];
 }

@@ -21,10 +21,13 @@ export interface OwnPrice {
   date: string;
 }
 
-export type OwnPrices = Partial<Record<SoldFuel, OwnPrice>>;
+/** `home` is electricity from the driver's own socket. */
+export type OwnPriceName = SoldFuel | 'home';
+
+export type OwnPrices = Partial<Record<OwnPriceName, OwnPrice>>;
 
 export interface UnitPrice extends OwnPrice {
-  source: 'province' | 'nationalAverage' | 'chargerMedian' | 'own';
+  source: 'province' | 'nationalAverage' | 'chargerMedian' | 'own' | 'home';
   province?: string;
   side?: 'europe' | 'asia';
 }

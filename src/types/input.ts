@@ -1,6 +1,15 @@
 export type NumberProblem = 'blank' | 'notANumber' | 'ambiguous';
 
-export type Quantity = 'litres' | 'kwh' | 'price' | 'passengers' | 'tollClass' | 'hourValue';
+export type Quantity =
+  | 'litres'
+  | 'kwh'
+  | 'battery'
+  | 'price'
+  | 'stayHours'
+  | 'timesAWeek'
+  | 'passengers'
+  | 'tollClass'
+  | 'hourValue';
 
 /** Why typed text was refused. A quantity's name means that it is out of that quantity's range. */
 export type InputProblem = NumberProblem | Quantity | 'nicknameBlank' | 'nicknameLong';

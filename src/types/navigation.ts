@@ -1,8 +1,10 @@
-import type { TripEnd } from './trip';
+import type { PlaceSlot } from './journey';
 
 export type Screens = {
   Home: undefined;
-  PlaceSearch: { end: TripEnd };
+  PlaceSearch: { slot: PlaceSlot };
+  Stops: { isAdding?: boolean };
+  Times: undefined;
   TripOptions: undefined;
   VehiclePicker: { tab?: 'garage' | 'catalogue' };
   VehicleForm: { vehicleId?: string; catalogueId?: string };

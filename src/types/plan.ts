@@ -1,9 +1,10 @@
 import type { Kurus, Pricing, RouteCost, WorthTaking } from './estimate';
 import type { OwnPrices } from './fuel';
+import type { Instant, Journey, Stage, Stop } from './journey';
 import type { Place } from './places';
 import type { Charge, RouteFacts, RouteSource } from './routes';
 import type { Geometry } from './tables';
-import type { Outcome, TripFailure, TripOptions } from './trip';
+import type { TripFailure, TripOptions } from './trip';
 import type { Vehicle } from './vehicles';
 
 /** A toll or ferry that the driver has chosen to do without, on one leg. */
@@ -12,23 +13,32 @@ export interface Skip {
   charge: Charge;
 }
 
+export interface SkippedToll extends Skip {
+  /** Its line in its leg's bill, where its switch stays. */
+  row: number;
+}
+
 export interface TripRequest {
-  /** The start, any stops, and the end. */
-  waypoints: Place[];
+  journey: Journey;
   vehicle: Vehicle;
   options: TripOptions;
   ownPrices: OwnPrices;
   skips: Skip[];
   /** Lira. It decides only what Radar is asked first: a plan holds the routes for every value. */
   hourValue: number;
+  /** Now. */
   time: Date;
 }
+
+/** By the id of a motorway system or crossing, a time at which it costs less than usual. */
+export type Bargains = Record<string, Instant | undefined>;
 
 /** What a router is asked. */
 export interface LegRequest {
   from: Place;
   to: Place;
   skipped: Charge[];
+  bargains: Bargains;
   pricing: Pricing;
 }
 
@@ -40,13 +50,14 @@ export interface LegRoutes {
   answers?: Map<string, RouteFacts[]>;
 }
 
-export interface Leg extends LegRequest, LegRoutes {
+export interface Leg extends LegRequest, LegRoutes, Stage {
   /** Equal for two legs that a router would answer alike. */
   key: string;
 }
 
 /** Every route worth weighing for a trip, priced. */
 export interface Plan extends Pick<LegRoutes, 'mayLack'> {
+  journey: Journey;
   source: RouteSource;
   legs: Leg[];
   pricing: Pricing;
@@ -58,11 +69,20 @@ export interface Plan extends Pick<LegRoutes, 'mayLack'> {
   /** More routes may yet arrive. */
   isSearching: boolean;
   arePricesStale: boolean;
+  /** Its day of departure is over, so its tolls may not be today's. */
+  isPast: boolean;
   /** The router went over a crossing that is closed to the vehicle, and so may have missed its best way. */
   metBarredCrossing: boolean;
 }
 
-export type Planning = Outcome<Plan, TripFailure>;
+/** Why a journey has no plan, with the stop or else the leg that is to blame, where one is. */
+export interface Fault {
+  failure: TripFailure;
+  stop?: Stop;
+  stage?: Stage;
+}
+
+export type Planning = { value: Plan; failure?: undefined } | (Fault & { value?: undefined });
 
 /** What a toll buys, against the best way without it. */
 export interface TollWorth {

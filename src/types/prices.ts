@@ -11,11 +11,24 @@ export interface Tariff {
   fares: Record<TollClass, string[]>;
 }
 
+/** On Turkey's clock, as HH:mm. `until` is the first minute outside them. */
+export interface Hours {
+  from: string;
+  until: string;
+}
+
+export interface Holidays {
+  /** The motorway systems and crossings that a decree frees: the state's own. */
+  covers: string[];
+  /** On Turkey's clock, as YYYY-MM-DDTHH:mm. */
+  windows: Hours[];
+}
+
 /** The price of a crossing, a gantry or a ferry. */
 export interface FlatFare {
   validFrom?: string;
   fares: Fares;
-  night?: { hours: string; fares: Fares };
+  night?: Hours & { fares: Fares };
   /** False for a fare that its operator has not confirmed. */
   isConfirmed?: boolean;
 }
@@ -29,5 +42,6 @@ export interface Prices {
   crossings: Editions<FlatFare>;
   linkFees: Editions<FlatFare>;
   ferries: Editions<FlatFare>;
+  holidays: Holidays;
   fuel: FuelPriceTable;
 }

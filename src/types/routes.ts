@@ -53,6 +53,8 @@ export interface FoundRoute {
   highwayShare: number;
   congestedShare: number;
   charges: Charge[];
+  /** The share of the time that has passed at each charge: at a ticket's exit, and at a ferry's boarding. */
+  chargesReached: number[];
   line: LngLat[];
   /** The atlas's links, for a route of the atlas. */
   path?: Path;

@@ -1,11 +1,26 @@
-import type { OwnPrice, OwnPrices, SoldFuel } from './fuel';
+import type { OwnPrice, OwnPriceName, OwnPrices } from './fuel';
+import type { JourneyDraft } from './journey';
+import type { SkippedToll } from './plan';
 import type { TripOptions } from './trip';
 import type { GarageVehicle } from './vehicles';
 
+export interface OpenTrip {
+  journey: JourneyDraft;
+  skips: SkippedToll[];
+  pickId?: string;
+  vehicleId?: string;
+  isAtlasChosen: boolean;
+}
+
 /** A record's key decides its value's type. */
-export type StoredRecords = { options: TripOptions; 'default-vehicle': string; 'hour-value': number } & {
+export type StoredRecords = {
+  options: TripOptions;
+  'default-vehicle': string;
+  'hour-value': number;
+  'open-trip': OpenTrip;
+} & {
   [key: `vehicle/${string}`]: GarageVehicle;
-} & Record<`price/${SoldFuel}`, OwnPrice>;
+} & Record<`price/${OwnPriceName}`, OwnPrice>;
 
 export interface SavedState {
   /** Oldest first. */
@@ -13,6 +28,7 @@ export interface SavedState {
   defaultVehicleId?: string;
   options?: TripOptions;
   hourValue?: number;
+  openTrip?: OpenTrip;
   ownPrices: OwnPrices;
   unreadableCount: number;
 }

@@ -3,7 +3,7 @@ import type { TollClass, VehicleKind } from './tolls';
 
 export type Consumption =
   | { fuelType: Exclude<FuelType, 'electric'>; cityL100: number; highwayL100: number }
-  | { fuelType: 'electric'; kwh100: number };
+  | { fuelType: 'electric'; kwh100: number; batteryKwh?: number };
 
 export type Vehicle = Consumption & VehicleKind;
 
@@ -38,4 +38,5 @@ export interface CatalogueModel extends CatalogueRow {
 export interface VehicleForm extends Record<keyof Figures, string>, VehicleKind {
   nickname: string;
   fuelType: FuelType;
+  batteryKwh: string;
 }

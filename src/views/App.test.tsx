@@ -31,7 +31,7 @@ test('an example trip is priced, changed for another route and shared as text', 
 
   fireEvent.press(screen.getByText('Share as text', { includeHiddenElements: true }));
   await act(async () => {});
-  expect(share.mock.calls[0][0].message).toMatch(/^Kadıköy → Bursa: [\d,]+\s₺\nToll-free[^]*estimate\.$/);
+  expect(share.mock.calls[0][0].message).toMatch(/^Kadıköy → Bursa: [\d,]+\s₺\nDate: .*\nVehicle: Typical petrol car\n.*: 1\nRoute: Toll-free[^]*₺ a km[^]*estimate\.$/);
 });
 
 test('changing an option reprices', async () => {
@@ -56,7 +56,6 @@ test("the phone's slider moves the recommendation, and its value outlasts a rest
   await act(async () => fireEvent(slider(), 'valueChange', 0));
 
   await renderApp();
-  await press(/Beşiktaş → Bodrum/);
   expect(await screen.findByText('Without O-5')).toBeOnTheScreen();
 });
 

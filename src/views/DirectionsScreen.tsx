@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Button } from '../components/base/Button';
@@ -8,6 +8,7 @@ import { Screen } from '../components/base/Screen';
 import { Text } from '../components/base/Text';
 import { Warning } from '../components/base/Warning';
 import { DirectionList } from '../components/directions/DirectionList';
+import { Segments } from '../components/forms/Segments';
 import { useNavigatorApps } from '../hooks/trip/useNavigatorApps';
 import { type PlannedOffer, useOffer } from '../hooks/trip/useOffer';
 import { t } from '../utils/i18n/translate';
@@ -21,22 +22,12 @@ const Wide = styled(Button)`
   flex-grow: 1;
 `;
 
-function Directions({ offer }: { offer: PlannedOffer }) {
-  const { plan, routes, chosen } = offer;
-  const rows = useMemo(() => directionRows(plan, chosen), [plan, chosen]);
-  const { apps, open, hasFailed } = useNavigatorApps(offer);
+function LegDirections({ offer, leg }: { offer: PlannedOffer; leg: number }) {
+  const { plan, chosen } = offer;
+  const rows = useMemo(() => directionRows(plan, chosen, leg), [plan, chosen, leg]);
+  const { apps, open, hasFailed } = useNavigatorApps(offer, leg);
   return (
-    <Stack $gap="lg" $padX="lg" $padY="sm">
-      <Stack>
-        <Heading>{routeName(chosen, routes)}</Heading>
-        <Text color="quiet">{`${lengthText(chosen)} · ${totalText(chosen)}`}</Text>
-        <Text variant="caption" color="quiet">
-          {t('disclaimer')}
-        </Text>
-      </Stack>
-      {unmappedNotices(plan, [chosen]).map(notice => (
-        <Warning key={notice} text={notice} />
-      ))}
+    <Stack $gap="lg">
       <Stack $gap="sm">
         <Row $gap="sm" $wrap>
           {apps.map(app => (
@@ -55,6 +46,35 @@ function Directions({ offer }: { offer: PlannedOffer }) {
         </Text>
       </Stack>
       <DirectionList rows={rows} />
+    </Stack>
+  );
+}
+
+function Directions({ offer }: { offer: PlannedOffer }) {
+  const { plan, routes, chosen } = offer;
+  const [leg, setLeg] = useState('0');
+  return (
+    <Stack $gap="lg" $padX="lg" $padY="sm">
+      <Stack>
+        <Heading>{routeName(chosen, routes)}</Heading>
+        <Text color="quiet">{`${lengthText(chosen)} · ${totalText(chosen)}`}</Text>
+        <Text variant="caption" color="quiet">
+          {t('disclaimer')}
+        </Text>
+      </Stack>
+      {unmappedNotices(plan, [chosen]).map(notice => (
+        <Warning key={notice} text={notice} />
+      ))}
+      {plan.legs.length > 1 && (
+        <Segments
+          kind="radio"
+          label={t('directions.leg')}
+          choices={plan.legs.map(({ to }, index) => ({ value: String(index), label: `→ ${to.label}` }))}
+          value={leg}
+          onChange={setLeg}
+        />
+      )}
+      <LegDirections offer={offer} leg={Number(leg)} />
     </Stack>
   );
 }

@@ -6,6 +6,8 @@ import { t } from '../utils/i18n/translate';
 import { AboutScreen } from './AboutScreen';
 import { DirectionsScreen } from './DirectionsScreen';
 import { HomeScreen } from './home/HomeScreen';
+import { StopsScreen } from './journey/StopsScreen';
+import { TimesScreen } from './journey/TimesScreen';
 import { PlaceSearchScreen } from './places/PlaceSearchScreen';
 import { TripOptionsScreen } from './TripOptionsScreen';
 import { VehicleFormScreen } from './vehicles/VehicleFormScreen';
@@ -20,6 +22,8 @@ export function Navigator() {
       <Stack.Navigator screenOptions={{ headerShown: false, contentStyle }}>
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} options={{ animation: 'fade' }} />
+        <Stack.Screen name="Stops" component={StopsScreen} />
+        <Stack.Screen name="Times" component={TimesScreen} />
         <Stack.Screen name="Directions" component={DirectionsScreen} />
         <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
         <Stack.Screen name="VehiclePicker" component={VehiclePickerScreen} />

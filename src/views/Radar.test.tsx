@@ -5,6 +5,7 @@ import { NO_NETWORK, WIFI, changeConnection } from '../../testing/nativeNetInfo'
 import { radarRoute } from '../../testing/radarReplies';
 import { press, renderApp } from '../../testing/renderApp';
 import { en } from '../utils/i18n/en';
+import { storage } from '../utils/storage/records';
 
 const direct = ({ query }) => routesAnswer(radarRoute([{ line: pointsAsked(query), kmh: 80 }]));
 
@@ -16,6 +17,7 @@ const wholePlanShows = () =>
 
 let radar;
 beforeEach(async () => {
+  await storage.clear();
   radar = await startFakeRadar();
   Object.assign(process.env, { RADAR_KEY: 'key', RADAR_URL: radar.url });
   await renderApp();

@@ -4,17 +4,19 @@ import { Hairline, Stack } from '../components/base/layout';
 import { Screen } from '../components/base/Screen';
 import { DiscardDialog } from '../components/forms/DiscardDialog';
 import { FormTextField } from '../components/forms/FormTextField';
-import { PassengerStepper } from '../components/forms/PassengerStepper';
+import { Stepper } from '../components/forms/Stepper';
 import { SwitchRow } from '../components/forms/SwitchRow';
 import { useOwnPriceForm } from '../hooks/saved/useOwnPriceForm';
 import { changeOptions, usePreferences } from '../hooks/saved/usePreferences';
 import { useVehicleInUse } from '../hooks/saved/useVehicleInUse';
 import { useTrip } from '../hooks/trip/useTrip';
 import { useTables } from '../hooks/useTables';
+import { batteryOf } from '../utils/fuel/charging';
 import { listedPrice, soldFuelOf } from '../utils/fuel/unitPrice';
 import { priceSourceText, unitOf, unitPriceText } from '../utils/presenters/bill';
 import { formatDate } from '../utils/i18n/format';
 import { t } from '../utils/i18n/translate';
+import { MAX_PASSENGERS } from '../utils/text/readQuantity';
 import type { ScreenProps } from './screenProps';
 import { StorageWarning } from './StorageWarning';
 
@@ -26,16 +28,16 @@ const SWITCHES = [
 
 export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
   const tables = useTables();
-  const origin = useTrip(trip => trip.from);
+  const origin = useTrip(trip => trip.journey.from);
   const options = usePreferences(preferences => preferences.options);
-  const fuel = soldFuelOf(useVehicleInUse().vehicle.fuelType);
+  const { vehicle } = useVehicleInUse();
+  const fuel = soldFuelOf(vehicle.fuelType);
   const { own, control, markEdited, guard, finish } = useOwnPriceForm(fuel);
 
   const listed =
     tables && listedPrice(fuel, origin, tables.prices.fuel, tables.geometry.gazetteer.provinceNames);
   const hint = [
     own && t('options.ownPriceTyped', { date: formatDate(own.date) }),
-    fuel === 'electric' && t('options.homeCharging'),
     listed &&
       t('options.ownPriceHint', { amount: unitPriceText(listed, fuel), source: priceSourceText(listed) }),
   ];
@@ -49,7 +51,16 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
   return (
     <Screen title={t('options.title')} onBack={navigation.goBack} footer={footer}>
       <ScrollView keyboardShouldPersistTaps="handled">
-        <PassengerStepper value={options.passengers} onChange={passengers => changeOptions({ passengers })} />
+        <Stepper
+          icon="account-multiple-outline"
+          label={t('options.passengers')}
+          hint={t('options.passengersHint')}
+          fewer={t('options.fewer')}
+          more={t('options.more')}
+          value={options.passengers}
+          max={MAX_PASSENGERS}
+          onChange={passengers => changeOptions({ passengers })}
+        />
         {SWITCHES.map(({ name, icon }) => (
           <SwitchRow
             key={name}
@@ -69,8 +80,19 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
             unit={`₺/${unitOf(fuel)}`}
             hint={hint.filter(Boolean).join(' ')}
             onSubmitEditing={() => finish()}
-            onType={markEdited}
+            onType={() => markEdited('price')}
           />
+          {fuel === 'electric' && (
+            <FormTextField
+              control={control}
+              name="home"
+              label={t('options.homePrice')}
+              unit={`₺/${unitOf(fuel)}`}
+              hint={t(batteryOf(vehicle) ? 'options.homePriceHint' : 'options.homePriceNeedsBattery')}
+              onSubmitEditing={() => finish()}
+              onType={() => markEdited('home')}
+            />
+          )}
         </Stack>
       </ScrollView>
       <DiscardDialog subject="options" {...guard} />

@@ -1,5 +1,7 @@
+import { t } from '../../utils/i18n/translate';
 import { Button } from '../base/Button';
 import { Icon, type IconName } from '../base/Icon';
+import { IconButton } from '../base/IconButton';
 import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
 
@@ -13,13 +15,17 @@ interface Props {
   message: string;
   /** The most useful first. */
   waysOn: WayOn[];
+  onClear?(): void;
 }
 
-export const Failure = ({ icon, message, waysOn }: Props) => (
+export const Failure = ({ icon, message, waysOn, onClear }: Props) => (
   <Stack $gap="sm" $padX="lg">
-    <Row $gap="md" $padY="sm" role="alert">
-      <Icon name={icon} color="danger" scale="lg" />
-      <Text variant="heading">{message}</Text>
+    <Row $gap="xs" $top>
+      <Row $gap="md" $padY="sm" $fill role="alert">
+        <Icon name={icon} color="danger" scale="lg" />
+        <Text variant="heading">{message}</Text>
+      </Row>
+      {onClear && <IconButton icon="close" color="quiet" label={t('home.clear')} onPress={onClear} />}
     </Row>
     {waysOn.map(({ label, onPress }, index) => (
       <Button key={label} label={label} look={index ? 'secondary' : 'primary'} onPress={onPress} />

@@ -1,14 +1,17 @@
 import styled from 'styled-components/native';
 import { radius, space } from '../../theme/scales';
+import type { JourneyDraft } from '../../types/journey';
 import type { Place } from '../../types/places';
 import type { TripEnd } from '../../types/trip';
 import { t } from '../../utils/i18n/translate';
+import { stopsText } from '../../utils/presenters/journey';
 import { detailOf } from '../../utils/presenters/place';
 import { Icon } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 import { Hairline, Row, Stack, floating } from '../base/layout';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
+import { END_LOOKS } from './endLooks';
 
 const Card = styled(Row)`
   ${floating}
@@ -16,9 +19,12 @@ const Card = styled(Row)`
   padding: ${space.hair}px ${space.xs}px ${space.hair}px ${space.lg}px;
 `;
 
-interface Props extends Partial<Record<TripEnd, Place>> {
+interface Props {
+  journey: JourneyDraft;
   onChoose(end: TripEnd): void;
   onSwap(): void;
+  onAddStop(): void;
+  onEditStops(): void;
 }
 
 function EndField({ end, place, onChoose }: { end: TripEnd; place?: Place } & Pick<Props, 'onChoose'>) {
@@ -27,10 +33,7 @@ function EndField({ end, place, onChoose }: { end: TripEnd; place?: Place } & Pi
   return (
     <Touchable aria-label={`${t(`home.${end}`)}: ${shown}`} onPress={() => onChoose(end)}>
       <Row $gap="md">
-        <Icon
-          name={end === 'from' ? 'circle-double' : 'map-marker'}
-          color={end === 'from' ? 'quiet' : 'accent'}
-        />
+        <Icon {...END_LOOKS[end]} />
         <Text variant="place" color={place ? 'text' : 'quiet'} numberOfLines={1}>
           {shown}
           {!!detail && <Text variant="place" color="quiet">{`, ${detail}`}</Text>}
@@ -40,13 +43,41 @@ function EndField({ end, place, onChoose }: { end: TripEnd; place?: Place } & Pi
   );
 }
 
-export const TripCard = ({ from, to, onChoose, onSwap }: Props) => (
+export const TripCard = ({
+  journey: { from, to, stops },
+  onChoose,
+  onSwap,
+  onAddStop,
+  onEditStops,
+}: Props) => (
   <Card $gap="xs">
     <Stack $fill>
       <EndField end="from" place={from} onChoose={onChoose} />
       <Hairline />
+      {stops.length > 0 && (
+        <>
+          <Touchable aria-label={stopsText(stops)} onPress={onEditStops}>
+            <Row $gap="md">
+              <Icon name="dots-vertical" />
+              <Text variant="place" numberOfLines={1}>
+                {stops.length > 1 && (
+                  <Text
+                    variant="place"
+                    color="quiet"
+                  >{`${t('stops.count', { number: stops.length })}: `}</Text>
+                )}
+                {stops.map(({ place }) => place.label).join(', ')}
+              </Text>
+            </Row>
+          </Touchable>
+          <Hairline />
+        </>
+      )}
       <EndField end="to" place={to} onChoose={onChoose} />
     </Stack>
-    <IconButton icon="swap-vertical" label={t('home.swap')} disabled={!from && !to} onPress={onSwap} />
+    <Stack>
+      <IconButton icon="swap-vertical" label={t('home.swap')} disabled={!from && !to} onPress={onSwap} />
+      {from && to && <IconButton icon="plus" label={t('stops.add')} onPress={onAddStop} />}
+    </Stack>
   </Card>
 );

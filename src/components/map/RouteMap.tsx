@@ -3,6 +3,7 @@ import { useTheme } from 'styled-components/native';
 import { builtInMapStyle, routeLayers } from '../../theme/mapLayers';
 import type { ChargeLine } from '../../types/estimate';
 import type { LngLat } from '../../types/geo';
+import type { Stop } from '../../types/journey';
 import type { Frame, Outline, Viewport } from '../../types/map';
 import type { Place, Town } from '../../types/places';
 import type { MapCanvasProps } from './canvasProps';
@@ -19,6 +20,7 @@ interface Props {
   towns?: Town[];
   from?: Place;
   to?: Place;
+  stops?: Stop[];
   routes: { id: string; line: LngLat[] }[];
   chosenId?: string;
   charges?: ChargeLine[];
@@ -29,7 +31,7 @@ interface Props {
 }
 
 export const RouteMap = memo((props: Props) => {
-  const { styleUrl, outline, towns, from, to, routes, chosenId, charges, frame } = props;
+  const { styleUrl, outline, towns, from, to, stops, routes, chosenId, charges, frame } = props;
   const { onChoose, onDrawn, onStyleFail } = props;
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Viewport>();
@@ -54,9 +56,12 @@ export const RouteMap = memo((props: Props) => {
     const ends = [from, to].filter(place => place !== undefined);
     const line = routes.find(({ id }) => id === chosenId)?.line ?? [];
     return viewport
-      ? markersFor({ ends, line, charges: charges ?? [], towns: (!styleUrl && towns) || [] }, viewport)
+      ? markersFor(
+          { ends, stops: stops ?? [], line, charges: charges ?? [], towns: (!styleUrl && towns) || [] },
+          viewport,
+        )
       : [];
-  }, [from, to, routes, chosenId, charges, styleUrl, towns, viewport]);
+  }, [from, to, stops, routes, chosenId, charges, styleUrl, towns, viewport]);
 
   return (
     <MapCanvas

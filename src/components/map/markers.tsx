@@ -3,10 +3,12 @@ import type { ComponentProps } from 'react';
 import { size, space, typeScale } from '../../theme/scales';
 import type { ChargeLine } from '../../types/estimate';
 import type { LngLat } from '../../types/geo';
+import type { Stop } from '../../types/journey';
 import type { Viewport } from '../../types/map';
 import type { Place, Town } from '../../types/places';
 import { formatMoney } from '../../utils/i18n/format';
 import { COST_LOOKS } from '../base/costLooks';
+import { StopNumber } from '../stops/StopNumber';
 import type { MapMarker } from './canvasProps';
 import { labelSpace } from './labelSpace';
 import { Pin, PinLabel, TownLabel } from './pins';
@@ -31,6 +33,7 @@ const AROUND: Anchor[] = [
 
 interface Subjects {
   ends: Place[];
+  stops: Stop[];
   charges: ChargeLine[];
   towns: Town[];
   /** The chosen route, which labels keep clear of. */
@@ -39,19 +42,32 @@ interface Subjects {
 
 type Label = ComponentProps<typeof PinLabel>;
 
+const placeLabel = (name: string): Label => ({
+  text: name.length > MAX_END_LETTERS ? `${name.slice(0, MAX_END_LETTERS - 1)}…` : name,
+  color: 'text',
+});
+
 const extentOf = ({ text, icon }: Label): [number, number] => [
   text.length * LETTER_WIDTH + (icon ? space.xxl + space.sm : space.xl),
   LABEL_HEIGHT,
 ];
 
-/** The trip's ends, then its charges from the dearest, then towns from the biggest, each where there is room. */
-export function markersFor({ ends, charges, towns, line }: Subjects, viewport: Viewport): MapMarker[] {
+/** The trip's ends and stops, then its charges from the dearest, then towns from the biggest, each where there is room. */
+export function markersFor({ ends, stops, charges, towns, line }: Subjects, viewport: Viewport): MapMarker[] {
   const { shows, claim, reserve, pixelsBetween } = labelSpace(viewport, line);
   const [pins, labels, townLabels]: Omit<MapMarker, 'level'>[][] = [[], [], []];
 
-  function addPin(key: string, position: LngLat, label: Label, anchor?: Anchor) {
-    pins.push({ key, position, anchor: 'center', element: <Pin $color={label.color} /> });
-    if (anchor) labels.push({ key: `${key}-label`, position, anchor, element: <PinLabel {...label} /> });
+  function addPin(key: string, position: LngLat, label: Label, anchor?: Anchor, number?: number) {
+    const element = number ? <StopNumber number={number} /> : <Pin $color={label.color} />;
+    pins.push({ key, position, anchor: 'center', element });
+    if (anchor) {
+      labels.push({
+        key: `${key}-label`,
+        position,
+        anchor,
+        element: <PinLabel {...label} clearsNumber={!!number} />,
+      });
+    }
   }
 
   const hasRoomForPin = (position: LngLat) =>
@@ -60,14 +76,20 @@ export function markersFor({ ends, charges, towns, line }: Subjects, viewport: V
     );
 
   ends.forEach(({ label: name, lng, lat }, index) => {
-    const text = name.length > MAX_END_LETTERS ? `${name.slice(0, MAX_END_LETTERS - 1)}…` : name;
-    const [position, label]: [LngLat, Label] = [[lng, lat], { text, color: 'text' }];
+    const [position, label]: [LngLat, Label] = [[lng, lat], placeLabel(name)];
+    // A journey that ends where it began is named there once.
+    if (index && name === ends[0].label && !hasRoomForPin(position)) return;
     // First on the side away from the other end, where the route is not.
     const anchors: Anchor[] = [lat >= (ends[1 - index]?.lat ?? lat) ? 'bottom' : 'top', ...AROUND];
     const anchor =
       claim(position, extentOf(label), anchors) ??
       claim(position, extentOf(label), anchors, { mayHideLine: true });
     addPin(`end-${index}`, position, label, anchor);
+  });
+
+  stops.forEach(({ id, place: { label: name, lng, lat } }, index) => {
+    const [position, label]: [LngLat, Label] = [[lng, lat], placeLabel(name)];
+    addPin(`stop-${id}`, position, label, claim(position, extentOf(label), AROUND), index + 1);
   });
 
   const dearestFirst = [...charges].sort(

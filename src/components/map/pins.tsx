@@ -20,9 +20,17 @@ const Pill = styled(Pin)`
   padding: 0 ${space.xs + space.hair}px;
 `;
 
+interface LabelProps {
+  text: string;
+  color: ColorRole;
+  icon?: IconName;
+  /** Its pin is a stop's number, which is larger. */
+  clearsNumber?: boolean;
+}
+
 /** Its padding keeps it clear of its pin, on whichever side it stands. */
-export const PinLabel = ({ text, color, icon }: { text: string; color: ColorRole; icon?: IconName }) => (
-  <Stack $padX="sm" $padY="sm">
+export const PinLabel = ({ text, color, icon, clearsNumber }: LabelProps) => (
+  <Stack $padX={clearsNumber ? 'md' : 'sm'} $padY={clearsNumber ? 'md' : 'sm'}>
     <Pill $color={color}>
       {icon && <Icon name={icon} color="onStrong" scale="sm" />}
       <Text variant="map" color="onStrong" numberOfLines={1}>

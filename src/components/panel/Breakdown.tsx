@@ -1,6 +1,5 @@
-import type { BillRow, RouteCost } from '../../types/estimate';
+import type { BillRow, BillSection } from '../../types/estimate';
 import { t } from '../../utils/i18n/translate';
-import { totalText } from '../../utils/presenters/route';
 import { Hairline, Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
 import { BillLine, type TollSwitch } from './BillLine';
@@ -10,20 +9,54 @@ export interface BreakdownLine {
   toll?: TollSwitch;
 }
 
-export const Breakdown = ({ route, lines }: { route: RouteCost; lines: BreakdownLine[] }) => (
+export interface BreakdownLeg extends Pick<BillSection, 'title' | 'details' | 'amount'> {
+  lines: BreakdownLine[];
+}
+
+interface Props {
+  legs: BreakdownLeg[];
+  /** One untimed leg needs no heading. */
+  hasHeadings: boolean;
+  total: string;
+  /** What else is said of the total. */
+  notes: string[];
+}
+
+export const Breakdown = ({ legs, hasHeadings, total, notes }: Props) => (
   <Stack $gap="md">
-    <Stack $gap="md" role="list" aria-label={t('panel.breakdown')}>
-      {lines.map((line, index) => (
-        <BillLine key={index} {...line} />
-      ))}
-    </Stack>
-    {!route.lines.length && <Text color="quiet">{t('cost.noCharges')}</Text>}
-    <Hairline />
-    <Stack>
+    {legs.map(({ title, details, amount, lines }, leg) => (
+      <Stack key={leg} $gap="md">
+        {hasHeadings && (
+          <Stack>
+            <Row $gap="sm" $spread $wrap>
+              <Text variant="heading" role="heading" aria-level={2}>
+                {title}
+              </Text>
+              <Text variant="heading">{amount}</Text>
+            </Row>
+            {details.map(detail => (
+              <Text key={detail} variant="caption" color="quiet">
+                {detail}
+              </Text>
+            ))}
+          </Stack>
+        )}
+        <Stack $gap="md" role="list" aria-label={hasHeadings ? title : t('panel.breakdown')}>
+          {lines.map((line, index) => (
+            <BillLine key={index} {...line} />
+          ))}
+        </Stack>
+        <Hairline />
+      </Stack>
+    ))}
+    <Stack $gap="xs">
       <Row $gap="sm" $spread $wrap>
         <Text variant="heading">{t('cost.total')}</Text>
-        <Text variant="heading">{totalText(route)}</Text>
+        <Text variant="heading">{total}</Text>
       </Row>
+      {notes.map(note => (
+        <Text key={note}>{note}</Text>
+      ))}
       <Text variant="caption" color="quiet">
         {t('disclaimer')}
       </Text>

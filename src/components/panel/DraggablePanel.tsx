@@ -8,6 +8,7 @@ import styled from 'styled-components/native';
 import { motion, radius, size, space } from '../../theme/scales';
 import type { PanelSnap } from '../../types/map';
 import { t } from '../../utils/i18n/translate';
+import { IconButton } from '../base/IconButton';
 import { Column, Hairline, floating } from '../base/layout';
 import { Touchable } from '../base/Touchable';
 import { dragEatsClick } from './dragEatsClick';
@@ -40,6 +41,13 @@ const Handle = styled(Touchable)`
   z-index: 1;
 `;
 
+const Close = styled(IconButton)`
+  position: absolute;
+  top: ${space.xs}px;
+  right: ${space.xs}px;
+  z-index: 2;
+`;
+
 const Grabber = styled.View`
   width: ${size.grabber.width}px;
   height: ${size.grabber.height}px;
@@ -60,6 +68,7 @@ interface Props {
   onSnap(snap: PanelSnap): void;
   /** How much of the map the panel covers where it rests, short of covering it all. */
   onCover(height: number): void;
+  onClose(): void;
   /** The body goes back to its top when this changes. */
   readingKey: string;
   credit: ReactNode;
@@ -69,7 +78,7 @@ interface Props {
 
 /** A drag moves one shared value on the UI thread. React hears only of the snap point where it ends. */
 export function DraggablePanel(props: Props) {
-  const { snap, canMove, onSnap, onCover, readingKey, credit, header, children } = props;
+  const { snap, canMove, onSnap, onCover, onClose, readingKey, credit, header, children } = props;
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const [measured, setMeasured] = useState<number>();
@@ -139,6 +148,7 @@ export function DraggablePanel(props: Props) {
                   <Grabber />
                 </Handle>
                 {header}
+                <Close icon="close" color="quiet" label={t('home.clear')} onPress={onClose} />
               </>
             ) : (
               <ScrollView

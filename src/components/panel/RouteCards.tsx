@@ -1,6 +1,7 @@
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
-import type { FuelType } from '../../types/fuel';
+import type { Plan } from '../../types/plan';
+import { monthlyText } from '../../utils/presenters/journey';
 import { routeWarnings } from '../../utils/presenters/notices';
 import { lengthText, totalText, tradeText } from '../../utils/presenters/route';
 import { routeNames } from '../../utils/presenters/routeNames';
@@ -18,12 +19,7 @@ const Card = styled(Choice)`
   padding: ${space.md}px;
 `;
 
-export function RouteCards({
-  routes,
-  chosen,
-  onChoose,
-  fuelType,
-}: RouteChoiceProps & { fuelType: FuelType }) {
+export function RouteCards({ routes, chosen, onChoose, plan }: RouteChoiceProps & { plan: Plan }) {
   const names = routeNames(routes);
   const dearest = Math.max(...routes.map(route => route.total));
   return (
@@ -46,8 +42,13 @@ export function RouteCards({
               <Text color="quiet">{lengthText(route)}</Text>
               <RouteTags tags={route.tags} />
             </Row>
+            {!!plan.journey.timesAWeek && (
+              <Text variant="label" color="accent">
+                {monthlyText(plan, route)}
+              </Text>
+            )}
             {route.trade && <Text variant="label">{tradeText(route)}</Text>}
-            <CostBar route={route} fuelType={fuelType} scale={dearest} />
+            <CostBar route={route} fuelType={plan.pricing.vehicle.fuelType} scale={dearest} />
             {routeWarnings(route).map(warning => (
               <Text key={warning} variant="caption" color="warning">
                 {warning}

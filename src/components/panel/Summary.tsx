@@ -19,6 +19,11 @@ const Headline = styled(Row)`
   column-gap: ${space.md}px;
 `;
 
+// Clear of the panel's close button.
+const Top = styled(Stack)`
+  margin-right: ${space.xxl}px;
+`;
+
 const Beside = styled.View`
   flex-grow: 1;
   flex-shrink: 1;
@@ -28,27 +33,36 @@ interface Props {
   route: RouteCost;
   name: string;
   fuelType: FuelType;
+  /** Such as each person's share. */
+  facts: string[];
   cautions: string[];
   /** The panel's body repeats it, so it gives way where there is little room. */
   costBar: 'withLegend' | 'bare' | 'none';
   children?: ReactNode;
 }
 
-export function Summary({ route, name, fuelType, cautions, costBar, children }: Props) {
+export function Summary({ route, name, fuelType, facts, cautions, costBar, children }: Props) {
   return (
     <Padded $gap="sm">
-      <Headline $wrap aria-live="polite">
-        <Text variant="total" role="heading" aria-level={1}>
-          {!route.isComplete && <Text variant="chip" color="warning">{`${t('route.atLeastLabel')} `}</Text>}
-          {formatMoney(route.total)}
-        </Text>
-        <Beside>
-          <Text variant="chip">{lengthText(route)}</Text>
-          <Text variant="note" color="quiet" numberOfLines={1}>
-            {name}
+      <Top $gap="hair" aria-live="polite">
+        <Headline $wrap>
+          <Text variant="total" role="heading" aria-level={1}>
+            {!route.isComplete && <Text variant="chip" color="warning">{`${t('route.atLeastLabel')} `}</Text>}
+            {formatMoney(route.total)}
           </Text>
-        </Beside>
-      </Headline>
+          <Beside>
+            <Text variant="chip">{lengthText(route)}</Text>
+            <Text variant="note" color="quiet" numberOfLines={1}>
+              {name}
+            </Text>
+          </Beside>
+        </Headline>
+        {facts.length > 0 && (
+          <Text variant="chip" color="accent">
+            {facts.map(fact => fact.replaceAll(' ', '\u00a0')).join(' · ')}
+          </Text>
+        )}
+      </Top>
       {costBar !== 'none' && (
         <CostBar route={route} fuelType={fuelType} hasLegend={costBar === 'withLegend'} />
       )}

@@ -9,7 +9,7 @@ interface Garage {
   /** Oldest first. */
   vehicles: GarageVehicle[];
   defaultId?: string;
-  /** The vehicle picked for this trip, which is not remembered. */
+  /** The vehicle picked for this trip. */
   pickedId?: string;
 }
 

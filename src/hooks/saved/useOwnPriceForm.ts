@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { object } from 'yup';
-import type { SoldFuel } from '../../types/fuel';
+import type { OwnPrice, SoldFuel } from '../../types/fuel';
 import { formatTyped } from '../../utils/i18n/format';
 import { toKurus, toLira } from '../../utils/money/kurus';
 import { quantityField } from '../../utils/text/quantityField';
@@ -11,36 +11,41 @@ import { readNumber } from '../../utils/text/readNumber';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { setOwnPrice, usePreferences } from './usePreferences';
 
-const schema = object({ price: quantityField('price', { mayBeBlank: true }) });
+const field = quantityField('price', { mayBeBlank: true });
+const schema = object({ price: field, home: field });
+
+type FieldName = 'price' | 'home';
 
 /** A good price is kept however the screen is left. A bad one holds the driver back. */
 export function useOwnPriceForm(fuel: SoldFuel) {
   const navigation = useNavigation();
-  const own = usePreferences(({ ownPrices }) => ownPrices[fuel]);
-  const defaultValues = { price: formatTyped(own && toLira(own.kurus)) };
+  const { [fuel]: own, home } = usePreferences(({ ownPrices }) => ownPrices);
+  const textOf = (price?: OwnPrice) => formatTyped(price && toLira(price.kurus));
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(schema),
-    defaultValues,
+    defaultValues: { price: textOf(own), home: textOf(home) },
     mode: 'onTouched',
   });
-  const price = useWatch({ control, name: 'price' });
-  const isValid = schema.isValidSync({ price });
+  const texts = useWatch({ control });
 
   // Typing the same price again renews its date, so this follows edits and not the value.
-  const wasEdited = useRef(false);
+  const edited = useRef(new Set<FieldName>());
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        if (wasEdited.current && isValid) setOwnPrice(fuel, toKurus(readNumber(price).value ?? 0));
+        for (const name of edited.current) {
+          const kurus = toKurus(readNumber(texts[name] ?? '').value ?? 0);
+          if (field.isValidSync(texts[name])) setOwnPrice(name === 'home' ? name : fuel, kurus);
+        }
       }),
-    [navigation, fuel, price, isValid],
+    [navigation, fuel, texts],
   );
 
   return {
     own,
-    guard: useLeaveGuard(!isValid),
+    guard: useLeaveGuard(!schema.isValidSync(texts)),
     finish: handleSubmit(() => navigation.goBack()),
     control,
-    markEdited: () => (wasEdited.current = true),
+    markEdited: (name: FieldName) => edited.current.add(name),
   };
 }

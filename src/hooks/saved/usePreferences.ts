@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { OwnPrices, SoldFuel } from '../../types/fuel';
+import type { OwnPriceName, OwnPrices } from '../../types/fuel';
 import type { TripOptions } from '../../types/trip';
 import { DEFAULT_HOUR_VALUE } from '../../utils/estimate/hourValue';
 import { DEFAULT_OPTIONS } from '../../utils/estimate/pricing';
@@ -29,7 +29,7 @@ export function setHourValue(hourValue: number): void {
 }
 
 /** With no amount, goes back to the listed price. */
-export function setOwnPrice(fuel: SoldFuel, kurus?: number): void {
+export function setOwnPrice(fuel: OwnPriceName, kurus?: number): void {
   const price = kurus ? { kurus, date: dayOf(new Date()) } : undefined;
   usePreferences.setState(({ ownPrices }) => ({ ownPrices: { ...ownPrices, [fuel]: price } }));
   reportWrite(price ? writeRecord(`price/${fuel}`, price) : removeRecord(`price/${fuel}`));

@@ -8,7 +8,7 @@ import { pickRoute, useTrip } from './useTrip';
  * panel's body can start again at its top. A change made inside the body leaves it alone.
  */
 export function useFreshRoute(offer: PlannedOffer | undefined) {
-  const ends = useTrip(({ from, to }) => [from?.lng, from?.lat, to?.lng, to?.lat].join());
+  const ends = useTrip(({ journey: { from, to } }) => [from?.lng, from?.lat, to?.lng, to?.lat].join());
   const [picks, setPicks] = useState(0);
   const chosenId = offer?.chosen.id;
 

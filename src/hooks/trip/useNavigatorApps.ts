@@ -6,10 +6,10 @@ import type { PlannedOffer } from './useOffer';
 
 const APPS: NavigatorApp[] = Platform.OS === 'android' ? ['google', 'yandex'] : ['google', 'yandex', 'apple'];
 
-export function useNavigatorApps({ plan, chosen }: PlannedOffer) {
+export function useNavigatorApps({ plan, chosen }: PlannedOffer, leg: number) {
   const [hasFailed, setHasFailed] = useState(false);
   const open = (app: NavigatorApp) =>
-    Linking.openURL(navigatorLinks(plan, chosen)[app]).then(
+    Linking.openURL(navigatorLinks(plan, chosen, leg)[app]).then(
       () => setHasFailed(false),
       () => setHasFailed(true),
     );

@@ -1,16 +1,16 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import type { Plan, Planning } from '../../types/plan';
+import type { Fault, Plan, Planning } from '../../types/plan';
 import type { TripFailure } from '../../types/trip';
 import { radarSettings } from '../../utils/radar/settings';
 import { dayOf } from '../../utils/time/days';
+import { nextTick } from '../../utils/time/nextTick';
 import { planTrip } from '../../utils/trip/planTrip';
 import { useGarage } from '../saved/useGarage';
-import { usePreferences } from '../saved/usePreferences';
-import { useVehicleInUse } from '../saved/useVehicleInUse';
 import { useRetryOnReconnect } from '../useConnection';
 import { useTables } from '../useTables';
-import { clearTrip, useTrip } from './useTrip';
+import { clearTrip, pickRoute, useTrip } from './useTrip';
+import { useTripRequest } from './useTripRequest';
 
 interface Planner {
   /** Missing until both ends are chosen and the first answer is in. */
@@ -21,6 +21,9 @@ interface Planner {
 }
 
 export const usePlanning = create<Planner>(() => ({ attempts: 0 }));
+
+export const useFault = (): Fault | undefined =>
+  usePlanning(({ planning }) => (planning?.failure ? planning : undefined));
 
 export const planAgain = (): void => usePlanning.setState(({ attempts }) => ({ attempts: attempts + 1 }));
 
@@ -41,48 +44,49 @@ function statusOf({ planning }: Planner) {
   return hasFailed ? 'failed' : 'idle';
 }
 
+// Longer than the atlas takes, which answers a leg at a time. The old total gives way only to a real wait.
+const ATLAS_WAIT_MS = 500;
+
+function takeUpAwaitedPick({ candidates, isSearching }: Plan): void {
+  const { awaitedPick } = useTrip.getState();
+  const route = candidates.find(({ id }) => id === awaitedPick);
+  if (awaitedPick && (route || !isSearching)) pickRoute(route);
+}
+
 /** Plans the open trip again whenever something that it depends on changes. */
 export function usePlanner(): void {
   const tables = useTables();
-  const from = useTrip(trip => trip.from);
-  const to = useTrip(trip => trip.to);
-  const skips = useTrip(trip => trip.skips);
+  const request = useTripRequest();
   const isAtlasChosen = useTrip(trip => trip.isAtlasChosen);
-  const options = usePreferences(preferences => preferences.options);
-  const ownPrices = usePreferences(preferences => preferences.ownPrices);
   const isRestored = useGarage(garage => garage.isLoaded);
   const attempts = usePlanning(planner => planner.attempts);
-  const { vehicle } = useVehicleInUse();
   const today = dayOf(new Date());
   const status = usePlanning(statusOf);
-  useRetryOnReconnect(from && to ? status : 'idle', planAgain);
+  useRetryOnReconnect(request ? status : 'idle', planAgain);
 
   useEffect(() => {
     const controller = new AbortController();
     const clear = () => usePlanning.setState({ planning: undefined });
-    if (!tables || !from || !to || !isRestored) return clear();
+    if (!tables || !request || !isRestored) return clear();
 
-    // An answer that needs no network comes before this, so the old total gives way only to a real wait.
-    const waiting = setTimeout(clear);
+    const radar = isAtlasChosen ? undefined : radarSettings();
+    const waiting = setTimeout(clear, radar ? 0 : ATLAS_WAIT_MS);
     function show(planning: Planning) {
       clearTimeout(waiting);
       if (controller.signal.aborted) return;
+      if (planning.value) takeUpAwaitedPick(planning.value);
       usePlanning.setState(({ previous }) => ({ planning, previous: planning.value ?? previous }));
     }
-    const { hourValue } = usePreferences.getState();
-    planTrip(
-      { waypoints: [from, to], vehicle, options, ownPrices, skips, hourValue, time: new Date() },
-      tables,
-      {
-        radar: isAtlasChosen ? undefined : radarSettings(),
-        previous: usePlanning.getState().previous,
-        cancel: controller.signal,
-        onProgress: value => show({ value }),
-      },
-    ).then(show);
+    planTrip(request(), tables, {
+      radar,
+      previous: usePlanning.getState().previous,
+      cancel: controller.signal,
+      pause: nextTick,
+      onProgress: value => show({ value }),
+    }).then(show);
     return () => {
       clearTimeout(waiting);
       controller.abort();
     };
-  }, [tables, from, to, skips, isAtlasChosen, options, ownPrices, isRestored, vehicle, attempts, today]);
+  }, [tables, request, isAtlasChosen, isRestored, attempts, today]);
 }

@@ -1,25 +1,23 @@
 import { useEffect, useState } from 'react';
-import type { Plan } from '../../types/plan';
 import type { TripFailure } from '../../types/trip';
 import { radarSettings } from '../../utils/radar/settings';
 import { planTrip } from '../../utils/trip/planTrip';
-import { usePreferences } from '../saved/usePreferences';
 import { useTables } from '../useTables';
 import { usePlanning } from './usePlanner';
 import { useShownFailure } from './useShownFailure';
 import { chooseAtlas } from './useTrip';
+import { useTripRequest } from './useTripRequest';
 
 /** Asks Radar for a trip that the atlas planned. The atlas's routes stay until it has some. */
-export function useRadarRetry({ legs, pricing: { vehicle } }: Plan) {
+export function useRadarRetry() {
+  const request = useTripRequest();
   const tables = useTables();
   const [{ isTrying, failure }, setState] = useState<{ isTrying?: boolean; failure?: TripFailure }>({});
 
   useEffect(() => {
-    if (!isTrying || !tables) return undefined;
+    if (!isTrying || !tables || !request) return undefined;
     const controller = new AbortController();
-    const { options, ownPrices, hourValue } = usePreferences.getState();
-    const waypoints = [legs[0].from, ...legs.map(leg => leg.to)];
-    planTrip({ waypoints, vehicle, options, ownPrices, skips: [], hourValue, time: new Date() }, tables, {
+    planTrip({ ...request(), skips: [] }, tables, {
       radar: radarSettings(),
       cancel: controller.signal,
     }).then(planning => {
@@ -29,7 +27,7 @@ export function useRadarRetry({ legs, pricing: { vehicle } }: Plan) {
       chooseAtlas(false);
     });
     return () => controller.abort();
-  }, [isTrying, tables, legs, vehicle]);
+  }, [isTrying, tables, request]);
 
   return { isTrying, failure: useShownFailure(failure), retry: () => setState({ isTrying: true }) };
 }

@@ -7,15 +7,18 @@ import type { PlannedOffer } from './useOffer';
 // These are searches, so they wait until the total is drawn and a slider has come to rest.
 const REST_MS = 150;
 
-/** What each line of the chosen route buys. Empty until that is known. */
-export function useTollWorths({ plan, chosen }: PlannedOffer): Worth[] {
+/** What each line of the chosen route buys, by leg. Empty until that is known. */
+export function useTollWorths({ plan, chosen }: PlannedOffer): Worth[][] {
   const hourValue = usePreferences(preferences => preferences.hourValue);
-  const [found, setFound] = useState<{ routeId: string; worths: Worth[] }>();
+  const [found, setFound] = useState<{ routeId: string; worths: Worth[][] }>();
   useEffect(() => {
-    const timer = setTimeout(
-      () => setFound({ routeId: chosen.id, worths: tollWorths(plan, chosen, hourValue) }),
-      REST_MS,
-    );
+    const worths: Worth[][] = [];
+    let timer = setTimeout(weighNextLeg, REST_MS);
+    function weighNextLeg() {
+      worths.push(tollWorths(plan, chosen, worths.length, hourValue));
+      if (worths.length < chosen.legs.length) timer = setTimeout(weighNextLeg);
+      else setFound({ routeId: chosen.id, worths });
+    }
     return () => clearTimeout(timer);
   }, [plan, chosen, hourValue]);
   return found?.routeId === chosen.id ? found.worths : [];

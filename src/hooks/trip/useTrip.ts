@@ -1,57 +1,62 @@
 import { create } from 'zustand';
 import type { RouteCost } from '../../types/estimate';
-import type { Place } from '../../types/places';
-import type { Skip } from '../../types/plan';
+import type { JourneyDraft } from '../../types/journey';
+import type { SkippedToll } from '../../types/plan';
 import type { RouteFacts } from '../../types/routes';
-import type { TripEnd } from '../../types/trip';
 import { factsOf } from '../../utils/estimate/costRoute';
+import { legsMoved } from '../../utils/journey/edits';
+import { NO_JOURNEY } from '../../utils/journey/stages';
 
-type Ends = Partial<Record<TripEnd, Place>>;
-
-interface SkippedToll extends Skip {
-  /** Its line in the bill, where its switch stays. */
-  row: number;
+interface Skipped extends SkippedToll {
   /** The pick that it replaced, which comes back when the toll does. */
   pickBefore?: RouteFacts[];
 }
 
-interface Trip extends Ends {
+interface Trip {
+  journey: JourneyDraft;
   /** The route that the driver chose over the recommended one, leg by leg. */
   pick?: RouteFacts[];
-  skips: SkippedToll[];
+  /** The id of a pick from before a restart, until a plan has been searched for it. */
+  awaitedPick?: string;
+  skips: Skipped[];
   /** The driver asked for the atlas in place of Radar, for this trip. */
   isAtlasChosen: boolean;
 }
 
-const UNTOUCHED = { pick: undefined, skips: [], isAtlasChosen: false };
+const NO_PICK = { pick: undefined, awaitedPick: undefined };
+const UNTOUCHED = { ...NO_PICK, skips: [], isAtlasChosen: false };
 
-export const useTrip = create<Trip>(() => UNTOUCHED);
+export const useTrip = create<Trip>(() => ({ journey: NO_JOURNEY, ...UNTOUCHED }));
 
-export const setEnds = (ends: Ends): void => useTrip.setState({ ...ends, ...UNTOUCHED });
+/** Puts another trip in place of the open one. */
+export const startTrip = (journey: JourneyDraft): void => useTrip.setState({ journey, ...UNTOUCHED });
 
-export const clearTrip = (): void => setEnds({ from: undefined, to: undefined });
+export const clearTrip = (): void => startTrip(NO_JOURNEY);
 
-export function swapEnds(): void {
-  const { from, to } = useTrip.getState();
-  setEnds({ from: to, to: from });
-}
+/** A toll stays switched off for as long as its leg is driven, and a pick for as long as all its legs are. */
+export const changeJourney = (change: Partial<JourneyDraft>): void =>
+  useTrip.setState(({ journey: before, skips }) => {
+    const journey = { ...before, ...change };
+    const moves = legsMoved(before, journey);
+    if (!moves) return { journey };
+    const kept = skips.map(skip => ({ ...skip, leg: moves[skip.leg] ?? -1, pickBefore: undefined }));
+    return { journey, ...NO_PICK, skips: kept.filter(({ leg }) => leg >= 0) };
+  });
 
 /** With no route, goes back to the recommended one. */
-export const pickRoute = (route?: RouteCost): void => useTrip.setState({ pick: route && factsOf(route) });
+export const pickRoute = (route?: RouteCost): void =>
+  useTrip.setState({ ...NO_PICK, pick: route && factsOf(route) });
 
 /** `without` is the route that the switch promised. */
 export const skipToll = (skip: SkippedToll, without?: RouteFacts[]): void =>
   useTrip.setState(({ skips, pick }) =>
-    skips.some(({ charge }) => charge === skip.charge)
+    skips.some(({ leg, charge }) => leg === skip.leg && charge === skip.charge)
       ? {}
       : { skips: [...skips, { ...skip, pickBefore: pick }], pick: pick && without },
   );
 
-export const restoreToll = (index: number): void =>
-  useTrip.setState(({ skips }) => ({
-    skips: skips.filter((_, other) => other !== index),
-    pick: skips[index]?.pickBefore,
-  }));
+export const restoreToll = (skip: Skipped): void =>
+  useTrip.setState(({ skips }) => ({ skips: skips.filter(other => other !== skip), pick: skip.pickBefore }));
 
 export const restoreAllTolls = (): void =>
   useTrip.setState(({ skips }) => ({ skips: [], pick: skips[0]?.pickBefore }));

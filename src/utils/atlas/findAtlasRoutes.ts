@@ -12,10 +12,10 @@ import { pathFinder } from './pathFinder';
 import { pathsWorthTaking } from './pathsWorthTaking';
 import { routeOfPath } from './routeOfPath';
 import { unmappedTickets } from './unmappedTickets';
-import { closeLinks, weighLinks } from './weighLinks';
+import { closeLinks, weighLinks, withBargains } from './weighLinks';
 
 export function weightsFor(leg: LegRequest, { atlas }: Geometry): Weights {
-  const weights = weighLinks(atlas, leg.pricing);
+  const weights = withBargains(weighLinks(atlas, leg.pricing), atlas, leg.pricing, leg.bargains);
   const hasLimits = leg.pricing.options.avoidFerries || leg.skipped.length > 0;
   return hasLimits ? closeLinks(weights, atlas, charges => !isAllowed({ charges }, leg)) : weights;
 }
@@ -40,13 +40,20 @@ function pathsFor(
     ...pathsWorthTaking(finder, weights),
     ...ferryPaths(finder, [from, to], atlas, weights),
   ];
-  return paths && { ends, paths: uniqueBy(paths, String) };
+  return paths && { ends, paths };
 }
 
 /** Every route that is the best for some value of an hour, and the best over each ferry near the way. */
 export function findAtlasRoutes(leg: LegRequest, geometry: Geometry): Outcome<LegRoutes, TripFailure> {
   const found = pathsFor(leg, weightsFor(leg, geometry), geometry);
-  if (found) return { value: { routes: found.paths.map(path => factsOfPath(path, found.ends, geometry)) } };
+  if (found) {
+    // A bargain may be missed by the time that it is reached, so the routes for the usual prices are kept too.
+    const usual = Object.keys(leg.bargains).length
+      ? pathsFor(leg, weightsFor({ ...leg, bargains: {} }, geometry), geometry)
+      : undefined;
+    const paths = uniqueBy([...found.paths, ...(usual?.paths ?? [])], String);
+    return { value: { routes: paths.map(path => factsOfPath(path, found.ends, geometry)) } };
+  }
   if (!pathsFor(leg, weighLinks(geometry.atlas, leg.pricing), geometry)) return { failure: 'noRoute' };
   return {
     failure: pathsFor(leg, weightsFor({ ...leg, skipped: [] }, geometry), geometry)

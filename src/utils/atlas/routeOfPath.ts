@@ -8,6 +8,9 @@ import { chargesOn } from './buildAtlas';
 /** The speeds that the atlas's times assume of a car. */
 export const ATLAS_KMH = { motorway: 115, trunk: 88 };
 
+/** How far along its link a charge is paid, where that is not the middle. */
+const PAID_AT: Partial<Record<Charge['kind'], number>> = { ferry: 0, ticket: 1 };
+
 export const fastRoadsOf = (motorwayMetres: number, trunkMetres: number): FastRoads => ({
   motorway: { km: motorwayMetres / 1000, minutes: (0.06 * motorwayMetres) / ATLAS_KMH.motorway },
   other: { km: trunkMetres / 1000, minutes: (0.06 * trunkMetres) / ATLAS_KMH.trunk },
@@ -16,30 +19,33 @@ export const fastRoadsOf = (motorwayMetres: number, trunkMetres: number): FastRo
 export function routeOfPath(path: Path, { start, end }: Ends, atlas: Atlas): FoundRoute {
   const { positions, links } = atlas;
   const line = start.metres ? [start.from, start.to] : [start.to];
-  const charges: Charge[] = [];
-  let [total, sea, openRoad, motorway, trunk, seconds] = [0, 0, 0, 0, 0, 0];
+  const [charges, reached]: [Charge[], number[]] = [[], []];
+  let [total, sea, openRoad, motorway, trunk, seconds] = [0, 0, 0, 0, 0, approachSeconds(start.metres)];
 
   for (const { metres } of [start, end]) {
     total += metres;
-    seconds += approachSeconds(metres);
     openRoad += 100 * approachOpenRoad(metres);
   }
   for (const link of path) {
     const metres = links.metres[link];
     total += metres;
-    seconds += links.seconds[link];
     openRoad += metres * links.openRoadPercent[link];
     motorway += metres * links.motorwayPercent[link];
     trunk += metres * links.trunkPercent[link];
     if (links.charges[link]) {
-      charges.push(...chargesOn(atlas, link));
+      for (const charge of chargesOn(atlas, link)) {
+        charges.push(charge);
+        reached.push(seconds + (PAID_AT[charge.kind] ?? 0.5) * links.seconds[link]);
+      }
       if (usesFerry(chargesOn(atlas, link))) sea += metres;
     }
+    seconds += links.seconds[link];
     const through = links.drawnThrough[link];
     if (through) for (const place of through.split(' ')) line.push(positions[Number(place)]);
     line.push(positions[links.to[link]]);
   }
 
+  seconds += approachSeconds(end.metres);
   if (end.metres) line.push(end.to);
   // Towns are measured from the edge of their centres, which must not beat the crow.
   total = Math.max(total, metresBetween(start.from, end.to));
@@ -53,6 +59,7 @@ export function routeOfPath(path: Path, { start, end }: Ends, atlas: Atlas): Fou
     highwayShare: total > sea ? Math.min(1, openRoad / 100 / (total - sea)) : 0,
     congestedShare: 0,
     charges,
+    chargesReached: reached.map(time => time / seconds),
     line,
     path,
   };

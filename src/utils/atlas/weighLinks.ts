@@ -1,9 +1,12 @@
 import type { Atlas, Weights } from '../../types/atlas';
 import type { Pricing, Tolling } from '../../types/estimate';
+import type { Bargains } from '../../types/plan';
 import type { Charge } from '../../types/routes';
 import { fuelQuantity } from '../fuel/fuelQuantity';
 import { toKurus } from '../money/kurus';
+import { lastChangeBy } from '../pricing/editions';
 import { fareOf } from '../pricing/fareOf';
+import { tollingAt } from '../pricing/priceCharges';
 import { extraMinutes } from '../vehicles/speedLimits';
 import { chargesOn } from './buildAtlas';
 import { LEAST_RATE } from './rates';
@@ -14,12 +17,17 @@ export const CLOSED = -1;
 // More than any detour costs, so that an unknown charge is taken only to be fastest, or where there is no other way.
 const UNKNOWN_CHARGE = toKurus(100_000);
 
+const roadOf = (charge: Charge) =>
+  charge.kind === 'ticket' ? charge.system : charge.kind === 'crossing' ? charge.crossing : '';
+
 /** A link's charges as the search sees them. Every bridge is a charge of its own in the atlas. */
-export function chargeWeigher(tolling: Tolling): (charges: Charge[]) => number {
-  const crossings = [...tolling.map.crossings.keys()];
+export function chargeWeigher(usual: Tolling, bargains: Bargains = {}): (charges: Charge[]) => number {
+  const crossings = [...usual.map.crossings.keys()];
+  const cheaper = new Map(Object.entries(bargains).map(([id, time]) => [id, tollingAt(usual, time)]));
   return charges => {
     let sum = 0;
     for (let index = 0; index < charges.length; index++) {
+      const tolling = (cheaper.size && cheaper.get(roadOf(charges[index]))) || usual;
       const { amount, notes } = fareOf(charges[index], tolling, crossings);
       if (notes[0] === 'barred') return CLOSED;
       sum += amount ?? UNKNOWN_CHARGE;
@@ -59,16 +67,35 @@ function weigh(atlas: Atlas, pricing: Pricing): Weights {
   return { seconds, cost };
 }
 
+/** Equal for two pricings from one table that weigh every link alike. */
+export const weighingKey = ({ vehicle, options, unitPrice, day, prices }: Pricing): string =>
+  JSON.stringify([vehicle, options, unitPrice.kurus, lastChangeBy(day, prices)]);
+
 let last: { atlas: Atlas; pricing: Pricing; key: string; weights: Weights } | undefined;
 
 /** Remembers the last answer, since one vehicle makes many searches. */
 export function weighLinks(atlas: Atlas, pricing: Pricing): Weights {
-  const { vehicle, options, unitPrice, day, prices } = pricing;
-  const key = JSON.stringify([vehicle, options, unitPrice.kurus, day]);
-  if (last?.key !== key || last.atlas !== atlas || last.pricing.prices !== prices) {
+  const key = weighingKey(pricing);
+  if (last?.key !== key || last.atlas !== atlas || last.pricing.prices !== pricing.prices) {
     last = { atlas, pricing, key, weights: weigh(atlas, pricing) };
   }
   return last.weights;
+}
+
+export function withBargains(weights: Weights, atlas: Atlas, tolling: Tolling, bargains: Bargains): Weights {
+  if (!Object.keys(bargains).length) return weights;
+  const [cost, usual, cheaper] = [
+    weights.cost.slice(),
+    chargeWeigher(tolling),
+    chargeWeigher(tolling, bargains),
+  ];
+  for (const link of atlas.chargedLinks) {
+    const charges = chargesOn(atlas, link);
+    if (cost[link] >= 0 && charges.some(charge => bargains[roadOf(charge)])) {
+      cost[link] += cheaper(charges) - usual(charges);
+    }
+  }
+  return { cost, seconds: weights.seconds };
 }
 
 export function closeLinks(

@@ -2,8 +2,10 @@ import type { Pricing, RouteCost } from '../../types/estimate';
 import type { RouteFacts } from '../../types/routes';
 import { uniqueBy } from '../lists/lists';
 import { toKurus } from '../money/kurus';
-import { costRoute, joinLegs } from './costRoute';
+import { timetable } from '../time/timetable';
+import { costRoute, minutesOf } from './costRoute';
 import { DEFAULT_HOUR_VALUE, bestAt, worthTaking } from './hourValue';
+import { legPricing } from './pricing';
 
 // Two routes on the same tolled roads that differ by less than this are one route to a driver.
 const SAME_PRICE = { kurus: toKurus(10), share: 0.005 };
@@ -49,7 +51,11 @@ function withoutRepeats(routes: RouteCost[]): RouteCost[] {
  * taking without trying each combination. A barred route is kept only where a leg has no other.
  */
 export function candidatesOf(legs: RouteFacts[][], pricing: Pricing) {
-  const priced = legs.map(routes => routes.map(facts => costRoute([facts], pricing)).sort(byTime));
+  const quickest = legs.map(routes => Math.min(...routes.map(facts => minutesOf(facts, pricing))));
+  const priced = timetable(pricing.schedule, quickest).map((times, leg) => {
+    const alone = legPricing(pricing, times?.leaves);
+    return legs[leg].map(facts => costRoute([facts], alone)).sort(byTime);
+  });
   const choices = priced.map(routes => {
     const open = routes.filter(route => !route.isBarred);
     const distinct = withoutRepeats(open.length ? open : routes);
@@ -62,16 +68,18 @@ export function candidatesOf(legs: RouteFacts[][], pricing: Pricing) {
       return choices.map(({ hull }, other) => (other === leg ? route : bestAt(hull, hourValue)));
     }),
   );
-  const joined = [choices.map(({ routes }) => routes[0]), ...journeys].map(parts =>
-    parts.length === 1
-      ? parts[0]
-      : joinLegs(
-          parts.flatMap(part => part.legs),
-          pricing,
-        ),
-  );
+  const joined = uniqueBy([choices.map(({ routes }) => routes[0]), ...journeys], parts =>
+    String(parts.map(({ id }) => id)),
+  ).map(parts => {
+    const costs = parts.flatMap(part => part.legs);
+    return costRoute(
+      costs.map(({ facts }) => facts),
+      pricing,
+      costs,
+    );
+  });
   return {
-    candidates: uniqueBy(joined, route => route.id).sort(byTime),
+    candidates: joined.sort(byTime),
     metBarredCrossing: priced.flat().some(route => route.isBarred),
   };
 }

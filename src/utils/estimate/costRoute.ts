@@ -1,31 +1,44 @@
 import type { ChargeLine, Kurus, LegCost, Pricing, RouteCost } from '../../types/estimate';
+import type { LegTimes } from '../../types/journey';
 import type { RouteFacts } from '../../types/routes';
+import { fuelCost } from '../fuel/fuelCost';
 import { fuelQuantity } from '../fuel/fuelQuantity';
 import { sumBy } from '../lists/lists';
 import { KURUS_PER_LIRA, roundToLira } from '../money/kurus';
 import { priceCharges } from '../pricing/priceCharges';
-import { yearOf } from '../time/days';
+import { dayOf, minutesAfter, yearOf } from '../time/days';
+import { timetable } from '../time/timetable';
 import { extraMinutes } from '../vehicles/speedLimits';
 
-const sumOf = (lines: ChargeLine[]): Kurus => sumBy(lines, line => line.amount ?? 0);
+export const sumOfLines = (lines: ChargeLine[]): Kurus => sumBy(lines, line => line.amount ?? 0);
 
-export const costLeg = (facts: RouteFacts, pricing: Pricing): LegCost => ({
-  facts,
-  minutes: facts.minutes + extraMinutes(facts.fastRoads, pricing.vehicle.body),
-  fuelQuantity: fuelQuantity(facts, pricing.vehicle, pricing.options),
-  lines: priceCharges(facts.charges, pricing),
-});
+export const routeIdOf = (legs: RouteFacts[]): string => legs.map(({ id }) => id).join('+');
 
-export function joinLegs(legs: LegCost[], { unitPrice, day }: Pricing): RouteCost {
+export const minutesOf = (facts: RouteFacts, { vehicle }: Pricing): number =>
+  facts.minutes + extraMinutes(facts.fastRoads, vehicle.body);
+
+function costLeg(facts: RouteFacts, minutes: number, times: LegTimes | undefined, pricing: Pricing): LegCost {
+  const passed = times && facts.chargesReached.map(share => minutesAfter(times.leaves, share * minutes));
+  return {
+    ...{ facts, minutes, times },
+    fuelQuantity: fuelQuantity(facts, pricing.vehicle, pricing.options),
+    lines: priceCharges(facts.charges, pricing, passed),
+  };
+}
+
+function joinLegs(legs: LegCost[], pricing: Pricing): RouteCost {
   const quantity = sumBy(legs, leg => leg.fuelQuantity);
   const lines = legs.flatMap(leg => leg.lines);
-  const charges = sumOf(lines);
-  const ferries = sumOf(lines.filter(line => line.kind === 'ferry'));
-  const rounded = roundToLira(Math.round(quantity * unitPrice.kurus) + charges);
+  const charges = sumOfLines(lines);
+  const ferries = sumOfLines(lines.filter(line => line.kind === 'ferry'));
+  const rounded = roundToLira(Math.round(fuelCost(quantity, pricing)) + charges);
   const total = rounded < charges ? rounded + KURUS_PER_LIRA : rounded;
-  const oldestYear = Math.min(...lines.map(({ validFrom = day }) => yearOf(validFrom)));
+  const oldYears = legs.flatMap(({ lines: own, times }) => {
+    const year = yearOf(times ? dayOf(times.arrives) : pricing.day);
+    return own.flatMap(({ validFrom }) => (validFrom && yearOf(validFrom) < year ? yearOf(validFrom) : []));
+  });
   return {
-    id: legs.map(({ facts }) => facts.id).join('+'),
+    id: routeIdOf(legs.map(({ facts }) => facts)),
     legs,
     km: sumBy(legs, ({ facts }) => facts.km),
     seaKm: sumBy(legs, ({ facts }) => facts.seaKm),
@@ -39,15 +52,21 @@ export function joinLegs(legs: LegCost[], { unitPrice, day }: Pricing): RouteCos
     lines,
     isComplete: lines.every(line => line.amount !== null),
     isBarred: lines.some(line => line.notes.includes('barred')),
-    oldTariffYear: oldestYear < yearOf(day) ? oldestYear : undefined,
+    oldTariffYear: oldYears.length ? Math.min(...oldYears) : undefined,
   };
 }
 
-/** `legs` has one route for each leg. */
-export const costRoute = (legs: RouteFacts[], pricing: Pricing): RouteCost =>
-  joinLegs(
-    legs.map(facts => costLeg(facts, pricing)),
+/** `legs` has one route for each leg. Any of them that is `priced` already, for the same time, is not priced again. */
+export function costRoute(legs: RouteFacts[], pricing: Pricing, priced: LegCost[] = []): RouteCost {
+  const minutes = legs.map(facts => minutesOf(facts, pricing));
+  return joinLegs(
+    timetable(pricing.schedule, minutes).map((times, leg) =>
+      priced[leg]?.facts === legs[leg] && priced[leg].times?.leaves === times?.leaves
+        ? priced[leg]
+        : costLeg(legs[leg], minutes[leg], times, pricing),
+    ),
     pricing,
   );
+}
 
 export const factsOf = ({ legs }: RouteCost): RouteFacts[] => legs.map(({ facts }) => facts);

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { toyMap, toyPrices } from '../../../testing/toyRoads';
+import { journeyThrough } from '../journey/stages';
 import { totalText, tradeText } from '../presenters/route';
 import { routeNames } from '../presenters/routeNames';
 import { candidatesOf } from './candidates';
@@ -37,7 +38,11 @@ function planOf(
   legs,
   { options = {}, origin = { cityCode: '06' }, today = '2027-01-05', mayLack, ...more } = {},
 ) {
-  const request = { waypoints: [origin], vehicle: diesel, ownPrices: {}, time: new Date(today), ...more };
+  const journey = journeyThrough([
+    { lat: 40, lng: 33, ...origin },
+    { lat: 37, lng: 30 },
+  ]);
+  const request = { journey, vehicle: diesel, ownPrices: {}, time: new Date(today), ...more };
   const pricing = pricingOf({ ...request, options: { ...DEFAULT_OPTIONS, ...options } }, tables);
   const { candidates } = candidatesOf(legs, pricing);
   return {
@@ -55,7 +60,7 @@ function estimate(routes, { hourValue = 1000, pick, ...input } = {}) {
   return {
     ...offerRoutes(plan, hourValue, pick && [pick]),
     price: pricing.unitPrice,
-    arePricesStale: isFuelPriceStale(pricing),
+    arePricesStale: isFuelPriceStale(pricing, new Date(input.today ?? '2027-01-05')),
   };
 }
 const factsOf = ({ routes }) => routes.map(({ legs }) => legs[0].facts);

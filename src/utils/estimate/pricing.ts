@@ -1,32 +1,54 @@
 import type { Pricing } from '../../types/estimate';
+import type { Instant } from '../../types/journey';
 import type { TripRequest } from '../../types/plan';
 import type { Tables } from '../../types/tables';
 import type { TripOptions } from '../../types/trip';
+import { firstChargeKwh } from '../fuel/charging';
+import { fuelQuantity } from '../fuel/fuelQuantity';
 import { listedPrice, soldFuelOf } from '../fuel/unitPrice';
+import { stagesOf } from '../journey/stages';
+import { sumBy } from '../lists/lists';
+import { crowKm } from '../places/checkPlace';
 import { dayOf, daysBetween } from '../time/days';
 
 export const DEFAULT_OPTIONS: TripOptions = { passengers: 1, ac: false, roofBox: false, avoidFerries: false };
 
 const FRESH_DAYS = 7;
+const ROAD_TO_CROW = 1.3;
 
 /** Fuel is priced where the trip starts. */
 export function pricingOf(
-  { waypoints, vehicle, options, ownPrices, time }: TripRequest,
+  { journey, vehicle, options, ownPrices, time }: TripRequest,
   { geometry, prices }: Tables,
 ): Pricing {
   const fuel = soldFuelOf(vehicle.fuelType);
   const own = ownPrices[fuel];
+  const unitPrice: Pricing['unitPrice'] = own
+    ? { ...own, source: 'own' }
+    : listedPrice(fuel, journey.from, prices.fuel, geometry.gazetteer.provinceNames);
+  const homeKwh = firstChargeKwh(vehicle);
+  const homePrice: Pricing['homePrice'] =
+    homeKwh && ownPrices.home ? { ...ownPrices.home, source: 'home' } : undefined;
+
+  const stages = stagesOf(journey);
+  const km = ROAD_TO_CROW * sumBy(stages, ({ from, to }) => crowKm(from, to));
+  const roughly = fuelQuantity({ km, seaKm: 0, highwayShare: 1, congestedShare: 0 }, vehicle, options);
   return {
-    vehicle,
-    options,
-    prices,
+    ...{ vehicle, options, prices, unitPrice, homePrice },
     map: geometry.tollMap,
-    day: dayOf(time),
-    unitPrice: own
-      ? { ...own, source: 'own' }
-      : listedPrice(fuel, waypoints[0], prices.fuel, geometry.gazetteer.provinceNames),
+    day: dayOf(journey.departure ?? time),
+    marginalPrice: homePrice && roughly < homeKwh ? homePrice : unitPrice,
+    schedule: stages.map(({ leaving }) => leaving),
   };
 }
 
-export const isFuelPriceStale = ({ unitPrice, day }: Pricing): boolean =>
-  daysBetween(unitPrice.date, day) > FRESH_DAYS;
+/** For weighing one leg's routes against each other, apart from the rest of the journey. */
+export const legPricing = (pricing: Pricing, leaves?: Instant): Pricing => ({
+  ...pricing,
+  unitPrice: pricing.marginalPrice,
+  homePrice: undefined,
+  schedule: [{ notBefore: leaves }],
+});
+
+export const isFuelPriceStale = ({ unitPrice }: Pricing, now: Date): boolean =>
+  daysBetween(unitPrice.date, dayOf(now)) > FRESH_DAYS;

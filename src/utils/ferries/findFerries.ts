@@ -80,10 +80,14 @@ export function findFerries(
     charge: nameSailing(lines, start ?? pointAlong(route, span[0]), end ?? pointAlong(route, span[1])),
   }));
   for (const direct of directCrossings(terminals)) {
-    const isKnown = sailings.some(
-      ({ charge, span }) => charge.line === direct.charge.line || overlaps(span, direct.span),
-    );
-    if (!isKnown) sailings.push(direct);
+    // Steps and line disagree a little about where a sailing is, but never about its direction.
+    const [start, end] = direct.span;
+    const slack = (end - start) / 2;
+    const isSame = ({ charge, span }: Sailing) =>
+      charge.line === direct.charge.line
+        ? charge.isFromB === direct.charge.isFromB && overlaps(span, [start - slack, end + slack])
+        : overlaps(span, direct.span);
+    if (!sailings.some(isSame)) sailings.push(direct);
   }
   return sailings;
 }

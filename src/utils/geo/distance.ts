@@ -11,3 +11,10 @@ export function metresBetween(a: LngLat, b: LngLat): number {
 }
 
 export const degreesApart = (a: number, b: number): number => Math.abs(((a - b + 540) % 360) - 180);
+
+const NEAR_THE_WAY = { factor: 1.15, metres: 30_000 };
+
+/** Whether, as the crow flies, going to `on` and carrying on from `off` is little further than going straight. */
+export const isNearTheWay = (start: LngLat, [on, off]: LngLat[], end: LngLat): boolean =>
+  metresBetween(start, on) + metresBetween(off, end) <
+  NEAR_THE_WAY.factor * metresBetween(start, end) + NEAR_THE_WAY.metres;

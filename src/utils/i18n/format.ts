@@ -1,7 +1,9 @@
 import moment from 'moment';
 import 'moment/locale/tr';
 import type { Kurus } from '../../types/estimate';
+import type { Instant } from '../../types/journey';
 import { KURUS_PER_LIRA, toLira } from '../money/kurus';
+import { clockOf, dayOf } from '../time/days';
 import { language, t } from './translate';
 
 // Importing a locale also makes it moment's default.
@@ -47,3 +49,11 @@ export const formatDate = (date: string): string =>
   moment(date)
     .locale(language())
     .format(date.length > 'YYYY-MM'.length ? 'D MMM YYYY' : 'MMM YYYY');
+
+/** On Turkey's clock, wherever the device is. */
+export const formatTime = (time: Instant, format = 'ddd D MMM, HH:mm'): string =>
+  moment.utc(clockOf(time)).locale(language()).format(format);
+
+/** Without the day, where that is the day of `earlier`. */
+export const formatTimeAfter = (time: Instant, earlier?: Instant): string =>
+  formatTime(time, earlier && dayOf(earlier) === dayOf(time) ? 'HH:mm' : undefined);

@@ -18,3 +18,21 @@ export const spreadOut = <Item>(items: Item[], count: number): Item[] =>
   items.length <= count
     ? items
     : Array.from({ length: count }, (_, index) => items[Math.floor(((index + 0.5) * items.length) / count)]);
+
+/** Every order of a few items, their own first. */
+export const ordersOf = <Item>(items: Item[]): Item[][] =>
+  items.length
+    ? items.flatMap((first, index) =>
+        ordersOf(items.filter((_, other) => other !== index)).map(rest => [first, ...rest]),
+      )
+    : [[]];
+
+export function moved<Item>(items: Item[], from: number, to: number): Item[] {
+  const result = items.filter((_, index) => index !== from);
+  result.splice(to, 0, items[from]);
+  return result;
+}
+
+/** Those of some optional sentences that apply. */
+export const texts = (items: (string | false | 0 | undefined)[]): string[] =>
+  items.filter((item): item is string => !!item);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { checkJourney } from '../journey/faults';
+import { journeyThrough, stagesOf } from '../journey/stages';
 import { loadTables } from '../tables/loadTables';
-import { checkTrip } from './checkTrip';
 import { placeAt } from './locate';
 import { isInEurope } from './regions';
 import { searchPlaces } from './searchPlaces';
@@ -223,5 +224,6 @@ test.each([
   ['Adalar', 'Ankara', 'carFree'],
   ['Maltepe', '36.686,27.375', undefined],
 ])('%s to %s is refused as %s', (from, to, failure) => {
-  expect(checkTrip(find(from)[0], find(to)[0], gazetteer)).toBe(failure);
+  const journey = journeyThrough([find(from)[0], find(to)[0]]);
+  expect(checkJourney(journey, stagesOf(journey), gazetteer)?.failure).toBe(failure);
 });

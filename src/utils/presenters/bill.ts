@@ -1,8 +1,9 @@
-import type { BillRow, ChargeLabel, ChargeLine, Pricing, RouteCost } from '../../types/estimate';
+import type { BillRow, ChargeLabel, ChargeLine, Pricing } from '../../types/estimate';
 import type { FuelType, UnitPrice } from '../../types/fuel';
 import type { Charge } from '../../types/routes';
+import { texts } from '../lists/lists';
 import { labelOf } from '../tolls/labelOf';
-import { KURUS_PER_LIRA, toLira } from '../money/kurus';
+import { toLira } from '../money/kurus';
 import { formatDate, formatMoney, formatNumber } from '../i18n/format';
 import { t } from '../i18n/translate';
 
@@ -39,14 +40,14 @@ export function chargeRow(line: ChargeLine): BillRow {
     [subject, validFrom && t('charge.tariffDate', { date: formatDate(validFrom) })]
       .filter(Boolean)
       .join(', '),
-    night && t('charge.night', { amount: formatMoney(night.amount), hours: night.hours }),
+    night && t('charge.night', { amount: formatMoney(night.amount), hours: `${night.from}–${night.until}` }),
     ...notes.map(note => t(`charge.note.${note}`)),
     unknownReason && t(`charge.unknown.${unknownReason}`),
   ];
   return {
     kind: line.kind,
     title,
-    details: details.filter((detail): detail is string => !!detail),
+    details: texts(details),
     amount: amountText(line),
     isUnknown: amount === null,
   };
@@ -56,25 +57,4 @@ export function chargeRow(line: ChargeLine): BillRow {
 export function skippedRow(charge: Charge, { map }: Pricing): BillRow {
   const label = labelOf(charge, map);
   return { kind: label.kind, title: chargeTitle(label), details: [], amount: '', isUnknown: false };
-}
-
-/** With as many decimals as it takes to multiply out to the amount beside it, which holds the total's rounding. */
-function quantityText({ fuel }: RouteCost, { kurus }: UnitPrice): string {
-  const quantity = fuel / kurus;
-  const isEnough = (decimals: number) =>
-    Math.abs(Number(quantity.toFixed(decimals)) * kurus - fuel) < KURUS_PER_LIRA / 2;
-  return formatNumber(quantity, [1, 2, 3].find(isEnough) ?? 4);
-}
-
-/** The breakdown, as the panel, the shared text and the terminal all show it. */
-export function billRows(route: RouteCost, { vehicle: { fuelType }, unitPrice: price }: Pricing): BillRow[] {
-  const quantity = `${quantityText(route, price)} ${unitOf(fuelType)}`;
-  const fuel: BillRow = {
-    kind: fuelType === 'electric' ? 'charging' : 'fuel',
-    title: `${t(`fuel.${fuelType}`)}: ${quantity} × ${unitPriceText(price, fuelType)}`,
-    details: [priceSourceText(price)],
-    amount: formatMoney(route.fuel),
-    isUnknown: false,
-  };
-  return [fuel, ...route.lines.map(chargeRow)];
 }

@@ -1,6 +1,7 @@
 import type { Direction, DirectionRow } from '../../types/directions';
 import type { RouteCost } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
+import { formatTime } from '../i18n/format';
 import { t } from '../i18n/translate';
 import { directionsOf } from '../trip/directions';
 import { amountText, chargeTitle } from './bill';
@@ -31,11 +32,13 @@ function rowsOf({ line, towns }: Direction): DirectionRow[] {
   ];
 }
 
-/** The whole trip as steps, from its start through each stop to its end. */
-export const directionRows = ({ legs, pricing }: Plan, route: RouteCost): DirectionRow[] => [
-  { kind: 'start', title: legs[0].from.label, details: [] },
-  ...route.legs.flatMap((leg, index): DirectionRow[] => [
+/** One leg as steps, from its start to its end. */
+export function directionRows({ legs, pricing }: Plan, route: RouteCost, index: number): DirectionRow[] {
+  const [{ from, to }, leg] = [legs[index], route.legs[index]];
+  const { times } = leg;
+  return [
+    { kind: 'start', title: from.label, details: times ? [formatTime(times.leaves)] : [] },
     ...directionsOf(leg, pricing.map).flatMap(rowsOf),
-    { kind: 'end', title: legs[index].to.label, details: [] },
-  ]),
-];
+    { kind: 'end', title: to.label, details: times ? [formatTime(times.arrives)] : [] },
+  ];
+}

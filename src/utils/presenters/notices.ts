@@ -2,11 +2,11 @@ import type { OfferedRoute, RouteCost } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
 import { formatDistance, formatMoney } from '../i18n/format';
 import { t } from '../i18n/translate';
-import { sumBy, uniqueBy } from '../lists/lists';
+import { repeatedStops } from '../journey/stages';
+import { sumBy, texts, uniqueBy } from '../lists/lists';
 import { priceCharges } from '../pricing/priceCharges';
+import { chargingNotices, journeyWarnings, timeNotices } from './journeyNotices';
 import { roadEndNotices } from './roadEnds';
-
-const texts = (items: (string | false | undefined)[]) => items.filter(item => typeof item === 'string');
 
 const unmappedOf = ({ legs }: RouteCost) => legs.flatMap(({ facts }) => facts.unmapped ?? []);
 
@@ -37,6 +37,13 @@ export function unmappedNotices({ pricing }: Plan, routes: RouteCost[]): string[
   );
 }
 
+/** Where these routes are not quite the trip that was asked for. */
+export const planWarnings = (plan: Plan, routes: RouteCost[]): string[] => [
+  ...journeyWarnings(plan, routes[0]),
+  ...new Set(routes.flatMap(route => roadEndNotices(plan, route))),
+  ...unmappedNotices(plan, routes),
+];
+
 /** What an estimate leaves out, or may have wrong. */
 export function planNotices(plan: Plan, routes: RouteCost[]): string[] {
   const oldYears = routes.flatMap(({ oldTariffYear }) => oldTariffYear ?? []);
@@ -45,6 +52,8 @@ export function planNotices(plan: Plan, routes: RouteCost[]): string[] {
   const km = approximateText(routes);
   return texts([
     km && t('notice.approximate', { km }),
+    ...chargingNotices(plan),
+    ...timeNotices(plan, routes),
     oldYears.length > 0 && t('notice.oldTariff', { year: Math.min(...oldYears) }),
     plan.metBarredCrossing && routes.every(({ isBarred }) => !isBarred) && t('notice.barredLeftOut'),
     percent ? t('notice.jammed', { percent }) : t(`notice.${plan.source}`),
@@ -57,8 +66,7 @@ export function planNotices(plan: Plan, routes: RouteCost[]): string[] {
 export const plainNotices = (plan: Plan, routes: RouteCost[]): string[] =>
   texts([
     isPartial(plan) && t('notice.partial'),
-    ...new Set(routes.flatMap(route => roadEndNotices(plan, route))),
-    ...unmappedNotices(plan, routes),
+    ...planWarnings(plan, routes),
     plan.arePricesStale && `${t('price.stale')}.`,
     ...planNotices(plan, routes),
   ]);
@@ -71,6 +79,8 @@ export function cautionsOf(route: OfferedRoute, plan: Plan): string[] {
     !route.isComplete && t('panel.caution.incomplete'),
     (route.doubt === 'mayBeUndercut' || isPartial(plan)) && t('panel.caution.doubt'),
     plan.legs.some(({ skipped }) => skipped.length) && t('panel.caution.skipped'),
+    plan.isPast && t('panel.caution.past'),
+    repeatedStops(plan.journey).length > 0 && t('panel.caution.repeated'),
     roadEndNotices(plan, route).length > 0 && t('panel.caution.roadEnd'),
     unmappedOf(route).length > 0 && t('panel.caution.unmapped'),
     km && t('panel.caution.approximate', { km }),

@@ -2,10 +2,13 @@ import type { ChargeLine, Kurus, OfferedRoute, RouteCost } from '../../types/est
 import { formatDistance, formatDuration, formatMoney } from '../i18n/format';
 import { t } from '../i18n/translate';
 
-export const totalText = ({ total, isComplete }: RouteCost): string =>
-  isComplete ? formatMoney(total) : t('route.atLeast', { amount: formatMoney(total) });
+/** A sum that leaves out an unknown charge is only a lower bound. */
+export const boundedText = (amount: Kurus, isComplete: boolean): string =>
+  isComplete ? formatMoney(amount) : t('route.atLeast', { amount: formatMoney(amount) });
 
-export const lengthText = ({ km, minutes }: RouteCost): string =>
+export const totalText = ({ total, isComplete }: RouteCost): string => boundedText(total, isComplete);
+
+export const lengthText = ({ km, minutes }: Pick<RouteCost, 'km' | 'minutes'>): string =>
   `${formatDistance(km)} · ${formatDuration(minutes)}`;
 
 /** The sum of a route's tolls or of its ferries, which never reads as a plain number when part is unknown. */

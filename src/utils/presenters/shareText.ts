@@ -1,21 +1,37 @@
-import type { Offer } from '../../types/estimate';
+import type { BillRow, Offer } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
+import { formatDate } from '../i18n/format';
 import { t } from '../i18n/translate';
-import { billRows } from './bill';
+import { billSections, hasLegHeadings } from './billSections';
+import { placesText, totalShares } from './journey';
 import { plainNotices, routeWarnings } from './notices';
 import { sharedName } from './place';
 import { lengthText, totalText } from './route';
 import { routeName } from './routeNames';
 
+const withDetails = (text: string, details: string[]) =>
+  details.length ? `${text} (${details.join('; ')})` : text;
+
+const rowText = ({ title, amount, details }: BillRow) => withDetails(`• ${title}: ${amount}`, details);
+
+/** It serves as an expense note. */
 export function shareText(plan: Plan, { routes, chosen }: Offer, vehicleName: string): string {
-  const places = [plan.legs[0].from, ...plan.legs.map(({ to }) => to)];
+  const { day, options } = plan.pricing;
+  const sections = billSections(plan, chosen);
+  const hasHeadings = hasLegHeadings(chosen);
   return [
-    `${places.map(sharedName).join(' → ')}: ${totalText(chosen)}`,
-    `${routeName(chosen, routes)} · ${lengthText(chosen)} · ${vehicleName}`,
+    `${placesText(plan, sharedName)}: ${totalText(chosen)}`,
+    t('share.date', { date: formatDate(day) }),
+    t('share.vehicle', { name: vehicleName }),
+    t('share.passengers', { number: options.passengers }),
+    t('share.route', { name: routeName(chosen, routes), length: lengthText(chosen) }),
+    ...sections.flatMap(({ title, amount, details, fuel, charges }) => [
+      '',
+      ...(hasHeadings ? [withDetails(`${title}: ${amount}`, details)] : []),
+      ...[...fuel, ...charges].map(rowText),
+    ]),
     '',
-    ...billRows(chosen, plan.pricing).map(
-      ({ title, amount, details }) => `• ${title}: ${amount} (${details.join('; ')})`,
-    ),
+    [`${t('cost.total')}: ${totalText(chosen)}`, ...totalShares(plan, chosen)].join(' · '),
     '',
     ...routeWarnings(chosen),
     ...plainNotices(plan, [chosen]),

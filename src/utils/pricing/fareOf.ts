@@ -3,6 +3,7 @@ import type { Editions, Fares, FlatFare } from '../../types/prices';
 import type { Charge, FerryCharge, TicketCharge } from '../../types/routes';
 import type { TollClass } from '../../types/tolls';
 import { toKurus } from '../money/kurus';
+import { isTollFree, isWithinHours } from './discounts';
 import { inForce } from './editions';
 import { ticketFare } from './ticketFare';
 
@@ -13,25 +14,28 @@ function amountFor(fares: Fares, tollClass: TollClass): Kurus | null {
   return lira === undefined ? null : toKurus(lira);
 }
 
-function flatFare(all: Editions<FlatFare>, id: string, { vehicle: { tollClass }, day }: Tolling): Fare {
+function flatFare(all: Editions<FlatFare>, id: string, tolling: Tolling): Fare {
+  const { vehicle, day, time } = tolling;
   const edition = inForce(all, id, day);
   if (!edition) return unknown('notInTables');
   const { fares, night, validFrom, isConfirmed = true } = edition;
-  const amount = amountFor(fares, tollClass);
+  const amount = amountFor(fares, vehicle.tollClass);
   if (amount === null) return unknown(Object.keys(fares).length ? 'noFareForClass' : 'noFare');
-  const nightAmount = night ? amountFor(night.fares, tollClass) : null;
-  return {
-    amount,
-    validFrom,
-    notes: isConfirmed ? [] : ['unconfirmed'],
-    night: night && nightAmount !== null ? { hours: night.hours, amount: nightAmount } : undefined,
-  };
+  const fare: Fare = { amount, validFrom, notes: isConfirmed ? [] : ['unconfirmed'] };
+  const nightAmount = night ? amountFor(night.fares, vehicle.tollClass) : null;
+  if (!night || nightAmount === null) return fare;
+  return time && isWithinHours(time, night)
+    ? { ...fare, amount: nightAmount, notes: [...fare.notes, 'night'] }
+    : { ...fare, night: { from: night.from, until: night.until, amount: nightAmount } };
 }
+
+const unlessTollFree = (fare: Fare, id: string, tolling: Tolling): Fare =>
+  isTollFree(id, tolling) ? { amount: 0, waived: fare.amount ?? undefined, notes: ['holiday'] } : fare;
 
 function crossingFare(id: string, tolling: Tolling): Fare {
   const { tollClass, body } = tolling.vehicle;
   const crossing = tolling.map.crossings.get(id);
-  const fare = flatFare(tolling.prices.crossings, id, tolling);
+  const fare = unlessTollFree(flatFare(tolling.prices.crossings, id, tolling), id, tolling);
   const isBarred = crossing && (!crossing.openTo.includes(tollClass) || crossing.closedTo?.includes(body));
   return isBarred ? { ...fare, notes: ['barred', ...fare.notes] } : fare;
 }
@@ -67,7 +71,7 @@ function motorwayFare({ system, entry, exit }: TicketCharge, tolling: Tolling, c
 export function fareOf(charge: Charge, tolling: Tolling, crossed: string[]): Fare {
   switch (charge.kind) {
     case 'ticket':
-      return motorwayFare(charge, tolling, crossed);
+      return unlessTollFree(motorwayFare(charge, tolling, crossed), charge.system, tolling);
     case 'crossing':
       return crossingFare(charge.crossing, tolling);
     case 'linkFee':

@@ -1,14 +1,23 @@
 import type { ChargeLine, Tolling } from '../../types/estimate';
+import type { Instant } from '../../types/journey';
 import type { Charge } from '../../types/routes';
+import { dayOf } from '../time/days';
 import { labelOf } from '../tolls/labelOf';
 import { fareOf } from './fareOf';
 
-/** A bill's lines in travel order. A bridge has its own line, and a ticket that is only that bridge has none. */
-export function priceCharges(charges: Charge[], tolling: Tolling): ChargeLine[] {
+export const tollingAt = (tolling: Tolling, time?: Instant): Tolling =>
+  time ? { ...tolling, time, day: dayOf(time) } : tolling;
+
+/**
+ * A bill's lines in travel order, each priced when it is `passed` if that is known. A bridge has its
+ * own line, and a ticket that is only that bridge has none.
+ */
+export function priceCharges(charges: Charge[], tolling: Tolling, passed?: Instant[]): ChargeLine[] {
   const crossed = charges.flatMap(charge => (charge.kind === 'crossing' ? charge.crossing : []));
-  const holdsBridge = (charge: Charge) =>
-    charge.kind === 'ticket' && fareOf(charge, tolling, []).amount !== 0;
-  return charges
-    .map(charge => ({ charge, ...labelOf(charge, tolling.map), ...fareOf(charge, tolling, crossed) }))
-    .filter(({ amount, charge }) => amount !== 0 || !holdsBridge(charge));
+  return charges.flatMap((charge, index) => {
+    const then = tollingAt(tolling, passed?.[index]);
+    const fare = fareOf(charge, then, crossed);
+    const isOnlyBridge = charge.kind === 'ticket' && fare.amount === 0 && fareOf(charge, then, []).amount;
+    return isOnlyBridge ? [] : { charge, ...labelOf(charge, tolling.map), ...fare };
+  });
 }

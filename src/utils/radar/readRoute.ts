@@ -3,8 +3,7 @@ import type { TollMap } from '../../types/tollMap';
 import { metresBetween } from '../geo/distance';
 import { sumBy } from '../lists/lists';
 import { sharesOf } from '../routes/roadKinds';
-import { findPassages } from '../tolls/findPassages';
-import { pairTickets } from '../tolls/pairTickets';
+import { findCharges } from '../tolls/findCharges';
 import { field, listOf, textOf } from '../text/json';
 import { fitsLine } from './fitsLine';
 import { positionIn } from './positionIn';
@@ -17,6 +16,7 @@ const FERRY_WORD = /\bferry\b|feribot/i;
 const STREET_WORD = /\b(cadde|cd|sokak|sokağ|sk|yolu|bulvar|blv|road|street|terminal|iskele)/i;
 const MIN_FERRY_METRES = 1000;
 const MAX_FERRY_KMH = 60;
+const UNMATCHED = { charges: [{ kind: 'unmatchedToll' as const }], chargesReached: [1] };
 
 function amountOf(part: unknown, name: 'distance' | 'duration'): number | undefined {
   const value = field(field(part, name), 'value');
@@ -64,8 +64,7 @@ export function readRoute(route: unknown, map: TollMap): FoundRoute | undefined 
   const fits = [{ metres, minutes }, bySteps].every(totals => fitsLine(totals, drawn.metres, seaMetres));
   if (!fits) return undefined;
 
-  const { passages, seaShare } = findPassages(line, steps, map);
-  const charges = pairTickets(passages, map);
-  if (field(route, 'toll') === true && !charges.length) charges.push({ kind: 'unmatchedToll' });
-  return { km: metres / 1000, seaKm: (seaShare * metres) / 1000, minutes, ...sharesOf(steps), charges, line };
+  const { seaShare, ...found } = findCharges(line, steps, map);
+  const paid = field(route, 'toll') === true && !found.charges.length ? UNMATCHED : found;
+  return { km: metres / 1000, seaKm: (seaShare * metres) / 1000, minutes, ...sharesOf(steps), ...paid, line };
 }

@@ -17,6 +17,8 @@ export interface StepTrack {
   ferries: FerrySteps[];
   /** The part of a span that is driven on a motorway, from 0 to 1. */
   motorwayShare(start: number, end: number): number;
+  /** The part of the route's time that it takes to get this far. */
+  timeShareAt(metres: number): number;
 }
 
 export function layStepTrack(steps: Step[], length: number): StepTrack {
@@ -43,5 +45,15 @@ export function layStepTrack(steps: Step[], length: number): StepTrack {
     for (const span of motorways) metres += Math.max(0, Math.min(high, span[1]) - Math.max(low, span[0]));
     return high > low ? metres / (high - low) : 0;
   }
-  return { length, ferries, motorwayShare };
+
+  function timeShareAt(metres: number): number {
+    let [left, before, total] = [metres / stretch, 0, 0];
+    for (const step of steps) {
+      if (left > 0) before += step.minutes * Math.min(1, left / step.metres);
+      left -= step.metres;
+      total += step.minutes;
+    }
+    return before / total || 0;
+  }
+  return { length, ferries, motorwayShare, timeShareAt };
 }

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { OwnPrice, SoldFuel } from '../../types/fuel';
-import type { SavedState, StoredRecords } from '../../types/storage';
+import type { OwnPrice, OwnPriceName } from '../../types/fuel';
+import type { OpenTrip, SavedState, StoredRecords } from '../../types/storage';
 import type { TripOptions } from '../../types/trip';
 import type { GarageVehicle } from '../../types/vehicles';
 import { field, parseJson } from '../text/json';
@@ -36,9 +36,10 @@ export async function loadSavedState(): Promise<SavedState> {
       // A later release's record stays where that release will look for it. So does one that cannot be moved.
       if (!(Number(version) > FORMAT_VERSION)) await setAside(key, text ?? '').catch(() => undefined);
     } else if (kind === 'vehicle') state.vehicles.push(value as GarageVehicle);
-    else if (kind === 'price') state.ownPrices[name as SoldFuel] = value as OwnPrice;
+    else if (kind === 'price') state.ownPrices[name as OwnPriceName] = value as OwnPrice;
     else if (kind === 'options') state.options = value as TripOptions;
     else if (kind === 'hour-value') state.hourValue = value as number;
+    else if (kind === 'open-trip') state.openTrip = value as OpenTrip;
     else state.defaultVehicleId = value as string;
   }
   state.vehicles.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));

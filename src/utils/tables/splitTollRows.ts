@@ -1,6 +1,6 @@
 import type { FerryLine } from '../../types/ferries';
 import type { FuelPriceTable } from '../../types/fuel';
-import type { Editions, FlatFare, Prices, Tariff } from '../../types/prices';
+import type { Editions, FlatFare, Holidays, Prices, Tariff } from '../../types/prices';
 import type { TollMap } from '../../types/tollMap';
 import type { Crossing, Gantry, GateTable, TollSystem } from '../../types/tolls';
 import { buildTollMap } from '../tolls/tollMap';
@@ -11,6 +11,7 @@ export interface TollRows {
   crossingRows: (Crossing & FlatFare)[];
   gantryRows: (Gantry & FlatFare)[];
   ferryRows: (FerryLine & FlatFare)[];
+  holidays: Holidays;
   fuel: FuelPriceTable;
 }
 
@@ -23,7 +24,7 @@ const flatFares = (rows: (FlatFare & { id: string })[]): Editions<FlatFare> =>
   );
 
 export function splitTollRows(
-  { systemRows, crossingRows, gantryRows, ferryRows, fuel }: TollRows,
+  { systemRows, crossingRows, gantryRows, ferryRows, holidays, fuel }: TollRows,
   gates: GateTable,
 ): { map: TollMap; prices: Prices } {
   const tariffs = systemRows.map(({ id, validFrom, plazas, fares }) => [
@@ -40,6 +41,7 @@ export function splitTollRows(
       crossings: flatFares(crossingRows),
       linkFees: flatFares(gantryRows),
       ferries: flatFares(ferryRows),
+      holidays,
       fuel,
     },
   };

@@ -4,6 +4,8 @@ import { readNumber } from './readNumber';
 
 export const MAX_PASSENGERS = 9;
 
+export const MAX_TIMES_A_WEEK = 21;
+
 export const MAX_HOUR_VALUE = 100_000;
 
 const isWholeUpTo = (most: number) => (value: number) =>
@@ -13,6 +15,9 @@ const isWholeUpTo = (most: number) => (value: number) =>
 export const IS_IN_RANGE: Record<Quantity, (value: number) => boolean> = {
   litres: value => value > 0 && value < 40,
   kwh: value => value > 0 && value < 60,
+  battery: value => value >= 1 && value < 1000,
+  stayHours: value => value >= 0 && value <= 720,
+  timesAWeek: isWholeUpTo(MAX_TIMES_A_WEEK),
   price: value => value >= 0.01 && value < 1000,
   passengers: isWholeUpTo(MAX_PASSENGERS),
   tollClass: isWholeUpTo(6),

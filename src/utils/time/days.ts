@@ -1,11 +1,27 @@
 import moment from 'moment';
+import type { Instant } from '../../types/journey';
 
-// Turkey has kept this offset all year since 2016.
-const TURKEY_OFFSET_MINUTES = 180;
+export const MS_PER_MINUTE = 60_000;
 
-/** The day in Turkey, as YYYY-MM-DD, wherever the device is. */
-export const dayOf = (time: Date): string =>
-  moment(time).utcOffset(TURKEY_OFFSET_MINUTES).format('YYYY-MM-DD');
+export const DAY_MINUTES = 24 * 60;
+
+/** Turkey has kept this offset all year since 2016. */
+export const TURKEY_OFFSET_MINUTES = 180;
+
+/** What a clock in Turkey reads, as YYYY-MM-DDTHH:mm, wherever the device is. Pricing calls it too often for moment. */
+export const clockOf = (time: Date | Instant): string =>
+  new Date(Number(time) + TURKEY_OFFSET_MINUTES * MS_PER_MINUTE).toISOString().slice(0, 16);
+
+/** The day in Turkey, as YYYY-MM-DD. */
+export const dayOf = (time: Date | Instant): string => clockOf(time).slice(0, 10);
+
+export const minutesAfter = (time: Instant, minutes: number): Instant =>
+  time + Math.round(minutes * MS_PER_MINUTE);
+
+export const nextWholeHour = (time: Instant): Instant => {
+  const hour = 60 * MS_PER_MINUTE;
+  return Math.ceil(time / hour) * hour;
+};
 
 export const daysBetween = (earlier: string, later: string): number =>
   moment.utc(later).diff(moment.utc(earlier), 'days');

@@ -3,7 +3,7 @@ import type { Passage, PlacedPassage, Step } from '../../types/routes';
 import type { Landmark, TollMap } from '../../types/tollMap';
 import { findFerries } from '../ferries/findFerries';
 import { scanLine } from '../geo/scanLine';
-import { layStepTrack } from '../routes/stepTrack';
+import { type StepTrack, layStepTrack } from '../routes/stepTrack';
 import { findBoothTickets } from './boothTickets';
 import { findGateRuns } from './gateRuns';
 import { findLinkFees } from './linkFees';
@@ -11,12 +11,17 @@ import { traceSections } from './traceSections';
 
 const SECTION_GATES_NEEDED = 3;
 
-/** Everything priced that a route goes through, in order, and how much of it is at sea. */
-export function findPassages(
-  line: LngLat[],
-  steps: Step[],
-  map: TollMap,
-): { passages: Passage[]; seaShare: number } {
+interface Passages {
+  /** In order. */
+  passages: Passage[];
+  /** The metres along the route to each. */
+  distances: number[];
+  seaShare: number;
+  track: StepTrack;
+}
+
+/** Everything priced that a route goes through, and how much of it is at sea. */
+export function findPassages(line: LngLat[], steps: Step[], map: TollMap): Passages {
   const { hits, length } = scanLine(map.grid, line);
   const track = layStepTrack(steps, length);
   const hitsOf = <Kind extends Landmark['kind']>(kind: Kind) =>
@@ -47,8 +52,11 @@ export function findPassages(
   }
 
   const seaMetres = sailings.reduce((sum, { span }) => sum + span[1] - span[0], 0);
+  found.sort((a, b) => a.at - b.at);
   return {
-    passages: found.sort((a, b) => a.at - b.at).map(({ passage }) => passage),
+    passages: found.map(({ passage }) => passage),
+    distances: found.map(({ at }) => at),
+    track,
     seaShare: length ? seaMetres / length : 0,
   };
 }

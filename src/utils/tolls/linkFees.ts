@@ -8,14 +8,16 @@ import { type GateRun, findGateRuns } from './gateRuns';
 
 // Some link roads are slow, nameless ramps, which no router calls a motorway.
 const GATES_NEEDED = 2;
-const SIDE_BY_SIDE = { metres: 100, degrees: 45, metresAlong: 5000 };
+const SIDE_BY_SIDE = { metres: 100, degrees: 45 };
+// No way round to the same gantry is shorter.
+const ONE_PASSAGE_METRES = 1000;
 
 /** The gantries passed. Where a line fits a main road and its side road alike, the one fee names both. */
 export function findLinkFees(hits: Hit<GateLandmark>[], track: StepTrack, map: TollMap): PlacedPassage[] {
   const runs = findGateRuns(hits, track, GATES_NEEDED);
   const gantryOf = ({ road }: GateRun) => map.gantries.get(map.linkRoads[road].gantry) as Gantry;
   const areSideBySide = (a: GateRun, b: GateRun) =>
-    Math.abs(a.first.at - b.first.at) < SIDE_BY_SIDE.metresAlong &&
+    Math.max(a.first.at - b.last.at, b.first.at - a.last.at) < ONE_PASSAGE_METRES &&
     metresBetween(gantryOf(a).position, gantryOf(b).position) < SIDE_BY_SIDE.metres &&
     degreesApart(gantryOf(a).heading, gantryOf(b).heading) < SIDE_BY_SIDE.degrees;
   const isWhole = ({ road, gatesCrossed }: GateRun) => gatesCrossed === map.linkRoads[road].gates.length;

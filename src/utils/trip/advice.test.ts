@@ -25,7 +25,7 @@ describe('what a toll buys', () => {
 
   test('the only ferry to an island has no way round', async () => {
     const { plan, chosen } = await offerFor(tables, ['Eceabat', 'Gökçeada']);
-    expect(tollWorths(plan, chosen, 1000)).toEqual([null]);
+    expect(tollWorths(plan, chosen, 0, 1000)).toEqual([null]);
   });
 
   test('is what switching it off then costs, on the recommended route and on any that is picked', async () => {
@@ -43,7 +43,7 @@ describe('what a toll buys', () => {
           const route = routes[routeSeed % routes.length];
           fc.pre(route.lines.length > 0 && route.isComplete);
           const index = lineSeed % route.lines.length;
-          const [{ charge }, worth] = [route.lines[index], tollWorths(plan, route, 1000)[index]];
+          const [{ charge }, worth] = [route.lines[index], tollWorths(plan, route, 0, 1000)[index]];
 
           const after = await offerFor(tables, [from, to], { skips: [{ leg: 0, charge }] });
           const isAdvised = route.tags.includes('recommended');
@@ -69,7 +69,7 @@ describe('what a toll buys', () => {
 
 test('directions say where to join and leave each motorway, and the towns between', async () => {
   const { plan, chosen } = await offerFor(tables, ['Bursa', 'İzmir'], { hourValue: 2000 });
-  expect(directionRows(plan, chosen).map(({ title, details }) => [title, ...details].join(', '))).toEqual([
+  expect(directionRows(plan, chosen, 0).map(({ title, details }) => [title, ...details].join(', '))).toEqual([
     'Bursa',
     expect.stringMatching(/^Follow free roads/),
     expect.stringMatching(/^Join the O-5 at Bursa Batı, past .*Susurluk/),
@@ -98,7 +98,7 @@ describe('links to other apps', () => {
   test('the fastest route needs only its ends, latitude first', async () => {
     const options = { ...DEFAULT_OPTIONS, avoidFerries: true };
     const { plan, routes } = await offerFor(tables, ['Ankara', 'Konya'], { options });
-    expect(navigatorLinks(plan, routes[0])).toEqual({
+    expect(navigatorLinks(plan, routes[0], 0)).toEqual({
       google:
         'https://www.google.com/maps/dir/?api=1&origin=39.91987%2C32.85427&destination=37.87683%2C32.48657&travelmode=driving&avoid=ferries',
       yandex: 'https://yandex.ru/maps/?rtext=39.91987,32.85427~37.87683,32.48657&rtt=auto',
@@ -109,7 +109,7 @@ describe('links to other apps', () => {
 
   test('a mixed route is held to the free road by waypoints on it', async () => {
     const { plan, chosen } = await offerFor(tables, ['Bursa', 'İzmir'], { hourValue: 2000 });
-    const { google, yandex, apple } = pointsIn(navigatorLinks(plan, chosen));
+    const { google, yandex, apple } = pointsIn(navigatorLinks(plan, chosen, 0));
     expect([yandex, apple]).toEqual([google, google]);
     const latitudes = google.slice(1, -1).map(point => Number(point.split(',')[0]));
     expect(latitudes.length).toBeGreaterThan(0);
@@ -118,7 +118,7 @@ describe('links to other apps', () => {
 
   test("no app gets more waypoints than it takes, and a trip's stop is always one of them", async () => {
     const { plan, routes } = await offerFor(tables, ['Edirne', 'Bursa', 'Bodrum']);
-    const points = Object.values(pointsIn(navigatorLinks(plan, routes.at(-1))));
+    const points = Object.values(pointsIn(navigatorLinks(plan, routes.at(-1), 0)));
     expect(points.map(({ length }) => length - 2)).toEqual([9, 8, 13]);
     expect(points.every(list => list.includes('40.18277,29.06773'))).toBe(true);
   });

@@ -3,7 +3,7 @@ import { moved } from '../../../testing/distortLine';
 import { offerFor, tripRequest } from '../../../testing/tripRequest';
 import { metresBetween } from '../geo/distance';
 import { placeAt, positionOf } from '../places/locate';
-import { billRows } from '../presenters/bill';
+import { billSections } from '../presenters/billSections';
 import { cautionsOf } from '../presenters/notices';
 import { detailOf } from '../presenters/place';
 import { shareText } from '../presenters/shareText';
@@ -98,7 +98,7 @@ test('the fuel line multiplies out to its amount as it is shown', async () => {
           vehicle: { ...TYPICAL_CAR, tollClass },
         };
         const { plan, routes } = await offerFor(tables, ['Bakırköy', to], more);
-        const [{ title, amount }] = billRows(routes[0], plan.pricing);
+        const [{ title, amount }] = billSections(plan, routes[0])[0].fuel;
         const [litres, price, lira] = `${title} ${amount}`
           .replaceAll(',', '')
           .match(/\d[\d.]*/g)

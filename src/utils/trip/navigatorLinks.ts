@@ -57,19 +57,13 @@ function urlOf(app: NavigatorApp, points: string[], avoidFerries: boolean): stri
   }
 }
 
-/** A link to the route in each app. The trip's own stops are always in it, and share what room is left. */
-export function navigatorLinks(
-  { legs, geometry, pricing }: Plan,
-  route: RouteCost,
-): Record<NavigatorApp, string> {
-  const holds = route.legs.map(({ facts }) => waypointsOf(facts, geometry));
+/** A link to one leg in each app. A whole journey would leave too few waypoints to hold it to its roads. */
+export function navigatorLinks(plan: Plan, route: RouteCost, leg: number): Record<NavigatorApp, string> {
+  const { from, to } = plan.legs[leg];
+  const holds = waypointsOf(route.legs[leg].facts, plan.geometry);
   const linkFor = (app: NavigatorApp) => {
-    const kept = spreadOut(holds.flat(), Math.max(0, MAX_WAYPOINTS[app] - (legs.length - 1)));
-    const points = legs.flatMap(({ to }, leg) => [
-      ...holds[leg].filter(point => kept.includes(point)),
-      positionOf(to),
-    ]);
-    return urlOf(app, [positionOf(legs[0].from), ...points].map(textOf), pricing.options.avoidFerries);
+    const points = [positionOf(from), ...spreadOut(holds, MAX_WAYPOINTS[app]), positionOf(to)];
+    return urlOf(app, points.map(textOf), plan.pricing.options.avoidFerries);
   };
   return { google: linkFor('google'), yandex: linkFor('yandex'), apple: linkFor('apple') };
 }

@@ -259,7 +259,8 @@ describe('with Radar', () => {
 
   test("a lorry's slow route is not the fastest when the quickest is barred and a request failed", async () => {
     const means = { radar: { url: radar.url, key: 'key' } };
-    const [from, to] = tripRequest(tables, ['Bakırköy', 'Kadıköy']).waypoints.map(positionOf);
+    const { journey } = tripRequest(tables, ['Bakırköy', 'Kadıköy']);
+    const [from, to] = [journey.from, journey.to].map(positionOf);
     const overFsm = radarRoute([{ line: [from, [29.04, 41.0914], [29.08, 41.0914], to], kmh: 60 }]);
     const roundTheSea = radarRoute([{ line: [from, [26, 41], [26, 39], [30, 39], to], kmh: 60 }]);
     radar.answer = ({ query }) =>

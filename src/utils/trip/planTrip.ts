@@ -1,3 +1,4 @@
+import type { Stage } from '../../types/journey';
 import type { Leg, LegRequest, LegRoutes, Plan, Planning, TripRequest } from '../../types/plan';
 import type { RadarSettings } from '../../types/radar';
 import type { Tables } from '../../types/tables';
@@ -6,10 +7,13 @@ import { findAtlasRoutes } from '../atlas/findAtlasRoutes';
 import { candidatesOf } from '../estimate/candidates';
 import { worthTaking } from '../estimate/hourValue';
 import { isFuelPriceStale, pricingOf } from '../estimate/pricing';
-import { checkTrip } from '../places/checkTrip';
-import { positionOf } from '../places/locate';
+import { hasPassed } from '../journey/edits';
+import { checkJourney, faultOf } from '../journey/faults';
+import { endsKey, stagesOf } from '../journey/stages';
 import { findRadarRoutes } from '../radar/findRadarRoutes';
+import { keyOf, legRequests } from './legRequests';
 import { mixesToAsk } from './mixesToAsk';
+import { takeTurns } from './takeTurns';
 
 export interface Means {
   /** Without it, routes come from the atlas. */
@@ -19,30 +23,23 @@ export interface Means {
   cancel?: AbortSignal;
   /** Called with the plan so far, each time that Radar brings routes. */
   onProgress?(plan: Plan): void;
+  /** Awaited between two searches of the atlas, so that a screen can go on drawing. */
+  pause?(): Promise<void>;
 }
 
-const endsKey = ({ from, to }: LegRequest) => String([from, to].map(positionOf));
-
-/** Radar is not asked again for a new fuel price or passenger, which seldom change the routes worth having. */
-function keyOf(leg: LegRequest, isByRadar: boolean): string {
-  const { vehicle, options, unitPrice, day } = leg.pricing;
-  const terms = isByRadar
-    ? [vehicle.tollClass, vehicle.body, options.avoidFerries]
-    : [vehicle, options, unitPrice.kurus, day];
-  return JSON.stringify([endsKey(leg), leg.skipped, terms]);
-}
+// Each leg has up to four requests out at once, and a long journey should not flood Radar.
+const RADAR_LEGS_AT_ONCE = 2;
+const CANCELLED = { failure: 'unavailable' } as const;
 
 async function plan(request: TripRequest, tables: Tables, means: Means): Promise<Planning> {
-  const { waypoints, skips, hourValue } = request;
-  const { radar, previous, cancel, onProgress } = means;
+  const { journey, skips, hourValue, time } = request;
+  const { radar, previous, cancel, onProgress, pause } = means;
   const { geometry } = tables;
+  const stages = stagesOf(journey);
+  const fault = checkJourney(journey, stages, geometry.gazetteer);
+  if (fault) return fault;
   const pricing = pricingOf(request, tables);
-  const requests = waypoints.slice(1).map((to, index): LegRequest => {
-    const skipped = skips.flatMap(({ leg, charge }) => (leg === index ? charge : []));
-    return { from: waypoints[index], to, skipped, pricing };
-  });
-  const failure = requests.map(({ from, to }) => checkTrip(from, to, geometry.gazetteer)).find(Boolean);
-  if (failure) return { failure };
+  const requests = legRequests(stages, skips, pricing);
 
   const legs: Leg[] = [];
   function planOf(isSearching: boolean): Plan {
@@ -52,16 +49,19 @@ async function plan(request: TripRequest, tables: Tables, means: Means): Promise
     );
     const lack = (['fastest', 'cheaper'] as const).find(kind => legs.some(leg => leg.mayLack === kind));
     return {
-      ...{ legs: [...legs], pricing, geometry, candidates, metBarredCrossing, isSearching },
+      ...{ journey, legs: [...legs], pricing, geometry, candidates, metBarredCrossing, isSearching },
       source: radar ? 'radar' : 'atlas',
       worthTaking: worthTaking(candidates),
       // Where the quickest route is barred, any that is missing may be the fastest.
       mayLack: lack && metBarredCrossing ? 'fastest' : lack,
-      arePricesStale: isFuelPriceStale(pricing),
+      arePricesStale: isFuelPriceStale(pricing, time),
+      isPast: hasPassed(journey.departure, time),
     };
   }
 
-  async function routeLeg(leg: LegRequest, index: number): Promise<TripFailure | undefined> {
+  const inTurn = radar ? takeTurns(RADAR_LEGS_AT_ONCE) : takeTurns(1, pause);
+
+  async function routeLeg(leg: LegRequest & Stage, index: number): Promise<TripFailure | undefined> {
     const key = keyOf(leg, !!radar);
     const keep = ({ routes, mayLack, answers }: LegRoutes) => {
       legs[index] = { ...leg, key, routes, mayLack, answers };
@@ -71,25 +71,27 @@ async function plan(request: TripRequest, tables: Tables, means: Means): Promise
 
     let found: Outcome<LegRoutes, TripFailure>;
     if (same && !same.mayLack) found = { value: same };
-    else if (!radar) found = findAtlasRoutes(leg, geometry);
-    else {
-      found = await findRadarRoutes(radar, leg, geometry, {
-        cancel,
-        shown: same?.routes,
-        answers: earlier.find(other => other.answers)?.answers,
-        mixesFor: (routes, count) => mixesToAsk(leg, routes, hourValue, count, geometry),
-        onProgress(sofar) {
-          keep(sofar);
-          if (requests.every((_, other) => legs[other])) onProgress?.(planOf(true));
-        },
-      });
+    else if (!radar) {
+      found = await inTurn(() => (cancel?.aborted ? CANCELLED : findAtlasRoutes(leg, geometry)));
+    } else {
+      found = await inTurn(() =>
+        findRadarRoutes(radar, leg, geometry, {
+          cancel,
+          shown: same?.routes,
+          answers: earlier.find(other => other.answers)?.answers,
+          mixesFor: (routes, count) => mixesToAsk(leg, routes, hourValue, count, geometry),
+          onProgress(sofar) {
+            keep(sofar);
+            if (requests.every((_, other) => legs[other])) onProgress?.(planOf(true));
+          },
+        }),
+      );
     }
     if (found.value) keep(found.value);
     return found.failure;
   }
 
-  const legFailure = (await Promise.all(requests.map(routeLeg))).find(Boolean);
-  return legFailure ? { failure: legFailure } : { value: planOf(false) };
+  return faultOf(stages, await Promise.all(requests.map(routeLeg))) ?? { value: planOf(false) };
 }
 
 /** Routes and prices a trip, for the screens and the terminal alike. It never throws: a failure is an answer. */

@@ -2,15 +2,16 @@ import type { Tables } from '../../types/tables';
 import { DEFAULT_HOUR_VALUE } from '../estimate/hourValue';
 import { offerRoutes } from '../estimate/offerRoutes';
 import { DEFAULT_OPTIONS } from '../estimate/pricing';
+import { journeyThrough } from '../journey/stages';
 import { searchIndexOf } from '../places/searchIndex';
-import { billRows } from '../presenters/bill';
+import { billSections } from '../presenters/billSections';
 import { TYPICAL_CAR } from '../vehicles/figures';
 import { planTrip } from './planTrip';
 
 /** Prices a trip that nobody sees, while the app is idle: a first run of this code and of Intl is several times slower. */
 export async function rehearseTrip(tables: Tables): Promise<void> {
   const request = {
-    waypoints: tables.geometry.gazetteer.towns.slice(0, 2),
+    journey: journeyThrough(tables.geometry.gazetteer.towns.slice(0, 2)),
     vehicle: TYPICAL_CAR,
     options: DEFAULT_OPTIONS,
     ownPrices: {},
@@ -20,5 +21,5 @@ export async function rehearseTrip(tables: Tables): Promise<void> {
   };
   searchIndexOf(tables.geometry.gazetteer);
   const { value: plan } = await planTrip(request, tables);
-  if (plan) billRows(offerRoutes(plan, DEFAULT_HOUR_VALUE).chosen, plan.pricing);
+  if (plan) billSections(plan, offerRoutes(plan, DEFAULT_HOUR_VALUE).chosen);
 }

@@ -22,7 +22,7 @@ const isSame = (a: Charge, b: Charge) =>
 function withPaid(paid: Charge[], leg: Leg, geometry: Geometry): Weights {
   const { atlas } = geometry;
   const { cost, seconds } = weightsFor(leg, geometry);
-  const [lighter, weighCharges] = [cost.slice(), chargeWeigher(leg.pricing)];
+  const [lighter, weighCharges] = [cost.slice(), chargeWeigher(leg.pricing, leg.bargains)];
   for (const link of paid.length ? atlas.chargedLinks : []) {
     const sunk = chargesOn(atlas, link).filter(charge => paid.some(other => isSame(charge, other)));
     if (sunk.length && cost[link] >= 0) lighter[link] -= weighCharges(sunk);
@@ -30,7 +30,8 @@ function withPaid(paid: Charge[], leg: Leg, geometry: Geometry): Weights {
   return { cost: lighter, seconds };
 }
 
-function worthsOnLeg(plan: Plan, route: RouteCost, index: number, hourValue: number): Worth[] {
+/** What each line of one leg's bill buys. */
+export function tollWorths(plan: Plan, route: RouteCost, index: number, hourValue: number): Worth[] {
   const { geometry, pricing } = plan;
   const [leg, { facts, lines }] = [plan.legs[index], route.legs[index]];
   const ends = lines.length ? joinAtlas(leg, weightsFor(leg, geometry), geometry) : undefined;
@@ -45,7 +46,7 @@ function worthsOnLeg(plan: Plan, route: RouteCost, index: number, hourValue: num
     factsOf(route).map((other, at) => (at === index ? changed : other));
   // Radar's times and the atlas's cannot be compared, so there the atlas's own version of the route stands in.
   const base = facts.path ? facts : factsOfPath(finder.best(rate) ?? [], ends, geometry);
-  const baseCost = costRoute(tripWith(base), pricing);
+  const baseCost = costRoute(tripWith(base), pricing, route.legs);
 
   return lines.map(({ charge }) => {
     if (!usesAny(base.charges, [charge])) return undefined;
@@ -54,7 +55,7 @@ function worthsOnLeg(plan: Plan, route: RouteCost, index: number, hourValue: num
     });
     if (!path) return null;
     const without = tripWith(factsOfPath(path, ends, geometry));
-    const other = costRoute(without, pricing);
+    const other = costRoute(without, pricing, route.legs);
     return {
       minutesSaved: Math.round(other.minutes) - Math.round(baseCost.minutes),
       extraCost: other.isComplete && baseCost.isComplete ? baseCost.total - other.total : null,
@@ -62,7 +63,3 @@ function worthsOnLeg(plan: Plan, route: RouteCost, index: number, hourValue: num
     };
   });
 }
-
-/** What each line of a route's bill buys, in the order of its `lines`. */
-export const tollWorths = (plan: Plan, route: RouteCost, hourValue: number): Worth[] =>
-  route.legs.flatMap((_, index) => worthsOnLeg(plan, route, index, hourValue));

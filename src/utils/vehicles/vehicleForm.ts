@@ -3,6 +3,7 @@ import type { FuelType } from '../../types/fuel';
 import type { Quantity } from '../../types/input';
 import type { Body, TollClass } from '../../types/tolls';
 import type { CatalogueModel, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
+import { batteryOf } from '../fuel/charging';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { formatTyped } from '../i18n/format';
 import { quantityField } from '../text/quantityField';
@@ -30,6 +31,11 @@ export const vehicleFormSchema: ObjectSchema<VehicleForm> = object({
   cityL100: figureField('cityL100', 'litres'),
   highwayL100: figureField('highwayL100', 'litres'),
   kwh100: figureField('kwh100', 'kwh'),
+  batteryKwh: string()
+    .defined()
+    .when('fuelType', ([fuelType], hidden) =>
+      fuelType === 'electric' ? quantityField('battery', { mayBeBlank: true }) : hidden,
+    ),
 });
 
 const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
@@ -45,13 +51,15 @@ export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel)
       fuelType: saved.fuelType,
       tollClass: saved.tollClass,
       body: saved.body,
+      batteryKwh: formatTyped(batteryOf(saved)),
       ...textsOf(saved),
     };
   }
-  if (!car) return { nickname: '', fuelType: 'petrol', ...kindOfClass(1), ...textsOf({}) };
+  if (!car) return { nickname: '', fuelType: 'petrol', batteryKwh: '', ...kindOfClass(1), ...textsOf({}) };
   return {
     nickname: `${car.make} ${car.model}`,
     fuelType: car.fuelType,
+    batteryKwh: '',
     ...kindOfClass(car.tollClass),
     ...textsOf(suggestedFigures(car)),
   };
@@ -86,6 +94,6 @@ export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleD
   const figure = (name: FigureName) => readNumber(form[name]).value as number;
   const details = { nickname: form.nickname.trim(), tollClass, body, catalogueId };
   return fuelType === 'electric'
-    ? { ...details, fuelType, kwh100: figure('kwh100') }
+    ? { ...details, fuelType, kwh100: figure('kwh100'), batteryKwh: readNumber(form.batteryKwh).value }
     : { ...details, fuelType, cityL100: figure('cityL100'), highwayL100: figure('highwayL100') };
 }

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { press, renderApp } from '../../../testing/renderApp';
-import { setEnds, useTrip } from '../../hooks/trip/useTrip';
+import { setEnds } from '../../hooks/trip/usePlaces';
+import { useTrip } from '../../hooks/trip/useTrip';
 import { storage } from '../../utils/storage/records';
 
 const announce = AccessibilityInfo.announceForAccessibilityWithOptions;
@@ -42,7 +43,7 @@ test('VoiceOver hears a new total once, a changed one on coming back to it, and 
   await press('Done');
   expect(await heard()).toEqual([expect.stringContaining(total())]);
 
-  await act(async () => setEnds({ to: useTrip.getState().from }));
+  await act(async () => setEnds({ to: useTrip.getState().journey.from }));
   expect(await heard()).toEqual([expect.stringContaining('different places')]);
 });
 

@@ -4,7 +4,8 @@ import { MapCredit } from '../../components/map/MapCredit';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
 import { useFreshRoute } from '../../hooks/trip/useFreshRoute';
 import { type PlannedOffer, useOffer } from '../../hooks/trip/useOffer';
-import { usePlanner, usePlanning } from '../../hooks/trip/usePlanner';
+import { useFault, usePlanner } from '../../hooks/trip/usePlanner';
+import { clearTrip } from '../../hooks/trip/useTrip';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBaseMap } from '../../hooks/useBaseMap';
 import type { PanelSnap } from '../../types/map';
@@ -29,7 +30,7 @@ const headlineOf = ({ chosen, routes }: PlannedOffer) =>
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   usePlanner();
-  const failure = usePlanning(({ planning }) => planning?.failure);
+  const failure = useFault()?.failure;
   const offer = useOffer();
   const { readingKey, pickAfresh } = useFreshRoute(offer);
   const hasRadarRoutes = offer?.plan.source === 'radar';
@@ -60,12 +61,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         onSnap={setSnap}
         onCover={setCoveredBelow}
         readingKey={laterKey}
+        onClose={clearTrip}
         credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} logoUrl={baseMap.logoUrl} />}
         header={
           offer ? (
             <PanelHeader {...{ offer, snap, onCompare }} onChoose={pickAfresh} />
           ) : (
-            <TripStatus failure={failure} onChange={end => navigation.navigate('PlaceSearch', { end })} />
+            <TripStatus navigation={navigation} />
           )
         }
       >

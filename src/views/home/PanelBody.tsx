@@ -11,9 +11,9 @@ import { planAgain } from '../../hooks/trip/usePlanner';
 import { chooseAtlas, pickRoute, useTrip } from '../../hooks/trip/useTrip';
 import { useShare } from '../../hooks/useShare';
 import { t } from '../../utils/i18n/translate';
-import { isPartial, planNotices, routeWarnings, unmappedNotices } from '../../utils/presenters/notices';
-import { roadEndNotices } from '../../utils/presenters/roadEnds';
+import { isPartial, planNotices, planWarnings, routeWarnings } from '../../utils/presenters/notices';
 import { shareText } from '../../utils/presenters/shareText';
+import { TimeTips } from '../journey/TimeTips';
 import type { ScreenProps } from '../screenProps';
 import { RadarRetry } from './RadarRetry';
 import { TimeOrMoney } from './TimeOrMoney';
@@ -30,11 +30,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
   const { plan, routes, chosen } = offer;
   const isAtlasChosen = useTrip(trip => trip.isAtlasChosen);
   const { share, status } = useShare(shareText(plan, offer, useVehicleInUse().name));
-  const warnings = [
-    ...(showsCards ? [] : routeWarnings(chosen)),
-    ...roadEndNotices(plan, chosen),
-    ...unmappedNotices(plan, [chosen]),
-  ];
+  const warnings = [...(showsCards ? [] : routeWarnings(chosen)), ...planWarnings(plan, [chosen])];
 
   return (
     <Stack $gap="lg" $padX="lg" $padY="lg">
@@ -47,12 +43,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
       {showsCards && (
         <>
           <TimeOrMoney offer={offer} />
-          <RouteCards
-            routes={routes}
-            chosen={chosen}
-            fuelType={plan.pricing.vehicle.fuelType}
-            onChoose={pickRoute}
-          />
+          <RouteCards routes={routes} chosen={chosen} plan={plan} onChoose={pickRoute} />
           <Heading>{t('panel.breakdown')}</Heading>
         </>
       )}
@@ -60,6 +51,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
         <Warning key={warning} text={warning} />
       ))}
       {plan.metBarredCrossing && <Button label={t('home.useAtlas')} onPress={() => chooseAtlas(true)} />}
+      <TimeTips offer={offer} />
       <TripBreakdown offer={offer} />
       <Stack $gap="sm">
         <Button
@@ -70,6 +62,12 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
         {!showsCards && routes.length > 1 && (
           <Button look="secondary" icon="call-split" label={t('panel.compare')} onPress={onCompare} />
         )}
+        <Button
+          look="secondary"
+          icon="calendar-clock-outline"
+          label={t('journey.title')}
+          onPress={() => navigation.navigate('Times')}
+        />
         <Button look="secondary" icon="share-variant-outline" label={t('panel.share')} onPress={share} />
         {(status === 'copied' || status === 'failed') && (
           <Text variant="caption" color={status === 'copied' ? 'good' : 'danger'} align="center" role="alert">
@@ -82,7 +80,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
           label={t('price.setOwn')}
           onPress={() => navigation.navigate('TripOptions')}
         />
-        {isAtlasChosen && <RadarRetry plan={plan} />}
+        {isAtlasChosen && <RadarRetry />}
       </Stack>
       <Notices notices={planNotices(plan, [chosen])} />
     </Stack>

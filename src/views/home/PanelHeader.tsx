@@ -11,6 +11,7 @@ import type { RouteCost } from '../../types/estimate';
 import type { PanelSnap } from '../../types/map';
 import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
+import { headlineFacts } from '../../utils/presenters/journey';
 import { cautionsOf } from '../../utils/presenters/notices';
 import { routeName } from '../../utils/presenters/routeNames';
 
@@ -39,6 +40,7 @@ export function PanelHeader({ offer: { plan, routes, chosen }, snap, onChoose, o
       route={chosen}
       name={routeName(chosen, routes)}
       fuelType={plan.pricing.vehicle.fuelType}
+      facts={headlineFacts(plan, chosen)}
       cautions={cautionsOf(chosen, plan)}
       costBar={isCramped && offersRoutes ? 'none' : costBar}
     >

@@ -2,11 +2,10 @@ import { Button } from '../../components/base/Button';
 import { Progress } from '../../components/base/Progress';
 import { Warning } from '../../components/base/Warning';
 import { useRadarRetry } from '../../hooks/trip/useRadarRetry';
-import type { Plan } from '../../types/plan';
 import { t } from '../../utils/i18n/translate';
 
-export function RadarRetry({ plan }: { plan: Plan }) {
-  const { isTrying, failure, retry } = useRadarRetry(plan);
+export function RadarRetry() {
+  const { isTrying, failure, retry } = useRadarRetry();
   return (
     <>
       {isTrying && <Progress label={t('home.loading')} />}

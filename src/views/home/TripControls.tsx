@@ -7,11 +7,12 @@ import { TripCard } from '../../components/home/TripCard';
 import { vehicleIcon } from '../../components/vehicles/vehicleIcon';
 import { usePreferences } from '../../hooks/saved/usePreferences';
 import { useVehicleInUse } from '../../hooks/saved/useVehicleInUse';
-import { swapEnds, useTrip } from '../../hooks/trip/useTrip';
+import { swapEnds, useJourney } from '../../hooks/trip/usePlaces';
 import { size, space } from '../../theme/scales';
 import type { PanelSnap } from '../../types/map';
 import { soldFuelOf } from '../../utils/fuel/unitPrice';
 import { t } from '../../utils/i18n/translate';
+import { MAX_STOPS, hasEnds } from '../../utils/journey/stages';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 
@@ -31,7 +32,7 @@ interface Props {
 
 /** What floats at the top of the map. It gives way as the panel rises: first the card, then the chips. */
 export function TripControls({ snap, navigation, onCover }: Props) {
-  const { from, to } = useTrip();
+  const journey = useJourney();
   const { options, ownPrices } = usePreferences();
   const { vehicle, name } = useVehicleInUse();
   const paddingTop = useSafeAreaInsets().top + space.sm;
@@ -51,10 +52,15 @@ export function TripControls({ snap, navigation, onCover }: Props) {
     >
       {snap === 'collapsed' && (
         <TripCard
-          from={from}
-          to={to}
+          journey={journey}
           onSwap={swapEnds}
-          onChoose={end => navigation.navigate('PlaceSearch', { end })}
+          onChoose={slot => navigation.navigate('PlaceSearch', { slot })}
+          onAddStop={() =>
+            journey.stops.length < MAX_STOPS
+              ? navigation.navigate('PlaceSearch', { slot: 'newStop' })
+              : navigation.navigate('Stops', { isAdding: true })
+          }
+          onEditStops={() => navigation.navigate('Stops', {})}
         />
       )}
       <Chips $gap="sm">
@@ -67,11 +73,19 @@ export function TripControls({ snap, navigation, onCover }: Props) {
         />
         <MapChip
           icon="tune-variant"
-          text={[!isNarrow && t('home.options'), changed].filter(Boolean).join(' · ')}
+          text={[!isNarrow && !hasEnds(journey) && t('home.options'), changed].filter(Boolean).join(' · ')}
           label={changed ? t('home.optionsChanged', { changed }) : t('home.options')}
           isActive={changed > 0}
           onPress={() => navigation.navigate('TripOptions')}
         />
+        {hasEnds(journey) && (
+          <MapChip
+            icon="calendar-clock-outline"
+            label={t('journey.title')}
+            isActive={journey.isRoundTrip || !!journey.departure || !!journey.timesAWeek}
+            onPress={() => navigation.navigate('Times')}
+          />
+        )}
         <MapChip
           icon="information-outline"
           label={t('about.title')}

@@ -1,9 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { routesAnswer, startFakeRadar } from '../../../testing/fakeRadar';
 import { phoneMap } from '../../../testing/phoneMap';
 import { radarRoute } from '../../../testing/radarReplies';
 import { press, renderApp } from '../../../testing/renderApp';
-import { setEnds } from '../../hooks/trip/useTrip';
+import { setEnds } from '../../hooks/trip/usePlaces';
 import { useTablesStore } from '../../hooks/useTables';
 import { boundsOf } from '../../utils/geo/line';
 import { searchPlaces } from '../../utils/places/searchPlaces';
@@ -19,37 +20,39 @@ const hasLogo = () => screen.UNSAFE_queryAllByProps({ id: 'radar-mark' }).length
 async function planTrip(from = 'Kadıköy', to = 'Bursa') {
   const { gazetteer } = useTablesStore.getState().tables.geometry;
   await act(async () =>
-    setEnds({ from: searchPlaces(from, gazetteer)[0], to: searchPlaces(to, gazetteer)[0] }),
+    setEnds({ from: searchPlaces(from, gazetteer).places[0], to: searchPlaces(to, gazetteer).places[0] }),
   );
   await screen.findByRole('heading', { name: /₺/ });
 }
 
-/** Stands in for the network, which by default has a logo, a style and one road. */
-function serveRadar({ logo = async () => new Response(LOGO), style = async () => new Response('{}') } = {}) {
-  Object.assign(process.env, { RADAR_KEY: 'prj_test_pk_phone', RADAR_URL: 'http://127.0.0.1' });
+let radar;
+
+/** By default Radar has a style and one road. Its logo alone comes through fetch. */
+function serveRadar({ logo = async () => new Response(LOGO), style = () => ({ body: {} }) } = {}) {
+  Object.assign(process.env, { RADAR_KEY: 'prj_test_pk_phone', RADAR_URL: radar.url });
   const line = [
     [29.03, 40.99],
     [29.95, 40.75],
     [29.06, 40.19],
   ];
-  const routes = JSON.stringify({ routes: [radarRoute([{ line, kmh: 70, step: { street_name: 'D130' } }])] });
-  fetch.mockImplementation(async url => {
-    if (url.includes('/maps/')) return url.endsWith('logo.svg') ? logo() : style();
-    return new Response(routes);
-  });
+  const routes = routesAnswer(radarRoute([{ line, kmh: 70, step: { street_name: 'D130' } }]));
+  radar.answer = ({ path }) => (path.startsWith('/maps/') ? style() : routes);
+  fetch.mockImplementation(logo);
 }
 
 beforeEach(async () => {
   await storage.clear();
+  radar = await startFakeRadar();
   jest.useFakeTimers({ advanceTimers: true });
   jest.spyOn(global, 'fetch').mockRejectedValue(new Error('no network'));
 });
 
-afterEach(() => {
+afterEach(async () => {
   delete process.env.RADAR_KEY;
   delete process.env.RADAR_URL;
   jest.restoreAllMocks();
   jest.useRealTimers();
+  await radar.close();
 });
 
 describe.each(['ios', 'android'])('on %s', system => {
@@ -110,7 +113,7 @@ describe.each(['ios', 'android'])('on %s', system => {
 
   test("the routes are drawn on the built-in map when Radar's style fails, and on Radar's once it is back", async () => {
     let status = 503;
-    serveRadar({ style: async () => new Response('', { status }) });
+    serveRadar({ style: () => ({ status, body: {} }) });
     await renderApp();
     phoneMap.layOut();
     await phoneMap.fail();
@@ -121,6 +124,7 @@ describe.each(['ios', 'android'])('on %s', system => {
     status = 200;
     await act(async () => setEnds({ to: undefined }));
     await planTrip();
+    await waitFor(() => expect(hasLogo()).toBe(true));
     await phoneMap.draw();
     expect([isBuiltIn(), hasLogo(), phoneMap.drawnRoutes().length]).toEqual([false, true, 1]);
   });

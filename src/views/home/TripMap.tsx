@@ -3,7 +3,7 @@ import { TURKEY } from '../../components/map/canvasProps';
 import { RouteMap } from '../../components/map/RouteMap';
 import type { PlannedOffer } from '../../hooks/trip/useOffer';
 import { useRouteLines } from '../../hooks/trip/useRouteLines';
-import { useTrip } from '../../hooks/trip/useTrip';
+import { useJourney } from '../../hooks/trip/usePlaces';
 import type { BaseMap } from '../../hooks/useBaseMap';
 import { useMapFrame } from '../../hooks/useMapFrame';
 import type { RouteCost } from '../../types/estimate';
@@ -20,12 +20,15 @@ interface Props {
 }
 
 export function TripMap({ baseMap, offer, isOutsideTurkey, coveredAbove, coveredBelow, onChoose }: Props) {
-  const { from, to } = useTrip();
+  const { from, to, stops } = useJourney();
   const routes = useRouteLines(offer?.routes);
   const chosen = offer?.chosen;
   const ends = useMemo(
-    () => (from && to && !isOutsideTurkey ? [from, to].map(positionOf) : undefined),
-    [from, to, isOutsideTurkey],
+    () =>
+      from && to && !isOutsideTurkey
+        ? [from, to, ...stops.map(({ place }) => place)].map(positionOf)
+        : undefined,
+    [from, to, stops, isOutsideTurkey],
   );
   const frame = useMapFrame(
     routes.find(({ id }) => id === chosen?.id)?.line ?? ends,
@@ -36,14 +39,14 @@ export function TripMap({ baseMap, offer, isOutsideTurkey, coveredAbove, covered
 
   const drawn = useMemo(
     () => ({
-      ...(!isOutsideTurkey && { from, to }),
+      ...(!isOutsideTurkey && { from, to, stops }),
       routes,
       frame,
       chosenId: chosen?.id,
       charges: chosen?.lines,
       onChoose: (id: string) => onChoose(offer?.routes.find(route => route.id === id)),
     }),
-    [from, to, isOutsideTurkey, routes, frame, chosen, offer, onChoose],
+    [from, to, stops, isOutsideTurkey, routes, frame, chosen, offer, onChoose],
   );
   // The total is drawn first, and the map follows.
   return <RouteMap {...baseMap} {...useDeferredValue(drawn)} />;

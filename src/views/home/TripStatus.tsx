@@ -4,31 +4,39 @@ import { Failure, type WayOn } from '../../components/home/Failure';
 import { Welcome } from '../../components/home/Welcome';
 import { useHasRadar } from '../../hooks/useHasRadar';
 import { changeOptions } from '../../hooks/saved/usePreferences';
-import { planAgain } from '../../hooks/trip/usePlanner';
+import { removeStop, setEnds } from '../../hooks/trip/usePlaces';
+import { planAgain, useFault } from '../../hooks/trip/usePlanner';
 import { useShownFailure } from '../../hooks/trip/useShownFailure';
-import { chooseAtlas, restoreAllTolls, setEnds, useTrip } from '../../hooks/trip/useTrip';
+import { chooseAtlas, clearTrip, restoreAllTolls, useTrip } from '../../hooks/trip/useTrip';
 import { fetchTables, useTablesStore } from '../../hooks/useTables';
-import type { ShownFailure, TripEnd, TripFailure } from '../../types/trip';
+import type { ShownFailure, TripEnd } from '../../types/trip';
 import { t } from '../../utils/i18n/translate';
+import { hasEnds } from '../../utils/journey/stages';
 import { searchPlaces } from '../../utils/places/searchPlaces';
-
-interface Props {
-  failure?: TripFailure;
-  onChange(end: TripEnd): void;
-}
+import { faultText } from '../../utils/presenters/journey';
+import type { ScreenProps } from '../screenProps';
 
 /** The home screen with no total: empty, loading or failed. */
-export function TripStatus({ failure: planned, onChange }: Props) {
-  const failure = useShownFailure(planned);
+export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation'>) {
+  const fault = useFault();
+  const failure = useShownFailure(fault?.failure);
   const { tables, hasFailed } = useTablesStore();
-  const { from, to, isAtlasChosen } = useTrip();
+  const { journey, isAtlasChosen } = useTrip();
   const hasRadar = useHasRadar();
 
   function waysOn(cause: ShownFailure): WayOn[] {
     const retry = { label: t('action.retry'), onPress: isAtlasChosen ? () => chooseAtlas(false) : planAgain };
     const atlas = { label: t('home.useAtlas'), onPress: () => chooseAtlas(true) };
-    const changeTo = { label: t('home.changeTo'), onPress: () => onChange('to') };
-    const changeFrom = { label: t('home.changeFrom'), onPress: () => onChange('from') };
+    const change = (slot: TripEnd) => () => navigation.navigate('PlaceSearch', { slot });
+    const editStops = { label: t('stops.edit'), onPress: () => navigation.navigate('Stops', {}) };
+    const { stop, stage } = fault ?? {};
+    // Where a stop or the leg beside one is to blame, the ends are not what to change.
+    const [changeTo, changeFrom] = stop
+      ? [{ label: t('stops.remove', { name: stop.place.label }), onPress: () => removeStop(stop) }, editStops]
+      : [
+          stage ? editStops : { label: t('home.changeTo'), onPress: change('to') },
+          { label: t('home.changeFrom'), onPress: change('from') },
+        ];
     switch (cause) {
       case 'samePlace':
       case 'outsideTurkey':
@@ -79,11 +87,18 @@ export function TripStatus({ failure: planned, onChange }: Props) {
       />
     );
   }
-  if (failure) {
+  if (fault && failure) {
     const icon = failure === 'offline' ? 'wifi-off' : 'alert-circle-outline';
-    return <Failure icon={icon} message={t(`failure.${failure}`)} waysOn={waysOn(failure)} />;
+    return (
+      <Failure
+        icon={icon}
+        message={faultText(fault, failure, journey)}
+        waysOn={waysOn(failure)}
+        onClear={clearTrip}
+      />
+    );
   }
-  if (!from || !to) return <Welcome isReady={!!tables} onTry={tryExample} />;
+  if (!hasEnds(journey)) return <Welcome isReady={!!tables} onTry={tryExample} />;
   return (
     <Stack $padX="lg" $padY="xl">
       <Progress label={t('home.loading')} />

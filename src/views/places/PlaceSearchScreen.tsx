@@ -3,31 +3,36 @@ import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/forms/SearchField';
 import { useHasRadar } from '../../hooks/useHasRadar';
 import { usePlaceSearch } from '../../hooks/trip/usePlaceSearch';
-import { setEnds, useTrip } from '../../hooks/trip/useTrip';
+import { fillSlot, useJourney } from '../../hooks/trip/usePlaces';
 import type { Place } from '../../types/places';
 import { t } from '../../utils/i18n/translate';
 import type { ScreenProps } from '../screenProps';
 import { PlaceList } from './PlaceList';
 
 export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearch'>) {
-  const { end } = route.params;
-  const otherEnd = useTrip(trip => trip[end === 'from' ? 'to' : 'from']);
+  const { slot } = route.params;
+  const { from, to } = useJourney();
   const hasRadar = useHasRadar();
   const [text, setText] = useState('');
-  const results = usePlaceSearch(text, otherEnd);
+  const results = usePlaceSearch(text, slot === 'from' ? to : from);
 
   const choose = useCallback(
     (place: Place) => {
-      setEnds({ [end]: place });
-      navigation.popToTop();
+      // A second tap, while the screen fades, must not add a second stop.
+      if (!navigation.isFocused()) return;
+      fillSlot(slot, place);
+      navigation.goBack();
     },
-    [end, navigation],
+    [slot, navigation],
   );
   // A guess is only offered: the Enter key does not take it.
   const first = results.match === 'near' ? results.addresses[0] : (results.towns[0] ?? results.addresses[0]);
 
   return (
-    <Screen title={t(`home.${end}`)} onBack={navigation.goBack}>
+    <Screen
+      title={t(typeof slot === 'number' ? 'stops.change' : slot === 'newStop' ? 'stops.add' : `home.${slot}`)}
+      onBack={navigation.goBack}
+    >
       <SearchField
         autoFocus
         label={t('search.label')}

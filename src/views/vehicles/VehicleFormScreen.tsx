@@ -94,6 +94,15 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
           <Text variant="caption" color="quiet" aria-live="polite">
             {notes.filter(Boolean).join(' ')}
           </Text>
+          {fuelType === 'electric' && (
+            <FormTextField
+              control={control}
+              name="batteryKwh"
+              label={t('vehicle.battery')}
+              unit={t('unit.kwh')}
+              hint={t('vehicle.batteryHint')}
+            />
+          )}
           <Stack $gap="xs">
             <Text variant="label">{t('vehicle.body')}</Text>
             <Segments

@@ -1,0 +1,53 @@
+import { parseArgs } from 'node:util';
+import type { Quantity } from '../src/types/input';
+import { t } from '../src/utils/i18n/translate';
+import { readQuantity } from '../src/utils/text/readQuantity';
+
+/** A fault in what was asked for, with the sentence to print. */
+export class Refusal extends Error {}
+
+export interface Flag {
+  name: string;
+  text: string;
+}
+
+export interface Flags {
+  positionals: string[];
+  /** In the order given. A switch has no text. */
+  all: Flag[];
+  /** The last of that name. */
+  get(name: string): Flag | undefined;
+}
+
+const VALUE_FLAGS = [
+  ...['class', 'body', 'fuel', 'city', 'highway', 'kwh', 'battery'],
+  ...['price', 'home-price', 'passengers', 'hour-value'],
+  ...['via', 'stay', 'depart', 'return', 'per-week'],
+];
+const SWITCHES = ['ac', 'roof-box', 'avoid-ferries', 'round-trip', 'json'];
+const NEGATIVE_NUMBER = /^-[\d.,]/;
+
+/** Not strict, so that "--price -5" and "-33.9,18.4" are refused for what they mean, in one sentence. */
+export function splitArguments(args: string[]): Flags {
+  const options = Object.fromEntries(VALUE_FLAGS.map(name => [name, { type: 'string' as const }]));
+  const shielded = args.map(arg => (NEGATIVE_NUMBER.test(arg) ? ` ${arg}` : arg));
+  const { tokens, positionals } = parseArgs({ args: shielded, options, strict: false, tokens: true });
+  const all = tokens.flatMap(token => {
+    if (token.kind !== 'option') return [];
+    const { name, value } = token;
+    if (VALUE_FLAGS.includes(name)) {
+      if (value === undefined || value.startsWith('--')) throw new Refusal(`--${name} needs a value.`);
+    } else if (!SWITCHES.includes(name)) throw new Refusal(`There is no option --${name}; see --help.`);
+    else if (value !== undefined) throw new Refusal(`--${name} takes no value.`);
+    return { name, text: value?.trim() ?? '' };
+  });
+  const lasts = new Map(all.map(flag => [flag.name, flag]));
+  return { positionals: positionals.map(text => text.trim()), all, get: name => lasts.get(name) };
+}
+
+export function numberOf(flag: Flag | undefined, quantity: Quantity): number | undefined {
+  if (!flag) return undefined;
+  const { value, failure } = readQuantity(flag.text, quantity);
+  if (failure) throw new Refusal(`--${flag.name} "${flag.text}": ${t(`input.${failure}`)}`);
+  return value;
+}

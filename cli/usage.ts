@@ -1,0 +1,30 @@
+import { DEFAULT_HOUR_VALUE } from '../src/utils/estimate/hourValue';
+import { FUEL_TYPES } from '../src/utils/fuel/unitPrice';
+import { MAX_STOPS } from '../src/utils/journey/stages';
+import { BODIES } from '../src/utils/vehicles/bodies';
+
+export const USAGE = `Usage: trip-cost FROM TO [options]
+
+FROM and TO are place names, plate codes or lat,lng. With no options it prices
+a typical petrol car of class 1 with one person in it.
+
+  --via PLACE              a stop; up to ${MAX_STOPS}, in order
+  --stay HOURS             the time spent at the stop before it
+  --round-trip             and straight back from TO
+  --depart T, --return T   Turkey's time, such as 2027-02-01T02:00
+  --per-week N             times a week, for a monthly figure
+
+  --class N                toll class, 1 to 6
+  --body B                 ${BODIES.join(', ')}
+  --fuel F                 ${FUEL_TYPES.join(', ')}
+  --city L --highway L     litres per 100 km
+  --kwh N                  kWh per 100 km, for an electric vehicle
+  --battery KWH            its usable battery, for the charging stops
+  --home-price P           lira a kWh for the first charge; needs --battery
+  --price P                your own price for a litre or kWh, in lira
+  --passengers N           1 to 9, with the driver
+  --hour-value N           what an hour is worth, in lira (${DEFAULT_HOUR_VALUE})
+  --ac, --roof-box, --avoid-ferries
+  --json                   print {from, to, stops, routes}
+
+Set RADAR_KEY for door-to-door routes from Radar.`;

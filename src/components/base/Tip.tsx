@@ -1,0 +1,24 @@
+import styled from 'styled-components/native';
+import { radius } from '../../theme/scales';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+
+const Ground = styled(Stack)`
+  border-radius: ${radius.md}px;
+  background-color: ${({ theme }) => theme.colors.goodSoft};
+`;
+
+/** A way to save money, which one tap takes. */
+export const Tip = ({ text, action, onTake }: { text: string; action: string; onTake(): void }) => (
+  <Ground $gap="sm" $padX="md" $padY="md">
+    <Row $gap="sm" $top role="status">
+      <Icon name="lightbulb-outline" color="good" />
+      <Text variant="label" color="good">
+        {text}
+      </Text>
+    </Row>
+    <Button label={action} onPress={onTake} />
+  </Ground>
+);

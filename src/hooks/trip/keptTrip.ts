@@ -1,0 +1,36 @@
+import type { OpenTrip } from '../../types/storage';
+import { routeIdOf } from '../../utils/estimate/costRoute';
+import { keptJourney } from '../../utils/journey/keptJourney';
+import { NO_JOURNEY } from '../../utils/journey/stages';
+import { removeRecord, writeRecord } from '../../utils/storage/records';
+import { useGarage } from '../saved/useGarage';
+import { reportWrite } from '../saved/useStorageNotice';
+import { useTrip } from './useTrip';
+
+/** Opens the trip from before a restart, unless the driver has already begun another. */
+export function reopenTrip({ journey, skips, pickId, vehicleId, isAtlasChosen }: OpenTrip): void {
+  if (useTrip.getState().journey !== NO_JOURNEY) return;
+  useTrip.setState({ journey, skips, isAtlasChosen, awaitedPick: pickId });
+  useGarage.setState({ pickedId: vehicleId });
+}
+
+function storeTrip(): void {
+  const { journey, skips, pick, awaitedPick, isAtlasChosen } = useTrip.getState();
+  const trip: OpenTrip = {
+    journey: keptJourney(journey),
+    skips: skips.map(({ leg, charge, row }) => ({ leg, charge, row })),
+    pickId: pick ? routeIdOf(pick) : awaitedPick,
+    vehicleId: useGarage.getState().pickedId,
+    isAtlasChosen,
+  };
+  reportWrite(journey === NO_JOURNEY ? removeRecord('open-trip') : writeRecord('open-trip', trip));
+}
+
+/** Stores the open trip at each change, until the function that it gives is called. */
+export function keepOpenTrip(): () => void {
+  const subscriptions = [
+    useTrip.subscribe(storeTrip),
+    useGarage.subscribe(({ pickedId }, before) => pickedId !== before.pickedId && storeTrip()),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

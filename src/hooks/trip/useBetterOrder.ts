@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import type { BetterOrder, JourneyDraft } from '../../types/journey';
+import { nextTick } from '../../utils/time/nextTick';
+import { betterOrder } from '../../utils/trip/betterOrder';
+import { useTables } from '../useTables';
+import { useJourney } from './usePlaces';
+import { usePlanning } from './usePlanner';
+import { useTripRequest } from './useTripRequest';
+
+/** An order of the open trip's stops that saves money. It is looked for once the trip has its total. */
+export function useBetterOrder(): BetterOrder | undefined {
+  const tables = useTables();
+  const request = useTripRequest();
+  const plan = usePlanning(({ planning }) => planning?.value);
+  const [found, setFound] = useState<{ journey: JourneyDraft; order?: BetterOrder }>();
+  const journey = useJourney();
+
+  useEffect(() => {
+    if (!tables || !request || !plan || plan.journey !== journey || plan.isSearching) return undefined;
+    const controller = new AbortController();
+    const previous = plan.source === 'atlas' ? plan : undefined;
+    betterOrder(request(), tables, { previous, pause: nextTick, cancel: controller.signal }).then(
+      order => controller.signal.aborted || setFound({ journey, order }),
+    );
+    return () => controller.abort();
+  }, [tables, request, plan, journey]);
+  return found?.journey === journey ? found?.order : undefined;
+}

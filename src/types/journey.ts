@@ -1,0 +1,66 @@
+import type { Place } from './places';
+import type { TripEnd } from './trip';
+
+/** Milliseconds since 1970, so the same in every time zone. */
+export type Instant = number;
+
+export interface Stop {
+  /** Tells two visits to one place apart. */
+  id: number;
+  place: Place;
+  stayMinutes: number;
+}
+
+/** Where and when a driver goes. */
+export interface Journey {
+  from: Place;
+  to: Place;
+  stops: Stop[];
+  isRoundTrip: boolean;
+  departure?: Instant;
+  /** When the way back starts. */
+  returnTime?: Instant;
+  timesAWeek?: number;
+}
+
+/** A journey whose ends may not be chosen yet. */
+export type JourneyDraft = Omit<Journey, 'from' | 'to'> & Partial<Pick<Journey, 'from' | 'to'>>;
+
+/** A leg starts after a stay, or else at a time of its own if it has one. */
+export type Leaving = { stayMinutes: number } | { stayMinutes?: undefined; notBefore?: Instant };
+
+export interface LegTimes {
+  leaves: Instant;
+  arrives: Instant;
+}
+
+/** One leg of a journey, before it is routed. */
+export interface Stage {
+  from: Place;
+  to: Place;
+  leaving: Leaving;
+  /** The stop that it ends at. */
+  stop?: Stop;
+  isWayBack?: boolean;
+}
+
+/** Leaving at `time` in place of the time given saves this many kuruş. */
+export interface BetterTime {
+  of: 'departure' | 'returnTime';
+  time: Instant;
+  shiftMinutes: number;
+  saving: number;
+}
+
+export interface BetterOrder {
+  stops: Stop[];
+  /** Kuruş. */
+  saving: number;
+  minutesSaved: number;
+}
+
+/** A stop by its id, or one to be added at the end. */
+export type StopSlot = number | 'newStop';
+
+/** What a search for a place fills. */
+export type PlaceSlot = TripEnd | StopSlot;

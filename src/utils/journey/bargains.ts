@@ -1,0 +1,59 @@
+import type { Tolling } from '../../types/estimate';
+import type { Instant, Stage } from '../../types/journey';
+import type { Bargains } from '../../types/plan';
+import { isNearTheWay, metresBetween } from '../geo/distance';
+import { crowKm } from '../places/checkPlace';
+import { positionOf } from '../places/locate';
+import { isTollFree, isWithinHours } from '../pricing/discounts';
+import { inForce } from '../pricing/editions';
+import { minutesAfter } from '../time/days';
+import { timetable } from '../time/timetable';
+
+// Bounds on any drive, by the straight line. They let every leg be searched without waiting for the one before.
+const soonest = (km: number) => (60 * km) / 110;
+const latest = (km: number) => 60 + (60 * km) / 35;
+// No night or holiday is shorter.
+const SAMPLE_MINUTES = 120;
+
+function samplesOf(first: Instant, last: Instant): Instant[] {
+  const samples = [last];
+  for (let time = first; time < last; time = minutesAfter(time, SAMPLE_MINUTES)) samples.push(time);
+  return samples;
+}
+
+/** Ferries are left out, since the way over each is looked for whatever its fare. */
+function bargainsOn({ from, to }: Stage, [first, last]: Instant[], tolling: Tolling): Bargains {
+  const { prices, map, day } = tolling;
+  const [start, end] = [positionOf(from), positionOf(to)];
+  const bargains: Bargains = {};
+
+  for (const { id, position } of map.crossings.values()) {
+    const night = inForce(prices.crossings, id, day)?.night;
+    if (!night || !isNearTheWay(start, [position, position], end)) continue;
+    const km = metresBetween(start, position) / 1000;
+    const reached = samplesOf(minutesAfter(first, soonest(km)), minutesAfter(last, latest(km)));
+    const time = reached.find(sample => isWithinHours(sample, night));
+    if (time) bargains[id] = time;
+  }
+
+  const { covers } = prices.holidays;
+  const driving = samplesOf(first, minutesAfter(last, latest(crowKm(from, to))));
+  const holiday = driving.find(time => isTollFree(covers[0], { ...tolling, time }));
+  if (holiday) for (const id of covers) bargains[id] = holiday;
+  return bargains;
+}
+
+/** For each leg with a time: the soonest that it can start, and the tolls that it may pass for less than usual. */
+export function outlookOf(stages: Stage[], tolling: Tolling): { leaves?: Instant; bargains: Bargains }[] {
+  const schedule = stages.map(({ leaving }) => leaving);
+  const [quick, slow] = [soonest, latest].map(pace =>
+    timetable(
+      schedule,
+      stages.map(({ from, to }) => pace(crowKm(from, to))),
+    ),
+  );
+  return stages.map((stage, leg) => {
+    const [first, last] = [quick[leg]?.leaves, slow[leg]?.leaves];
+    return { leaves: first, bargains: first && last ? bargainsOn(stage, [first, last], tolling) : {} };
+  });
+}

@@ -1,0 +1,17 @@
+import type { Gazetteer, Place } from '../../types/places';
+import type { PlaceFailure } from '../../types/trip';
+import { metresBetween } from '../geo/distance';
+import { isInTurkey, positionOf } from './locate';
+import { isCarFree } from './regions';
+
+const MIN_TRIP_METRES = 1000;
+
+export const crowKm = (a: Place, b: Place): number => metresBetween(positionOf(a), positionOf(b)) / 1000;
+
+export const areTooClose = (a: Place, b: Place): boolean => 1000 * crowKm(a, b) <= MIN_TRIP_METRES;
+
+/** Why no router should be asked for a way to this place, if there is a reason. */
+export function checkPlace(place: Place, gazetteer: Gazetteer): PlaceFailure | undefined {
+  if (!isInTurkey(positionOf(place), gazetteer)) return 'outsideTurkey';
+  return isCarFree(positionOf(place)) ? 'carFree' : undefined;
+}

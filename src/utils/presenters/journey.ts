@@ -1,0 +1,101 @@
+import type { Kurus, RouteCost } from '../../types/estimate';
+import type { BetterOrder, BetterTime, JourneyDraft, LegTimes, Stop } from '../../types/journey';
+import type { Place } from '../../types/places';
+import type { Fault, Plan } from '../../types/plan';
+import type { ShownFailure } from '../../types/trip';
+import { hgsBalance, perKm, perMonth, perPerson } from '../estimate/shares';
+import { chargingStops } from '../fuel/charging';
+import { formatDuration, formatMoney, formatNumber, formatTime, formatTimeAfter } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { hasWayBack } from '../journey/stages';
+import { texts } from '../lists/lists';
+import { toLira } from '../money/kurus';
+import { DAY_MINUTES } from '../time/days';
+import { boundedText } from './route';
+
+export const stopName = ({ stops }: JourneyDraft, stop: Stop): string =>
+  t('stops.named', { number: stops.indexOf(stop) + 1, name: stop.place.label });
+
+export const stopsText = (stops: Stop[]): string =>
+  stops.length ? t('stops.listed', { names: stops.map(({ place }) => place.label).join(', ') }) : '';
+
+export const stayText = (minutes: number): string =>
+  !minutes
+    ? t('journey.noStay')
+    : minutes >= 2 * DAY_MINUTES
+      ? t('journey.days', { days: minutes / DAY_MINUTES })
+      : formatDuration(minutes);
+
+export const arrivalText = ({ label }: Place, { arrives }: LegTimes): string =>
+  t('journey.arrivesAt', { name: label, time: formatTime(arrives) });
+
+export const placesText = ({ legs }: Plan, nameOf: (place: Place) => string): string =>
+  [legs[0].from, ...legs.map(({ to }) => to)].map(nameOf).join(' → ');
+
+export const timesText = ({ leaves, arrives }: LegTimes): string =>
+  `${formatTime(leaves)} → ${formatTimeAfter(arrives, leaves)}`;
+
+export function faultText(
+  { stop, stage }: Partial<Fault>,
+  failure: ShownFailure,
+  journey: JourneyDraft,
+): string {
+  const where = stop ? stopName(journey, stop) : stage && `${stage.from.label} → ${stage.to.label}`;
+  return where ? `${where}: ${t(`failure.${failure}`)}` : t(`failure.${failure}`);
+}
+
+const shareText = (key: 'perPerson' | 'perMonth', amount: Kurus, route: RouteCost) =>
+  t(`journey.${key}`, { amount: boundedText(amount, route.isComplete) });
+
+export const monthlyText = ({ journey: { timesAWeek } }: Plan, route: RouteCost): string | undefined =>
+  timesAWeek ? shareText('perMonth', perMonth(route, timesAWeek), route) : undefined;
+
+const personText = ({ pricing: { options } }: Plan, route: RouteCost) =>
+  options.passengers > 1 && shareText('perPerson', perPerson(route, options.passengers), route);
+
+function chargingText({ pricing }: Plan, route: RouteCost) {
+  const stops = chargingStops(route.fuelQuantity, pricing.vehicle);
+  return stops !== undefined && t(stops ? 'journey.chargingStops' : 'journey.noChargingStop', { stops });
+}
+
+/** What stands beside the total. Nothing, for one person going one way at no set time. */
+export function headlineFacts(plan: Plan, route: RouteCost): string[] {
+  const { journey } = plan;
+  const arrives = route.legs[route.legs.length - (hasWayBack(journey) ? 2 : 1)].times?.arrives;
+  return texts([
+    hasWayBack(journey) && t('journey.roundTrip'),
+    personText(plan, route),
+    monthlyText(plan, route),
+    arrives && t('journey.arrives', { time: formatTimeAfter(arrives, journey.departure) }),
+    chargingText(plan, route),
+  ]);
+}
+
+/** What else the total comes to. */
+export const totalShares = (plan: Plan, route: RouteCost): string[] =>
+  texts([
+    t('journey.perKm', { amount: formatNumber(toLira(perKm(route)), 2) }),
+    personText(plan, route),
+    monthlyText(plan, route),
+    chargingText(plan, route),
+  ]);
+
+export function hgsText(route: RouteCost): string | undefined {
+  if (!route.tolls) return undefined;
+  const isKnown = route.lines.every(({ kind, amount }) => kind === 'ferry' || amount !== null);
+  return t(isKnown ? 'journey.hgs' : 'journey.hgsAndMore', { amount: formatMoney(hgsBalance(route)) });
+}
+
+export const betterTimeText = ({ of, time, shiftMinutes, saving }: BetterTime): string =>
+  t(`journey.better.${of}.${shiftMinutes < 0 ? 'earlier' : 'later'}`, {
+    shift: formatDuration(Math.abs(shiftMinutes)),
+    time: formatTimeAfter(time, time),
+    amount: formatMoney(saving),
+  });
+
+export const betterOrderText = ({ stops, saving, minutesSaved }: BetterOrder): string =>
+  t(minutesSaved > 0 ? 'stops.savesBoth' : 'stops.savesMoney', {
+    order: stops.map(({ place }) => place.label).join(' → '),
+    amount: formatMoney(saving),
+    time: formatDuration(minutesSaved),
+  });

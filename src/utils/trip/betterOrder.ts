@@ -1,0 +1,68 @@
+import type { BetterOrder } from '../../types/journey';
+import type { TripRequest } from '../../types/plan';
+import type { Tables } from '../../types/tables';
+import { approachesFrom } from '../atlas/approaches';
+import { weightsFor } from '../atlas/findAtlasRoutes';
+import { growTree } from '../atlas/growTree';
+import { rateOf } from '../atlas/rates';
+import { bestAt } from '../estimate/hourValue';
+import { pricingOf } from '../estimate/pricing';
+import { stagesOf } from '../journey/stages';
+import { leastBy, ordersOf, sumBy } from '../lists/lists';
+import { toKurus } from '../money/kurus';
+import { positionOf } from '../places/locate';
+import { legRequests } from './legRequests';
+import { type Means, planTrip } from './planTrip';
+
+const LEAST_SAVING = toKurus(10);
+
+/** The stops' numbers in the order of least burden. One search from each place gives its burden to all the others. */
+async function bestOrder(request: TripRequest, tables: Tables, { pause, cancel }: Means) {
+  const { journey, hourValue } = request;
+  const { geometry } = tables;
+  const [leg] = legRequests(stagesOf(journey), [], pricingOf(request, tables));
+  const { cost: base, seconds } = weightsFor(leg, geometry);
+  const places = [...journey.stops.map(({ place }) => place), journey.from, journey.to].map(
+    place => approachesFrom(positionOf(place), geometry)[0]?.place,
+  );
+  if (places.some(place => place === undefined)) return undefined;
+
+  const burdens: number[][] = [];
+  for (const start of places.slice(0, -1)) {
+    await pause?.();
+    if (cancel?.aborted) return undefined;
+    const scale = { base, seconds, rate: rateOf(hourValue) };
+    const { cost } = growTree(geometry.atlas.leaving, start, scale, { entered: places });
+    burdens.push(places.map(place => cost[place]));
+  }
+  const [from, to] = [places.length - 2, places.length - 1];
+  return leastBy(ordersOf([...journey.stops.keys()]), order => {
+    const starts = [from, ...order];
+    return sumBy([...starts.keys()], index => burdens[starts[index]][order[index] ?? to]);
+  });
+}
+
+/** The best order of the stops, if it saves money. Both orders are priced in the atlas, which costs no request. */
+export async function betterOrder(
+  request: TripRequest,
+  tables: Tables,
+  means: Pick<Means, 'pause' | 'cancel' | 'previous'> = {},
+): Promise<BetterOrder | undefined> {
+  const { journey, hourValue } = request;
+  const order = journey.stops.length > 1 ? await bestOrder(request, tables, means) : undefined;
+  if (!order || order.every((stop, index) => stop === index)) return undefined;
+
+  const stops = order.map(index => journey.stops[index]);
+  const routes = [];
+  for (const tried of [journey, { ...journey, stops }]) {
+    await means.pause?.();
+    const { value: plan } = await planTrip({ ...request, journey: tried, skips: [] }, tables, means);
+    if (!plan) return undefined;
+    routes.push(bestAt(plan.worthTaking, hourValue));
+  }
+  const [given, best] = routes;
+  const saving = given.total - best.total;
+  return best.isComplete && saving >= LEAST_SAVING
+    ? { stops, saving, minutesSaved: Math.round(given.minutes) - Math.round(best.minutes) }
+    : undefined;
+}

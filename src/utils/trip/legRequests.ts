@@ -1,0 +1,25 @@
+import type { Pricing } from '../../types/estimate';
+import type { Stage } from '../../types/journey';
+import type { LegRequest, Skip } from '../../types/plan';
+import { weighingKey } from '../atlas/weighLinks';
+import { legPricing } from '../estimate/pricing';
+import { outlookOf } from '../journey/bargains';
+import { endsKey } from '../journey/stages';
+import { dayOf } from '../time/days';
+
+export const legRequests = (stages: Stage[], skips: Skip[], pricing: Pricing): (LegRequest & Stage)[] =>
+  outlookOf(stages, pricing).map(({ leaves, bargains }, index) => ({
+    ...stages[index],
+    bargains,
+    skipped: skips.flatMap(({ leg, charge }) => (leg === index ? charge : [])),
+    pricing: { ...legPricing(pricing, leaves), day: leaves ? dayOf(leaves) : pricing.day },
+  }));
+
+/** Radar is not asked again for a new fuel price or passenger, which seldom change the routes worth having. */
+export function keyOf(leg: LegRequest, isByRadar: boolean): string {
+  const { vehicle, options } = leg.pricing;
+  const terms = isByRadar
+    ? [vehicle.tollClass, vehicle.body, options.avoidFerries]
+    : weighingKey(leg.pricing);
+  return JSON.stringify([endsKey(leg), leg.skipped, Object.keys(leg.bargains), terms]);
+}

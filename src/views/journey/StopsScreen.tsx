@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { ScrollView } from 'react-native-gesture-handler';
+import { Button } from '../../components/base/Button';
+import { Row, Stack } from '../../components/base/layout';
+import { ListRow } from '../../components/base/ListRow';
+import { Screen } from '../../components/base/Screen';
+import { Text } from '../../components/base/Text';
+import { Tip } from '../../components/base/Tip';
+import { Warning } from '../../components/base/Warning';
+import { END_LOOKS } from '../../components/home/endLooks';
+import { ReorderList } from '../../components/stops/ReorderList';
+import { StopRow } from '../../components/stops/StopRow';
+import { useBetterOrder } from '../../hooks/trip/useBetterOrder';
+import { removeStop, setStops, useJourney } from '../../hooks/trip/usePlaces';
+import { useFault } from '../../hooks/trip/usePlanner';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { PlaceSlot, Stop } from '../../types/journey';
+import type { TripEnd } from '../../types/trip';
+import { t } from '../../utils/i18n/translate';
+import { withStopAt } from '../../utils/journey/edits';
+import { MAX_STOPS, repeatedStops } from '../../utils/journey/stages';
+import { moved, texts } from '../../utils/lists/lists';
+import { betterOrderText, stopsText } from '../../utils/presenters/journey';
+import { detailOf } from '../../utils/presenters/place';
+import type { ScreenProps } from '../screenProps';
+import { JourneyFooter } from './JourneyFooter';
+
+export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
+  const journey = useJourney();
+  const { stops } = journey;
+  const fault = useFault();
+  const order = useBetterOrder();
+  const [hasAskedForMore, setHasAskedForMore] = useState(route.params.isAdding);
+  const [removed, setRemoved] = useState<{ stop: Stop; index: number }>();
+
+  const isFull = stops.length >= MAX_STOPS;
+  const refusal = isFull && hasAskedForMore && t('stops.limit');
+  useAnnouncement(refusal || stopsText(stops));
+
+  const repeated = repeatedStops(journey);
+  const problemOf = (stop: Stop) =>
+    repeated.includes(stop) ? t('stops.repeated') : fault?.stop === stop ? t(`failure.${fault.failure}`) : '';
+  const search = (slot: PlaceSlot) => navigation.navigate('PlaceSearch', { slot });
+  const move = (from: number, to: number) => setStops(moved(stops, from, to));
+
+  function endRow(end: TripEnd) {
+    const place = journey[end];
+    const title = place?.label ?? t(`home.${end}Hint`);
+    return (
+      <ListRow
+        aria-label={`${t(`home.${end}`)}: ${title}`}
+        icon={END_LOOKS[end].name}
+        iconColor={END_LOOKS[end].color}
+        title={title}
+        details={texts([place && detailOf(place)])}
+        onPress={() => search(end)}
+      />
+    );
+  }
+
+  const footer = (
+    <>
+      {removed && !isFull && (
+        <Row $gap="sm" $spread role="status">
+          <Text>{t('stops.removed', { name: removed.stop.place.label })}</Text>
+          <Button
+            look="plain"
+            label={t('action.undo')}
+            onPress={() => {
+              setStops(withStopAt(stops, removed.index, removed.stop));
+              setRemoved(undefined);
+            }}
+          />
+        </Row>
+      )}
+      {!!refusal && <Warning text={refusal} />}
+      <JourneyFooter onDone={navigation.goBack} />
+    </>
+  );
+
+  return (
+    <Screen title={t('stops.title')} onBack={navigation.goBack} footer={footer}>
+      <ScrollView>
+        {endRow('from')}
+        <ReorderList ids={stops.map(({ id }) => id)} onMove={move}>
+          {(index, pan) => (
+            <StopRow
+              {...{ index, pan }}
+              place={stops[index].place}
+              count={stops.length}
+              problem={problemOf(stops[index])}
+              onChange={() => search(stops[index].id)}
+              onMove={to => move(index, to)}
+              onRemove={() => {
+                removeStop(stops[index]);
+                setRemoved({ stop: stops[index], index });
+                setHasAskedForMore(false);
+              }}
+            />
+          )}
+        </ReorderList>
+        {endRow('to')}
+        <Stack $gap="md" $padX="lg" $padY="md">
+          {order && (
+            <Tip
+              text={betterOrderText(order)}
+              action={t('stops.useOrder')}
+              onTake={() => setStops(order.stops)}
+            />
+          )}
+          <Button
+            look="secondary"
+            icon="plus"
+            label={t('stops.add')}
+            onPress={() => (isFull ? setHasAskedForMore(true) : search('newStop'))}
+          />
+          {stops.length > 1 && (
+            <Text variant="caption" color="quiet" align="center">
+              {t('stops.dragHint')}
+            </Text>
+          )}
+        </Stack>
+      </ScrollView>
+    </Screen>
+  );
+}
