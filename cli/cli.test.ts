@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
 import { cutReply } from '../testing/brokenReplies';
 import { refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
-import { KNOWN } from '../testing/knownTrips';
+import { KNOWN, sumOf } from '../testing/knownTrips';
 import { radarRoute } from '../testing/radarReplies';
 import { Refusal } from './flags';
 import { run } from './run';
@@ -90,6 +90,30 @@ test('every flag reaches the estimate', async () => {
   );
 });
 
+test("--json's figures cover the whole journey, and its legs give the parts", async () => {
+  const routes = await routesOf(
+    'Bakırköy Trabzon --via Samsun --stay 12 --round-trip --depart 2027-03-08T02:00 --return 2027-03-13T08:00',
+  );
+  for (const { legs, ...whole } of routes) {
+    expect(legs.map(({ to }) => to.label)).toEqual(['Samsun', 'Trabzon', 'Bakırköy']);
+    expect(whole.tollItems).toEqual(legs.flatMap(({ tollItems }) => tollItems));
+    for (const figure of ['total', 'fuelCost', 'distanceKm']) {
+      expect(whole[figure]).toBeCloseTo(sumOf(legs.map(leg => leg[figure])), 2);
+    }
+    expect([whole.departure, legs[2].departure]).toEqual([
+      '2027-03-08T02:00+03:00',
+      '2027-03-13T08:00+03:00',
+    ]);
+  }
+  expect(routes).toHaveLength(3);
+});
+
+test('--battery and --home-price put the first charge at home', async () => {
+  const [route] = await routesOf('Ankara Antalya --kwh 20 --battery 50 --home-price 3 --price 15');
+  expect(route.fuelCost).toBe(Math.round(45 * 3 + (route.fuelQuantity - 45) * 15));
+  expect(route.chargingStops).toBe(2);
+});
+
 test.each([
   ['Ankara', /two places/],
   ['Atlantis Ankara', /No place matches "Atlantis"/],
@@ -111,6 +135,15 @@ test.each([
   ['Ankara Konya --fuel diesel', /--city and --highway/],
   ['Ankara Konya --fuel diesel --kwh 18', /for electric/],
   ['Ankara Konya --city 40 --highway 5', /less than 40/],
+  ['Ankara Konya --via=', /Stop 1 is empty|--via needs a value/],
+  ['Ankara Konya --via Atlantis', /No place matches "Atlantis"/],
+  ['Ankara Konya --via Avşa', /Stop 1, Avşa/],
+  [`Ankara Konya${' --via Bolu'.repeat(6)}`, /Up to 5 stops/],
+  ['Ankara Konya --stay 2', /after the --via/],
+  ['Ankara Konya --depart 2027-02-30T02:00', /--depart "2027-02-30T02:00".*day and time/],
+  ['Ankara Konya --depart 2027-02-02T02:00 --return 2027-02-01T02:00', /after --depart/],
+  ['Ankara Konya --battery 60', /electric/],
+  ['Ankara Konya --kwh 18 --home-price 3', /--battery/],
   ['Ankara Konya --fast', /no option --fast/],
 ])('"%s" is refused', async (line, message) => {
   const error = await estimate(line).catch(caught => caught);

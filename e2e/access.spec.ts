@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { en } from '../src/utils/i18n/en';
 import { tr } from '../src/utils/i18n/tr';
-import { expect, panelTop, planTrip, press, test, totalOf } from './app';
+import { addStop, expect, panelTop, planTrip, press, test, totalOf } from './app';
 
 const SET_UPS = [
   { locale: 'en-GB', colorScheme: 'light', width: 430, height: 932, fontPixels: 16 },
@@ -64,6 +64,19 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
       await press(page, words.action.back);
       await press(page, words.panel.move.full);
       await panelTop(page);
+      await addStop(page, 'Kuşadası');
+      await addStop(page, 'Bursa');
+      await press(page, /^(Stops|Duraklar):/);
+      await press(page, words.stops.reorder.replace('{{name}}', 'Bursa'));
+      await inspect('stops');
+      await press(page, words.action.done);
+      await press(page, words.journey.title);
+      await press(page, new RegExp(`^${words.journey.departure}`));
+      await press(page, new RegExp(words.journey.roundTrip), 'switch');
+      await press(page, new RegExp(words.journey.regular), 'switch');
+      await inspect('times');
+      await press(page, words.action.done);
+      await inspect('journey');
       await press(page, words.home.options);
       await inspect('options');
       await press(page, words.action.done);

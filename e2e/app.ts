@@ -38,8 +38,7 @@ export const cardsOf = page =>
 
 export const liraIn = text => Number(/([\d,.]+)\s₺/.exec(text)[1].replace(/[,.]/g, ''));
 
-export async function choosePlace(page, field, name) {
-  await press(page, new RegExp(`^(${field}):`));
+async function searchAndChoose(page, name) {
   await page.getByRole('textbox').fill(name);
   await page
     .getByRole('button', { name: new RegExp(`^${name}`) })
@@ -47,19 +46,43 @@ export async function choosePlace(page, field, name) {
     .click();
 }
 
+export async function choosePlace(page, field, name) {
+  await press(page, new RegExp(`^(${field}):`));
+  await searchAndChoose(page, name);
+}
+
+export async function addStop(page, name) {
+  await press(page, /^(Add a stop|Durak ekle)$/);
+  await searchAndChoose(page, name);
+}
+
 export async function planTrip(page, from, to) {
   await choosePlace(page, 'From|Nereden', from);
   await choosePlace(page, 'To|Nereye', to);
 }
 
-/** The panel's top edge, once it has stopped moving. */
-export async function panelTop(page) {
-  for (let last; ; await page.waitForTimeout(150)) {
-    const { y } = await panelOf(page).boundingBox();
-    if (y === last) return Math.round(y);
-    last = y;
-  }
-}
+/** The panel's top edge, once it has stood still for some frames. A busy machine draws none for a while. */
+export const panelTop = page =>
+  panelOf(page).evaluate(async panel => {
+    let [top, since, frames] = [NaN, 0, 0];
+    while (frames++ < 5 || performance.now() - since < 150) {
+      await new Promise(requestAnimationFrame);
+      const { y } = panel.getBoundingClientRect();
+      if (y !== top) [top, since, frames] = [y, performance.now(), 0];
+    }
+    return Math.round(top);
+  });
+
+/** Waits for a record whose text matches, so that a reload does not overtake its write. */
+export const untilStored = (page, pattern) =>
+  expect
+    .poll(async () => {
+      const { origins } = await page.context().storageState({ indexedDB: true });
+      return origins
+        .flatMap(({ indexedDB = [] }) => indexedDB.flatMap(({ stores }) => stores))
+        .some(({ records }) => records.some(({ value }) => pattern.test(value)));
+    })
+    .toBe(true);
 
 export async function dragPanelTo(page, y) {
   await page.mouse.move(195, (await panelTop(page)) + 12);

@@ -1,4 +1,4 @@
-import { expect, liraIn, press, shown, test, totalOf } from './app';
+import { expect, liraIn, press, shown, test, totalOf, untilStored } from './app';
 
 const field = (page, name) => page.getByRole('textbox', { name });
 
@@ -75,8 +75,8 @@ test('options and an own price reprice the trip, and outlast a restart', async (
   await expect.poll(lira).toBeLessThan(listed / 2);
   const own = await lira();
 
+  await untilStored(page, /"kurus":1050/);
   await page.reload();
-  await press(page, 'Ankara → Antalya');
   expect(await lira()).toBe(own);
   await press(page, 'Options, 2 changed');
   await expect(shown(page, /Typed on/)).toBeVisible();

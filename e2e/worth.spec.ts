@@ -1,4 +1,16 @@
-import { cardsOf, expect, liraIn, panelOf, panelTop, planTrip, press, shown, test, totalOf } from './app';
+import {
+  cardsOf,
+  expect,
+  liraIn,
+  panelOf,
+  panelTop,
+  planTrip,
+  press,
+  shown,
+  test,
+  totalOf,
+  untilStored,
+} from './app';
 
 const liraOf = async page => liraIn(await totalOf(page).innerText());
 const dotsOf = page => page.getByRole('radiogroup', { name: 'Every route worth taking' }).getByRole('radio');
@@ -38,6 +50,8 @@ test('the value of an hour changes the route at once, by pointer and by key, and
   await sliderOf(page).press('Home');
   await expect.poll(() => liraOf(page)).toBe(cheapest);
   await sliderOf(page).press('ArrowRight');
+  await untilStored(page, /"value":150\b/);
+  await press(page, 'Clear the trip');
   await page.reload();
   await openTimeOrMoney(page);
   await expect(sliderOf(page)).toHaveAttribute('aria-valuetext', '150 lira an hour');

@@ -2,6 +2,8 @@
 export const KNOWN = {
   kadikoyToIzmir: [49, 1170, 370, 1355],
   kadikoyToAnkara: 338,
+  avrasya: 330,
+  avrasyaAtNight: 165,
   camlikGantry: 49,
   eskihisarFerry: 730,
   gokceadaReturnTicket: 1400,

@@ -31,7 +31,9 @@ test('an example trip is priced, changed for another route and shared as text', 
 
   fireEvent.press(screen.getByText('Share as text', { includeHiddenElements: true }));
   await act(async () => {});
-  expect(share.mock.calls[0][0].message).toMatch(/^Kadıköy → Bursa: [\d,]+\s₺\nDate: .*\nVehicle: Typical petrol car\n.*: 1\nRoute: Toll-free[^]*₺ a km[^]*estimate\.$/);
+  expect(share.mock.calls[0][0].message).toMatch(
+    /^Kadıköy → Bursa: [\d,]+\s₺\nDate: .*\nVehicle: Typical petrol car\n.*: 1\nRoute: Toll-free[^]*₺ a km[^]*estimate\.$/,
+  );
 });
 
 test('changing an option reprices', async () => {

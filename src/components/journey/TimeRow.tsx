@@ -1,4 +1,5 @@
 import type { Instant } from '../../types/journey';
+import { formatTime } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import type { IconName } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
@@ -35,7 +36,10 @@ export function TimeRow({ icon, label, value, suggest, onChange }: Props) {
   }
   return (
     <Stack $gap="xs" $padX="lg" $padY="sm">
-      <Text variant="label">{label}</Text>
+      <Row $gap="sm" $spread $wrap>
+        <Text variant="label">{label}</Text>
+        <Text color="quiet">{formatTime(value)}</Text>
+      </Row>
       <Row $gap="xs">
         <TimeInput label={label} value={value} onChange={onChange} />
         <IconButton

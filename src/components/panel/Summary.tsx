@@ -20,7 +20,7 @@ const Headline = styled(Row)`
 `;
 
 // Clear of the panel's close button.
-const Top = styled(Stack)`
+const Top = styled(Headline)`
   margin-right: ${space.xxl}px;
 `;
 
@@ -44,8 +44,8 @@ interface Props {
 export function Summary({ route, name, fuelType, facts, cautions, costBar, children }: Props) {
   return (
     <Padded $gap="sm">
-      <Top $gap="hair" aria-live="polite">
-        <Headline $wrap>
+      <Stack $gap="xs" aria-live="polite">
+        <Top $wrap>
           <Text variant="total" role="heading" aria-level={1}>
             {!route.isComplete && <Text variant="chip" color="warning">{`${t('route.atLeastLabel')} `}</Text>}
             {formatMoney(route.total)}
@@ -56,13 +56,15 @@ export function Summary({ route, name, fuelType, facts, cautions, costBar, child
               {name}
             </Text>
           </Beside>
-        </Headline>
+        </Top>
         {facts.length > 0 && (
-          <Text variant="chip" color="accent">
-            {facts.map(fact => fact.replaceAll(' ', '\u00a0')).join(' · ')}
-          </Text>
+          <Row $gap="xs" $wrap>
+            {facts.map(fact => (
+              <Badge key={fact} label={fact} tone="text" />
+            ))}
+          </Row>
         )}
-      </Top>
+      </Stack>
       {costBar !== 'none' && (
         <CostBar route={route} fuelType={fuelType} hasLegend={costBar === 'withLegend'} />
       )}

@@ -258,6 +258,14 @@ describe('ferries', () => {
     expect(billOf(sailing(-42, flagged))).toEqual([['Shore>Beyond', 730]]);
   });
 
+  test('a line that goes out and back pays for each sailing', () => {
+    const out = sailing(-40, flagged);
+    expect(billOf([...out, ...backwards(out)])).toEqual([
+      ['Shore>Beyond', 730],
+      ['Beyond>Shore', 730],
+    ]);
+  });
+
   test('one that is not in the table has an unknown fare', () => {
     expect(linesOf(sailing(-100, flagged))).toMatchObject([
       { kind: 'ferry', amount: null, unknownReason: 'unlistedFerry' },

@@ -1,0 +1,152 @@
+import { KNOWN } from '../testing/knownTrips';
+import {
+  addStop,
+  choosePlace,
+  expect,
+  liraIn,
+  panelOf,
+  planTrip,
+  press,
+  shown,
+  test,
+  totalOf,
+  untilStored,
+} from './app';
+
+// Far from Turkey, whose clock the app must keep.
+test.use({ timezoneId: 'America/Los_Angeles' });
+test.beforeEach(({ page }) => page.goto('.'));
+
+const stopRows = page => page.getByRole('button', { name: /^Stop \d, / });
+const stopNames = async page =>
+  (await stopRows(page).evaluateAll(rows => rows.map(row => row.ariaLabel))).map(name => name.split(', ')[1]);
+const liraOf = async page => liraIn(await totalOf(page).innerText());
+
+async function setTime(page, name, time) {
+  await press(page, new RegExp(`^${name}`));
+  await page.getByLabel(name, { exact: true }).fill(time);
+}
+
+test('acceptance 8: a sixth stop is blocked, and stops are dragged, moved by button, removed and put back', async ({
+  page,
+}) => {
+  await planTrip(page, 'Kadıköy', 'Antalya');
+  for (const name of ['İzmir', 'Bursa', 'Balıkesir', 'Aydın', 'Muğla']) await addStop(page, name);
+  for (const number of '12345') {
+    await expect(page.getByTestId('map').getByText(number, { exact: true })).toBeVisible();
+  }
+  const before = await liraOf(page);
+  await press(page, 'Add a stop');
+  await expect(page.getByRole('alert')).toHaveText(/Up to 5 stops/);
+  await expect(shown(page, /^Bursa → Balıkesir → İzmir → Aydın → Muğla saves about/)).toBeVisible();
+
+  const handle = await page.getByRole('button', { name: 'Reorder İzmir' }).boundingBox();
+  const [top, third] = [await stopRows(page).nth(0).boundingBox(), await stopRows(page).nth(2).boundingBox()];
+  const [x, y] = [handle.x + handle.width / 2, handle.y + handle.height / 2];
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y + third.y - top.y, { steps: 12 });
+  await expect.poll(async () => (await stopRows(page).nth(0).boundingBox()).y).toBeGreaterThan(third.y - 15);
+  await expect.poll(async () => (await stopRows(page).nth(1).boundingBox()).y).toBe(top.y);
+  await page.mouse.up();
+  await expect.poll(() => stopNames(page)).toEqual(['Bursa', 'Balıkesir', 'İzmir', 'Aydın', 'Muğla']);
+  await expect(page.getByRole('button', { name: /^Move up/ })).toHaveCount(0);
+
+  await page.getByRole('button', { name: 'Reorder Muğla' }).press('Enter');
+  await page.getByRole('button', { name: 'Move up: Muğla' }).press('Enter');
+  await expect.poll(() => stopNames(page)).toEqual(['Bursa', 'Balıkesir', 'İzmir', 'Muğla', 'Aydın']);
+  await press(page, 'Use this order');
+  await press(page, 'Remove Balıkesir');
+  await expect(stopRows(page)).toHaveCount(4);
+  await press(page, 'Undo');
+  await expect.poll(() => stopNames(page)).toEqual(['Bursa', 'Balıkesir', 'İzmir', 'Aydın', 'Muğla']);
+  await press(page, 'Done');
+  await expect.poll(() => liraOf(page)).toBeLessThan(before);
+
+  await press(page, 'Swap From and To');
+  await expect(
+    page.getByRole('button', { name: 'Stops: Muğla, Aydın, İzmir, Balıkesir, Bursa' }),
+  ).toBeVisible();
+});
+
+test('a stop with no route is named, and one tap removes it', async ({ page }) => {
+  await planTrip(page, 'Ankara', 'İzmir');
+  await addStop(page, 'Avşa');
+  await expect(page.getByRole('alert')).toContainText(/Stop 1, Avşa.*No road/);
+  await press(page, /^Remove Avşa/);
+  await expect(totalOf(page)).toBeVisible();
+});
+
+test('a departure gives night prices and a better time', async ({ page }) => {
+  await planTrip(page, 'Bakırköy', 'Kadıköy');
+  await press(page, /^Fastest/, 'radio');
+  const byDay = await liraOf(page);
+  await press(page, 'Time and return');
+  await setTime(page, 'Departure time', '2099-02-01T23:00');
+  await expect(shown(page, /^Leave 55 min later, from 23:55, to save/)).toBeVisible();
+  await press(page, 'Use this time');
+  await press(page, 'Done');
+  await expect.poll(() => liraOf(page)).toBe(byDay - KNOWN.avrasya + KNOWN.avrasyaAtNight);
+  await expect(panelOf(page)).toContainText(/Arrives Mon 2 Feb, 00:\d\d/);
+});
+
+test('a round trip keeps its times, pick and switches through a restart, until one tap clears it', async ({
+  page,
+}) => {
+  await planTrip(page, 'Bursa', 'Kadıköy');
+  await press(page, 'Time and return');
+  await press(page, /Round trip/, 'switch');
+  await setTime(page, 'Return time', '2099-02-06T18:00');
+  await press(page, /Regular trip/, 'switch');
+  await press(page, 'More often');
+  await press(page, 'More often');
+  await press(page, 'Done');
+  await press(page, /^Fastest/, 'radio');
+  const fastest = await liraOf(page);
+  await expect(panelOf(page)).toContainText(`${(13 * fastest).toLocaleString('en-GB')} ₺ a month`);
+
+  await press(page, 'Show the breakdown');
+  const bridgeOn = leg =>
+    page.getByRole('list', { name: leg }).getByRole('switch', { name: 'Use Osmangazi Köprüsü', exact: true });
+  await expect(page.getByRole('list', { name: 'Kadıköy → Bursa' })).toContainText(/Saves/);
+  await bridgeOn('Kadıköy → Bursa').click();
+  await expect.poll(() => liraOf(page)).toBeLessThan(fastest);
+  const switched = await liraOf(page);
+
+  await untilStored(page, /"skips":\[\{/);
+  await page.reload();
+  await expect.poll(() => liraOf(page)).toBe(switched);
+  await press(page, 'Show the breakdown');
+  await expect(bridgeOn('Bursa → Kadıköy')).toBeChecked();
+  await expect(bridgeOn('Kadıköy → Bursa')).not.toBeChecked();
+  await expect(shown(page, /6 Feb, 18:00 →/)).toBeVisible();
+  await expect(shown(page, /Keep at least .* on your HGS/)).toBeVisible();
+
+  await press(page, 'Clear the trip');
+  await expect(shown(page, 'What will the drive really cost?')).toBeVisible();
+  await choosePlace(page, 'From', 'Ankara');
+  await choosePlace(page, 'To', 'Konya');
+  await expect(totalOf(page)).toBeVisible();
+  await expect(panelOf(page)).not.toContainText('Round trip');
+});
+
+test('an electric car with a battery size charges first at home', async ({ page }) => {
+  await press(page, 'Ankara → Antalya');
+  await press(page, /^Vehicle:/);
+  await press(page, 'Add your first vehicle');
+  await page.getByRole('textbox').fill('togg');
+  await page.getByRole('button', { name: /T10X/ }).first().click();
+  await page.getByLabel(/Battery size/).fill('52,4');
+  await press(page, 'Save');
+  await press(page, 'Back');
+  await expect(panelOf(page)).toContainText(/Charging stops: \d/);
+  const atChargers = await liraOf(page);
+
+  await press(page, 'Options');
+  await page.getByLabel(/Your home price/).fill('3,5');
+  await press(page, 'Done');
+  await expect.poll(() => liraOf(page)).toBeLessThan(atChargers - 400);
+  await press(page, 'Show the breakdown');
+  await expect(shown(page, /kWh × 3\.50/)).toBeVisible();
+  await expect(shown(page, 'Charging time is not included.')).toBeVisible();
+});

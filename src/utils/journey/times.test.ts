@@ -1,0 +1,128 @@
+import fc from 'fast-check';
+import { KNOWN } from '../../../testing/knownTrips';
+import { offerFor } from '../../../testing/tripRequest';
+import { lateReturnText } from '../presenters/journeyNotices';
+import { planNotices } from '../presenters/notices';
+import { loadTables } from '../tables/loadTables';
+import { clockOf } from '../time/days';
+import { readTime } from '../time/readTime';
+import { betterTimes } from './betterTimes';
+import { withoutPastTimes } from './edits';
+
+const tables = loadTables();
+const withPrices = change => ({ ...tables, prices: { ...tables.prices, ...change } });
+
+const leaving = (places, time, journey = {}, given = tables) =>
+  offerFor(given, places, { journey: { departure: readTime(time), ...journey } });
+const liraFor = ({ lines }, wanted) => lines.flatMap(({ id, amount }) => (id === wanted ? amount / 100 : []));
+const ACROSS = ['Bakırköy', 'Kadıköy'];
+const [NIGHT, DAY] = [KNOWN.avrasyaAtNight, KNOWN.avrasya];
+
+test.each([
+  ['2027-02-01T02:00', NIGHT],
+  ['2027-02-01T05:00', DAY],
+  ['2027-01-31T23:59', NIGHT],
+  ['2027-02-01T04:59', DAY],
+])('leaving Bakırköy at %s reaches the tunnel when it costs %i ₺', async (time, lira) => {
+  expect(liraFor((await leaving(ACROSS, time)).routes[0], 'avrasya')).toEqual([lira]);
+});
+
+test('the way back is priced at its own time, or at day prices without one', async () => {
+  const back = async returnTime =>
+    (await leaving(ACROSS, '2027-02-01T02:00', { isRoundTrip: true, returnTime })).routes[0];
+  expect(liraFor(await back(readTime('2027-02-03T01:00')), 'avrasya')).toEqual([NIGHT, NIGHT]);
+  expect(liraFor(await back(undefined), 'avrasya')).toEqual([NIGHT, DAY]);
+});
+
+test('a stay moves the legs after it, and a return before the arrival waits for it', async () => {
+  const { plan: first } = await leaving(['Bakırköy', 'Samsun', 'Trabzon'], '2027-03-08T06:00');
+  const stops = [{ ...first.journey.stops[0], stayMinutes: 720 }];
+  const { plan, chosen } = await leaving(['Bakırköy', 'Trabzon'], '2027-03-08T06:00', {
+    stops,
+    isRoundTrip: true,
+    returnTime: readTime('2027-03-08T20:00'),
+  });
+  const [out, on, back] = chosen.legs.map(({ times }) => times);
+  expect([on.leaves - out.arrives, back.leaves - on.arrives]).toEqual([720 * 60_000, 0]);
+  expect(lateReturnText(plan, chosen)).toMatch(/before you arrive.*Tue 9 Mar/);
+});
+
+test('a tariff dated ahead is charged from its day', async () => {
+  const { crossings } = tables.prices;
+  const raised = withPrices({
+    crossings: {
+      ...crossings,
+      avrasya: [...crossings.avrasya, { validFrom: '2027-07-01', fares: { 1: 400 } }],
+    },
+  });
+  const on = async day => liraFor((await leaving(ACROSS, `${day}T12:00`, {}, raised)).routes[0], 'avrasya');
+  expect([await on('2027-06-30'), await on('2027-07-01')]).toEqual([[DAY], [400]]);
+});
+
+describe('a toll-free holiday', () => {
+  const windows = [{ from: '2025-03-29T00:00', until: '2025-04-02T07:00' }];
+  const bayram = withPrices({ holidays: { ...tables.prices.holidays, windows } });
+  const fastest = async (to, time) => (await leaving(['Kadıköy', to], time, {}, bayram)).routes[0];
+
+  test('ships with no window, since each needs a decree', () => {
+    expect(tables.prices.holidays.windows).toEqual([]);
+  });
+
+  test('frees the O-4, and not Osmangazi', async () => {
+    expect((await fastest('Ankara', '2025-03-30T09:00')).lines).toMatchObject([
+      { amount: 0, notes: ['holiday'] },
+    ]);
+    expect(liraFor(await fastest('Bursa', '2025-03-30T09:00'), 'osmangazi')).toEqual([
+      KNOWN.kadikoyToIzmir[1],
+    ]);
+  });
+
+  test('counts where the ticket is paid, at the exit', async () => {
+    expect((await fastest('Ankara', '2025-03-28T22:00')).tolls).toBe(0);
+    expect((await fastest('Ankara', '2025-04-02T06:00')).tolls).toBe(100 * KNOWN.kadikoyToAnkara);
+  });
+});
+
+describe('a better time', () => {
+  const tipsAt = async (time, now = 0) => {
+    const { plan, routes } = await leaving(ACROSS, time);
+    return betterTimes(plan, routes[0], now);
+  };
+
+  test('is within two hours, never in the past, and offered only when it saves', async () => {
+    expect(await tipsAt('2027-02-01T22:30')).toMatchObject([
+      { shiftMinutes: 85, saving: 100 * (DAY - NIGHT) },
+    ]);
+    expect(await tipsAt('2027-02-01T06:00')).toMatchObject([{ shiftMinutes: -70 }]);
+    expect(await tipsAt('2027-02-01T06:00', readTime('2027-02-01T05:30'))).toEqual([]);
+    expect(await tipsAt('2027-02-01T12:00')).toEqual([]);
+  });
+
+  test('saves what it says when it is taken', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.integer({ min: -120, max: 420 }), async minutes => {
+        const time = clockOf(readTime('2027-02-01T00:00') + 60_000 * minutes);
+        const [tip] = await tipsAt(time);
+        fc.pre(!!tip);
+        const totalAt = async at => (await leaving(ACROSS, at)).routes[0].total;
+        expect((await totalAt(time)) - (await totalAt(clockOf(tip.time)))).toBe(tip.saving);
+      }),
+      { numRuns: 10 },
+    );
+  });
+});
+
+test('a day that is over is said, and is dropped for a new trip', async () => {
+  const { plan, chosen } = await leaving(ACROSS, '2027-01-04T23:00');
+  expect(planNotices(plan, [chosen])).toContainEqual(expect.stringMatching(/departure has passed/));
+  const departureOn = day => withoutPastTimes(plan.journey, readTime(day)).departure;
+  expect([departureOn('2027-01-04T23:30'), departureOn('2027-01-05T00:00')]).toEqual([
+    plan.journey.departure,
+    undefined,
+  ]);
+});
+
+test.each(['2027-02-01T02:00', '2027-02-01 2:00', '1.2.2027 02.00', ' 01.02.2027  02:00 '])(
+  '"%s" is read on Turkey’s clock',
+  text => expect(readTime(text)).toBe(Date.parse('2027-01-31T23:00Z')),
+);
