@@ -7,7 +7,8 @@ import type { GarageVehicle } from './vehicles';
 export interface OpenTrip {
   journey: JourneyDraft;
   skips: SkippedToll[];
-  pickId?: string;
+  /** The ids of the driver's own choice of route, leg by leg. */
+  pick?: string[];
   vehicleId?: string;
   isAtlasChosen: boolean;
 }

@@ -8,7 +8,7 @@ import styled from 'styled-components/native';
 import { motion, radius, size, space } from '../../theme/scales';
 import type { PanelSnap } from '../../types/map';
 import { t } from '../../utils/i18n/translate';
-import { IconButton } from '../base/IconButton';
+import { Icon } from '../base/Icon';
 import { Column, Hairline, floating } from '../base/layout';
 import { Touchable } from '../base/Touchable';
 import { dragEatsClick } from './dragEatsClick';
@@ -41,10 +41,14 @@ const Handle = styled(Touchable)`
   z-index: 1;
 `;
 
-const Close = styled(IconButton)`
+// Level with the grabber, so that it takes no width from the total.
+const Close = styled(Touchable)`
   position: absolute;
-  top: ${space.xs}px;
-  right: ${space.xs}px;
+  top: 0;
+  right: 0;
+  align-items: center;
+  justify-content: flex-start;
+  padding-top: ${space.xs + space.hair}px;
   z-index: 2;
 `;
 
@@ -148,7 +152,9 @@ export function DraggablePanel(props: Props) {
                   <Grabber />
                 </Handle>
                 {header}
-                <Close icon="close" color="quiet" label={t('home.clear')} onPress={onClose} />
+                <Close aria-label={t('home.clear')} onPress={onClose}>
+                  <Icon name="close" />
+                </Close>
               </>
             ) : (
               <ScrollView

@@ -12,16 +12,11 @@ import { Text } from '../base/Text';
 import { CostBar } from './CostBar';
 
 const Padded = styled(Stack)`
-  padding: ${space.lg + space.xs}px ${space.lg}px ${space.md}px;
+  padding: ${space.xl}px ${space.lg}px ${space.md}px;
 `;
 
 const Headline = styled(Row)`
   column-gap: ${space.md}px;
-`;
-
-// Clear of the panel's close button.
-const Top = styled(Headline)`
-  margin-right: ${space.xxl}px;
 `;
 
 const Beside = styled.View`
@@ -45,7 +40,7 @@ export function Summary({ route, name, fuelType, facts, cautions, costBar, child
   return (
     <Padded $gap="sm">
       <Stack $gap="xs" aria-live="polite">
-        <Top $wrap>
+        <Headline $wrap>
           <Text variant="total" role="heading" aria-level={1}>
             {!route.isComplete && <Text variant="chip" color="warning">{`${t('route.atLeastLabel')} `}</Text>}
             {formatMoney(route.total)}
@@ -56,7 +51,7 @@ export function Summary({ route, name, fuelType, facts, cautions, costBar, child
               {name}
             </Text>
           </Beside>
-        </Top>
+        </Headline>
         {facts.length > 0 && (
           <Row $gap="xs" $wrap>
             {facts.map(fact => (

@@ -1,5 +1,4 @@
 import type { OpenTrip } from '../../types/storage';
-import { routeIdOf } from '../../utils/estimate/costRoute';
 import { keptJourney } from '../../utils/journey/keptJourney';
 import { NO_JOURNEY } from '../../utils/journey/stages';
 import { removeRecord, writeRecord } from '../../utils/storage/records';
@@ -8,9 +7,9 @@ import { reportWrite } from '../saved/useStorageNotice';
 import { useTrip } from './useTrip';
 
 /** Opens the trip from before a restart, unless the driver has already begun another. */
-export function reopenTrip({ journey, skips, pickId, vehicleId, isAtlasChosen }: OpenTrip): void {
+export function reopenTrip({ journey, skips, pick, vehicleId, isAtlasChosen }: OpenTrip): void {
   if (useTrip.getState().journey !== NO_JOURNEY) return;
-  useTrip.setState({ journey, skips, isAtlasChosen, awaitedPick: pickId });
+  useTrip.setState({ journey, skips, isAtlasChosen, awaitedPick: pick });
   useGarage.setState({ pickedId: vehicleId });
 }
 
@@ -19,7 +18,7 @@ function storeTrip(): void {
   const trip: OpenTrip = {
     journey: keptJourney(journey),
     skips: skips.map(({ leg, charge, row }) => ({ leg, charge, row })),
-    pickId: pick ? routeIdOf(pick) : awaitedPick,
+    pick: pick?.map(({ id }) => id) ?? awaitedPick,
     vehicleId: useGarage.getState().pickedId,
     isAtlasChosen,
   };

@@ -9,7 +9,7 @@ import { planTrip } from '../../utils/trip/planTrip';
 import { useGarage } from '../saved/useGarage';
 import { useRetryOnReconnect } from '../useConnection';
 import { useTables } from '../useTables';
-import { clearTrip, pickRoute, useTrip } from './useTrip';
+import { clearTrip, takeUpAwaitedPick, useTrip } from './useTrip';
 import { useTripRequest } from './useTripRequest';
 
 interface Planner {
@@ -46,12 +46,6 @@ function statusOf({ planning }: Planner) {
 
 // Longer than the atlas takes, which answers a leg at a time. The old total gives way only to a real wait.
 const ATLAS_WAIT_MS = 500;
-
-function takeUpAwaitedPick({ candidates, isSearching }: Plan): void {
-  const { awaitedPick } = useTrip.getState();
-  const route = candidates.find(({ id }) => id === awaitedPick);
-  if (awaitedPick && (route || !isSearching)) pickRoute(route);
-}
 
 /** Plans the open trip again whenever something that it depends on changes. */
 export function usePlanner(): void {

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { RouteCost } from '../../types/estimate';
 import type { JourneyDraft } from '../../types/journey';
-import type { SkippedToll } from '../../types/plan';
+import type { Plan, SkippedToll } from '../../types/plan';
 import type { RouteFacts } from '../../types/routes';
 import { factsOf } from '../../utils/estimate/costRoute';
 import { legsMoved } from '../../utils/journey/edits';
@@ -16,8 +16,8 @@ interface Trip {
   journey: JourneyDraft;
   /** The route that the driver chose over the recommended one, leg by leg. */
   pick?: RouteFacts[];
-  /** The id of a pick from before a restart, until a plan has been searched for it. */
-  awaitedPick?: string;
+  /** The ids of a pick from before a restart, until a plan has been searched for it. */
+  awaitedPick?: string[];
   skips: Skipped[];
   /** The driver asked for the atlas in place of Radar, for this trip. */
   isAtlasChosen: boolean;
@@ -46,6 +46,15 @@ export const changeJourney = (change: Partial<JourneyDraft>): void =>
 /** With no route, goes back to the recommended one. */
 export const pickRoute = (route?: RouteCost): void =>
   useTrip.setState({ ...NO_PICK, pick: route && factsOf(route) });
+
+/** Picks again what was picked before a restart, once the plan has it. */
+export function takeUpAwaitedPick({ legs, isSearching }: Plan): void {
+  const { awaitedPick } = useTrip.getState();
+  if (!awaitedPick) return;
+  const pick = legs.flatMap(({ routes }, leg) => routes.find(({ id }) => id === awaitedPick[leg]) ?? []);
+  if (pick.length === legs.length) useTrip.setState({ ...NO_PICK, pick });
+  else if (!isSearching) pickRoute();
+}
 
 /** `without` is the route that the switch promised. */
 export const skipToll = (skip: SkippedToll, without?: RouteFacts[]): void =>

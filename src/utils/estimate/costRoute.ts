@@ -12,8 +12,6 @@ import { extraMinutes } from '../vehicles/speedLimits';
 
 export const sumOfLines = (lines: ChargeLine[]): Kurus => sumBy(lines, line => line.amount ?? 0);
 
-export const routeIdOf = (legs: RouteFacts[]): string => legs.map(({ id }) => id).join('+');
-
 export const minutesOf = (facts: RouteFacts, { vehicle }: Pricing): number =>
   facts.minutes + extraMinutes(facts.fastRoads, vehicle.body);
 
@@ -38,7 +36,7 @@ function joinLegs(legs: LegCost[], pricing: Pricing): RouteCost {
     return own.flatMap(({ validFrom }) => (validFrom && yearOf(validFrom) < year ? yearOf(validFrom) : []));
   });
   return {
-    id: routeIdOf(legs.map(({ facts }) => facts)),
+    id: legs.map(({ facts }) => facts.id).join('+'),
     legs,
     km: sumBy(legs, ({ facts }) => facts.km),
     seaKm: sumBy(legs, ({ facts }) => facts.seaKm),

@@ -441,7 +441,7 @@ export const en = {
     privacyOffline:
       'Nothing. Routes, search and the map all work on the device, and your garage stays on it.',
     privacyRadar:
-      'Search text, the positions of From and To, and the part of the map that you look at go to Radar, which keeps call records for a year by default. Your garage and prices stay on the device.',
+      'Search text, the positions of the trip’s places, and the part of the map that you look at go to Radar, which keeps call records for a year by default. Your garage and prices stay on the device.',
     sourcesTitle: 'Data sources',
     source: {
       tolls: { name: 'Tolls', text: 'Published tariffs of KGM and the Avrasya Tunnel’s operator, {{dates}}' },

@@ -450,7 +450,7 @@ export const tr: typeof en = {
     privacyTitle: 'Bu cihazdan ne çıkar?',
     privacyOffline: 'Hiçbir şey. Rotalar, arama ve harita cihazda çalışır; garajınız cihazda kalır.',
     privacyRadar:
-      'Arama metni, başlangıç ile varışın konumları ve haritanın baktığınız bölümü Radar’a gider. Radar çağrı kayıtlarını varsayılan olarak bir yıl saklar. Garajınız ve fiyatlarınız cihazda kalır.',
+      'Arama metni, yolculuktaki yerlerin konumları ve haritanın baktığınız bölümü Radar’a gider. Radar çağrı kayıtlarını varsayılan olarak bir yıl saklar. Garajınız ve fiyatlarınız cihazda kalır.',
     sourcesTitle: 'Veri kaynakları',
     source: {
       tolls: {

@@ -64,7 +64,7 @@ export const RECORD_SCHEMAS: Record<string, Schema | undefined> = {
     skips: array(
       object({ leg: count, row: count, charge: object({ kind: string().required() }).required() }).required(),
     ).required(),
-    pickId: string(),
+    pick: array(string().required()),
     vehicleId: string(),
     isAtlasChosen: boolean().required(),
   }).required(),

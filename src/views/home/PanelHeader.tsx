@@ -15,6 +15,9 @@ import { headlineFacts } from '../../utils/presenters/journey';
 import { cautionsOf } from '../../utils/presenters/notices';
 import { routeName } from '../../utils/presenters/routeNames';
 
+// One line of them. The breakdown has the rest.
+const CRAMPED_FACTS = 2;
+
 interface Props {
   offer: PlannedOffer;
   snap: PanelSnap;
@@ -40,7 +43,7 @@ export function PanelHeader({ offer: { plan, routes, chosen }, snap, onChoose, o
       route={chosen}
       name={routeName(chosen, routes)}
       fuelType={plan.pricing.vehicle.fuelType}
-      facts={headlineFacts(plan, chosen)}
+      facts={headlineFacts(plan, chosen).slice(0, isCramped ? CRAMPED_FACTS : undefined)}
       cautions={cautionsOf(chosen, plan)}
       costBar={isCramped && offersRoutes ? 'none' : costBar}
     >
