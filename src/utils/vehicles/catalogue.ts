@@ -1,36 +1,31 @@
-import type { FuelType } from '../../types/fuel';
+import type { CatalogueIndex, CatalogueItem } from '../../types/catalogue';
 import type { CatalogueModel, CatalogueRow } from '../../types/vehicles';
-import { fold, wordMatcher } from '../text/fold';
+import { fold } from '../text/fold';
+import { indexCatalogue } from './catalogueIndex';
+import { searchVehicles } from './catalogueSearch';
 
-const FUEL_WORDS: Record<FuelType, string> = {
-  petrol: 'petrol gasoline benzinli',
-  diesel: 'diesel dizel mazot motorin',
-  lpg: 'lpg otogaz tuplu',
-  hybrid: 'hybrid hibrit',
-  electric: 'electric elektrikli ev',
-};
-const MAKE_WORDS: Record<string, string | undefined> = { Volkswagen: 'vw', Renault: 'reno' };
+// Garage vehicles hold these ids, so the recipe must not change.
+const idOf = ({ make, model, year, trim }: CatalogueRow) =>
+  fold(`${make} ${model} ${year} ${trim}`).replace(/ /g, '-');
 
-/** Sorted by make and model, the newest first. */
-export function buildCatalogue(rows: CatalogueRow[]): CatalogueModel[] {
-  const cars = rows.map(row => {
-    const { make, model, year, trim, fuelType, tollClass } = row;
-    const name = fold(`${make} ${model} ${year} ${trim}`);
-    const extras = [
-      fold(model).replace(/ /g, ''),
-      FUEL_WORDS[fuelType],
-      MAKE_WORDS[make],
-      tollClass === 6 && 'motorcycle motosiklet',
-    ];
-    return { ...row, id: name.replace(/ /g, '-'), words: ` ${[name, ...extras].filter(Boolean).join(' ')}` };
-  });
-  const byName = (a: CatalogueModel, b: CatalogueModel) => (a.id < b.id ? -1 : 1);
-  return cars.sort((a, b) =>
-    a.make === b.make && a.model === b.model ? b.year - a.year || byName(a, b) : byName(a, b),
-  );
-}
+/** The cars of data/cars.json. */
+export const commonCars = (rows: CatalogueRow[]): CatalogueItem[] =>
+  rows.map(row => ({ ...row, sourceId: idOf(row), isCommon: true }));
 
+/** Make by make, the commonest first. */
+export const buildCatalogue = (rows: CatalogueRow[]): CatalogueModel[] =>
+  indexCatalogue(commonCars(rows)).cars.map(car => ({
+    ...(car as CatalogueRow),
+    id: car.sourceId,
+    words: '',
+  }));
+
+const indexes = new WeakMap<CatalogueModel[], CatalogueIndex>();
+
+/** All that match, from the list that `buildCatalogue` made. */
 export function searchCatalogue(text: string, cars: CatalogueModel[]): CatalogueModel[] {
-  const hasWords = wordMatcher(fold(text));
-  return cars.filter(car => hasWords(car.words));
+  const index = indexes.get(cars) ?? indexCatalogue(commonCars(cars));
+  indexes.set(cars, index);
+  const found = new Set(searchVehicles(index, text, { limit: cars.length }).items.map(car => car.sourceId));
+  return cars.filter(car => found.has(car.id));
 }

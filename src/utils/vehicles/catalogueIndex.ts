@@ -1,0 +1,96 @@
+import type { CatalogueIndex, CatalogueItem, IndexedMake } from '../../types/catalogue';
+import { sumBy } from '../lists/lists';
+import { marketOf, rankOfMake, standingOf } from './catalogueMarket';
+import { modelWordsOf, nameWordsOf, searchKey, sizeWordsOf, trimWordsOf } from './catalogueWords';
+
+type CarsByModel = Map<string, CatalogueItem[]>;
+
+const CARS_PER_STEP = 500;
+const UNRANKED = 1000;
+
+const compareText = (a: string, b: string) => (a === b ? 0 : a < b ? -1 : 1);
+
+const compareCars = (a: CatalogueItem, b: CatalogueItem) =>
+  b.year - a.year ||
+  marketOf(a) - marketOf(b) ||
+  compareText(a.trim, b.trim) ||
+  compareText(a.sourceId, b.sourceId);
+
+function getOrAdd<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
+  const value = map.get(key) ?? create();
+  map.set(key, value);
+  return value;
+}
+
+/** The ranked first, and the rest by name. */
+const inOrder = <Value>(groups: Map<string, Value>, rankOf: (key: string) => number | undefined) =>
+  [...groups].sort(([a], [b]) => (rankOf(a) ?? UNRANKED) - (rankOf(b) ?? UNRANKED) || compareText(a, b));
+
+function* groupByMake(cars: CatalogueItem[]): Generator<void, Map<string, CarsByModel>> {
+  const keys = new Map<string, string>();
+  const keyOf = (name: string) => getOrAdd(keys, name, () => searchKey(name));
+  const makes = new Map<string, CarsByModel>();
+  for (let place = 0; place < cars.length; place++) {
+    const car = cars[place];
+    const models = getOrAdd(makes, keyOf(car.make), (): CarsByModel => new Map());
+    getOrAdd(models, keyOf(car.model), () => []).push(car);
+    if (place % CARS_PER_STEP === 0) yield;
+  }
+  return makes;
+}
+
+/** Builds the index in short steps, so that a server can answer requests between them. */
+export function* indexingSteps(cars: CatalogueItem[]): Generator<void, CatalogueIndex> {
+  const index: CatalogueIndex = {
+    makes: new Map(),
+    makeWords: new Set(),
+    cars: [],
+    models: [],
+    trimWords: [],
+    modelOf: new Int32Array(cars.length),
+    trimOf: new Int32Array(cars.length),
+  };
+  const trimPlaces = new Map<string, number>();
+  const placeOfTrim = (car: CatalogueItem) =>
+    getOrAdd(
+      trimPlaces,
+      `${car.fuelType}${car.tollClass}${car.trim}`,
+      () => index.trimWords.push(trimWordsOf(car)) - 1,
+    );
+
+  for (const [makeKey, carsByModel] of inOrder(yield* groupByMake(cars), rankOfMake)) {
+    const models: IndexedMake['models'] = new Map();
+    // Where a name is spelt in several ways, the first vehicle given decides.
+    const [[{ make }]] = carsByModel.values();
+    for (const [modelKey, modelCars] of inOrder(carsByModel, key => standingOf(makeKey, key)?.rank)) {
+      const standing = standingOf(makeKey, modelKey);
+      const model = {
+        name: modelCars[0].model,
+        count: modelCars.length,
+        isCommon: !!standing,
+        nameWords: modelWordsOf(make, modelCars[0].model),
+        sizeWords: sizeWordsOf(standing?.size),
+        start: index.cars.length,
+      };
+      for (const car of modelCars.sort(compareCars)) {
+        index.modelOf[index.cars.length] = index.models.length;
+        index.trimOf[index.cars.length] = placeOfTrim(car);
+        if (index.cars.push(car) % CARS_PER_STEP === 0) yield;
+      }
+      models.set(modelKey, model);
+      index.models.push(model);
+    }
+    const count = sumBy([...models.values()], model => model.count);
+    index.makes.set(makeKey, { name: make, count, isCommon: rankOfMake(makeKey) !== undefined, models });
+    for (const word of nameWordsOf(make)) index.makeWords.add(word);
+  }
+  return index;
+}
+
+export function indexCatalogue(cars: CatalogueItem[]): CatalogueIndex {
+  const steps = indexingSteps(cars);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
