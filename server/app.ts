@@ -1,0 +1,53 @@
+import cors from '@fastify/cors';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { openDatabase } from './database/openDatabase';
+import { addMissingFeeds, scheduleFeeds } from './feeds/schedule';
+import { answerErrors } from './http/errors';
+import { describeRoutes } from './http/openApi';
+import { validateWithYup } from './http/validation';
+import { operatorRoutes } from './operator/routes';
+import { liveTables } from './reference/liveTables';
+import { seedMissingTables } from './reference/snapshots';
+import type { Settings } from './settings';
+import { SUBJECTS, feedNamed } from './subjects';
+
+/** The whole server, migrated and seeded, but not yet listening. */
+export async function buildApp(
+  settings: Settings,
+  logger: FastifyServerOptions['logger'] = false,
+): Promise<FastifyInstance> {
+  settings.feeds.forEach(({ name }) => feedNamed(name));
+  const app = Fastify({
+    logger,
+    trustProxy: settings.trustProxy,
+    requestTimeout: 5 * 60_000,
+  });
+  const db = await openDatabase(settings, Object.assign({}, ...SUBJECTS.map(subject => subject.migrations)));
+  const stopper = new AbortController();
+  app.addHook('preClose', async () => stopper.abort());
+  app.addHook('onClose', () => db.destroy());
+  await seedMissingTables(db, SUBJECTS);
+  await addMissingFeeds(db);
+
+  app.setValidatorCompiler(validateWithYup);
+  answerErrors(app);
+  await app.register(rateLimit, { max: settings.rateLimit, timeWindow: 60_000 });
+  await describeRoutes(app);
+
+  const tables = liveTables(app, db, SUBJECTS);
+  const office = { db, tables, settings, stopping: stopper.signal };
+  await app.register(async open => {
+    await open.register(cors, { origin: '*', exposedHeaders: 'etag', maxAge: 86_400 });
+    open.get('/health', { schema: { summary: 'Whether the server and its database answer' } }, async () => {
+      await db.selectFrom('reference_tables').select('name').limit(1).execute();
+      return { status: 'ok' };
+    });
+    for (const subject of SUBJECTS) {
+      await open.register(async scope => subject.routes(scope, { db, watch: tables[subject.name].watch }));
+    }
+  });
+  await app.register(scope => operatorRoutes(scope, office), { prefix: '/operator' });
+  scheduleFeeds(app, office);
+  return app;
+}

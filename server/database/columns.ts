@@ -1,0 +1,14 @@
+import { type CreateTableBuilder, type Kysely, PostgresAdapter } from 'kysely';
+
+const isPostgres = (db: Kysely<unknown>) => db.getExecutor().adapter instanceof PostgresAdapter;
+
+export const bytesType = (db: Kysely<unknown>) => (isPostgres(db) ? 'bytea' : 'blob');
+
+export const createTableWithId = (db: Kysely<unknown>, name: string): CreateTableBuilder<string, 'id'> =>
+  db.schema
+    .createTable(name)
+    .addColumn('id', isPostgres(db) ? 'serial' : 'integer', column => column.primaryKey());
+
+/** libsql binds only a Buffer, and gives back an ArrayBuffer. */
+export const asBuffer = (bytes: Uint8Array | ArrayBuffer): Buffer =>
+  ArrayBuffer.isView(bytes) ? Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length) : Buffer.from(bytes);

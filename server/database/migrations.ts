@@ -1,0 +1,44 @@
+import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import { bytesType, createTableWithId } from './columns';
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+const key = (column: ColumnDefinitionBuilder) => column.primaryKey();
+const snapshot = (column: ColumnDefinitionBuilder) => column.notNull().references('snapshots.id');
+
+async function createReferenceTables(db: Kysely<unknown>) {
+  await createTableWithId(db, 'snapshots')
+    .addColumn('listings', 'text', required)
+    .addColumn('body', bytesType(db), required)
+    .execute();
+  await db.schema
+    .createTable('reference_tables')
+    .addColumn('name', 'text', key)
+    .addColumn('version', 'integer', required)
+    .addColumn('snapshot', 'integer', snapshot)
+    .addColumn('changed_at', 'text', required)
+    .execute();
+  await createTableWithId(db, 'imports')
+    .addColumn('kind', 'text', required)
+    .addColumn('source', 'text', required)
+    .addColumn('summary', 'text', required)
+    .addColumn('snapshot_before', 'integer', snapshot)
+    .addColumn('snapshot_after', 'integer', snapshot)
+    .addColumn('imported_at', 'text', required)
+    .addColumn('undone_at', 'text')
+    .execute();
+  await db.schema
+    .createTable('feeds')
+    .addColumn('name', 'text', key)
+    .addColumn('due_at', 'text', required)
+    .addColumn('pulled_at', 'text')
+    .addColumn('outcome', 'text')
+    .addColumn('message', 'text')
+    .addColumn('last_good_at', 'text')
+    .addColumn('held_list', bytesType(db))
+    .execute();
+}
+
+/** A released migration is never edited: add the next one. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '001-reference-tables': { up: createReferenceTables },
+};

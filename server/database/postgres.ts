@@ -1,0 +1,10 @@
+import { type Dialect, PostgresDialect } from 'kysely';
+import { Pool } from 'pg';
+
+export function postgresDialect(connectionString: string): Dialect {
+  const pool = new Pool({ connectionString, connectionTimeoutMillis: 5000 });
+  // A lost connection would otherwise end the process. Its query fails, and the pool opens another.
+  pool.on('error', () => {});
+  pool.on('connect', client => client.on('error', () => {}));
+  return new PostgresDialect({ pool });
+}

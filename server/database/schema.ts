@@ -1,0 +1,29 @@
+import type { Generated, Kysely } from 'kysely';
+import type { FeedStatus } from '../imports/reports';
+
+/** Times are ISO 8601 text, which both databases store and sort alike. */
+export interface Schema {
+  snapshots: { id: Generated<number>; body: Uint8Array; listings: string };
+  reference_tables: { name: string; version: number; snapshot: number; changed_at: string };
+  imports: {
+    id: Generated<number>;
+    kind: string;
+    source: string;
+    summary: string;
+    snapshot_before: number;
+    snapshot_after: number;
+    imported_at: string;
+    undone_at: string | null;
+  };
+  feeds: {
+    name: string;
+    due_at: string;
+    pulled_at: string | null;
+    outcome: FeedStatus['outcome'];
+    message: string | null;
+    last_good_at: string | null;
+    held_list: Uint8Array | null;
+  };
+}
+
+export type Database = Kysely<Schema>;

@@ -1,0 +1,32 @@
+import { version } from '../../package.json';
+import { Refusal } from '../imports/Refusal';
+import { MB } from '../imports/limits';
+
+export interface DownloadLimits {
+  timeoutMs: number;
+  maxBytes: number;
+}
+
+export async function download(url: string, { timeoutMs, maxBytes }: DownloadLimits): Promise<Uint8Array> {
+  if (!/^https?:\/\//i.test(url) || !URL.canParse(url))
+    throw new Refusal('The address is not an http(s) URL.');
+  const { host } = new URL(url);
+  const signal = AbortSignal.timeout(timeoutMs);
+  try {
+    const response = await fetch(url, { signal, headers: { 'user-agent': `trip-cost/${version}` } });
+    if (!response.ok) throw new Refusal(`${host} answered with status ${response.status}.`);
+    const chunks: Uint8Array[] = [];
+    let size = 0;
+    for await (const chunk of response.body ?? []) {
+      size += chunk.length;
+      if (size > maxBytes) throw new Refusal(`${host} sent more than ${maxBytes / MB} MB.`);
+      chunks.push(chunk);
+    }
+    return Buffer.concat(chunks);
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    if (signal.aborted) throw new Refusal(`${host} did not answer within ${timeoutMs / 1000} s.`);
+    const { cause } = error as { cause?: { code?: string } };
+    throw new Refusal(`The connection to ${host} failed${cause?.code ? ` (${cause.code})` : ''}.`);
+  }
+}

@@ -1,0 +1,65 @@
+import type { Updateable } from 'kysely';
+import { dayOf } from '../../src/utils/time/days';
+import { asBuffer } from '../database/columns';
+import type { Database, Schema } from '../database/schema';
+import { Refusal } from '../imports/Refusal';
+import type { Office } from '../imports/office';
+import type { ImportReport } from '../imports/reports';
+import { type Consent, runImport } from '../imports/runImport';
+import { runJob } from '../imports/runJob';
+import type { Feed } from '../subject';
+
+const record = (db: Database, { name }: Feed, result: Updateable<Schema['feeds']>) =>
+  db.updateTable('feeds').set(result).where('name', '=', name).execute();
+
+async function importList(office: Office, feed: Feed, list: Uint8Array, consent: Consent, pulledAt: string) {
+  const report = await runImport(office, { kind: feed.kind, name: feed.title, content: list }, consent);
+  if (consent.dryRun) return report;
+  const { outcome, summary, holds } = report;
+  await record(office.db, feed, {
+    pulled_at: pulledAt,
+    outcome,
+    ...(outcome === 'held'
+      ? { message: holds[0], held_list: asBuffer(list) }
+      : { message: summary, held_list: null, last_good_at: pulledAt }),
+  });
+  return report;
+}
+
+function causeOf(error: unknown): string {
+  if (!(error instanceof Refusal)) return 'The reply could not be read. The log has the cause.';
+  // A publisher's text may hold anything, and PostgreSQL stores no NUL.
+  return [error.message, error.details.problems?.[0]].join(' ').replaceAll('\0', '').trim().slice(0, 500);
+}
+
+/** Whatever goes wrong, the table keeps its last good list, and the feed's row says why. */
+export async function pullFeed(
+  office: Office,
+  feed: Feed,
+  { url, ...consent }: Consent & { url?: string },
+): Promise<ImportReport> {
+  const { db, settings, stopping } = office;
+  const address = url ?? settings.feeds.find(({ name }) => name === feed.name)?.url ?? feed.url;
+  const now = new Date();
+  try {
+    const list = await runJob('pull', [feed.name, address, settings.feedTimeoutMs, dayOf(now)], stopping);
+    return await importList(office, feed, list, consent, now.toISOString());
+  } catch (error) {
+    if (!consent.dryRun && !stopping.aborted) {
+      const failure = { outcome: 'failed', message: causeOf(error), held_list: null } as const;
+      await record(db, feed, { pulled_at: now.toISOString(), ...failure });
+    }
+    throw error;
+  }
+}
+
+/** Imports the very list that was held, with no new pull. */
+export async function importHeldList(office: Office, feed: Feed, consent: Consent): Promise<ImportReport> {
+  const { held_list: list, pulled_at: pulledAt } = await office.db
+    .selectFrom('feeds')
+    .select(['held_list', 'pulled_at'])
+    .where('name', '=', feed.name)
+    .executeTakeFirstOrThrow();
+  if (!list || !pulledAt) throw new Refusal(`No list from ${feed.title} is held.`, { status: 404 });
+  return importList(office, feed, asBuffer(list), consent, pulledAt);
+}

@@ -1,0 +1,37 @@
+import { createHash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+/** A reply that is serialised and compressed once, and sent many times. */
+export interface Document {
+  etag: string;
+  plain: Buffer;
+  gzipped: Buffer;
+}
+
+export async function prepareDocument(value: unknown): Promise<Document> {
+  const plain = Buffer.from(JSON.stringify(value));
+  return {
+    etag: `W/"${createHash('sha256').update(plain).digest('base64url').slice(0, 22)}"`,
+    plain,
+    gzipped: await promisify(gzip)(plain, { level: 9 }),
+  };
+}
+
+/** Sets the ETag, and says whether the caller already has that version. */
+export function isCached(request: FastifyRequest, reply: FastifyReply, etag: string): boolean {
+  reply.header('etag', etag).header('cache-control', 'no-cache');
+  return request.headers['if-none-match']?.includes(etag.replace('W/', '')) ?? false;
+}
+
+const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+
+export function sendDocument(request: FastifyRequest, reply: FastifyReply, document: Document): FastifyReply {
+  reply.header('vary', 'accept-encoding');
+  if (isCached(request, reply, document.etag)) return reply.code(304).send();
+  reply.header('content-type', 'application/json; charset=utf-8');
+  return TAKES_GZIP.test(request.headers['accept-encoding'] ?? '')
+    ? reply.header('content-encoding', 'gzip').send(document.gzipped)
+    : reply.send(document.plain);
+}

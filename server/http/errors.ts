@@ -1,0 +1,19 @@
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { Refusal } from '../imports/Refusal';
+
+/** Every failure is an ErrorReply, and none shows SQL or a stack. */
+export function answerErrors(app: FastifyInstance): void {
+  app.setNotFoundHandler((_, reply) =>
+    reply.code(404).send({ message: 'There is nothing at this address.' }),
+  );
+  app.setErrorHandler((error: FastifyError, request, reply) => {
+    if (error instanceof Refusal) {
+      const { status = 422, ...details } = error.details;
+      return reply.code(status).send({ message: error.message, ...details });
+    }
+    const { statusCode = 500, message } = error;
+    if (statusCode < 500) return reply.code(statusCode).send({ message });
+    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+    return reply.code(500).send({ message: 'The server failed. Its log has the cause.' });
+  });
+}

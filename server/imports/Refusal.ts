@@ -1,0 +1,33 @@
+import type { Choice } from '../subject';
+
+/** A name in a file that fits nothing, or more than one thing. */
+export interface Question {
+  /** The key of its answer. */
+  name: string;
+  text: string;
+  choices: Choice[];
+}
+
+export interface RefusalDetails {
+  status?: number;
+  problems?: string[];
+  questions?: Question[];
+}
+
+/** Input that is turned down, with nothing changed. Its message is fit for the caller to read. */
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(message);
+  }
+}
+
+const MAX_PROBLEMS = 50;
+
+export function refuseIfAny(problems: string[], message = 'The file has faults, so nothing changed.'): void {
+  if (!problems.length) return;
+  const more = problems.length > MAX_PROBLEMS ? [`And ${problems.length - MAX_PROBLEMS} more.`] : [];
+  throw new Refusal(message, { problems: [...problems.slice(0, MAX_PROBLEMS), ...more] });
+}

@@ -1,0 +1,14 @@
+import type { Kind } from '../subject';
+
+export const MB = 1024 * 1024;
+
+/** The most that a file may hold, packed or unpacked. */
+export const maxBytesOf = ({ isBulk }: Pick<Kind, 'isBulk'>): number => (isBulk ? 100 : 10) * MB;
+
+export const MAX_ROWS = 1_000_000;
+
+export const FILE_TIME_LIMIT_MS = 3 * 60_000;
+
+export const PULL_TIME_LIMIT_MS = 30 * 60_000;
+
+export const WORKER_HEAP_MB = 2048;

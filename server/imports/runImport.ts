@@ -1,0 +1,62 @@
+import { dayOf } from '../../src/utils/time/days';
+import { addSnapshot, moveHead, readSnapshot } from '../reference/snapshots';
+import type { Upload } from '../subject';
+import { Refusal } from './Refusal';
+import { type Office, fromNewest, publish } from './office';
+import type { ImportReport } from './reports';
+import { runJob } from './runJob';
+
+export interface Consent {
+  dryRun?: boolean;
+  acceptJumps?: boolean;
+  /** The version that the operator saw previewed. */
+  basedOn?: number;
+}
+
+export interface Source {
+  kind: string;
+  /** A file's name or a feed's, for the history. */
+  name: string;
+  /** A file, or a feed's packed list. */
+  content: Upload | Uint8Array;
+}
+
+/** The one path for every source: read, check, preview, and commit in one transaction. */
+export function runImport(office: Office, source: Source, consent: Consent): Promise<ImportReport> {
+  const { db, stopping } = office;
+  const { kind, content } = source;
+  return fromNewest(office, kind, async (head): Promise<ImportReport> => {
+    if (consent.basedOn !== undefined && consent.basedOn !== head.version) {
+      throw new Refusal('The table has changed since the preview. Preview it again.', { status: 409 });
+    }
+    const current = await readSnapshot(db, head.snapshot);
+    const today = dayOf(new Date());
+    const { preview, contents } = await (content instanceof Uint8Array
+      ? runJob('planList', [kind, current, content, today], stopping)
+      : runJob('planFile', [kind, current, content, today], stopping));
+
+    const report = { ...preview, basedOn: head.version };
+    if (!contents) return { outcome: 'unchanged', ...report };
+    if (preview.holdCount && !consent.acceptJumps) return { outcome: 'held', ...report };
+    if (consent.dryRun) return { outcome: 'previewed', ...report };
+
+    const { id } = await db.transaction().execute(async transaction => {
+      const snapshot = await addSnapshot(transaction, contents);
+      await moveHead(transaction, head, snapshot);
+      return transaction
+        .insertInto('imports')
+        .values({
+          kind,
+          source: source.name,
+          summary: preview.summary,
+          snapshot_before: head.snapshot,
+          snapshot_after: snapshot,
+          imported_at: new Date().toISOString(),
+        })
+        .returning('id')
+        .executeTakeFirstOrThrow();
+    });
+    await publish(office, head);
+    return { outcome: 'imported', id, ...report };
+  });
+}

@@ -1,0 +1,39 @@
+import { Worker } from 'node:worker_threads';
+import { Refusal } from './Refusal';
+import type { Jobs } from './jobs';
+import { FILE_TIME_LIMIT_MS, PULL_TIME_LIMIT_MS, WORKER_HEAP_MB } from './limits';
+
+type Result<Name extends keyof Jobs> = Awaited<ReturnType<Jobs[Name]>>;
+
+/** Each job has a thread of its own, so that its memory is given back and it can be stopped. */
+export function runJob<Name extends keyof Jobs>(
+  name: Name,
+  args: Parameters<Jobs[Name]>,
+  stopping: AbortSignal,
+): Promise<Result<Name>> {
+  const shutDown = new Refusal('The server is shutting down, so nothing changed.', { status: 503 });
+  if (stopping.aborted) return Promise.reject(shutDown);
+  const worker = new Worker(require.resolve('./worker'), {
+    workerData: { name, args },
+    execArgv: ['--require', require.resolve('tsx/cjs')],
+    resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+  });
+  const limitMs = name === 'pull' ? PULL_TIME_LIMIT_MS : FILE_TIME_LIMIT_MS;
+
+  return new Promise<Result<Name>>((resolve, reject) => {
+    const stop = () => reject(shutDown);
+    const timer = setTimeout(() => reject(new Refusal(`It took over ${limitMs / 60_000} minutes.`)), limitMs);
+    stopping.addEventListener('abort', stop);
+    worker.on('message', ({ value, refusal }: { value: Result<Name>; refusal?: Refusal }) =>
+      refusal ? reject(new Refusal(refusal.message, refusal.details)) : resolve(value),
+    );
+    worker.on('error', (error: NodeJS.ErrnoException) =>
+      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('It is too large to read.') : error),
+    );
+    worker.on('exit', () => {
+      clearTimeout(timer);
+      stopping.removeEventListener('abort', stop);
+      reject(new Error(`The job "${name}" ended with no result.`));
+    });
+  }).finally(() => worker.terminate());
+}

@@ -1,0 +1,98 @@
+import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { InferType } from 'yup';
+import { dayOf } from '../../src/utils/time/days';
+import { importHeldList, pullFeed } from '../feeds/pullFeed';
+import { readHistory, undoImport } from '../imports/history';
+import { maxBytesOf } from '../imports/limits';
+import type { Office } from '../imports/office';
+import type { ImportReport } from '../imports/reports';
+import { runImport } from '../imports/runImport';
+import { runJob } from '../imports/runJob';
+import { headOf, readSnapshot } from '../reference/snapshots';
+import { feedNamed, kindNamed, subjectOf } from '../subjects';
+import { requireToken } from './guard';
+import {
+  consentQuery,
+  fileOptionsOf,
+  fileQuery,
+  historyQuery,
+  idParams,
+  nameParams,
+  pullQuery,
+} from './queries';
+import { readBody } from './readBody';
+import { readStatus } from './status';
+import { operatorTokenOf } from './token';
+
+type Named<Query> = { Params: InferType<typeof nameParams>; Querystring: Query };
+
+const about = (summary: string, parts = {}) => ({
+  schema: { summary, tags: ['Operator'], security: [{ operator: [] }], ...parts },
+});
+
+const sendReport = (reply: FastifyReply, report: ImportReport) =>
+  reply.code(report.outcome === 'held' ? 409 : 200).send(report);
+
+export async function operatorRoutes(app: FastifyInstance, office: Office): Promise<void> {
+  const { db, settings, stopping } = office;
+  requireToken(app, operatorTokenOf(settings));
+  // A file is the whole body, whatever type it claims. Its route reads it, since the limit is the kind's.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', (_request, _body, done) => done(null));
+
+  app.get('/status', about('How old each table is, and how each feed last fared'), () =>
+    readStatus(office, dayOf(new Date())),
+  );
+
+  app.post<Named<InferType<typeof fileQuery>>>(
+    '/kinds/:name/import',
+    about('Preview or import the file in the body', { params: nameParams, querystring: fileQuery }),
+    async ({ params, query, raw }, reply) => {
+      const maxBytes = maxBytesOf(kindNamed(params.name));
+      const content = { ...fileOptionsOf(query), maxBytes, bytes: await readBody(raw, maxBytes) };
+      return sendReport(
+        reply,
+        await runImport(office, { kind: params.name, name: query.name, content }, query),
+      );
+    },
+  );
+
+  app.get<Named<unknown>>(
+    '/kinds/:name/export',
+    about('A CSV file that can be edited and imported again', { params: nameParams }),
+    async ({ params: { name } }, reply) => {
+      const { snapshot } = await headOf(db, subjectOf(name).name);
+      const sheet = await runJob('export', [name, await readSnapshot(db, snapshot)], stopping);
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${name}.csv"`)
+        .send(sheet);
+    },
+  );
+
+  app.post<Named<InferType<typeof pullQuery>>>(
+    '/feeds/:name/pull',
+    about('Pull a feed now', { params: nameParams, querystring: pullQuery }),
+    async ({ params, query }, reply) =>
+      sendReport(reply, await pullFeed(office, feedNamed(params.name), query)),
+  );
+
+  app.post<Named<InferType<typeof consentQuery>>>(
+    '/feeds/:name/held',
+    about('Preview or import a feed’s held list', { params: nameParams, querystring: consentQuery }),
+    async ({ params, query }, reply) =>
+      sendReport(reply, await importHeldList(office, feedNamed(params.name), query)),
+  );
+
+  app.get<{ Querystring: InferType<typeof historyQuery> }>(
+    '/imports',
+    about('The history, newest first', { querystring: historyQuery }),
+    ({ query }) => readHistory(db, query),
+  );
+
+  app.post<{ Params: InferType<typeof idParams> }>(
+    '/imports/:id/undo',
+    about('Undo an import', { params: idParams }),
+    ({ params }) => undoImport(office, params.id),
+  );
+}

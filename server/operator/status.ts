@@ -1,0 +1,52 @@
+import { daysBetween } from '../../src/utils/time/days';
+import { maxBytesOf } from '../imports/limits';
+import type { Office } from '../imports/office';
+import type { FeedStatus, KindStatus, ListStatus, Status } from '../imports/reports';
+import type { Contents } from '../reference/contents';
+import type { Kind, Listing } from '../subject';
+import { FEEDS, KINDS } from '../subjects';
+
+function listStatus(kind: Kind, { dates, ...listing }: Listing, today: string): ListStatus {
+  const date = dates.findLast(day => day <= today);
+  return {
+    ...listing,
+    date,
+    ageInDays: date ? daysBetween(date, today) : undefined,
+    isOutdated: Boolean(date && kind.isOutdated?.(date, today)),
+    waiting: dates.filter(day => day > today),
+  };
+}
+
+async function kindStatuses({ db }: Office, today: string): Promise<KindStatus[]> {
+  const tables = await db
+    .selectFrom('reference_tables')
+    .innerJoin('snapshots', 'snapshots.id', 'reference_tables.snapshot')
+    .select('listings')
+    .execute();
+  const listings: Contents['listings'] = Object.assign({}, ...tables.map(row => JSON.parse(row.listings)));
+  return KINDS.map(kind => ({
+    name: kind.name,
+    title: kind.title,
+    hint: kind.hint,
+    maxBytes: maxBytesOf(kind),
+    systems: kind.systems,
+    lists: (listings[kind.name] ?? []).map(listing => listStatus(kind, listing, today)),
+  }));
+}
+
+async function feedStatuses({ db, settings }: Office): Promise<FeedStatus[]> {
+  const rows = await db
+    .selectFrom('feeds')
+    .select(['name', 'pulled_at as pulledAt', 'outcome', 'message', 'last_good_at as lastGoodAt'])
+    .execute();
+  return FEEDS.flatMap(({ name, title }) =>
+    rows
+      .filter(row => row.name === name)
+      .map(row => ({ ...row, title, isScheduled: settings.feeds.some(feed => feed.name === name) })),
+  );
+}
+
+export const readStatus = async (office: Office, today: string): Promise<Status> => ({
+  kinds: await kindStatuses(office, today),
+  feeds: await feedStatuses(office),
+});

@@ -1,0 +1,69 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import type { Database } from '../database/schema';
+import type { RouteContext, Snapshot } from '../subject';
+import { headOf, readSnapshot } from './snapshots';
+
+/** A process asks the database for a table's version at most this often. */
+export const TRUSTED_FOR_MS = 100;
+
+/** A request waits this long for a slow database or a large rebuild, and then takes the old view. */
+const PATIENCE_MS = 30;
+
+export interface LiveTable {
+  watch: RouteContext<unknown>['watch'];
+  /** Ends once every view is at least as new as the table was at the call. It never rejects. */
+  refresh(): Promise<void>;
+  /** Starts a refresh, unless one is under way or has only just run. */
+  check(): Promise<unknown>;
+}
+
+/** Keeps a subject's views in step with a table that any process may change. */
+export function liveTable(db: Database, name: string, onError: (error: unknown) => void): LiveTable {
+  const builders: ((snapshot: Snapshot<unknown>) => Promise<void>)[] = [];
+  let builtVersion = 0;
+  let checkedAt = -Infinity;
+  let queued = 0;
+  let queue = Promise.resolve();
+  let patience: Promise<unknown> = queue;
+
+  async function rebuild() {
+    checkedAt = performance.now();
+    const { version, snapshot: id, changed_at: changedAt } = await headOf(db, name);
+    if (version === builtVersion) return;
+    const json = await promisify(gunzip)(await readSnapshot(db, id), { chunkSize: 256 * 1024 });
+    for (const build of builders) await build({ id, changedAt, json, parse: () => JSON.parse(String(json)) });
+    builtVersion = version;
+  }
+
+  function refresh() {
+    queued++;
+    queue = queue
+      .then(rebuild)
+      .catch(onError)
+      .finally(() => queued--);
+    patience = Promise.race([queue, sleep(PATIENCE_MS)]);
+    return queue;
+  }
+
+  function check() {
+    if (!queued && performance.now() - checkedAt > TRUSTED_FOR_MS) refresh();
+    return patience;
+  }
+
+  function watch<View>(build: (snapshot: Snapshot<unknown>) => View | Promise<View>) {
+    let built: { view: View } | undefined;
+    builders.push(async snapshot => {
+      built = { view: await build(snapshot) };
+    });
+    return async () => {
+      await check();
+      if (!built) await queue;
+      if (!built) throw new Error(`The table "${name}" could not be loaded.`);
+      return built.view;
+    };
+  }
+
+  return { watch, refresh, check };
+}

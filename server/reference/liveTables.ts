@@ -1,0 +1,29 @@
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../database/schema';
+import type { Subject } from '../subject';
+import { type LiveTable, liveTable } from './liveTable';
+
+/** So that an idle process has a large table ready before it is asked for. */
+const IDLE_CHECK_MS = 2000;
+
+export type LiveTables = Record<string, LiveTable>;
+
+export function liveTables(app: FastifyInstance, db: Database, subjects: Subject[]): LiveTables {
+  const tables = Object.fromEntries(
+    subjects.map(({ name }) => [
+      name,
+      liveTable(db, name, err => app.log.error({ err }, `Could not refresh the table "${name}"`)),
+    ]),
+  );
+  const checkAll = () => Object.values(tables).forEach(table => table.check());
+  let timer: NodeJS.Timeout | undefined;
+  app.addHook('onReady', async () => {
+    checkAll();
+    timer = setInterval(checkAll, IDLE_CHECK_MS).unref();
+  });
+  app.addHook('onClose', async () => {
+    clearInterval(timer);
+    await Promise.all(Object.values(tables).map(table => table.refresh()));
+  });
+  return tables;
+}

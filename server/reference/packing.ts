@@ -1,0 +1,10 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+
+/** JSON as it is stored, and as it passes between threads. */
+export const packText = (json: string): Uint8Array => gzipSync(json);
+
+export const pack = (value: unknown): Uint8Array => packText(JSON.stringify(value));
+
+export const unpackText = (packed: Uint8Array): string => gunzipSync(packed).toString();
+
+export const unpack = (packed: Uint8Array): unknown => JSON.parse(unpackText(packed));

@@ -1,0 +1,58 @@
+import { asBuffer } from '../database/columns';
+import type { Database } from '../database/schema';
+import type { Subject } from '../subject';
+import { type Contents, contentsOf } from './contents';
+
+export const headOf = (db: Database, name: string) =>
+  db.selectFrom('reference_tables').selectAll().where('name', '=', name).executeTakeFirstOrThrow();
+
+export type Head = Awaited<ReturnType<typeof headOf>>;
+
+export async function readSnapshot(db: Database, id: number): Promise<Buffer> {
+  const { body } = await db
+    .selectFrom('snapshots')
+    .select('body')
+    .where('id', '=', id)
+    .executeTakeFirstOrThrow();
+  return asBuffer(body);
+}
+
+export async function addSnapshot(db: Database, { body, listings }: Contents): Promise<number> {
+  const { id } = await db
+    .insertInto('snapshots')
+    .values({ body: asBuffer(body), listings: JSON.stringify(listings) })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  return id;
+}
+
+/** Another import reached the table first. */
+export class Overtaken extends Error {}
+
+export async function moveHead(db: Database, head: Head, snapshot: number): Promise<void> {
+  const { name, version } = head;
+  // Later than the last change, whatever this machine's clock says.
+  const changedAt = new Date(Math.max(Date.now(), Date.parse(head.changed_at) + 1));
+  const { numUpdatedRows } = await db
+    .updateTable('reference_tables')
+    .set({ version: version + 1, snapshot, changed_at: changedAt.toISOString() })
+    .where('name', '=', name)
+    .where('version', '=', version)
+    .executeTakeFirstOrThrow();
+  if (!numUpdatedRows) throw new Overtaken();
+}
+
+export async function seedMissingTables(db: Database, subjects: Subject[]): Promise<void> {
+  const present = await db.selectFrom('reference_tables').select('name').execute();
+  for (const subject of subjects.filter(({ name }) => !present.some(table => table.name === name))) {
+    const contents = contentsOf(subject, subject.seed());
+    await db.transaction().execute(async transaction => {
+      const snapshot = await addSnapshot(transaction, contents);
+      await transaction
+        .insertInto('reference_tables')
+        .values({ name: subject.name, version: 1, snapshot, changed_at: new Date().toISOString() })
+        .onConflict(conflict => conflict.doNothing())
+        .execute();
+    });
+  }
+}

@@ -1,0 +1,66 @@
+import { resolve } from 'node:path';
+import { Refusal } from './imports/Refusal';
+
+export interface Settings {
+  host: string;
+  port: number;
+  dataDir: string;
+  databaseUrl?: string;
+  /** Without it, one is generated in `dataDir`. */
+  operatorToken?: string;
+  /** The feeds to pull on a schedule, each with any address that replaces its own. */
+  feeds: { name: string; url?: string }[];
+  feedTimeoutMs: number;
+  /** Requests a minute from one address. */
+  rateLimit: number;
+  /** The addresses of the proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string;
+}
+
+export type Environment = Record<string, string | undefined>;
+
+const MIN_TOKEN_LENGTH = 16;
+
+export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host);
+
+function wholeNumber(env: Environment, name: string, usual: number, least: number, most: number): number {
+  const value = env[name] ? Number(env[name]) : usual;
+  if (Number.isInteger(value) && value >= least && value <= most) return value;
+  throw new Refusal(`${name} must be a whole number from ${least} to ${most}.`);
+}
+
+const readFeeds = (text = '') =>
+  text
+    .split(/[\s,]+/)
+    .filter(Boolean)
+    .map(entry => {
+      const [name, url] = entry.split(/=(.*)/);
+      return { name, url };
+    });
+
+export function readSettings(env: Environment): Settings {
+  const host = env.HOST || '127.0.0.1';
+  const operatorToken = env.OPERATOR_TOKEN?.trim() || undefined;
+  if (!isLoopback(host) && (operatorToken ?? '').length < MIN_TOKEN_LENGTH) {
+    throw new Refusal(
+      `On HOST ${host}, set OPERATOR_TOKEN to at least ${MIN_TOKEN_LENGTH} random characters.`,
+    );
+  }
+  if (operatorToken && !/^[!-~]+$/.test(operatorToken)) {
+    throw new Refusal('OPERATOR_TOKEN travels in a header, so it must be ASCII with no spaces.');
+  }
+  if (env.DATABASE_URL && !/^postgres(ql)?:\/\//.test(env.DATABASE_URL)) {
+    throw new Refusal('DATABASE_URL must start with postgres://. Leave it unset for SQLite.');
+  }
+  return {
+    host,
+    port: wholeNumber(env, 'PORT', 4700, 0, 65_535),
+    dataDir: resolve(env.DATA_DIR || resolve(__dirname, '../.data')),
+    databaseUrl: env.DATABASE_URL || undefined,
+    operatorToken,
+    feeds: readFeeds(env.FEEDS),
+    feedTimeoutMs: wholeNumber(env, 'FEED_TIMEOUT', 60, 1, 1800) * 1000,
+    rateLimit: wholeNumber(env, 'RATE_LIMIT', 3000, 1, 1e9),
+    trustProxy: env.TRUST_PROXY || undefined,
+  };
+}

@@ -1,0 +1,16 @@
+import { Refusal } from '../imports/Refusal';
+import { daysIn, readDay } from './readDay';
+
+/** The day of a list whose rows have none: the operator's, or else the one that its titles name. */
+export function listDay(titles: string[], given: string | undefined): string {
+  if (given) return given;
+  const days = new Set<string>();
+  for (const written of titles.flatMap(daysIn)) {
+    const { value, failure } = readDay(written);
+    if (failure !== undefined) throw new Refusal(`The title’s date "${written}" ${failure}, or use --date.`);
+    days.add(value);
+  }
+  if (days.size === 1) return [...days][0];
+  const found = days.size ? `The file names several dates (${[...days].join(', ')})` : 'The file has no date';
+  throw new Refusal(`${found}. Give the day from which the list applies, with --date.`);
+}

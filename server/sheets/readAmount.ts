@@ -1,0 +1,23 @@
+import type { Outcome } from '../../src/types/trip';
+import { readNumber } from '../../src/utils/text/readNumber';
+import type { Cell } from '../subject';
+
+const CURRENCY = /^(₺|TL|TRY)\s*|\s*(₺|TL|TRY)(\s*\/\s*\p{L}+)?\.?$/giu;
+
+export interface AmountOptions {
+  /** Reads "1.170" as 1170. Without it that is ambiguous. */
+  isLarge?: boolean;
+}
+
+/** A number with or without its currency, such as "1.170,00 ₺". A failure ends a sentence. */
+export function readAmount(cell: Cell, options?: AmountOptions): Outcome<number, string> {
+  if (typeof cell === 'number') return { value: cell };
+  const { value, failure } = readNumber(cell.replace(CURRENCY, '').replace(/\s/g, ' '), options);
+  if (!failure) return { value };
+  return {
+    failure:
+      failure === 'ambiguous'
+        ? 'could be thousands or decimals: write it with two decimals'
+        : 'is not a number',
+  };
+}

@@ -1,0 +1,57 @@
+import type { Outcome } from '../../src/types/trip';
+import { fold } from '../../src/utils/text/fold';
+
+const MONTHS = [
+  'ocak january',
+  'subat february',
+  'mart march',
+  'nisan april',
+  'mayis may',
+  'haziran june',
+  'temmuz july',
+  'agustos august',
+  'eylul september sept',
+  'ekim october',
+  'kasim november',
+  'aralik december',
+].map(names => names.split(' ').flatMap(name => [name, name.slice(0, 3)]));
+
+const NOT_A_DAY = { failure: 'is not a date such as 2027-01-02 or 02.01.2027' };
+
+const TIME = /[T\s]+(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*([ap]m)?\s*(Z|[+-]\d\d:?\d\d)?$/i;
+
+const monthNamed = (word: string) => MONTHS.findIndex(names => names.includes(word)) + 1;
+
+function dayFrom(year: string, month: string | number, day: string): Outcome<string, string> {
+  const fullYear = year.length === 2 ? `20${year}` : year;
+  const text = [fullYear, month, day].map(part => String(part).padStart(2, '0')).join('-');
+  const isReal = /^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text);
+  return isReal ? { value: text } : NOT_A_DAY;
+}
+
+/** A day as YYYY-MM-DD, from the ways that people and spreadsheets write one. A failure ends a sentence. */
+export function readDay(typed: string): Outcome<string, string> {
+  const text = typed.trim().replace(TIME, '');
+  const parts = fold(text)
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
+    .split(' ');
+  if (parts.length !== 3) return NOT_A_DAY;
+  const [first, second, third] = parts;
+  if (first.length === 4 && !monthNamed(first)) return dayFrom(first, second, third);
+  if (monthNamed(second)) return dayFrom(third, monthNamed(second), first);
+  if (monthNamed(first)) return dayFrom(third, monthNamed(first), second);
+
+  // Dots are only ever written day first. Slashes are Turkish, British or American.
+  const dayFirst = dayFrom(third, second, first);
+  const monthFirst = text.includes('.') ? NOT_A_DAY : dayFrom(third, first, second);
+  if (monthFirst.failure !== undefined) return dayFirst;
+  if (dayFirst.failure !== undefined || dayFirst.value === monthFirst.value) return monthFirst;
+  return { failure: `could be ${dayFirst.value} or ${monthFirst.value}: write it as one of those` };
+}
+
+const DAYS_IN_TEXT =
+  /(?<![\d.])(\d{4}-\d\d-\d\d|\d{1,2}[./-]\d{1,2}[./-]\d{4}|\d{1,2} \p{L}{3,9} \d{4})(?!\d)/gu;
+
+/** The dates that a title names, as they are written. */
+export const daysIn = (text: string): string[] =>
+  (text.match(DAYS_IN_TEXT) ?? []).filter(found => readDay(found).failure !== NOT_A_DAY.failure);

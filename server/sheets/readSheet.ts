@@ -1,0 +1,91 @@
+import { fold } from '../../src/utils/text/fold';
+import { Refusal, refuseIfAny } from '../imports/Refusal';
+import type { Upload } from '../subject';
+import { type Layout, Row, RowProblem } from './Row';
+import { type Grid, readGrid } from './readGrid';
+
+/** Each column's headers, in Turkish and English. The first is the one that messages use. */
+export type Columns<Column extends string> = Record<Column, string[]>;
+
+export interface Sheet<Column extends string> extends Layout<Column> {
+  titles: string[];
+  rows: Row<Column>[];
+}
+
+/** Blind to case, Turkish letters, spaces and punctuation. */
+export const keyOf = (text: string): string => fold(text).replaceAll(' ', '');
+
+const withoutUnit = (header: string) => header.replace(/\s*[([].*[)\]]$/, '');
+
+/** The indexes of the cells that have one of these names, whole or before a unit in brackets. */
+export function findColumn(header: string[], names: string[]): number[] {
+  const keys = names.map(keyOf);
+  const where = (nameOf: (text: string) => string) =>
+    header.flatMap((text, index) => (keys.includes(keyOf(nameOf(text))) ? index : []));
+  const whole = where(text => text);
+  return whole.length ? whole : where(withoutUnit);
+}
+
+export function sheetOf<Column extends string>(grid: Grid, columns: Columns<Column>): Sheet<Column> {
+  const { titles, header } = grid;
+  const layout: Layout<Column> = { header, at: {} };
+  for (const column of Object.keys(columns) as Column[]) {
+    const [index, other] = findColumn(header, columns[column]);
+    if (other !== undefined) {
+      throw new Refusal(`The columns "${header[index]}" and "${header[other]}" mean the same. Remove one.`);
+    }
+    if (index !== undefined) layout.at[column] = index;
+  }
+  const isHeaderAgain = (cells: unknown[]) => header.every((text, index) => text === (cells[index] ?? ''));
+  const rows = grid.rows.filter(({ cells }) => !isHeaderAgain(cells)).map(row => new Row(row, layout));
+  if (!rows.length) throw new Refusal('The file has a header and no rows.');
+  return { ...layout, titles, rows };
+}
+
+/** The header is the first row with every `required` column. Of a list within it, one is enough. */
+export async function readSheet<Column extends string>(
+  upload: Upload,
+  columns: Columns<Column>,
+  required: (NoInfer<Column> | NoInfer<Column>[])[],
+): Promise<Sheet<Column>> {
+  const groups = required.map(group => (Array.isArray(group) ? group : [group]));
+  const grid = await readGrid(upload, cells =>
+    groups.every(group => group.some(column => findColumn(cells, columns[column]).length)),
+  );
+  if (grid) return sheetOf(grid, columns);
+  const names = groups.map(group => group.map(column => `"${columns[column][0]}"`).join(' or '));
+  throw new Refusal(`No header row was found. It needs the columns ${names.join(', and ')}.`);
+}
+
+/** Reads every row, and sets the bad ones aside. */
+export function siftRows<Column extends string, Value>(
+  { header, rows }: Sheet<Column>,
+  read: (row: Row<Column>) => Value,
+): { values: Value[]; problems: RowProblem[] } {
+  const width = header.findLastIndex(Boolean) + 1;
+  const values: Value[] = [];
+  const problems: RowProblem[] = [];
+  for (const row of rows) {
+    try {
+      // An unquoted decimal comma among commas moves every later cell along.
+      if (row.cells.findLastIndex(cell => cell !== '') >= width) {
+        throw new RowProblem(row.line, undefined, 'has more cells than the header');
+      }
+      values.push(read(row));
+    } catch (error) {
+      if (!(error instanceof RowProblem)) throw error;
+      problems.push(error);
+    }
+  }
+  return { values, problems };
+}
+
+/** Reads every row, or refuses the file with a line for each bad one. */
+export function readRows<Column extends string, Value>(
+  sheet: Sheet<Column>,
+  read: (row: Row<Column>) => Value,
+): Value[] {
+  const { values, problems } = siftRows(sheet, read);
+  refuseIfAny(problems.map(({ message }) => message));
+  return values;
+}

@@ -1,0 +1,37 @@
+import { unzipSync, zipSync } from 'fflate';
+import readXlsx from 'read-excel-file/node';
+import { Refusal } from '../imports/Refusal';
+import type { Cell } from '../subject';
+import { unpacksTooLarge } from './unpackFile';
+
+/** The reader trusts an archive, so it is given a copy in which no part is larger than it claimed. */
+function withinLimit(bytes: Uint8Array, maxBytes: number): Buffer {
+  let size = 0;
+  const parts = unzipSync(bytes, {
+    filter({ name, originalSize }) {
+      if (!/\.(xml|rels)$/.test(name)) return false;
+      size += originalSize;
+      if (size > maxBytes) throw unpacksTooLarge(maxBytes);
+      return true;
+    },
+  });
+  return Buffer.from(zipSync(parts, { level: 0 }));
+}
+
+function cellOf(value: unknown): Cell {
+  // Excel shows 15 digits, and keeps a formula's binary error beyond them.
+  if (typeof value === 'number') return Number(value.toPrecision(15));
+  if (!(value instanceof Date)) return String(value ?? '');
+  const toTheSecond = new Date(Math.round(value.getTime() / 1000) * 1000);
+  return toTheSecond.toISOString().slice(0, 16).replace('T00:00', '');
+}
+
+export async function readWorkbook(bytes: Uint8Array, maxBytes: number) {
+  try {
+    const sheets = await readXlsx(withinLimit(bytes, maxBytes));
+    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map(row => row.map(cellOf)) }));
+  } catch (error) {
+    if (error instanceof Refusal) throw error;
+    throw new Refusal('The file is not an XLSX workbook, or is damaged. Save it as XLSX or CSV.');
+  }
+}

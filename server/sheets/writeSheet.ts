@@ -1,0 +1,17 @@
+import { stringify } from 'csv-stringify/sync';
+import type { Cell } from '../subject';
+
+/** CSV as Turkish Excel opens it: a byte-order mark, semicolons and decimal commas. Text never runs as a formula. */
+export const writeSheet = (rows: Cell[][]): string =>
+  stringify(rows, {
+    bom: true,
+    delimiter: ';',
+    escape_formulas: true,
+    // "1,234" would read back as ambiguous.
+    cast: {
+      number: value =>
+        String(value)
+          .replace(/\.\d{3}$/, '$&0')
+          .replace('.', ','),
+    },
+  });

@@ -1,0 +1,118 @@
+import type { FastifyInstance } from 'fastify';
+import type { Migration } from 'kysely';
+import type { Database } from './database/schema';
+
+/** What the operator says about a file. */
+export interface FileOptions {
+  /** The list's day, as YYYY-MM-DD, for a file that names none. */
+  date?: string;
+  system?: string;
+  encoding?: string;
+  /** The chosen value, by the name that was asked about. */
+  answers?: Record<string, string>;
+}
+
+export interface Upload extends FileOptions {
+  bytes: Uint8Array;
+  /** The most that an archive may unpack to. */
+  maxBytes: number;
+}
+
+export interface Change {
+  what: string;
+  /** Absent for something new. */
+  before?: string;
+  /** Absent for something removed. */
+  after?: string;
+}
+
+export interface Plan<Table> {
+  next: Table;
+  /** One line, for the preview and the history. */
+  summary: string;
+  changes: Change[];
+  /** Each is a reason to wait until the operator accepts jumps. */
+  holds?: string[];
+  /** What else the operator should know, such as skipped rows. */
+  notes?: string[];
+}
+
+/** A price list in a table, as the back office shows it. */
+export interface Listing {
+  title: string;
+  /** The day of each edition, oldest first. */
+  dates: string[];
+  detail?: string;
+}
+
+export type Cell = string | number;
+
+/** One thing that an operator imports. All but `isOutdated` run in a worker thread, and refuse by throwing a Refusal. */
+export interface Kind<Table = unknown, List = unknown> {
+  name: string;
+  title: string;
+  /** A sentence on the files that it takes. */
+  hint: string;
+  /** Takes larger files. */
+  isBulk?: boolean;
+  /** The values that `system` may take, if the kind has a use for it. */
+  systems?: Choice[];
+  read(upload: Upload, today: string): Promise<List>;
+  /** Must leave `current` as it is. */
+  apply(current: Table, list: List, today: string): Plan<Table>;
+  /** Rows that `read` takes back, the header first. */
+  export(current: Table): Cell[][];
+  describe(current: Table): Listing[];
+  isOutdated?(date: string, today: string): boolean;
+}
+
+export interface Choice {
+  value: string;
+  label: string;
+}
+
+export interface Pull {
+  url: string;
+  today: string;
+  /** A GET with a time limit and a size limit. Anything but a 2xx is a Refusal. */
+  download(url: string): Promise<Uint8Array>;
+}
+
+export interface Feed<List = unknown> {
+  name: string;
+  title: string;
+  /** The kind whose `apply` takes the list. */
+  kind: string;
+  url: string;
+  everyHours: number;
+  /** Runs in a worker thread. The list must survive JSON, since a held one is stored. */
+  pull(pull: Pull): Promise<List>;
+}
+
+export interface Snapshot<Table> {
+  /** The same in every process, and never used again for other content. */
+  id: number;
+  /** When the table last changed, in ISO 8601. */
+  changedAt: string;
+  json: Buffer;
+  parse(): Table;
+}
+
+export interface RouteContext<Table> {
+  db: Database;
+  /** Builds a view once for each version of the table. The old view serves until the new one is ready. */
+  watch<View>(build: (snapshot: Snapshot<Table>) => View | Promise<View>): () => Promise<View>;
+}
+
+/** A subject's reference table is one JSON value, and each import stores a new snapshot of it. */
+export interface Subject<Table = unknown> {
+  name: string;
+  /** For SQL tables of its own. They run in the order of their names, so number them. */
+  migrations?: Record<string, Migration>;
+  seed(): Table;
+  kinds: Kind<Table>[];
+  feeds?: Feed[];
+  /** Takes back an import that later ones have built on. Without it, they must be undone first. */
+  revert?(current: Table, before: Table, after: Table): Table;
+  routes(app: FastifyInstance, context: RouteContext<Table>): void | Promise<void>;
+}

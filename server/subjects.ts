@@ -1,0 +1,22 @@
+import { Refusal } from './imports/Refusal';
+import type { Feed, Kind, Subject } from './subject';
+
+export const SUBJECTS: Subject[] = [];
+
+export const KINDS = SUBJECTS.flatMap(subject => subject.kinds);
+
+export const FEEDS = SUBJECTS.flatMap(subject => subject.feeds ?? []);
+
+function named<Item extends { name: string }>(items: Item[], noun: string, name: string): Item {
+  const found = items.find(item => item.name === name);
+  if (found) return found;
+  const names = items.map(item => item.name).join(', ');
+  throw new Refusal(`There is no ${noun} called "${name}". There are: ${names}.`, { status: 404 });
+}
+
+export const kindNamed = (name: string): Kind => named(KINDS, 'kind', name);
+
+export const feedNamed = (name: string): Feed => named(FEEDS, 'feed', name);
+
+export const subjectOf = (kind: string): Subject =>
+  SUBJECTS.filter(subject => subject.kinds.includes(kindNamed(kind)))[0];

@@ -1,0 +1,10 @@
+import type { Prices } from './prices';
+
+/** Tolls and fares, with every edition. Its parts agree with each other, so they are taken together. */
+export type TollPrices = Omit<Prices, 'fuel'>;
+
+/** The reply of `GET /tariffs`. */
+export interface TariffsReply extends TollPrices {
+  /** When the server's table last changed, in ISO 8601. It is no price's date. */
+  changedAt: string;
+}
