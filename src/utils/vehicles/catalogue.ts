@@ -4,13 +4,18 @@ import { fold } from '../text/fold';
 import { indexCatalogue } from './catalogueIndex';
 import { searchVehicles } from './catalogueSearch';
 
-// Garage vehicles hold these ids, so the recipe must not change.
-const idOf = ({ make, model, year, trim }: CatalogueRow) =>
+/** Garage vehicles hold these ids, so the recipe must not change. */
+export const commonIdOf = ({
+  make,
+  model,
+  year,
+  trim,
+}: Pick<CatalogueRow, 'make' | 'model' | 'year' | 'trim'>): string =>
   fold(`${make} ${model} ${year} ${trim}`).replace(/ /g, '-');
 
 /** The cars of data/cars.json. */
 export const commonCars = (rows: CatalogueRow[]): CatalogueItem[] =>
-  rows.map(row => ({ ...row, sourceId: idOf(row), isCommon: true }));
+  rows.map(row => ({ ...row, sourceId: commonIdOf(row), isCommon: true }));
 
 /** Make by make, the commonest first. */
 export const buildCatalogue = (rows: CatalogueRow[]): CatalogueModel[] =>

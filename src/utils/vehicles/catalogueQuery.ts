@@ -8,8 +8,13 @@ export interface QueryWord {
   typed: string;
   key: string;
   fuel?: FuelType;
-  /** A detail after the model's name, such as a trim level, which the catalogue may well lack. */
+  /** LPG, or a detail after the model's name such as a trim level: what the catalogue may well lack. */
   isOptional: boolean;
+}
+
+export interface Query {
+  words: QueryWord[];
+  year?: number;
 }
 
 const MAX_WORDS = 12;
@@ -22,11 +27,7 @@ const namesModel = (index: CatalogueIndex, key: string) =>
   [...index.makes.values()].some(make => make.models.get(key)?.isCommon);
 
 /** "2008" is read as the Peugeot, unless `isAnyYearAYear`. */
-export function readQuery(
-  text: string,
-  index: CatalogueIndex,
-  { isAnyYearAYear = false } = {},
-): { words: QueryWord[]; year?: number } {
+export function readQuery(text: string, index: CatalogueIndex, { isAnyYearAYear = false } = {}): Query {
   const typedWords = text.slice(0, MAX_QUERY_LENGTH).replace(FILLER, '$1').split(SEPARATOR);
   const all = uniqueBy(
     typedWords.map(typed => ({ typed, key: searchKey(typed) })).filter(word => word.key),
@@ -37,7 +38,10 @@ export function readQuery(
   const isDetail = ({ key, fuel }: (typeof rest)[number]) => !fuel && !index.makeWords.has(key);
   const modelWord = rest.find(isDetail);
   return {
-    words: rest.map(word => ({ ...word, isOptional: isDetail(word) && word !== modelWord })),
+    words: rest.map(word => ({
+      ...word,
+      isOptional: word.fuel === 'lpg' || (isDetail(word) && word !== modelWord),
+    })),
     year: year && Number(year.key),
   };
 }

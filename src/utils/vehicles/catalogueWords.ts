@@ -23,7 +23,6 @@ const OTHER_NAMES = new Map([
   ['renault', 'reno'],
   ['peugeot', 'pejo'],
   ['opel', 'vauxhall'],
-  ['kgm', 'ssangyong'],
   ['egea', 'tipo'],
   ['series', 'serisi'],
   ['class', 'serisi sinifi'],
