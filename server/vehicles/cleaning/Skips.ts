@@ -1,0 +1,25 @@
+const EXAMPLES = 3;
+
+export const counted = (count: number, noun: string): string =>
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Rows that were left out, by cause. */
+export class Skips {
+  private readonly causes = new Map<string, { count: number; examples: string[] }>();
+
+  add(cause: string, where: string): void {
+    const skipped = this.causes.get(cause) ?? { count: 0, examples: [] };
+    if (skipped.count++ < EXAMPLES) skipped.examples.push(where);
+    this.causes.set(cause, skipped);
+  }
+
+  /** A sentence for each cause, the commonest first. */
+  notes(): string[] {
+    return [...this.causes]
+      .sort(([, a], [, b]) => b.count - a.count)
+      .map(([cause, { count, examples }]) => {
+        const where = examples.join(', ') + (count > EXAMPLES ? ', …' : '');
+        return `Skipped ${counted(count, 'row')}: ${cause} (${where}).`;
+      });
+  }
+}

@@ -1,0 +1,110 @@
+import { hash } from 'node:crypto';
+import { commonIdOf } from '../../../src/utils/vehicles/catalogue';
+import { searchKey } from '../../../src/utils/vehicles/catalogueWords';
+import { Refusal } from '../../imports/Refusal';
+import { COMMON_CARS } from '../table';
+import { type Entry, type Vehicle, type VehicleList, publisherOf } from '../vehicle';
+import { type Skips, counted } from './Skips';
+import { doubtOf, impossibilityOf } from './figures';
+import { remembering } from './remembering';
+import { entryTidier } from './tidyEntry';
+
+export interface Candidate {
+  /** For the report: "row 12". */
+  where: string;
+  entry: Entry;
+  /** Set on a row of an export, which is already clean and may have been edited on purpose. */
+  sourceId?: string;
+}
+
+const FIRST_YEAR = 1950;
+const YEARS_AHEAD = 2;
+const MAX_LENGTHS = { make: 60, model: 120, trim: 250, source: 100 };
+const COMMON_MODELS = new Set([...COMMON_CARS.values()].map(car => car.model));
+
+function faultOf(entry: Entry, thisYear: number): string | undefined {
+  for (const field of Object.keys(MAX_LENGTHS) as (keyof typeof MAX_LENGTHS)[]) {
+    if (entry[field].length > MAX_LENGTHS[field]) {
+      return `the ${field} is over ${MAX_LENGTHS[field]} characters`;
+    }
+  }
+  if (!Number.isInteger(entry.year) || entry.year < FIRST_YEAR || entry.year > thisYear + YEARS_AHEAD) {
+    return `the year is not from ${FIRST_YEAR} to ${thisYear + YEARS_AHEAD}`;
+  }
+  return impossibilityOf(entry);
+}
+
+// Open EV Data's small-letter names have lost their first word: "pro s" was an ID.3.
+const mayBeCutOff = ({ source, model }: Entry) =>
+  publisherOf(source) === 'open-ev-data' && model === model.toLowerCase();
+
+const usageOf = ({ cityL100 = 0, highwayL100 = 0, mixedL100, kwh100 }: Entry) =>
+  kwh100 ?? mixedL100 ?? (cityL100 + highwayL100) / 2;
+
+/** The middle row by consumption, whatever their order, so its figures are ones that were measured. */
+function middleOf(twins: Vehicle[]): Vehicle {
+  const withFigures = twins.filter(usageOf);
+  const sorted = (withFigures.length ? withFigures : twins).sort(
+    (a, b) => usageOf(a) - usageOf(b) || (JSON.stringify(a) < JSON.stringify(b) ? -1 : 1),
+  );
+  return sorted[sorted.length >> 1];
+}
+
+function shippedIdOf(entry: Entry): string | undefined {
+  const id = COMMON_MODELS.has(entry.model) ? commonIdOf(entry) : '';
+  return COMMON_CARS.get(id)?.fuelType === entry.fuelType ? id : undefined;
+}
+
+/** Tidies, checks and names a source's rows, and makes one vehicle of those that then read alike. */
+export function cleanList(candidates: Candidate[], skips: Skips, today: string): VehicleList {
+  const thisYear = Number(today.slice(0, 4));
+  const [tidy, keyOf] = [entryTidier(), remembering(searchKey)];
+  function idOf({ source, make, model, year, trim, fuelType, cycle }: Entry) {
+    const identity = [
+      publisherOf(source),
+      keyOf(make),
+      keyOf(model),
+      year,
+      keyOf(trim.replaceAll('+', 'plus')),
+      fuelType,
+      cycle,
+    ];
+    // The letter keeps a spreadsheet from taking an id for a number.
+    return `v${hash('sha1', identity.join('|')).slice(0, 15)}`;
+  }
+
+  const kept: { where: string; vehicle: Vehicle; isSuspect: boolean }[] = [];
+  for (const { where, entry, sourceId = shippedIdOf(entry) } of candidates) {
+    const fault = faultOf(entry, thisYear);
+    const tidied = fault || sourceId ? entry : tidy(entry);
+    const cause =
+      fault ??
+      (keyOf(tidied.make) && keyOf(tidied.model) ? undefined : 'the make or the model is missing') ??
+      (sourceId ? undefined : doubtOf({ ...entry, fuelType: tidied.fuelType }));
+    if (cause) {
+      skips.add(cause, where);
+    } else {
+      const vehicle = { ...tidied, sourceId: sourceId ?? idOf(tidied) };
+      kept.push({ where, vehicle, isSuspect: !sourceId && mayBeCutOff(entry) });
+    }
+  }
+
+  const nameOf = ({ make, model }: Vehicle) => `${keyOf(make)} ${model}`;
+  const soundNames = new Set(kept.filter(row => !row.isSuspect).map(row => nameOf(row.vehicle)));
+  const twins = new Map<string, Vehicle[]>();
+  let merged = 0;
+  for (const { where, vehicle, isSuspect } of kept) {
+    if (isSuspect && !soundNames.has(nameOf(vehicle))) skips.add('the model’s name is cut off', where);
+    else if (twins.get(vehicle.sourceId)?.push(vehicle)) merged++;
+    else twins.set(vehicle.sourceId, [vehicle]);
+  }
+
+  const notes = skips.notes();
+  if (merged) notes.push(`Merged ${counted(merged, 'row')} into others of the same name, year and fuel.`);
+  return { vehicles: [...twins.values()].map(middleOf), removals: [], notes };
+}
+
+export function refuseIfEmpty(list: VehicleList): VehicleList {
+  if (list.vehicles.length || list.removals.length) return list;
+  throw new Refusal('No row is a usable vehicle, so nothing changed.', { problems: list.notes });
+}

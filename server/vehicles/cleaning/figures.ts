@@ -1,0 +1,70 @@
+import type { FuelType } from '../../../src/types/fuel';
+import { IS_IN_RANGE } from '../../../src/utils/text/readQuantity';
+import { type Entry, publisherOf } from '../vehicle';
+
+const DIESEL_NAME =
+  /\b(tdi|tdci|dci|e?-?hdi|bluehdi|crdi|cdti|d-4d|i-dtec|multijet|ecoblue|diesel)\b|(?<!t-)\bcdi\b/i;
+const PETROL_NAME = /\b(tsi|tfsi|tce|puretech|ecoboost|t-gdi|petrol)\b/i;
+const HYBRID_NAME = /\b(hybrid|hyb|hsd|i-mmd|f?hev)\b/i;
+const MILD_HYBRID_NAME = /\b(mild|mhev|48v|e-hybrid|e-dsc\d)\b/i;
+const PLUG_IN_NAME = /\b(phev|plug-in|e-hybrid)\b/i;
+
+/** No car uses less, in litres or kWh, without help from a second source. */
+const LEAST = { litres: 2.5, wltpLitres: 3.4, plugInLitres: 4, kwh: 8 };
+const MOST_FOR_HYBRID = 20;
+/** Above this in town, every engine uses less on the open road. */
+const THIRSTY_LITRES = 12;
+const TOLERANCE = 1.12;
+
+const nameOf = ({ model, trim }: Entry) => `${model} ${trim}`;
+
+/** A hybrid is priced at the petrol pump, so a diesel one must count as a diesel. */
+export function trueFuelOf(entry: Entry): FuelType {
+  const { fuelType, cityL100 = Infinity, highwayL100 = 0 } = entry;
+  if (fuelType === 'hybrid') return DIESEL_NAME.test(nameOf(entry)) ? 'diesel' : fuelType;
+  const isFullHybrid =
+    cityL100 <= highwayL100 && HYBRID_NAME.test(nameOf(entry)) && !MILD_HYBRID_NAME.test(nameOf(entry));
+  return fuelType === 'petrol' && isFullHybrid ? 'hybrid' : fuelType;
+}
+
+/** Why no vehicle could have these figures. */
+export function impossibilityOf(entry: Entry): string | undefined {
+  const { fuelType, cityL100, highwayL100, mixedL100, kwh100, tollClass } = entry;
+  const litres = [cityL100, highwayL100, mixedL100].filter(figure => figure !== undefined);
+  const isMotorcycle = tollClass === 6;
+  const isInRange =
+    litres.every(figure => IS_IN_RANGE.litres(figure) && (isMotorcycle || figure >= LEAST.litres)) &&
+    (kwh100 === undefined || (IS_IN_RANGE.kwh(kwh100) && (isMotorcycle || kwh100 >= LEAST.kwh)));
+  if (!isInRange) return 'a figure is out of range';
+  if (fuelType === 'electric' ? litres.length : kwh100) return 'a figure is for another fuel';
+  return undefined;
+}
+
+/** Why the figures would probably misprice a trip. */
+export function doubtOf(entry: Entry): string | undefined {
+  const { fuelType, cycle, cityL100: city, highwayL100: highway, mixedL100: mixed } = entry;
+  const name = nameOf(entry);
+  if (fuelType === 'lpg' && publisherOf(entry.source) === 'vca') {
+    return 'the VCA gives LPG cars petrol figures';
+  }
+  if (fuelType === 'petrol' ? DIESEL_NAME.test(name) : fuelType === 'diesel' && PETROL_NAME.test(name)) {
+    return 'the engine’s name contradicts its fuel';
+  }
+  if (mixed && mixed < LEAST.plugInLitres && PLUG_IN_NAME.test(name)) {
+    return 'a plug-in’s figure counts on a charged battery';
+  }
+  if (mixed && mixed < LEAST.wltpLitres && cycle === 'WLTP') return 'no car does so well in the WLTP test';
+  if (!city || !highway) return undefined;
+
+  // WLTP's open road is fast enough to cost a small or tall vehicle more than its town.
+  const mayFavourTown = fuelType === 'hybrid' || cycle === 'WLTP' || HYBRID_NAME.test(name);
+  const isReversed =
+    city > THIRSTY_LITRES ? highway > city * 1.05 : highway > city * TOLERANCE && !mayFavourTown;
+  if (isReversed || (fuelType === 'hybrid' && city > MOST_FOR_HYBRID)) {
+    return 'city and highway are swapped, or are not litres';
+  }
+  if (mixed && (mixed * TOLERANCE < Math.min(city, highway) || mixed > Math.max(city, highway) * TOLERANCE)) {
+    return 'the combined figure is not between city and highway';
+  }
+  return undefined;
+}

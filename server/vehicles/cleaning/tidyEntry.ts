@@ -1,0 +1,45 @@
+import type { Entry } from '../vehicle';
+import { trueFuelOf } from './figures';
+import { tidyMake } from './makes';
+import { modelYearIn, namesOnlyFamily, splitModel } from './models';
+import { remembering } from './remembering';
+import { tidyTrim } from './trims';
+import { squeeze, withoutShouting } from './words';
+
+/** The VCA dates a row by its record, which is never far from the model year. */
+const MAX_YEAR_SHIFT = 3;
+/** The Tipo of 2015 onwards is sold in Turkey as the Egea. */
+const FIRST_EGEA = 2015;
+
+function readName(rawMake: string, rawModel: string) {
+  const make = tidyMake(squeeze(rawMake), rawModel);
+  const name = squeeze(rawModel);
+  return {
+    make,
+    isFamily: namesOnlyFamily(name, make),
+    modelYear: modelYearIn(name),
+    ...splitModel(name, make),
+  };
+}
+
+/** A function that tidies an entry's names, year and fuel. It remembers names, since they repeat. */
+export function entryTidier(): (entry: Entry) => Entry {
+  const names = remembering(readName);
+  const trims = remembering((variant: string, trim: string, make: string, model: string) =>
+    tidyTrim(variant, trim, [make, model]),
+  );
+  return entry => {
+    const { make, isFamily, modelYear, ...named } = names(entry.make, entry.model);
+    const { model, variant } = isFamily ? splitModel(tidyTrim('', entry.trim, []), make) : named;
+    const year = modelYear && Math.abs(modelYear - entry.year) <= MAX_YEAR_SHIFT ? modelYear : entry.year;
+    const isEgea = make === 'Fiat' && /^tipo$/i.test(model) && year >= FIRST_EGEA;
+    return {
+      ...entry,
+      make,
+      model: isEgea ? 'Egea' : withoutShouting(model),
+      year,
+      trim: isFamily ? tidyTrim('', variant, []) : trims(variant, squeeze(entry.trim), make, model),
+      fuelType: trueFuelOf(entry),
+    };
+  };
+}

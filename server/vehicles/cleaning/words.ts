@@ -1,0 +1,25 @@
+import { searchKey } from '../../../src/utils/vehicles/catalogueWords';
+
+export const squeeze = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+const MAX_NAME_WORDS = 4;
+
+/** The text without a name that it opens with, however that is spaced or cased. */
+export function withoutOpening(text: string, name: string): string {
+  const [words, key] = [text.split(' '), searchKey(name)];
+  let opening = '';
+  for (let count = 1; count <= Math.min(words.length, MAX_NAME_WORDS); count++) {
+    opening += searchKey(words[count - 1]);
+    if (opening === key) return words.slice(count).join(' ');
+    if (!key.startsWith(opening)) break;
+  }
+  return text;
+}
+
+/** "GRAND VITARA" becomes "Grand Vitara", while "GTI", "XC60" and "C-MAX" stay. */
+export const withoutShouting = (text: string): string =>
+  text.replace(/(?<![\p{L}\d])\p{Lu}{4,}(?![\p{L}\d])/gu, word =>
+    /[AEIOUY].*[AEIOUY]|^S?.[AEIOUY]/.test(word) || word.length > 4
+      ? word[0] + word.slice(1).replaceAll('İ', 'i').toLowerCase()
+      : word,
+  );

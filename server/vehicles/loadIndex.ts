@@ -1,0 +1,48 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { CatalogueIndex, CatalogueItem } from '../../src/types/catalogue';
+import { indexingSteps } from '../../src/utils/vehicles/catalogueIndex';
+import { remembering } from './cleaning/remembering';
+import { COMMON_CARS, type VehicleTable, readPage } from './table';
+import { likelyTollClass } from './tollClass';
+import type { Vehicle } from './vehicle';
+
+function itemOf(vehicle: Vehicle, share: (text: string) => string): CatalogueItem {
+  const { tollClass, isTollClassUnsure } = likelyTollClass(vehicle);
+  return {
+    sourceId: vehicle.sourceId,
+    make: share(vehicle.make),
+    model: share(vehicle.model),
+    year: vehicle.year,
+    trim: share(vehicle.trim),
+    fuelType: vehicle.fuelType,
+    cityL100: vehicle.cityL100,
+    highwayL100: vehicle.highwayL100,
+    mixedL100: vehicle.mixedL100,
+    kwh100: vehicle.kwh100,
+    cycle: vehicle.cycle,
+    tollClass,
+    isTollClassUnsure,
+    isCommon: COMMON_CARS.has(vehicle.sourceId) || undefined,
+  };
+}
+
+/** Builds the search index a few milliseconds at a time. */
+export async function loadIndex({ pages }: VehicleTable): Promise<CatalogueIndex> {
+  // One copy of each name.
+  const share = remembering((text: string) => text);
+  const common = new Map(COMMON_CARS);
+  const imported: CatalogueItem[] = [];
+  for (const page of pages) {
+    await letOthersRun();
+    for (const vehicle of readPage(page)) {
+      if (common.has(vehicle.sourceId)) common.set(vehicle.sourceId, vehicle);
+      else imported.push(itemOf(vehicle, share));
+    }
+  }
+  const steps = indexingSteps([...common.values()].map(car => itemOf(car, share)).concat(imported));
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+    await letOthersRun();
+  }
+}

@@ -1,0 +1,107 @@
+import type { TestCycle } from '../../src/types/catalogue';
+import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
+import { fuelOfWord, searchKey } from '../../src/utils/vehicles/catalogueWords';
+import type { Row } from '../sheets/Row';
+import { type Sheet, keyOf, readSheet, siftRows } from '../sheets/readSheet';
+import type { Cell, Upload } from '../subject';
+import { Skips } from './cleaning/Skips';
+import { type Candidate, cleanList, refuseIfEmpty } from './cleaning/cleanList';
+import { remembering } from './cleaning/remembering';
+import { squeeze } from './cleaning/words';
+import { type VehicleTable, readTable } from './table';
+import type { VehicleList } from './vehicle';
+
+const COLUMNS = {
+  sourceId: ['sourceId'],
+  source: ['source', 'Kaynak'],
+  make: ['make', 'Marka', 'brand'],
+  model: ['model'],
+  year: ['year', 'Yıl', 'Model yılı', 'model year'],
+  trim: ['trim', 'Donanım', 'Versiyon', 'Paket', 'version'],
+  fuelType: ['fuelType', 'fuel', 'Yakıt', 'Yakıt türü', 'Yakıt tipi'],
+  cityL100: ['cityL100', 'city', 'Şehir içi'],
+  highwayL100: ['highwayL100', 'highway', 'Şehir dışı'],
+  mixedL100: ['mixedL100', 'mixed', 'combined', 'Karma', 'Ortalama'],
+  kwh100: ['kwh100', 'kWh', 'kWh/100 km'],
+  cycle: ['cycle', 'Çevrim', 'test'],
+  tollClass: ['tollClass', 'class', 'Sınıf', 'Araç sınıfı'],
+  remove: ['remove', 'Sil'],
+};
+
+type Column = keyof typeof COLUMNS;
+
+const CYCLES: TestCycle[] = ['WLTP', 'NEDC', 'WMTC', 'EPA', 'unstated'];
+const YES = ['x', 'yes', 'evet', '1', 'true'];
+const NO = ['', 'no', 'hayir', '0', 'false'];
+
+/** Reads every row that it can, and counts the rest among the skips. */
+export function siftInto<Name extends string, Value>(
+  skips: Skips,
+  sheet: Sheet<Name>,
+  read: (row: Row<Name>) => Value,
+): Value[] {
+  const { values, problems } = siftRows(sheet, read);
+  for (const { column, reason, line } of problems) {
+    skips.add(`${column ? `"${column}"` : 'the row'} ${reason}`, `row ${line}`);
+  }
+  return values;
+}
+
+function rowReader() {
+  const fuelOf = remembering((text: string) => fuelOfWord(searchKey(text)) ?? false);
+  const cycleOf = remembering((text: string) => CYCLES.find(cycle => keyOf(cycle) === keyOf(text)) ?? false);
+  const answerOf = remembering(keyOf);
+
+  return (row: Row<Column>): Candidate | { removal: string } => {
+    const sourceId = row.text('sourceId').toLowerCase() || undefined;
+    if (sourceId && !/^[a-z\d-]{1,150}$/.test(sourceId)) row.fail('sourceId', 'is not an id from an export');
+    const answer = answerOf(row.text('remove'));
+    if (YES.includes(answer)) return { removal: sourceId ?? row.fail('remove', 'needs a sourceId') };
+    if (!NO.includes(answer)) row.fail('remove', 'is neither x nor empty');
+
+    const text = (column: Column) => squeeze(row.text(column));
+    const tollClass = row.number('tollClass');
+    const entry = {
+      source: text('source'),
+      make: text('make'),
+      model: text('model'),
+      year: row.number('year', { isLarge: true }) ?? row.fail('year', 'is empty'),
+      trim: text('trim'),
+      fuelType:
+        fuelOf(text('fuelType')) || row.fail('fuelType', 'is not petrol, diesel, LPG, hybrid or electric'),
+      cityL100: row.number('cityL100'),
+      highwayL100: row.number('highwayL100'),
+      mixedL100: row.number('mixedL100'),
+      kwh100: row.number('kwh100'),
+      cycle: cycleOf(text('cycle') || 'unstated') || row.fail('cycle', 'is not WLTP, NEDC, WMTC or EPA'),
+      tollClass:
+        tollClass === undefined
+          ? undefined
+          : (TOLL_CLASSES.find(known => known === tollClass) ?? row.fail('tollClass', 'is not 1 to 6')),
+    };
+    return { where: `row ${row.line}`, entry, sourceId };
+  };
+}
+
+export async function readVehicleSheet(upload: Upload, today: string): Promise<VehicleList> {
+  const sheet = await readSheet(upload, COLUMNS, [
+    'make',
+    'model',
+    'year',
+    'fuelType',
+    ['cityL100', 'highwayL100', 'mixedL100', 'kwh100'],
+  ]);
+  const skips = new Skips();
+  const rows = siftInto(skips, sheet, rowReader());
+  const candidates = rows.filter(row => 'entry' in row);
+  const removals = rows.filter(row => 'removal' in row).map(row => row.removal);
+  return refuseIfEmpty({ ...cleanList(candidates, skips, today), removals });
+}
+
+export function exportVehicles(table: VehicleTable): Cell[][] {
+  const columns = Object.keys(COLUMNS) as Column[];
+  const rows = [...readTable(table).values()].map(vehicle =>
+    columns.map(column => (column === 'remove' ? '' : (vehicle[column] ?? ''))),
+  );
+  return [columns, ...rows];
+}

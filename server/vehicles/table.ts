@@ -1,0 +1,69 @@
+import carRows from '../../data/cars.json';
+import type { CatalogueRow } from '../../src/types/vehicles';
+import { commonIdOf } from '../../src/utils/vehicles/catalogue';
+import type { Vehicle } from './vehicle';
+
+/**
+ * The imported vehicles. Each page is itself JSON, so that a server can read the table a page at a time
+ * and answer requests in between. The common cars are in it only where the operator has edited one.
+ */
+export interface VehicleTable {
+  pages: string[];
+}
+
+const PAGE_ROWS = 1000;
+
+/** A stored row's fields. New ones go at the end. */
+const FIELDS = [
+  'sourceId',
+  'source',
+  'make',
+  'model',
+  'year',
+  'trim',
+  'fuelType',
+  'cityL100',
+  'highwayL100',
+  'mixedL100',
+  'kwh100',
+  'cycle',
+  'tollClass',
+] as const satisfies (keyof Vehicle)[];
+
+export const COMMON_CARS = new Map<string, Vehicle>(
+  (carRows as (CatalogueRow & { source: string })[]).map(row => {
+    const sourceId = commonIdOf(row);
+    return [sourceId, { ...row, sourceId }];
+  }),
+);
+
+export const isSameVehicle = (a: Vehicle, b: Vehicle): boolean =>
+  FIELDS.every(field => a[field] === b[field]);
+
+export const readPage = (page: string): Vehicle[] =>
+  (JSON.parse(page) as unknown[][]).map(row => {
+    const vehicle: Partial<Record<keyof Vehicle, unknown>> = {};
+    FIELDS.forEach((field, place) => (vehicle[field] = row[place] ?? undefined));
+    return vehicle as Vehicle;
+  });
+
+/** By id, the common cars first. */
+export function readTable({ pages }: VehicleTable): Map<string, Vehicle> {
+  const vehicles = new Map(COMMON_CARS);
+  for (const page of pages) for (const vehicle of readPage(page)) vehicles.set(vehicle.sourceId, vehicle);
+  return vehicles;
+}
+
+export function writeTable(vehicles: Iterable<Vehicle>): VehicleTable {
+  const isAsShipped = (vehicle: Vehicle) => {
+    const shipped = COMMON_CARS.get(vehicle.sourceId);
+    return !!shipped && isSameVehicle(shipped, vehicle);
+  };
+  const rows = [...vehicles].filter(vehicle => !isAsShipped(vehicle));
+  const pages: string[] = [];
+  for (let start = 0; start < rows.length; start += PAGE_ROWS) {
+    const page = rows.slice(start, start + PAGE_ROWS).map(vehicle => FIELDS.map(field => vehicle[field]));
+    pages.push(JSON.stringify(page));
+  }
+  return { pages };
+}
