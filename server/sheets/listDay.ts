@@ -1,11 +1,16 @@
+import { fold } from '../../src/utils/text/fold';
 import { Refusal } from '../imports/Refusal';
 import { daysIn, readDay } from './readDay';
+
+/** A Turkish sentence puts the day first, with slashes as with dots. */
+const withDayFirst = (title: string) =>
+  /itibar|gecerli|tarih/.test(fold(title)) ? title.replaceAll('/', '.') : title;
 
 /** The day of a list whose rows have none: the operator's, or else the one that its titles name. */
 export function listDay(titles: string[], given: string | undefined): string {
   if (given) return given;
   const days = new Set<string>();
-  for (const written of titles.flatMap(daysIn)) {
+  for (const written of titles.map(withDayFirst).flatMap(daysIn)) {
     const { value, failure } = readDay(written);
     if (failure !== undefined) throw new Refusal(`The title’s date "${written}" ${failure}, or use --date.`);
     days.add(value);

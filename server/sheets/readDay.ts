@@ -18,7 +18,9 @@ const MONTHS = [
 
 const NOT_A_DAY = { failure: 'is not a date such as 2027-01-02 or 02.01.2027' };
 
-const TIME = /[T\s]+(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?\s*([ap]m)?\s*(Z|[+-]\d\d:?\d\d)?$/i;
+const TIME = /[T\s]+(\d{1,2})[:.](\d\d)(?::\d\d(?:\.\d+)?)?\s*([ap]m)?\s*(Z|[+-]\d\d:?\d\d)?$/i;
+
+export const hasTime = (text: string): boolean => TIME.test(text);
 
 const monthNamed = (word: string) => MONTHS.findIndex(names => names.includes(word)) + 1;
 

@@ -26,7 +26,11 @@ export function findColumn(header: string[], names: string[]): number[] {
   return whole.length ? whole : where(withoutUnit);
 }
 
-export function sheetOf<Column extends string>(grid: Grid, columns: Columns<Column>): Sheet<Column> {
+export function sheetOf<Column extends string>(
+  grid: Grid,
+  columns: Columns<Column>,
+  { mayBeEmpty = false } = {},
+): Sheet<Column> {
   const { titles, header } = grid;
   const layout: Layout<Column> = { header, at: {} };
   for (const column of Object.keys(columns) as Column[]) {
@@ -38,7 +42,7 @@ export function sheetOf<Column extends string>(grid: Grid, columns: Columns<Colu
   }
   const isHeaderAgain = (cells: unknown[]) => header.every((text, index) => text === (cells[index] ?? ''));
   const rows = grid.rows.filter(({ cells }) => !isHeaderAgain(cells)).map(row => new Row(row, layout));
-  if (!rows.length) throw new Refusal('The file has a header and no rows.');
+  if (!rows.length && !mayBeEmpty) throw new Refusal('The file has a header and no rows.');
   return { ...layout, titles, rows };
 }
 
@@ -47,12 +51,13 @@ export async function readSheet<Column extends string>(
   upload: Upload,
   columns: Columns<Column>,
   required: (NoInfer<Column> | NoInfer<Column>[])[],
+  options?: { mayBeEmpty: boolean },
 ): Promise<Sheet<Column>> {
   const groups = required.map(group => (Array.isArray(group) ? group : [group]));
   const grid = await readGrid(upload, cells =>
     groups.every(group => group.some(column => findColumn(cells, columns[column]).length)),
   );
-  if (grid) return sheetOf(grid, columns);
+  if (grid) return sheetOf(grid, columns, options);
   const names = groups.map(group => group.map(column => `"${columns[column][0]}"`).join(' or '));
   throw new Refusal(`No header row was found. It needs the columns ${names.join(', and ')}.`);
 }

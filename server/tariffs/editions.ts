@@ -1,0 +1,33 @@
+import type { Editions } from '../../src/types/prices';
+import { yearOf } from '../../src/utils/time/days';
+
+export interface Dated {
+  validFrom?: string;
+}
+
+export const startOf = ({ validFrom = '' }: Dated): string => validFrom;
+
+export const editionOn = <Edition extends Dated>(all: Editions<Edition>, id: string, day: string) =>
+  all[id]?.find(edition => startOf(edition) === day);
+
+/** A copy in which the edition that starts on `day` is replaced, added or, with none given, removed. */
+export function withEdition<Edition extends Dated>(
+  all: Editions<Edition>,
+  id: string,
+  day: string,
+  edition: Edition | undefined,
+): Editions<Edition> {
+  const editions = all[id] ?? [];
+  const earlier = editions.filter(other => startOf(other) < day);
+  const later = editions.filter(other => startOf(other) > day);
+  return { ...all, [id]: [...earlier, ...(edition ? [edition] : []), ...later] };
+}
+
+/** The days on which any of these editions start, in order. */
+export const startsOf = (...lists: (Dated[] | undefined)[]): string[] =>
+  [...new Set(lists.flatMap(editions => editions?.map(startOf) ?? []))].sort();
+
+export const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+/** Tolls rise each January. */
+export const isFromPastYear = (date: string, today: string): boolean => yearOf(date) < yearOf(today);

@@ -1,0 +1,40 @@
+import { fold } from '../../../src/utils/text/fold';
+import { keyOf } from '../../sheets/readSheet';
+import type { Choice } from '../../subject';
+import { fitsOf } from '../Names';
+import { FLAT_CHOICES } from '../labels';
+import { type FlatPart, MAP } from '../table';
+
+const sortedWords = (text: string) => String(fold(text).split(' ').sort());
+
+const DIRECTIONS: [RegExp, string][] = [
+  [/^(north|kuzey)/, 'north'],
+  [/^(south|guney)/, 'south'],
+];
+
+/** KGM numbers some gantries and letters their carriageways, as in "72 A Cebeci". Others need a direction. */
+function isGantry(id: string, name: string, direction: string): boolean {
+  const bare = name.replace(/^\d\d /, '');
+  const way = DIRECTIONS.find(([words]) => words.test(fold(direction)))?.[1];
+  return [bare, `${bare} ${way}`].map(sortedWords).includes(sortedWords(id));
+}
+
+function isCalled(part: FlatPart, id: string, name: string, direction: string): boolean {
+  if (part === 'linkFees') return isGantry(id, name, direction);
+  if (part === 'crossings') {
+    return (
+      keyOf(name).replace(/(koprusu|tuneli|bridge|tunnel)$/, '') ===
+      keyOf(MAP.crossings.get(id)?.shortName ?? id)
+    );
+  }
+  const line = MAP.ferries.find(ferry => ferry.id === id);
+  return (
+    !!line &&
+    [id, line.shortName, `${line.a.name} ${line.b.name}`].map(sortedWords).includes(sortedWords(name))
+  );
+}
+
+export function placeFits(part: FlatPart, name: string, direction: string): Choice[] {
+  const called = FLAT_CHOICES[part].filter(({ value }) => isCalled(part, value, name, direction));
+  return called.length ? called : fitsOf(name, FLAT_CHOICES[part]);
+}

@@ -1,0 +1,112 @@
+import type { Fares, Hours } from '../../../src/types/prices';
+import type { TollClass } from '../../../src/types/tolls';
+import { isWithinHours } from '../../../src/utils/pricing/discounts';
+import { TOLL_CLASSES } from '../../../src/utils/vehicles/bodies';
+import { Refusal } from '../../imports/Refusal';
+import type { Row } from '../../sheets/Row';
+import { keyOf, readRows, readSheet } from '../../sheets/readSheet';
+import type { Upload } from '../../subject';
+import { Names } from '../Names';
+import { CLASS_COLUMNS, CLASS_HEADERS, DATE_HEADERS, classColumn, refuseManyDays, rowDays } from '../columns';
+import { faresBy, hasAny, readFare } from '../fares';
+import { FLAT_CHOICES } from '../labels';
+import { type FlatPart, MAP } from '../table';
+import { placeFits } from './matchPlace';
+import { readHours } from './readHours';
+
+const COLUMNS = {
+  id: ['id', 'kod'],
+  name: ['name', 'crossing', 'gantry', 'line', 'ad', 'adı', 'isim', 'geçiş', 'köprü', 'gişe', 'hat'],
+  direction: ['direction', 'yön'],
+  period: ['period', 'hours', 'saat', 'saatler', 'saat aralığı'],
+  date: DATE_HEADERS,
+  status: ['fare_status', 'status', 'durum'],
+  basis: ['fare_basis', 'ticket', 'bilet'],
+  ...CLASS_COLUMNS,
+  class1: [...CLASS_COLUMNS.class1, 'car_fare', 'car', 'otomobil'],
+  class6: [...CLASS_COLUMNS.class6, 'motorcycle', 'motosiklet'],
+};
+
+type FlatRow = Row<keyof typeof COLUMNS>;
+
+export interface ListedFare {
+  where: string;
+  id: string;
+  day: string;
+  fares: Fares;
+  /** For a row of night fares. */
+  night?: Hours;
+  isConfirmed?: boolean;
+}
+
+export interface FlatFile {
+  rows: ListedFare[];
+  /** What the file has columns for. It says nothing of the rest. */
+  classes: TollClass[];
+  hasPeriods: boolean;
+  notes: string[];
+}
+
+const NOUNS = { crossings: 'crossing', linkFees: 'gantry', ferries: 'ferry line' };
+const DEAD_OF_NIGHT = Date.parse('2027-01-01T03:00+03:00');
+
+function nightOf(row: FlatRow): Hours | undefined {
+  if (/^(all|allday|day|tumu|tumgun|gunduz)$/.test(keyOf(row.text('period')))) return undefined;
+  const hours = row.read('period', readHours);
+  return hours && hours.from !== hours.until && isWithinHours(DEAD_OF_NIGHT, hours) ? hours : undefined;
+}
+
+function isConfirmedIn(row: FlatRow): boolean | undefined {
+  const status = keyOf(row.text('status'));
+  if (/^(published|confirmed|onayli|kesin|teyitli)$/.test(status)) return true;
+  if (/^(unconfirmed|unknown|onaysiz|teyitsiz)$/.test(status)) return false;
+  return status ? row.fail('status', 'is not published or unconfirmed') : undefined;
+}
+
+export const basisOf = (id: string): string =>
+  MAP.ferries.find(line => line.id === id)?.isReturnTicket ? 'round trip' : 'one way';
+
+/** The app charges an island's fare once for both ways, so a fare on the other basis would be out by half. */
+function checkBasis(row: FlatRow, id: string) {
+  const basis = keyOf(row.text('basis'))
+    .replace(/^(gidisdonus|return)$/, 'roundtrip')
+    .replace(/^(tekyon|single)$/, 'oneway');
+  if (basis && basis !== keyOf(basisOf(id)))
+    row.fail('basis', `is not how this line is priced: ${basisOf(id)}`);
+}
+
+/** Some ferry fares are known only to the month. */
+const dayOrMonth = (row: FlatRow) =>
+  /^20\d\d-(0[1-9]|1[0-2])$/.test(row.text('date')) ? row.text('date') : row.day('date');
+
+export async function readFlatFares(part: FlatPart, upload: Upload): Promise<FlatFile> {
+  const sheet = await readSheet(upload, COLUMNS, [['id', 'name'], CLASS_HEADERS]);
+  if (part === 'crossings' && sheet.at.direction !== undefined) {
+    throw new Refusal('A crossing costs the same both ways. Import a list of gantries as link-fees.');
+  }
+  const names = new Names(upload.answers);
+  const dayOf = rowDays(sheet, upload, part === 'ferries' ? dayOrMonth : undefined);
+
+  const rows = readRows(sheet, (row): ListedFare[] => {
+    const name = row.text('id') || row.text('name') || row.fail('name', 'needs a name');
+    const fares = faresBy(tollClass => row.read(classColumn(tollClass), readFare));
+    // An export lists what has no known fare, with no date either.
+    if (!hasAny(fares)) return row.text('date') ? row.fail('class1', 'needs a fare') : [];
+    const direction = row.text('direction');
+    const fits = placeFits(part, name, direction);
+    // KGM lists the free side of a one-way gantry, with zeros.
+    if (part === 'linkFees' && !fits.length && Object.values(fares).every(fare => !fare)) return [];
+    const listing = { where: `Row ${row.line}`, day: dayOf(row), fares, night: nightOf(row) };
+    const id = names.match(`${name} ${direction}`.trim(), NOUNS[part], FLAT_CHOICES[part], fits);
+    if (!id) return [];
+    if (part !== 'ferries') return [{ ...listing, id }];
+    checkBasis(row, id);
+    return [{ ...listing, id, isConfirmed: isConfirmedIn(row) }];
+  }).flat();
+
+  const notes = names.settle();
+  if (!rows.length) throw new Refusal('The file has no fares.');
+  refuseManyDays(rows);
+  const classes = TOLL_CLASSES.filter(tollClass => sheet.at[classColumn(tollClass)] !== undefined);
+  return { rows, classes, hasPeriods: sheet.at.period !== undefined, notes };
+}

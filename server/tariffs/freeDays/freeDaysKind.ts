@@ -1,0 +1,82 @@
+import type { Hours } from '../../../src/types/prices';
+import { uniqueBy } from '../../../src/utils/lists/lists';
+import { Refusal, refuseIfAny } from '../../imports/Refusal';
+import { keyOf } from '../../sheets/readSheet';
+import type { Kind, Plan } from '../../subject';
+import { isSame } from '../editions';
+import { counted } from '../labels';
+import type { TollTable } from '../table';
+import { type FreeDaysFile, type ListedWindow, readFreeDays } from './readFreeDays';
+import { daysIn, inOrder, overlaps, windowText } from './windows';
+
+/** Above the longest bayram with the weekends on both sides. */
+const LONGEST_USUAL_DAYS = 12;
+const MAX_WINDOWS = 500;
+
+/** Text that a spreadsheet will not take for a date. */
+const idOf = ({ from }: Hours) => `free-${from.replace(/\D/g, '')}`;
+
+const isReplacedBy = (old: Hours, { id = '', window }: ListedWindow) =>
+  keyOf(id) === keyOf(idOf(old)) || (!!window && overlaps(old, window));
+
+function listedWindows(rows: ListedWindow[]): Hours[] {
+  if (rows.length > MAX_WINDOWS)
+    throw new Refusal(`The file has more than the limit of ${MAX_WINDOWS} holidays.`);
+  const listed = uniqueBy(
+    rows.flatMap(({ where, window }) => (window ? { where, window } : [])),
+    ({ window }) => windowText(window),
+  );
+  refuseIfAny(
+    listed.flatMap(({ where, window }, index) => {
+      const other = listed.slice(0, index).find(earlier => overlaps(earlier.window, window));
+      return other ? `${where}: it overlaps ${other.where.toLowerCase()}.` : [];
+    }),
+  );
+  return listed.map(({ window }) => window);
+}
+
+function apply(current: TollTable, { rows, notes }: FreeDaysFile, today: string): Plan<TollTable> {
+  const before = current.holidays.windows;
+  const listed = listedWindows(rows);
+  const kept = before.filter(old => !rows.some(row => isReplacedBy(old, row)));
+  const windows = inOrder([...kept, ...listed]);
+  const added = listed.filter(window => !before.some(old => isSame(old, window)));
+  const removed = before.filter(old => !windows.some(window => isSame(old, window)));
+  return {
+    next: { ...current, holidays: { ...current.holidays, windows } },
+    summary: `${counted(added.length, 'toll-free holiday')} added, and ${removed.length} removed`,
+    changes: [
+      ...removed.map(window => ({ what: windowText(window), before: 'toll-free' })),
+      ...added.map(window => ({ what: windowText(window), after: 'toll-free' })),
+    ],
+    holds: added
+      .filter(window => daysIn(window) > LONGEST_USUAL_DAYS)
+      .map(
+        window =>
+          `${windowText(window)} is over ${LONGEST_USUAL_DAYS} days, which is longer than any bayram.`,
+      ),
+    notes: [
+      ...notes,
+      ...kept
+        .filter(({ until }) => until > today)
+        .map(
+          window =>
+            `${windowText(window)} stays. To remove it, keep its exported row and empty its two dates.`,
+        ),
+    ],
+  };
+}
+
+export const freeDaysKind: Kind<TollTable, FreeDaysFile> = {
+  name: 'free-days',
+  title: 'Toll-free days',
+  hint: 'A row for each decreed holiday, with its start and end on Turkey’s clock.',
+  read: readFreeDays,
+  apply,
+  export: ({ holidays }) => [
+    ['id', 'from', 'until'],
+    ...holidays.windows.map(window => [idOf(window), window.from, window.until]),
+  ],
+  describe: ({ holidays }) =>
+    holidays.windows.map(window => ({ title: windowText(window), dates: [window.from.slice(0, 10)] })),
+};

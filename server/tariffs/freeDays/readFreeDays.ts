@@ -1,0 +1,74 @@
+import type { Hours } from '../../../src/types/prices';
+import { clockOf } from '../../../src/utils/time/days';
+import type { Row } from '../../sheets/Row';
+import { readClock } from '../../sheets/readClock';
+import { hasTime } from '../../sheets/readDay';
+import { readRows, readSheet } from '../../sheets/readSheet';
+import { isOfFormat, unpackFile } from '../../sheets/unpackFile';
+import type { Upload } from '../../subject';
+import { Names } from '../Names';
+
+const COLUMNS = {
+  id: ['id'],
+  from: ['from', 'start', 'starts', 'start date', 'valid_from', 'başlangıç', 'başlangıç tarihi'],
+  until: ['until', 'to', 'end', 'ends', 'end date', 'valid_until', 'valid_to', 'bitiş', 'bitiş tarihi'],
+  fromTime: ['start time', 'başlangıç saati'],
+  untilTime: ['end time', 'bitiş saati'],
+};
+
+type Column = keyof typeof COLUMNS;
+
+export interface ListedWindow {
+  where: string;
+  /** From an export: the window that this row replaces. */
+  id?: string;
+  /** Absent, to remove that window. */
+  window?: Hours;
+}
+
+export interface FreeDaysFile {
+  rows: ListedWindow[];
+  notes: string[];
+}
+
+const END_OF_DAY = '24:00';
+
+/** `usualTime` is for a day that has no time with it. */
+function readMoment(
+  row: Row<Column>,
+  column: 'from' | 'until',
+  usualTime: (day: string) => string | undefined,
+) {
+  const day = row.day(column) ?? row.fail(column, 'needs a date');
+  const timeColumn = row.text(`${column}Time`) ? (`${column}Time` as const) : column;
+  const isTimed = timeColumn !== column || hasTime(row.text(column));
+  const time = isTimed ? row.read(timeColumn, cell => readClock(String(cell))) : usualTime(day);
+  return time && clockOf(Date.parse(`${day}T${/[Z+-]/.test(time) ? time : `${time}+03:00`}`));
+}
+
+export async function readFreeDays(upload: Upload): Promise<FreeDaysFile> {
+  const sheet = await readSheet(upload, COLUMNS, ['from', 'until'], { mayBeEmpty: true });
+  const names = new Names(upload.answers);
+  // A last day is free to its end, but a workbook stores that day and its 00:00 alike.
+  const askEnd = (day: string) =>
+    names.ask({
+      name: day,
+      text: `Do tolls come back at the start of ${day}, or at its end?`,
+      choices: [
+        { value: END_OF_DAY, label: 'At its end' },
+        { value: '00:00', label: 'At its start' },
+      ],
+    });
+  const endOf = isOfFormat(unpackFile(upload), 'zip') ? askEnd : () => END_OF_DAY;
+
+  const rows = readRows(sheet, (row): ListedWindow[] => {
+    const listed = { where: `Row ${row.line}`, id: row.text('id') || undefined };
+    if (listed.id && !row.text('from') && !row.text('until')) return [listed];
+    const [from, until] = [readMoment(row, 'from', () => '00:00'), readMoment(row, 'until', endOf)];
+    if (!from || !until) return [];
+    return from < until
+      ? [{ ...listed, window: { from, until } }]
+      : row.fail('until', 'is not after the start');
+  }).flat();
+  return { rows, notes: names.settle() };
+}

@@ -1,0 +1,43 @@
+import type { Fares } from '../../src/types/prices';
+import type { TollSystem } from '../../src/types/tolls';
+import { plazaOf } from '../../src/utils/tolls/tollMap';
+import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
+import type { Choice } from '../subject';
+import { type FlatPart, MAP, SYSTEMS } from './table';
+
+export const systemLabel = ({ road, plazas }: TollSystem): string =>
+  `${road} ${plazas[0].name}–${plazas[plazas.length - 1].name}`;
+
+export const SYSTEM_CHOICES: Choice[] = SYSTEMS.map(system => ({
+  value: system.id,
+  label: systemLabel(system),
+}));
+
+export const plazaLabel = (system: TollSystem, id: string): string => plazaOf(system, id)?.name ?? id;
+
+export const ticketLabel = (system: TollSystem, [entry, exit]: string[]): string =>
+  `${system.road} ${plazaLabel(system, entry)} → ${plazaLabel(system, exit)}`;
+
+/** A gantry's id ends in its carriageway: a direction, or KGM's letter. */
+const carriagewayOf = (id: string) =>
+  id
+    .replace(/.*-/, '')
+    .replace(/^(north|south)$|.*/, (side, way) => (way ? `${way}bound` : side.toUpperCase()));
+
+export const FLAT_CHOICES: Record<FlatPart, Choice[]> = {
+  crossings: [...MAP.crossings.values()].map(({ id, name }) => ({ value: id, label: name })),
+  linkFees: [...MAP.gantries.values()].map(({ id, name }) => ({
+    value: id,
+    label: `${name} ${carriagewayOf(id)}`,
+  })),
+  ferries: MAP.ferries.map(({ id, a, b }) => ({ value: id, label: `${a.name}–${b.name}` })),
+};
+
+export const flatLabel = (part: FlatPart, id: string): string =>
+  FLAT_CHOICES[part].find(({ value }) => value === id)?.label ?? id;
+
+/** Classes 1 to 6, in lira. */
+export const faresText = (fares: Fares): string =>
+  `${TOLL_CLASSES.map(tollClass => fares[tollClass] ?? '–').join(' / ')} ₺`;
+
+export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -1,0 +1,126 @@
+import type { Fares } from '../../src/types/prices';
+import { inForce } from '../../src/utils/pricing/editions';
+import { daysBetween } from '../../src/utils/time/days';
+import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
+import { refuseIfAny } from '../imports/Refusal';
+import { isJump } from '../imports/jumps';
+import type { Change, Plan } from '../subject';
+import { isSame } from './editions';
+import { counted, faresText } from './labels';
+import { type PriceList, type Priced, priceListsOf } from './priceLists';
+import type { TollTable } from './table';
+import { newBridgeFaults } from './tickets/checkBridges';
+
+const MAX_DAYS_AHEAD = 366;
+
+interface Findings {
+  changes: Change[];
+  holds: string[];
+  notes: string[];
+  isHistory?: boolean;
+}
+
+function jumpIn(before: Fares, after: Fares): string | undefined {
+  for (const tollClass of TOLL_CLASSES) {
+    const [from, to] = [before[tollClass], after[tollClass]];
+    if (from !== undefined && to !== undefined && isJump(from, to)) {
+      return `class ${tollClass} moves by over half, from ${from} to ${to} ₺`;
+    }
+  }
+  return undefined;
+}
+
+function comparePrices({ isTariff }: PriceList, was: Priced | undefined, now: Priced): Findings {
+  const found: Findings = { changes: [], holds: [], notes: [] };
+  for (const name of new Set([...now.fares.keys(), ...(was?.fares.keys() ?? [])])) {
+    const [before, after] = [was?.fares.get(name), now.fares.get(name)];
+    if (isSame(before, after)) continue;
+    const what = `${name}, from ${now.validFrom}`;
+    found.changes.push({ what, before: before && faresText(before), after: after && faresText(after) });
+    const jump = before && after && jumpIn(before, after);
+    if (jump) found.holds.push(`${what}: ${jump}.`);
+    if (isTariff && !before) found.holds.push(`${what}: this ticket has had no price. Can it be driven?`);
+    const lost = TOLL_CLASSES.filter(
+      tollClass => before?.[tollClass] !== undefined && after?.[tollClass] === undefined,
+    );
+    if (lost.length && !isTariff)
+      found.notes.push(`${what}: class ${lost.join(', ')} no longer has this fare.`);
+  }
+  return found;
+}
+
+function compareEdition(old: PriceList, list: PriceList, now: Priced, today: string): Findings {
+  const { title } = list;
+  const day = now.validFrom;
+  const was = inForce({ [title]: old.editions }, title, day);
+  const found = comparePrices(list, was, now);
+  if (was?.fares.size && was.isConfirmed !== now.isConfirmed) {
+    const [before, after] = [was, now].map(({ isConfirmed }) => (isConfirmed ? 'confirmed' : 'unconfirmed'));
+    found.changes.push({ what: `${title}, from ${day}`, before, after });
+  }
+  if (!found.changes.length && (was?.validFrom !== day || was.carried !== now.carried)) {
+    found.changes.push({
+      what: `${title}: the date of unchanged prices`,
+      before: was?.validFrom,
+      after: day,
+    });
+  }
+  if (!found.changes.length) return found;
+
+  const newer = list.editions.findLast(({ validFrom }) => validFrom > day && validFrom <= today);
+  if (newer) {
+    const note = `${title}: the list of ${day} is kept as history, and that of ${newer.validFrom} stays in force.`;
+    const isFirst = !was || was.validFrom > day;
+    const changes = isFirst ? comparePrices(list, undefined, now).changes : found.changes;
+    return { changes, holds: [], notes: [note], isHistory: true };
+  }
+  if (now.carried) {
+    found.notes.push(
+      `${title}: ${counted(now.carried, 'ticket')} not listed for ${day} carry over, with their dates.`,
+    );
+  }
+  if (day > today) found.notes.push(`${title}: the list waits for ${day}.`);
+  if (daysBetween(today, day) > MAX_DAYS_AHEAD) found.holds.push(`${title}: ${day} is over a year away.`);
+  return found;
+}
+
+const listed = (names: string[], noun: string) =>
+  names.length > 2 ? counted(names.length, noun) : names.join(' and ');
+
+/** What drivers would be charged differently. No change passes that leaves a ticket below its bridge. */
+export function planChange(
+  current: TollTable,
+  next: TollTable,
+  today: string,
+  notes: string[],
+): Plan<TollTable> {
+  const { belowBridge, atOdds } = newBridgeFaults(current, next);
+  refuseIfAny(
+    belowBridge,
+    'A bridge and the tickets that hold it change together, so nothing changed. Import them in one tariffs file.',
+  );
+  const before = priceListsOf(current);
+  const found = priceListsOf(next)
+    .flatMap((list, index) =>
+      list.editions.map(edition => ({
+        title: list.title,
+        day: edition.validFrom,
+        ...compareEdition(before[index], list, edition, today),
+      })),
+    )
+    .filter(({ changes }) => changes.length);
+
+  const changes = found.flatMap(each => each.changes);
+  const titles = listed([...new Set(found.map(({ title }) => title))], 'list');
+  const days = listed([...new Set(found.map(({ day }) => day))].sort(), 'date');
+  const asHistory = found.every(({ isHistory }) => isHistory) ? ', as history only' : '';
+  return {
+    next,
+    summary: changes.length
+      ? `${counted(changes.length, 'change')} to ${titles}, from ${days}${asHistory}`
+      : 'No price changes',
+    changes,
+    holds: [...atOdds, ...found.flatMap(each => each.holds)],
+    notes: [...notes, ...found.flatMap(each => each.notes)],
+  };
+}

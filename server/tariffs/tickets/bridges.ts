@@ -1,0 +1,56 @@
+import type { Fares } from '../../../src/types/prices';
+import type { TollSystem } from '../../../src/types/tolls';
+import { inForce } from '../../../src/utils/pricing/editions';
+import { isSame } from '../editions';
+import { adjusted, hasAll } from '../fares';
+import type { TollTable } from '../table';
+import { type Pairs, endsOf, pairOf } from './pairs';
+
+const OSMANGAZI = { south: 'osmangazi-koprusu-izmir-yonu', north: 'osmangazi-koprusu-istanbul-yonu' };
+const CANAKKALE = ['gelibolu-guney-g-4', '1915-canakkale-koprusu-g-5'];
+
+export function holdsBridge({ bridge }: TollSystem, pair: string): boolean {
+  const [entry, exit] = endsOf(pair);
+  return !!bridge && bridge.farSide.includes(entry) !== bridge.farSide.includes(exit);
+}
+
+export const bridgeFares = (
+  { crossings }: Pick<TollTable, 'crossings'>,
+  { bridge }: TollSystem,
+  day: string,
+): Fares => (bridge && inForce(crossings, bridge.id, day)?.fares) ?? {};
+
+/** KGM prints a penalty for these, which is never a trip's price. Osmangazi has a plaza for each direction. */
+export const isUTurn = (entry: string, exit: string): boolean =>
+  entry === exit || (entry === OSMANGAZI.south && exit === OSMANGAZI.north);
+
+/** A ticket that costs the bridge's toll more than another ticket does, or than nothing. */
+interface Witness {
+  pair: string;
+  over?: string;
+}
+
+function witnessesOf({ bridge, plazas }: TollSystem): Witness[] {
+  if (bridge?.id === '1915-canakkale') {
+    return [{ pair: pairOf(CANAKKALE[0], CANAKKALE[1]) }, { pair: pairOf(CANAKKALE[1], CANAKKALE[0]) }];
+  }
+  if (bridge?.id !== 'osmangazi') return [];
+  // The bridge is inside a northbound ticket, and paid apart from a southbound one.
+  return plazas
+    .filter(({ id }) => id !== OSMANGAZI.south && id !== OSMANGAZI.north)
+    .map(({ id }) => ({ pair: pairOf(id, OSMANGAZI.north), over: pairOf(OSMANGAZI.south, id) }));
+}
+
+/** What each witness says that the bridge costs. Nothing, for one that these tickets do not price. */
+export const tollsImpliedBy = (system: TollSystem, pairs: Pairs): { pair: string; fares?: Fares }[] =>
+  witnessesOf(system).map(({ pair, over }) => {
+    const [ticket = {}, other = {}] = [pairs.get(pair), over ? pairs.get(over) : undefined];
+    const isPriced = hasAll(ticket) && (!over || hasAll(other));
+    return { pair, fares: isPriced ? adjusted(ticket, {}, other) : undefined };
+  });
+
+/** The bridge's toll, where the tickets leave no doubt of it. */
+export function tollShownBy(system: TollSystem, pairs: Pairs): Fares | undefined {
+  const [first, ...others] = tollsImpliedBy(system, pairs).map(({ fares }) => fares);
+  return others.every(fares => isSame(fares, first)) ? first : undefined;
+}

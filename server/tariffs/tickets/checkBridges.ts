@@ -1,0 +1,54 @@
+import type { TollSystem } from '../../../src/types/tolls';
+import { inForce } from '../../../src/utils/pricing/editions';
+import { isSame, startsOf } from '../editions';
+import { adjusted } from '../fares';
+import { faresText, flatLabel, ticketLabel } from '../labels';
+import { SYSTEMS, type TollTable } from '../table';
+import { bridgeFares, holdsBridge, tollsImpliedBy } from './bridges';
+import { endsOf, pairsOf } from './pairs';
+import { servedTariffs } from './servedTariffs';
+
+export interface BridgeFaults {
+  /** The app would charge the bridge, which is more than the ticket's price. */
+  belowBridge: string[];
+  /** One direction would be priced from the new toll and the other from the old. */
+  atOdds: string[];
+}
+
+function faultsOf(table: TollTable, system: TollSystem, bridge: string, faults: BridgeFaults) {
+  const tariffs = { [system.id]: servedTariffs(table, system) };
+  for (const day of startsOf(tariffs[system.id], table.crossings[bridge])) {
+    const tariff = inForce(tariffs, system.id, day);
+    const pairs = pairsOf(tariff);
+    const toll = bridgeFares(table, system, day);
+    const ticket = (pair: string) => `From ${day}, ${ticketLabel(system, endsOf(pair))}`;
+    const crossing = `${flatLabel('crossings', bridge)} (${faresText(toll)})`;
+
+    for (const [pair, fares] of pairs) {
+      if (holdsBridge(system, pair) && Object.values(adjusted(fares, {}, toll)).some(rest => rest < 0)) {
+        faults.belowBridge.push(
+          `${ticket(pair)} (${faresText(fares)}) costs less than ${crossing} inside it.`,
+        );
+      }
+    }
+    if (!tariff || tariff.validFrom > day) continue;
+    for (const { pair, fares } of tollsImpliedBy(system, pairs)) {
+      if (fares && !isSame(fares, toll)) {
+        faults.atOdds.push(`${ticket(pair)} puts the bridge at ${faresText(fares)}, against ${crossing}.`);
+      }
+    }
+  }
+}
+
+function bridgeFaults(table: TollTable): BridgeFaults {
+  const faults: BridgeFaults = { belowBridge: [], atOdds: [] };
+  for (const system of SYSTEMS) if (system.bridge) faultsOf(table, system, system.bridge.id, faults);
+  return faults;
+}
+
+/** Where, on any day, a bridge and the tickets that hold it would stop agreeing. */
+export function newBridgeFaults(current: TollTable, next: TollTable): BridgeFaults {
+  const accepted = bridgeFaults(current).atOdds;
+  const { belowBridge, atOdds } = bridgeFaults(next);
+  return { belowBridge, atOdds: atOdds.filter(fault => !accepted.includes(fault)) };
+}

@@ -1,0 +1,86 @@
+import { leastBy } from '../../../src/utils/lists/lists';
+import { Refusal } from '../../imports/Refusal';
+import type { Grid } from '../../sheets/readGrid';
+import { classColumnOf, isMatrixHeader } from './readMatrix';
+
+const MAX_PAGES = 20;
+
+/** A piece of text, by the middle of its baseline. */
+interface Piece {
+  text: string;
+  x: number;
+  y: number;
+  height: number;
+}
+
+async function readPages(bytes: Uint8Array): Promise<Piece[][]> {
+  const { getDocumentProxy } = await import('unpdf');
+  try {
+    const pdf = await getDocumentProxy(new Uint8Array(bytes), { verbosity: 0 });
+    if (pdf.numPages > MAX_PAGES) throw new Refusal(`The PDF has more than the limit of ${MAX_PAGES} pages.`);
+    const pages: Piece[][] = [];
+    for (let number = 1; number <= pdf.numPages; number++) {
+      const { items } = await (await pdf.getPage(number)).getTextContent();
+      pages.push(
+        items.flatMap(item =>
+          'str' in item && item.str.trim()
+            ? {
+                text: item.str.trim(),
+                x: item.transform[4] + item.width / 2,
+                y: item.transform[5],
+                height: item.height,
+              }
+            : [],
+        ),
+      );
+    }
+    return pages;
+  } catch (error) {
+    throw error instanceof Refusal ? error : new Refusal('The PDF is damaged, or locked with a password.');
+  }
+}
+
+function linesOf(page: Piece[]): Piece[][] {
+  const lines: Piece[][] = [];
+  for (const piece of page.toSorted((a, b) => b.y - a.y)) {
+    const line = lines.at(-1);
+    if (line && line[0].y - piece.y < piece.height / 3) line.push(piece);
+    else lines.push([piece]);
+  }
+  return lines.map(line => line.sort((a, b) => a.x - b.x));
+}
+
+const textsOf = (line: Piece[]) => line.map(({ text }) => text);
+
+function cellsUnder(columns: Piece[], line: Piece[]): string[] {
+  const cells = columns.map(() => '');
+  for (const { text, x } of line) {
+    const nearest = leastBy(columns, column => Math.abs(column.x - x));
+    const index = nearest ? columns.indexOf(nearest) : 0;
+    // Two numbers in one cell must not read as one with a space for its thousands.
+    const gap = /\d$/.test(cells[index]) && /^\d/.test(text) ? ' | ' : ' ';
+    cells[index] = `${cells[index]}${gap}${text}`.trim();
+  }
+  return cells;
+}
+
+/** The table in one of KGM's PDFs. Each figure goes to the header above it, so an empty cell shifts nothing. */
+export async function readPdf(bytes: Uint8Array): Promise<Grid> {
+  const lines = (await readPages(bytes)).flatMap(linesOf);
+  const at = lines.findIndex(line => isMatrixHeader(textsOf(line)));
+  if (at < 0) {
+    throw new Refusal(
+      'The PDF has no table headed İSTASYON, SINIF and the exits. A scan has no text to read.',
+    );
+  }
+  let columns = lines[at];
+  const rows = lines.slice(at + 1).map((line, index) => {
+    if (classColumnOf(textsOf(line)) > 0) columns = line;
+    return { line: at + index + 2, cells: cellsUnder(columns, line) };
+  });
+  return {
+    titles: lines.slice(0, at).map(line => textsOf(line).join(' ')),
+    header: textsOf(lines[at]),
+    rows,
+  };
+}

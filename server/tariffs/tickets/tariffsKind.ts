@@ -1,0 +1,74 @@
+import { TOLL_CLASSES } from '../../../src/utils/vehicles/bodies';
+import { Refusal } from '../../imports/Refusal';
+import { readGrid } from '../../sheets/readGrid';
+import { isOfFormat, unpackFile } from '../../sheets/unpackFile';
+import type { Cell, Kind, Listing, Upload } from '../../subject';
+import { CLASS_HEADERS, refuseManyDays } from '../columns';
+import { isFromPastYear } from '../editions';
+import { SYSTEM_CHOICES, counted, systemLabel } from '../labels';
+import { planChange } from '../planChange';
+import { SYSTEMS, type TollTable } from '../table';
+import { applyTickets } from './applyTickets';
+import type { TicketFile, WrittenTicket } from './listedTickets';
+import { matchTickets } from './matchTickets';
+import { endsOf, pairsOf } from './pairs';
+import { isMatrixHeader, readMatrix } from './readMatrix';
+import { readPdf } from './readPdf';
+import { KEPT, isRowsHeader, readTicketRows } from './readTicketRows';
+import { servedTariffs } from './servedTariffs';
+
+async function readTickets(upload: Upload): Promise<WrittenTicket[]> {
+  const bytes = unpackFile(upload);
+  if (isOfFormat(bytes, 'pdf')) return readMatrix(await readPdf(bytes), upload);
+  const grid = await readGrid(upload, cells => isRowsHeader(cells) || isMatrixHeader(cells));
+  if (grid) return (isRowsHeader(grid.header) ? readTicketRows : readMatrix)(grid, upload);
+  throw new Refusal(
+    'No header row was found. It needs the columns "entry", "exit" and "class1" to "class6", ' +
+      'or KGM’s "İstasyon" and "Sınıf" with a column for each exit.',
+  );
+}
+
+const exportTickets = ({ tariffs }: TollTable): Cell[][] =>
+  SYSTEMS.flatMap(({ id }) =>
+    (tariffs[id] ?? []).flatMap(list =>
+      [...pairsOf(list)].map(([pair, fares]) => [
+        id,
+        ...endsOf(pair),
+        ...TOLL_CLASSES.map(tollClass => fares[tollClass] ?? KEPT),
+        list.validFrom,
+      ]),
+    ),
+  );
+
+const describe = (table: TollTable): Listing[] =>
+  SYSTEMS.map(system => {
+    const tariffs = servedTariffs(table, system);
+    const last = tariffs.at(-1);
+    const older = Object.values(last?.carried ?? {}).flatMap(exits => Object.values(exits));
+    const carried = older.length ? `, ${older.length} of them from as early as ${older.sort()[0]}` : '';
+    return {
+      title: systemLabel(system),
+      dates: (table.tariffs[system.id] ?? []).map(({ validFrom }) => validFrom),
+      detail: `${counted(pairsOf(last).size, 'ticket')}${carried}`,
+    };
+  });
+
+export const tariffsKind: Kind<TollTable, TicketFile> = {
+  name: 'tariffs',
+  title: 'Motorway tariffs',
+  hint: 'KGM’s PDF, a sheet shaped like its table, or rows of entry, exit and six classes.',
+  systems: SYSTEM_CHOICES,
+  async read(upload) {
+    const tickets = await readTickets(upload);
+    refuseManyDays(tickets);
+    return matchTickets(tickets, upload);
+  },
+  apply: (current, { tickets, notes }, today) =>
+    planChange(current, applyTickets(current, tickets), today, notes),
+  export: table => [
+    ['system', 'entry_id', 'exit_id', ...CLASS_HEADERS, 'valid_from'],
+    ...exportTickets(table),
+  ],
+  describe,
+  isOutdated: isFromPastYear,
+};
