@@ -2,7 +2,7 @@ import { execSync } from 'node:child_process';
 
 const FIRST_PORT = Number(process.env.E2E_PORT ?? 4731);
 
-export const PORTS = { app: FIRST_PORT, radar: FIRST_PORT + 1 };
+export const PORTS = { app: FIRST_PORT, radar: FIRST_PORT + 1, server: FIRST_PORT + 2 };
 
 export const urlOf = (port: number): string => `http://127.0.0.1:${port}`;
 

@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { adminRoutes } from './admin/routes';
 import { openDatabase } from './database/openDatabase';
 import { addMissingFeeds, scheduleFeeds } from './feeds/schedule';
 import { answerErrors } from './http/errors';
@@ -48,6 +49,7 @@ export async function buildApp(
     }
   });
   await app.register(scope => operatorRoutes(scope, office), { prefix: '/operator' });
+  await app.register(adminRoutes);
   scheduleFeeds(app, office);
   return app;
 }

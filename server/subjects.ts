@@ -1,7 +1,9 @@
 import { Refusal } from './imports/Refusal';
+import { prices } from './prices';
 import type { Feed, Kind, Subject } from './subject';
+import { vehicles } from './vehicles';
 
-export const SUBJECTS: Subject[] = [];
+export const SUBJECTS: Subject[] = [prices, vehicles];
 
 export const KINDS = SUBJECTS.flatMap(subject => subject.kinds);
 

@@ -33,6 +33,7 @@ export default defineConfig(({ mode }) => ({
     global: 'globalThis',
     'process.env.RADAR_KEY': JSON.stringify(process.env.RADAR_KEY ?? ''),
     'process.env.RADAR_URL': JSON.stringify(process.env.RADAR_URL ?? ''),
+    'process.env.TRIP_COST_URL': JSON.stringify(process.env.TRIP_COST_URL ?? ''),
   },
   resolve: {
     extensions: EXTENSIONS,

@@ -54,12 +54,19 @@ export async function pullFeed(
 }
 
 /** Imports the very list that was held, with no new pull. */
-export async function importHeldList(office: Office, feed: Feed, consent: Consent): Promise<ImportReport> {
+export async function importHeldList(
+  office: Office,
+  feed: Feed,
+  { heldAt, ...consent }: Consent & { heldAt?: string },
+): Promise<ImportReport> {
   const { held_list: list, pulled_at: pulledAt } = await office.db
     .selectFrom('feeds')
     .select(['held_list', 'pulled_at'])
     .where('name', '=', feed.name)
     .executeTakeFirstOrThrow();
   if (!list || !pulledAt) throw new Refusal(`No list from ${feed.title} is held.`, { status: 404 });
-  return importList(office, feed, asBuffer(list), consent, pulledAt);
+  if (heldAt && heldAt !== pulledAt) {
+    throw new Refusal('A newer list is held since the preview. Preview it again.', { status: 409 });
+  }
+  return { ...(await importList(office, feed, asBuffer(list), consent, pulledAt)), heldAt: pulledAt };
 }

@@ -1,9 +1,13 @@
 import type { Kind } from '../subject';
+import { Refusal } from './Refusal';
 
 export const MB = 1024 * 1024;
 
 /** The most that a file may hold, packed or unpacked. */
 export const maxBytesOf = ({ isBulk }: Pick<Kind, 'isBulk'>): number => (isBulk ? 100 : 10) * MB;
+
+export const tooLarge = (maxBytes: number): Refusal =>
+  new Refusal(`The file is larger than the limit of ${maxBytes / MB} MB.`, { status: 413 });
 
 export const MAX_ROWS = 1_000_000;
 

@@ -17,6 +17,8 @@ export interface ImportReport extends Preview {
   /** The table's version that the changes were worked out from. */
   basedOn: number;
   id?: number;
+  /** For a feed's held list: when it was pulled. */
+  heldAt?: string;
 }
 
 export interface HistoryEntry {

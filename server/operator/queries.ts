@@ -31,6 +31,12 @@ export const pullQuery = consentQuery.shape({
   url: string().max(2000).meta(told('In place of the feed’s own')),
 });
 
+export const heldQuery = consentQuery.shape({
+  heldAt: line().meta(
+    told('Refuse unless the held list is still the one pulled at this time, from a preview'),
+  ),
+});
+
 export const historyQuery = object({
   limit: whole().max(1000).default(50),
   before: whole().meta(told('Only imports with a lower id')),

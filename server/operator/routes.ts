@@ -12,7 +12,7 @@ import { headOf, readSnapshot } from '../reference/snapshots';
 import { feedNamed, kindNamed, subjectOf } from '../subjects';
 import { requireToken } from './guard';
 import {
-  consentQuery,
+  heldQuery,
   fileOptionsOf,
   fileQuery,
   historyQuery,
@@ -77,9 +77,9 @@ export async function operatorRoutes(app: FastifyInstance, office: Office): Prom
       sendReport(reply, await pullFeed(office, feedNamed(params.name), query)),
   );
 
-  app.post<Named<InferType<typeof consentQuery>>>(
+  app.post<Named<InferType<typeof heldQuery>>>(
     '/feeds/:name/held',
-    about('Preview or import a feed’s held list', { params: nameParams, querystring: consentQuery }),
+    about('Preview or import a feed’s held list', { params: nameParams, querystring: heldQuery }),
     async ({ params, query }, reply) =>
       sendReport(reply, await importHeldList(office, feedNamed(params.name), query)),
   );
@@ -87,7 +87,7 @@ export async function operatorRoutes(app: FastifyInstance, office: Office): Prom
   app.get<{ Querystring: InferType<typeof historyQuery> }>(
     '/imports',
     about('The history, newest first', { querystring: historyQuery }),
-    ({ query }) => readHistory(db, query),
+    ({ query }) => readHistory(db, { ...query, kind: query.kind && kindNamed(query.kind).name }),
   );
 
   app.post<{ Params: InferType<typeof idParams> }>(

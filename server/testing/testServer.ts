@@ -1,24 +1,16 @@
 import type { TestContext } from 'node:test';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from '../app';
+import { type Query, queryOf } from '../operator/queryOf';
 import { type Environment, readSettings } from '../settings';
+import { TOKEN } from './serverProcess';
 import { createStorage } from './storage';
-
-export const TOKEN = 'a-token-for-the-tests';
-
-type Query = Record<string, string | number | boolean | object>;
 
 function clientOf(app: FastifyInstance) {
   const call = (method: 'GET' | 'POST', path: string, query: Query = {}, payload?: string | Uint8Array) =>
     app.inject({
       method,
-      url: `/operator${path}`,
-      query: Object.fromEntries(
-        Object.entries(query).map(([name, value]) => [
-          name,
-          typeof value === 'object' ? JSON.stringify(value) : String(value),
-        ]),
-      ),
+      url: `/operator${path}${queryOf(query)}`,
       headers: { authorization: `Bearer ${TOKEN}`, 'content-type': 'application/octet-stream' },
       payload: Buffer.from(payload ?? ''),
     });

@@ -1,0 +1,57 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Failure } from './Failure';
+import { Feeds } from './Feeds';
+import { History } from './History';
+import { SignIn } from './SignIn';
+import { Tables } from './Tables';
+import { api, detailsOf, token } from './api';
+
+const REFRESH_MS = 30_000;
+
+function BackOffice({ onSignOut }: { onSignOut: () => void }) {
+  const [news, setNews] = useState('');
+  const status = useQuery({ queryKey: ['status'], queryFn: api.status, refetchInterval: REFRESH_MS });
+  if (detailsOf(status.error).status === 401) return <SignIn onSignedIn={status.refetch} />;
+  return (
+    <>
+      <header>
+        <div>
+          <p className="quiet">Trip Cost Calculator</p>
+          <h1>Back office</h1>
+        </div>
+        <button onClick={onSignOut}>Sign out</button>
+      </header>
+      <main>
+        <Failure error={status.error} />
+        {status.isPending && <p className="quiet">Loading…</p>}
+        {status.data && (
+          <>
+            <Tables kinds={status.data.kinds} onNews={setNews} />
+            <Feeds feeds={status.data.feeds} onNews={setNews} />
+            <History kinds={status.data.kinds} onNews={setNews} />
+          </>
+        )}
+        <div role="status" className="news">
+          {news && (
+            <p>
+              <span>{news}</span>
+              <button onClick={() => setNews('')}>Close</button>
+            </p>
+          )}
+        </div>
+      </main>
+    </>
+  );
+}
+
+export function App() {
+  const client = useQueryClient();
+  const [isSignedIn, setIsSignedIn] = useState(() => !!token.get());
+  function signOut() {
+    token.clear();
+    client.clear();
+    setIsSignedIn(false);
+  }
+  return isSignedIn ? <BackOffice onSignOut={signOut} /> : <SignIn onSignedIn={() => setIsSignedIn(true)} />;
+}

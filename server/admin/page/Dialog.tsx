@@ -1,0 +1,51 @@
+import { type ReactNode, useEffect, useId, useRef } from 'react';
+
+interface Props {
+  title: string;
+  /** Nothing to submit, without it. */
+  action?: { label: string; isWaiting: boolean; onSubmit: () => void };
+  /** While a change is on its way, closing would hide its result. */
+  isLocked?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function Dialog({ title, action, isLocked, onClose, children }: Props) {
+  const dialog = useRef<HTMLDialogElement>(null);
+  const titleId = useId();
+  useEffect(() => {
+    const opener = document.activeElement as HTMLElement | null;
+    dialog.current?.showModal();
+    return () => opener?.focus();
+  }, []);
+  return (
+    <dialog
+      ref={dialog}
+      aria-labelledby={titleId}
+      onClose={onClose}
+      onCancel={event => isLocked && event.preventDefault()}
+    >
+      <form
+        onSubmit={event => {
+          event.preventDefault();
+          if (!action?.isWaiting) action?.onSubmit();
+        }}
+      >
+        <h2 id={titleId}>{title}</h2>
+        <div className="content" tabIndex={0} role="group" aria-labelledby={titleId}>
+          {children}
+        </div>
+        <div className="actions">
+          <button type="button" disabled={isLocked} onClick={onClose}>
+            {action ? 'Cancel' : 'Close'}
+          </button>
+          {action && (
+            <button className="main" aria-disabled={action.isWaiting}>
+              {action.isWaiting ? 'Working…' : action.label}
+            </button>
+          )}
+        </div>
+      </form>
+    </dialog>
+  );
+}

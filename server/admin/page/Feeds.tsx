@@ -1,0 +1,86 @@
+import { useMutation } from '@tanstack/react-query';
+import type { FeedStatus, ImportReport } from '../../imports/reports';
+import { OUTCOMES, feedText } from '../../operator/words';
+import { Dialog } from './Dialog';
+import { Failure } from './Failure';
+import { Preview, acceptLabel, importNews } from './Preview';
+import { api, detailsOf } from './api';
+import { timeText } from './format';
+
+const TONES = { imported: 'good', previewed: 'good', unchanged: 'good', held: 'warn', failed: 'bad' };
+
+function Feed({ feed, onNews }: { feed: FeedStatus; onNews: (news: string) => void }) {
+  const { name, title, outcome, message, isScheduled } = feed;
+  const pull = useMutation({
+    mutationFn: () => api.pull(name),
+    onSuccess: report =>
+      onNews(report.outcome === 'held' ? `${title}’s list is held for review.` : importNews(report)),
+  });
+  const review = useMutation({ mutationFn: () => api.held(name, { dryRun: true }) });
+  const accept = useMutation({
+    mutationFn: ({ basedOn, heldAt }: ImportReport) => api.held(name, { basedOn, heldAt, acceptJumps: true }),
+    onSuccess: report => onNews(importNews(report)),
+    onSettled: () => review.reset(),
+  });
+  const report = review.data;
+  // The feed's own line already gives a publisher's failure.
+  const pullError = detailsOf(pull.error).status === 422 ? null : pull.error;
+
+  return (
+    <li>
+      <div className="about" aria-live="polite">
+        <h3>
+          {title}
+          {outcome && <span className={`badge ${TONES[outcome]}`}>{OUTCOMES[outcome]}</span>}
+        </h3>
+        <p className="quiet">
+          {feedText(feed, timeText)} {isScheduled ? 'On a schedule.' : 'Not on a schedule.'}
+        </p>
+        {message && <p>{message}</p>}
+      </div>
+      <div className="actions">
+        {outcome === 'held' && (
+          <button
+            aria-label={`Review ${title}`}
+            className="soft"
+            disabled={review.isPending}
+            onClick={() => review.mutate()}
+          >
+            Review
+          </button>
+        )}
+        <button aria-label={`Pull now: ${title}`} disabled={pull.isPending} onClick={() => pull.mutate()}>
+          {pull.isPending ? 'Pulling…' : 'Pull now'}
+        </button>
+      </div>
+      <Failure error={pullError ?? review.error ?? accept.error} />
+      {report && (
+        <Dialog
+          title={`Held: ${title}`}
+          action={{
+            label: acceptLabel(report),
+            isWaiting: accept.isPending,
+            onSubmit: () => accept.mutate(report),
+          }}
+          isLocked={accept.isPending}
+          onClose={review.reset}
+        >
+          <Preview report={report} />
+        </Dialog>
+      )}
+    </li>
+  );
+}
+
+export function Feeds({ feeds, onNews }: { feeds: FeedStatus[]; onNews: (news: string) => void }) {
+  return (
+    <section aria-labelledby="feeds">
+      <h2 id="feeds">Feeds</h2>
+      <ul className="rows">
+        {feeds.map(feed => (
+          <Feed key={feed.name} feed={feed} onNews={onNews} />
+        ))}
+      </ul>
+    </section>
+  );
+}

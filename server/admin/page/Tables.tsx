@@ -1,0 +1,85 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { KindStatus, ListStatus } from '../../imports/reports';
+import { ageText } from '../../operator/words';
+import { Failure } from './Failure';
+import { UploadDialog } from './UploadDialog';
+import { api } from './api';
+import { dayText } from './format';
+
+function Lists({ lists }: { lists: ListStatus[] }) {
+  if (!lists.length) return null;
+  return (
+    <details>
+      <summary>{lists.length === 1 ? '1 list' : `${lists.length} lists`}</summary>
+      <ul className="lists">
+        {lists.map((list, index) => (
+          <li key={index}>
+            <span>{list.title}</span>
+            <span className={list.isOutdated ? 'old' : undefined}>{ageText([list], dayText)}</span>
+            <span className="quiet">{list.detail}</span>
+          </li>
+        ))}
+      </ul>
+    </details>
+  );
+}
+
+function Table({ kind, onUpload }: { kind: KindStatus; onUpload: () => void }) {
+  const { name, title, lists } = kind;
+  const download = useMutation({ mutationFn: () => api.download(name) });
+  const outdated = lists.filter(({ isOutdated }) => isOutdated).length;
+  return (
+    <li>
+      <div className="about">
+        <h3>
+          {title}
+          {outdated > 0 && (
+            <span className="badge warn">
+              {outdated < lists.length ? `${outdated} outdated` : 'Outdated'}
+            </span>
+          )}
+        </h3>
+        <p className="quiet">{ageText(lists, dayText)}</p>
+      </div>
+      <div className="actions">
+        <button
+          aria-label={`Export ${title}`}
+          disabled={download.isPending}
+          onClick={() => download.mutate()}
+        >
+          Export
+        </button>
+        <button aria-label={`Upload ${title}`} className="soft" onClick={onUpload}>
+          Upload
+        </button>
+      </div>
+      <Lists lists={lists} />
+      <Failure error={download.error} />
+    </li>
+  );
+}
+
+export function Tables({ kinds, onNews }: { kinds: KindStatus[]; onNews: (news: string) => void }) {
+  const [uploading, setUploading] = useState<KindStatus>();
+  return (
+    <section aria-labelledby="tables">
+      <h2 id="tables">Tables</h2>
+      <ul className="rows">
+        {kinds.map(kind => (
+          <Table key={kind.name} kind={kind} onUpload={() => setUploading(kind)} />
+        ))}
+      </ul>
+      {uploading && (
+        <UploadDialog
+          kind={uploading}
+          onClose={() => setUploading(undefined)}
+          onDone={news => {
+            setUploading(undefined);
+            onNews(news);
+          }}
+        />
+      )}
+    </section>
+  );
+}

@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { spawnSync } from 'node:child_process';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { ferryFile } from '../testing/ferryFile';
+import { testServer } from '../testing/testServer';
+import { until } from '../testing/until';
+import { runCommand } from './runCommand';
+
+async function setUp(t) {
+  const server = await testServer(t);
+  const env = { ...server.env, INIT_CWD: server.env.DATA_DIR };
+  const save = (name, text) => writeFileSync(join(env.INIT_CWD, name), text);
+  const fare = async () => (await server.get('/tariffs')).ferries['yenikapi-yalova'].at(-1).fares[1];
+  return { server, env, save, fare };
+}
+
+test('answers a question, imports, exports, lists and undoes on a server', async t => {
+  const { server, env, save, fare } = await setUp(t);
+  const TRIP_COST_URL = `${await server.app.listen({ host: '127.0.0.1', port: 0 })}/`;
+  const run = (...args) => runCommand(args, { ...env, TRIP_COST_URL });
+  save('İDO.csv', ferryFile(500, 'Yenikapı'));
+
+  const asked = await run('import', 'ferries', 'İDO.csv');
+  assert.ok(asked.isRefused);
+  assert.match(asked.text, /Add --answer 'Yenikapı=ID' with one of:\n {2}yenikapi-bandirma/);
+  const answered = ['import', 'ferries', 'İDO.csv', '--answer', 'Yenikapı=yenikapi-yalova'];
+  assert.match((await run(...answered, '--dry-run')).text, /none → 500 .*\nThis was a dry run/);
+  assert.match((await run(...answered)).text, /Imported as 1/);
+  assert.equal(await fare(), 500);
+
+  save('edited.csv', (await run('export', 'ferries')).text.replace(';500;', ';5000;'));
+  const held = await run('import', 'ferries', 'edited.csv');
+  assert.deepEqual([held.isRefused, /--accept-jumps/.test(held.text), await fare()], [true, true, 500]);
+  await run('import', 'ferries', 'edited.csv', '--accept-jumps');
+  assert.equal(await fare(), 5000);
+
+  await run('undo', '2');
+  assert.match((await run('history', 'ferries')).text, /edited.csv.*\(undone\)\n.*İDO.csv/);
+  assert.match((await run('status')).text, /free-days +None published/);
+  assert.match(
+    (await runCommand(['status'], { TRIP_COST_URL, OPERATOR_TOKEN: 'wrong' })).text,
+    /not the operator’s token/,
+  );
+  await server.app.close();
+  assert.match((await run('status')).text, /did not answer \(ECONNREFUSED\)/);
+});
+
+test('with no address it works on the database, where a running server notices', async t => {
+  const { env, save, fare } = await setUp(t);
+  const run = (...args) =>
+    spawnSync(process.execPath, ['--require', 'tsx/cjs', join(__dirname, 'main.ts'), ...args], {
+      env,
+      encoding: 'utf8',
+    });
+  save('list.csv', ferryFile(500));
+  assert.equal(run('import', 'ferries', 'list.csv').status, 0);
+  await until(async () => (await fare()) === 500);
+  const { status, stdout, stderr } = run('import', 'ferries', 'absent.csv');
+  assert.deepEqual([status, stdout], [1, '']);
+  assert.match(stderr, /absent.csv cannot be read/);
+});
+
+test('refuses what it does not understand', async () => {
+  const cases = [
+    [['fetch'], /no command "fetch"/],
+    [['import', 'ferries'], /import KIND FILE/],
+    [['undo', '1', '--dry-run'], /undo does not take --dry-run/],
+    [['history', '--all'], /Unknown option '--all'/],
+  ];
+  for (const [args, message] of cases) {
+    const { text, isRefused } = await runCommand(args, {});
+    assert.ok(isRefused);
+    assert.match(text, message);
+  }
+});

@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import http, { type IncomingMessage } from 'node:http';
+import https from 'node:https';
+import { buffer } from 'node:stream/consumers';
+import { buildApp } from '../app';
+import { Refusal } from '../imports/Refusal';
+import { operatorTokenOf, tokenFileOf } from '../operator/token';
+import { type Environment, type Settings, isLoopback, readSettings } from '../settings';
+
+export interface Connection {
+  /** `path` is under /operator, with its query. */
+  send(method: 'GET' | 'POST', path: string, file?: Buffer): Promise<{ status: number; text: string }>;
+  close(): Promise<void>;
+}
+
+const headersWith = (token: string) => ({
+  authorization: `Bearer ${token}`,
+  'content-type': 'application/octet-stream',
+});
+
+async function toDatabase(settings: Settings): Promise<Connection> {
+  const operatorToken = randomUUID();
+  const app = await buildApp({ ...settings, operatorToken }, { level: 'error', stream: process.stderr });
+  return {
+    async send(method, path, payload) {
+      const reply = await app.inject({
+        method,
+        url: `/operator${path}`,
+        headers: headersWith(operatorToken),
+        payload,
+      });
+      return { status: reply.statusCode, text: reply.body };
+    },
+    close: () => app.close(),
+  };
+}
+
+function toServer(address: string, settings: Settings): Connection {
+  if (!/^https?:\/\//.test(address) || !URL.canParse(address))
+    throw new Refusal('TRIP_COST_URL is not an http(s) URL.');
+  const { hostname, origin, protocol } = new URL(address);
+  const hasOwnToken = isLoopback(hostname) && existsSync(tokenFileOf(settings.dataDir));
+  if (!settings.operatorToken && !hasOwnToken)
+    throw new Refusal(`Set OPERATOR_TOKEN to the token of ${origin}.`);
+  const headers = headersWith(operatorTokenOf(settings));
+  return {
+    // Not fetch, which gives up on a reply after five minutes. A pull can take longer.
+    async send(method, path, file) {
+      const url = `${address.replace(/\/+$/, '')}/operator${path}`;
+      const request = (protocol === 'https:' ? https : http).request(url, { method, headers, agent: false });
+      try {
+        const [reply]: IncomingMessage[] = await once(request.end(file), 'response');
+        // A refusal may come, and close the connection, while the file is still being sent.
+        request.on('error', () => {});
+        return { status: reply.statusCode ?? 0, text: String(await buffer(reply)) };
+      } catch (error) {
+        throw new Refusal(`${origin} did not answer (${(error as NodeJS.ErrnoException).code}).`);
+      }
+    },
+    close: async () => {},
+  };
+}
+
+export async function connect(env: Environment): Promise<Connection> {
+  const settings = readSettings({ ...env, HOST: undefined });
+  return env.TRIP_COST_URL ? toServer(env.TRIP_COST_URL, settings) : toDatabase(settings);
+}

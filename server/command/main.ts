@@ -1,0 +1,15 @@
+import { runCommand } from './runCommand';
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', () => {});
+
+runCommand(process.argv.slice(2), process.env).then(
+  ({ text, isRefused }) => {
+    (isRefused ? process.stderr : process.stdout).write(text);
+    process.exitCode = Number(isRefused);
+  },
+  (error: unknown) => {
+    console.error(`The command failed. ${error}`);
+    process.exit(1);
+  },
+);

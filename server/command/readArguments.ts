@@ -1,0 +1,65 @@
+import { parseArgs } from 'node:util';
+import { Refusal } from '../imports/Refusal';
+
+const OPTIONS = {
+  'dry-run': { type: 'boolean' },
+  'accept-jumps': { type: 'boolean' },
+  date: { type: 'string' },
+  system: { type: 'string' },
+  encoding: { type: 'string' },
+  answer: { type: 'string', multiple: true },
+  url: { type: 'string' },
+  limit: { type: 'string' },
+} as const;
+
+type Flag = keyof typeof OPTIONS;
+
+/** An operand in brackets is optional. */
+const COMMANDS = {
+  import: {
+    operands: ['KIND', 'FILE'],
+    flags: ['dry-run', 'accept-jumps', 'date', 'system', 'encoding', 'answer'],
+  },
+  pull: { operands: ['FEED'], flags: ['dry-run', 'accept-jumps', 'url'] },
+  accept: { operands: ['FEED'], flags: ['dry-run'] },
+  export: { operands: ['KIND'], flags: [] },
+  status: { operands: [], flags: [] },
+  history: { operands: ['[KIND]'], flags: ['limit'] },
+  undo: { operands: ['ID'], flags: [] },
+} satisfies Record<string, { operands: string[]; flags: Flag[] }>;
+
+const isCommand = (name: string): name is keyof typeof COMMANDS => Object.hasOwn(COMMANDS, name);
+
+function parse(args: string[]) {
+  try {
+    return parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  } catch (error) {
+    throw new Refusal(`${(error as Error).message.split('. ')[0]}. See --help.`);
+  }
+}
+
+export function readArguments(args: string[]) {
+  const { positionals, values: flags } = parse(args);
+  const [command = '', ...operands] = positionals;
+  if (!isCommand(command)) throw new Refusal(`There is no command "${command}". See --help.`);
+  const takes: { operands: string[]; flags: string[] } = COMMANDS[command];
+  const needed = takes.operands.filter(name => !name.startsWith('['));
+  if (operands.length < needed.length || operands.length > takes.operands.length) {
+    throw new Refusal(`Write it as: ${[command, ...takes.operands].join(' ')}`);
+  }
+  // An ignored --dry-run would change what the operator meant only to look at.
+  const stray = Object.keys(flags).find(flag => !takes.flags.includes(flag));
+  if (stray) throw new Refusal(`${command} does not take --${stray}.`);
+  return { command, operands, flags };
+}
+
+export type Arguments = ReturnType<typeof readArguments>;
+
+export const answersIn = (flags: string[] = []): Record<string, string> =>
+  Object.fromEntries(
+    flags.map(flag => {
+      const [, name, value] = /^(.+)=(.+)$/.exec(flag) ?? [];
+      if (!name) throw new Refusal(`Write --answer as NAME=ID, and not "${flag}".`);
+      return [name, value];
+    }),
+  );

@@ -1,0 +1,28 @@
+import { FEEDS, KINDS } from '../subjects';
+
+const namesOf = (items: { name: string }[]) => items.map(({ name }) => name).join(', ');
+
+export const USAGE = `Usage: npm run -s operator -- COMMAND
+
+  import KIND FILE   Load a CSV, TSV, XLSX or .gz file, or a tariff PDF
+    --date DAY         The day from which the list applies, in place of the file's own
+    --system ID        The motorway system of a tariff
+    --encoding NAME    For text that is not UTF-8, such as windows-1254
+    --answer NAME=ID   Answer a question about a name. Repeat it for each
+  pull FEED          Fetch a publisher's list
+    --url URL          In place of the feed's own address
+  accept FEED        Import the list that a pull left held
+  export KIND        Print a CSV file that can be edited and imported again
+  status             How old each table is, and how each feed last fared
+  history [KIND]     The imports, newest first
+    --limit COUNT      50 by default
+  undo ID            Take an import back
+
+  --dry-run          With import, pull or accept: preview, and change nothing
+  --accept-jumps     With import or pull: import what would be held
+
+KIND: ${namesOf(KINDS)}
+FEED: ${namesOf(FEEDS)}
+
+With TRIP_COST_URL it calls that server, with OPERATOR_TOKEN. Without, it works on the database that
+DATA_DIR or DATABASE_URL names. It exits with 1 when a list is refused or held.`;

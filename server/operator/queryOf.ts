@@ -1,0 +1,11 @@
+export type Query = Record<string, string | number | boolean | Record<string, string> | undefined>;
+
+/** The query of a call to /operator. Answers travel as JSON. */
+export const queryOf = (query: Query = {}): string =>
+  `?${new URLSearchParams(
+    Object.entries(query).flatMap(([name, value]): [string, string][] =>
+      value === undefined || value === ''
+        ? []
+        : [[name, typeof value === 'object' ? JSON.stringify(value) : String(value)]],
+    ),
+  )}`;

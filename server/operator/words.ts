@@ -1,0 +1,36 @@
+import type { FeedStatus, ListStatus } from '../imports/reports';
+
+export const daysText = (days: number): string =>
+  days ? `${days} ${days === 1 ? 'day' : 'days'} old` : 'from today';
+
+/** A table is as old as its oldest list in force. */
+export function ageText(lists: ListStatus[], dayText = (day: string) => day): string {
+  const [oldest, ...others] = lists
+    .filter(({ date }) => date)
+    .sort((a, b) => (b.ageInDays ?? 0) - (a.ageInDays ?? 0));
+  const [next] = lists.flatMap(({ waiting }) => waiting).sort();
+  const sentences = [
+    oldest?.date &&
+      `${others.some(({ date }) => date !== oldest.date) ? 'Oldest list: ' : ''}` +
+        `${dayText(oldest.date)}, ${daysText(oldest.ageInDays ?? 0)}`,
+    next && `One waits for ${dayText(next)}`,
+  ];
+  return sentences.filter(Boolean).join('. ') || (lists.length ? 'Undated' : 'None published');
+}
+
+export const OUTCOMES = {
+  imported: 'Imported',
+  previewed: 'Previewed',
+  unchanged: 'No change',
+  held: 'Held',
+  failed: 'Failed',
+};
+
+export function feedText(
+  { outcome, pulledAt, lastGoodAt }: FeedStatus,
+  timeText: (time: string) => string,
+): string {
+  if (!outcome || !pulledAt) return 'Never pulled.';
+  const lastGood = lastGoodAt && lastGoodAt !== pulledAt ? ` Last good pull: ${timeText(lastGoodAt)}.` : '';
+  return `${OUTCOMES[outcome]} on ${timeText(pulledAt)}.${lastGood}`;
+}

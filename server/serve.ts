@@ -1,0 +1,28 @@
+import type { FastifyInstance } from 'fastify';
+import { buildApp } from './app';
+import { Refusal } from './imports/Refusal';
+import { tokenFileOf } from './operator/token';
+import type { Settings } from './settings';
+
+const SHUTDOWN_LIMIT_MS = 10_000;
+
+/** Listens until SIGINT or SIGTERM, and then lets the requests under way finish. */
+export async function serve(settings: Settings): Promise<{ app: FastifyInstance; url: string }> {
+  // Fastify logs each request at 'info', with the caller's address and search.
+  const app = await buildApp(settings, { level: 'warn' });
+  const url = await app.listen({ host: settings.host, port: settings.port });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => {
+      setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_LIMIT_MS).unref();
+      app.close();
+    });
+  }
+  const token = settings.operatorToken ? 'OPERATOR_TOKEN' : `the token in ${tokenFileOf(settings.dataDir)}`;
+  console.log(`The server is at ${url}\nIts back office is at ${url}/admin, behind ${token}`);
+  return { app, url };
+}
+
+export function failToStart(error: unknown): never {
+  console.error(error instanceof Refusal ? error.message : `The server could not start. ${error}`);
+  process.exit(1);
+}

@@ -1,0 +1,13 @@
+import assert from 'node:assert/strict';
+import { Refusal } from '../imports/Refusal';
+
+/** The Refusal that the work must end in. `text` is its message with its problems. */
+export async function refusalOf(work: Promise<unknown>) {
+  const error: unknown = await work.then(
+    () => assert.fail('It was not refused.'),
+    reason => reason,
+  );
+  if (!(error instanceof Refusal)) throw error;
+  const { problems = [], questions = [], status } = error.details;
+  return { text: [error.message, ...problems].join('\n'), problems, questions, status };
+}
