@@ -1,9 +1,10 @@
 import { Refusal } from './imports/Refusal';
 import { prices } from './prices';
 import type { Feed, Kind, Subject } from './subject';
+import { tariffs } from './tariffs';
 import { vehicles } from './vehicles';
 
-export const SUBJECTS: Subject[] = [prices, vehicles];
+export const SUBJECTS: Subject[] = [prices, tariffs, vehicles];
 
 export const KINDS = SUBJECTS.flatMap(subject => subject.kinds);
 

@@ -9,6 +9,8 @@ export interface Tariff {
   plazas: string[];
   /** A row for each entry and a cell for each exit, in the order of `plazas`. "-" is no price. */
   fares: Record<TollClass, string[]>;
+  /** By entry and exit, the date of each ticket that this edition's list lacked, and that keeps an older price. */
+  carried?: Record<string, Record<string, string>>;
 }
 
 /** On Turkey's clock, as HH:mm. `until` is the first minute outside them. */

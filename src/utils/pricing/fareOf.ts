@@ -64,7 +64,8 @@ function motorwayFare({ system, entry, exit }: TicketCharge, tolling: Tolling, c
   const holdsBridge =
     bridge && bridge.farSide.includes(entry) !== bridge.farSide.includes(exit) && crossed.includes(bridge.id);
   const bridgeAmount = holdsBridge ? (crossingFare(bridge.id, tolling).amount ?? 0) : 0;
-  return { amount: Math.max(0, fare - bridgeAmount), validFrom: tariff.validFrom, notes: [] };
+  const validFrom = tariff.carried?.[entry]?.[exit] ?? tariff.validFrom;
+  return { amount: Math.max(0, fare - bridgeAmount), validFrom, notes: [] };
 }
 
 /** `crossed` are the crossings that are charged by themselves, and so are taken out of a ticket that holds one. */
