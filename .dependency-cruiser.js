@@ -58,7 +58,9 @@ module.exports = {
       name: 'server-takes-only-rules',
       severity: 'error',
       from: { path: '^server/' },
-      to: { path: '^(cli|scripts|testing|src/(?!types/|theme/colors|utils/(?!storage/|device/)))' },
+      to: {
+        path: '^(cli|scripts/(?!roads/sharedFolder)|testing|src/(?!types/|theme/colors|utils/(?!storage/|device/)))',
+      },
     },
     {
       name: 'subjects-plug-in-at-one-place',

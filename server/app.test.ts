@@ -45,8 +45,9 @@ test('a table is compressed, open to any origin, and sent again only once it has
   assert.deepEqual(await again(), [304, 304, 200]);
   await server.import('ferries', ferryFile(500));
   assert.deepEqual(await again(), [200, 200, 200]);
-  for (const query of ['?since=yesterday', '?since=1&since=2'])
+  for (const query of ['?since=yesterday', '?since=1&since=2']) {
     assert.equal((await get({}, query)).statusCode, 400);
+  }
   assert.equal((await get({}, '?constructor=1&since=')).statusCode, 200);
 });
 

@@ -88,8 +88,9 @@ test('processes that start together on an empty database share one seed', async 
   const { env, start } = await setUp(t);
   const servers = await Promise.all([1, 2, 3].map(() => start({ OPERATOR_TOKEN: '' })));
   assert.equal(new Set(await Promise.all(servers.map(tariffsOn))).size, 1);
-  for (const name of readdirSync(env.DATA_DIR))
+  for (const name of readdirSync(env.DATA_DIR)) {
     assert.equal(statSync(join(env.DATA_DIR, name)).mode & 0o077, 0, name);
+  }
 });
 
 test('SIGTERM answers the pull under way, and ends quietly', async t => {

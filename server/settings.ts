@@ -34,7 +34,7 @@ const readFeeds = (text = '') =>
     .split(/[\s,]+/)
     .filter(Boolean)
     .map(entry => {
-      const [name, url] = entry.split(/=(.*)/);
+      const [name, url] = entry.split(/[=](.*)/);
       return { name, url };
     });
 

@@ -38,12 +38,14 @@ async function toDatabase(settings: Settings): Promise<Connection> {
 }
 
 function toServer(address: string, settings: Settings): Connection {
-  if (!/^https?:\/\//.test(address) || !URL.canParse(address))
+  if (!/^https?:\/\//.test(address) || !URL.canParse(address)) {
     throw new Refusal('TRIP_COST_URL is not an http(s) URL.');
+  }
   const { hostname, origin, protocol } = new URL(address);
   const hasOwnToken = isLoopback(hostname) && existsSync(tokenFileOf(settings.dataDir));
-  if (!settings.operatorToken && !hasOwnToken)
+  if (!settings.operatorToken && !hasOwnToken) {
     throw new Refusal(`Set OPERATOR_TOKEN to the token of ${origin}.`);
+  }
   const headers = headersWith(operatorTokenOf(settings));
   return {
     // Not fetch, which gives up on a reply after five minutes. A pull can take longer.

@@ -1,5 +1,4 @@
 import type { Generated, Kysely } from 'kysely';
-import type { FeedStatus } from '../imports/reports';
 
 /** Times are ISO 8601 text, which both databases store and sort alike. */
 export interface Schema {
@@ -19,7 +18,7 @@ export interface Schema {
     name: string;
     due_at: string;
     pulled_at: string | null;
-    outcome: FeedStatus['outcome'];
+    outcome: 'imported' | 'previewed' | 'unchanged' | 'held' | 'failed' | null;
     message: string | null;
     last_good_at: string | null;
     held_list: Uint8Array | null;

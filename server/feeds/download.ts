@@ -8,8 +8,9 @@ export interface DownloadLimits {
 }
 
 export async function download(url: string, { timeoutMs, maxBytes }: DownloadLimits): Promise<Uint8Array> {
-  if (!/^https?:\/\//i.test(url) || !URL.canParse(url))
+  if (!/^https?:\/\//i.test(url) || !URL.canParse(url)) {
     throw new Refusal('The address is not an http(s) URL.');
+  }
   const { host } = new URL(url);
   const signal = AbortSignal.timeout(timeoutMs);
   try {

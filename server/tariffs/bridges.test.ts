@@ -156,8 +156,9 @@ test('after any imports that are not held, both directions cost the same on ever
         const plan = await load(table, kind, file).catch(error => assert.ok(error instanceof Refusal, error));
         if (plan && !plan.holds.length) table = plan.next;
       }
-      for (const day of days)
+      for (const day of days) {
         assert.deepEqual(totalsOf(table, day, ...TRIPS.north), totalsOf(table, day, ...TRIPS.south));
+      }
     }),
     { seed: 11, numRuns: 15 },
   );

@@ -43,8 +43,9 @@ function comparePrices({ isTariff }: PriceList, was: Priced | undefined, now: Pr
     const lost = TOLL_CLASSES.filter(
       tollClass => before?.[tollClass] !== undefined && after?.[tollClass] === undefined,
     );
-    if (lost.length && !isTariff)
+    if (lost.length && !isTariff) {
       found.notes.push(`${what}: class ${lost.join(', ')} no longer has this fare.`);
+    }
   }
   return found;
 }

@@ -99,6 +99,7 @@ test('prices a line that had no fare, and refuses a one-way fare for an island',
     [newest(next, 'ferries', 'gelibolu-lapseki'), holds],
     [{ validFrom: NEW_YEAR, fares: { 1: 700 }, isConfirmed: false }, []],
   );
+  assert.match((await refusalOf(ferry('Harem', 220, '', '?'))).text, /is not published or unconfirmed/);
   assert.match((await refusalOf(ferry('Bozcaada', 1300, 'tek yön'))).text, /priced: round trip/);
   assert.match((await refusalOf(ferry('Çanakkale', 700))).questions[0].text, /more than one ferry line/);
 });

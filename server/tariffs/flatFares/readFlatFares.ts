@@ -60,7 +60,7 @@ function isConfirmedIn(row: FlatRow): boolean | undefined {
   const status = keyOf(row.text('status'));
   if (/^(published|confirmed|onayli|kesin|teyitli)$/.test(status)) return true;
   if (/^(unconfirmed|unknown|onaysiz|teyitsiz)$/.test(status)) return false;
-  return status ? row.fail('status', 'is not published or unconfirmed') : undefined;
+  return row.text('status') ? row.fail('status', 'is not published or unconfirmed') : undefined;
 }
 
 export const basisOf = (id: string): string =>
@@ -71,8 +71,9 @@ function checkBasis(row: FlatRow, id: string) {
   const basis = keyOf(row.text('basis'))
     .replace(/^(gidisdonus|return)$/, 'roundtrip')
     .replace(/^(tekyon|single)$/, 'oneway');
-  if (basis && basis !== keyOf(basisOf(id)))
+  if (row.text('basis') && basis !== keyOf(basisOf(id))) {
     row.fail('basis', `is not how this line is priced: ${basisOf(id)}`);
+  }
 }
 
 /** Some ferry fares are known only to the month. */

@@ -20,8 +20,9 @@ const isReplacedBy = (old: Hours, { id = '', window }: ListedWindow) =>
   keyOf(id) === keyOf(idOf(old)) || (!!window && overlaps(old, window));
 
 function listedWindows(rows: ListedWindow[]): Hours[] {
-  if (rows.length > MAX_WINDOWS)
+  if (rows.length > MAX_WINDOWS) {
     throw new Refusal(`The file has more than the limit of ${MAX_WINDOWS} holidays.`);
+  }
   const listed = uniqueBy(
     rows.flatMap(({ where, window }) => (window ? { where, window } : [])),
     ({ window }) => windowText(window),

@@ -29,8 +29,9 @@ function collectPairs(
     if (isBothWays && !isSame(earlier.get(there), earlier.get(back))) {
       fault('is priced differently each way, so this system needs a full square');
     }
-    for (const pair of isBothWays ? [there, back] : [there])
+    for (const pair of isBothWays ? [there, back] : [there]) {
       pairs.set(pair, { ...pairs.get(pair), ...fares });
+    }
   }
   return pairs;
 }

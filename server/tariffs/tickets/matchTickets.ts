@@ -101,7 +101,8 @@ export function matchTickets(written: WrittenTicket[], options: FileOptions): Ti
       : [];
   });
   const notes = names.settle();
-  if (!tickets.length)
+  if (!tickets.length) {
     throw new Refusal('The file prices no ticket. An entry that is its own exit is a U-turn.');
+  }
   return { tickets, notes };
 }

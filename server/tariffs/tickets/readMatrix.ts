@@ -13,6 +13,8 @@ import type { WrittenTicket } from './listedTickets';
 
 const CLASS_HEADERS = ['sınıf', 'sınıfı', 'araç sınıfı', 'class', 'vehicle class', 'toll class'];
 
+const NOTE_HEADERS = ['not', 'açıklama', 'note', 'notes', 'remarks'];
+
 export const classColumnOf = (cells: string[]): number => findColumn(cells, CLASS_HEADERS)[0] ?? -1;
 
 /** KGM's header: the entry, the class, and then a column for each exit. */
@@ -28,7 +30,7 @@ interface Block {
 }
 
 const classOf = (text: string) =>
-  TOLL_CLASSES.find(tollClass => fold(text).replace(/sinif|class|arac| /g, '') === String(tollClass));
+  TOLL_CLASSES.find(tollClass => fold(text).replace(/ 0+$|sinif|class|arac| /g, '') === String(tollClass));
 
 /** The entry's name may stand above its rows, on any or all of them, or between two. */
 function blocksOf({ header, rows }: Grid, problems: string[]): Block[] {
@@ -59,6 +61,7 @@ function blocksOf({ header, rows }: Grid, problems: string[]): Block[] {
 
 function faresAt({ rows }: Block, header: string[], column: number): Fares {
   const fares: Fares = {};
+  if (findColumn([header[column] ?? ''], NOTE_HEADERS).length) return fares;
   const cells = rows.map(row => ({ ...row, cell: new Row(row, { header, at: { fare: column } }) }));
   for (const { tollClass, cell } of cells) {
     const fare = /^x$/i.test(cell.text('fare')) ? undefined : cell.read('fare', readFare);
@@ -94,7 +97,10 @@ function readTable(table: Grid, day: string, problems: string[]): WrittenTicket[
       }
     }),
   );
-  const isBothWays = isTriangle(grid, header.slice(first).filter(Boolean).length);
+  const isBothWays = isTriangle(
+    grid,
+    header.slice(first).filter(Boolean).length - findColumn(header, NOTE_HEADERS).length,
+  );
 
   return blocks.flatMap(({ entry = '', rows }, index) => {
     const where = `Row ${rows[0].line}`;

@@ -30,8 +30,9 @@ function readEnd(row: Row<Column>, column: 'entry' | 'exit') {
   const [, system, plaza] = /^(?:([\w-]+):)?(.*)$/s.exec(row.text(column)) ?? [];
   const named = row.text('system');
   if (!plaza) row.fail(column, 'needs a plaza');
-  if (system && named && keyOf(system) !== keyOf(named))
+  if (system && named && keyOf(system) !== keyOf(named)) {
     row.fail(column, `is not on the row’s system, ${named}`);
+  }
   return { system: named || system, plaza };
 }
 
@@ -42,7 +43,9 @@ export function readTicketRows(grid: Grid, upload: Upload): WrittenTicket[] {
   return readRows(sheet, (row): WrittenTicket[] => {
     const kind = keyOf(row.text('kind'));
     if (kind === 'uturn') return [];
-    if (!['', 'pair', 'bridgeonly'].includes(kind)) row.fail('kind', 'is not pair, u_turn or bridge_only');
+    if (row.text('kind') && !['pair', 'bridgeonly'].includes(kind)) {
+      row.fail('kind', 'is not pair, u_turn or bridge_only');
+    }
     const [entry, exit] = [readEnd(row, 'entry'), readEnd(row, 'exit')];
     const fares = faresBy(tollClass => {
       const column = classColumn(tollClass);

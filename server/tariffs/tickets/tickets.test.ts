@@ -162,6 +162,13 @@ const SHAPES = {
   'a triangle with distances': () => csv(...matrixOf('izmir-cesme', { isShown: isBelow, nameAt: -1 })),
   'the upper triangle': () => csv(...matrixOf('izmir-cesme', { isShown: (row, column) => column >= row })),
   'a workbook with names halfway down': () => workbookOf(matrixOf('izmir-cesme', { nameAt: 2 })),
+  'a triangle with a column of remarks': () =>
+    csv(
+      ...matrixOf('izmir-cesme', { isShown: isBelow }).map((row, index) => [
+        ...row,
+        index === 1 ? 'Açıklama' : 'ok',
+      ]),
+    ),
   'a PDF': () => pdfOf(matrixOf('izmir-cesme', { isShown: isBelow, nameAt: -1 })),
 };
 
