@@ -5,13 +5,29 @@ export type SoldFuel = Exclude<FuelType, 'hybrid'>;
 
 export type PumpFuel = Exclude<SoldFuel, 'electric'>;
 
+/** By plate code. İstanbul is "34-europe" and "34-asia". */
+type ByArea<Value> = Record<string, Partial<Record<PumpFuel, Value>> | undefined>;
+
+export interface PumpTable {
+  publisher: string;
+  /** The day of the oldest price, so that by itself it never makes one look fresh. */
+  date: string;
+  /** Lira a litre. */
+  byProvince: ByArea<number>;
+  /** The day of each price that is newer than `date`. */
+  laterDates?: ByArea<string>;
+}
+
+export interface PumpPrice {
+  area: string;
+  fuel: PumpFuel;
+  lira: number;
+  date: string;
+}
+
 export interface FuelPriceTable {
-  pumps: {
-    publisher: string;
-    date: string;
-    /** Lira a litre, by plate code. İstanbul is "34-europe" and "34-asia". */
-    byProvince: Record<string, Partial<Record<PumpFuel, number>> | undefined>;
-  };
+  pumps: PumpTable;
+  /** `date` is that of the oldest price. */
   chargers: { date: string; byOperator: Record<string, number> };
 }
 
