@@ -1,0 +1,43 @@
+import type { PumpFuel } from '../../../src/types/fuel';
+import { field, textOf } from '../../../src/utils/text/json';
+import { AREA_NAMES, ASIAN_SIDE, EUROPEAN_SIDE } from '../areas';
+import { type Reading, changedShape, jsonIn, listIn, pumpFeed, readingsOf } from './pumpFeed';
+
+const PRODUCTS = new Map<string, PumpFuel>([
+  ['A100', 'petrol'],
+  ['A121', 'diesel'],
+  ['A128', 'diesel'],
+]);
+
+const SIDE_CODES = new Map([
+  [ASIAN_SIDE, 34],
+  [EUROPEAN_SIDE, 934],
+]);
+
+const AREAS_BY_CODE = new Map(
+  [...AREA_NAMES.keys()].map(area => [SIDE_CODES.get(area) ?? Number(area), area]),
+);
+
+/** A district counts for the province that it names, whichever was asked for. */
+function readDistrict(district: unknown): Reading[] {
+  const area = AREAS_BY_CODE.get(Number(field(district, 'provinceCode')));
+  if (!area) throw changedShape('a district has no known provinceCode');
+  return listIn(field(district, 'prices'), 'prices').flatMap(product => {
+    const fuel = PRODUCTS.get(textOf(field(product, 'productCode')));
+    return fuel ? readingsOf([area], fuel, field(product, 'amount')) : [];
+  });
+}
+
+export const opet = pumpFeed({
+  name: 'opet',
+  title: 'Opet',
+  url: 'https://api.opet.com.tr/api/fuelprices/prices',
+  async read({ url, download }) {
+    const replies: Reading[][] = [];
+    for (const code of AREAS_BY_CODE.keys()) {
+      const address = `${url.split('?')[0]}?ProvinceCode=${code}&IncludeAllProducts=true`;
+      replies.push(listIn(jsonIn(await download(address)), 'districts').flatMap(readDistrict));
+    }
+    return replies.flat();
+  },
+});

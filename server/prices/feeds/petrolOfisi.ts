@@ -1,0 +1,73 @@
+import { type HTMLElement, parse } from 'node-html-parser';
+import type { PumpFuel } from '../../../src/types/fuel';
+import { PUMP_FUELS } from '../../../src/utils/fuel/unitPrice';
+import { fold } from '../../../src/utils/text/fold';
+import { decodeText } from '../../sheets/decodeText';
+import { readAmount } from '../../sheets/readAmount';
+import { type Reading, areasIn, changedShape, pumpFeed, readingsOf } from './pumpFeed';
+
+interface PageRow {
+  name: string;
+  cells: { label: string; price: string }[];
+}
+
+/** The columns have moved before, so only their labels are trusted. */
+const LABELS: Record<PumpFuel, RegExp> = {
+  petrol: /\b(kursunsuz|benzin)\b(?!.* 9[78]\b)/,
+  diesel: /\b(diesel|dizel|motorin)\b/,
+  lpg: /\b(otogaz|lpg)\b/,
+};
+
+const ownText = ({ childNodes, children }: HTMLElement) =>
+  childNodes
+    .filter(node => !children.includes(node as HTMLElement))
+    .map(node => node.text)
+    .join('')
+    .trim();
+
+/** A cell that shows a price both ways must say which has the tax. */
+function priceIn(cell: HTMLElement): string {
+  const withTax = cell.querySelector('.with-tax');
+  if (!withTax && cell.querySelector('.without-tax')) throw changedShape('a price is given only without tax');
+  return withTax?.text.trim() ?? ownText(cell);
+}
+
+const listRows = (page: HTMLElement): PageRow[] =>
+  page.querySelectorAll('li[data-district-id]').map(item => ({
+    name: ownText(item),
+    cells: item
+      .querySelectorAll('.text-primary')
+      .map(label => ({ label: label.text, price: priceIn(label.parentNode ?? item) })),
+  }));
+
+function tableRows(table: HTMLElement): PageRow[] {
+  const labels = table.querySelectorAll('thead th').map(heading => heading.text);
+  return table.querySelectorAll('tr.price-row[data-disctrict-name]').map(row => {
+    const cells = row.children;
+    if (cells.length !== labels.length) throw changedShape('a row does not fit the table’s headings');
+    return {
+      name: row.getAttribute('data-disctrict-name') ?? '',
+      cells: cells.map((cell, column) => ({ label: labels[column], price: priceIn(cell) })),
+    };
+  });
+}
+
+function readRow({ name, cells }: PageRow): Reading[] {
+  const areas = areasIn(name);
+  return PUMP_FUELS.flatMap(fuel =>
+    cells
+      .filter(({ label, price }) => LABELS[fuel].test(fold(label)) && !/^-?$/.test(price))
+      .flatMap(({ price }) => readingsOf(areas, fuel, readAmount(price).value ?? price)),
+  );
+}
+
+export const petrolOfisi = pumpFeed({
+  name: 'petrol-ofisi',
+  title: 'Petrol Ofisi',
+  url: 'https://www.petrolofisi.com.tr/akaryakit-fiyatlari',
+  async read({ url, download }) {
+    const page = parse(decodeText(await download(url)));
+    const inTables = page.querySelectorAll('table').flatMap(tableRows);
+    return (inTables.length ? inTables : listRows(page)).flatMap(readRow);
+  },
+});

@@ -1,0 +1,56 @@
+import { daysBetween } from '../../src/utils/time/days';
+import { prepareDocument, sendDocument } from '../http/documents';
+import type { Kind, Listing, Subject } from '../subject';
+import { applyList, revertList } from './applyList';
+import { opet } from './feeds/opet';
+import { petrolOfisi } from './feeds/petrolOfisi';
+import { shell } from './feeds/shell';
+import { fuelTableOf, seedQuotes } from './fuelTable';
+import { FUEL_NAMES, type PriceList, type QuoteTable, datesOf, servedPrices } from './quotes';
+import { exportPrices, readPriceSheet } from './sheet';
+
+const FRESH_DAYS = 7;
+
+/** A fuel is as old as its oldest price. */
+function describe({ quotes }: QuoteTable): Listing[] {
+  const served = [...servedPrices(quotes).values()];
+  return Object.entries(FUEL_NAMES).map(([fuel, title]) => {
+    const prices = served.filter(price => price.fuel === fuel);
+    const dates = datesOf(prices);
+    const newest = prices.filter(price => price.date === dates.at(-1));
+    const detail =
+      dates.length > 1
+        ? `${newest.length} of ${prices.length} prices are as new as ${dates.at(-1)}`
+        : `${prices.length} prices`;
+    return { title, dates: dates.slice(0, 1), detail };
+  });
+}
+
+const kind: Kind<QuoteTable, PriceList> = {
+  name: 'fuel-prices',
+  title: 'Fuel prices',
+  hint: 'A sheet with the columns İl, Benzin, Motorin and LPG, for any of the provinces.',
+  read: readPriceSheet,
+  apply: applyList,
+  export: exportPrices,
+  describe,
+  isOutdated: (date, today) => daysBetween(date, today) > FRESH_DAYS,
+};
+
+export const prices: Subject<QuoteTable> = {
+  name: 'prices',
+  seed: seedQuotes,
+  kinds: [kind],
+  feeds: [petrolOfisi, shell, opet],
+  revert: revertList,
+  routes(app, { watch }) {
+    const table = watch(snapshot => prepareDocument(fuelTableOf(snapshot.parse())));
+    const schema = {
+      summary: 'Pump prices by province, and charging prices by operator',
+      tags: ['Reference'],
+    };
+    app.get('/fuel-prices', { schema }, async (request, reply) =>
+      sendDocument(request, reply, await table()),
+    );
+  },
+};

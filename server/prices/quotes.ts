@@ -1,0 +1,80 @@
+import type { SoldFuel } from '../../src/types/fuel';
+import { median } from '../../src/utils/fuel/unitPrice';
+import { toKurus, toLira } from '../../src/utils/money/kurus';
+
+export interface Price {
+  /** A plate code or a side of İstanbul. For electricity, the charging operator. */
+  area: string;
+  fuel: SoldFuel;
+  lira: number;
+  date: string;
+}
+
+export interface Quote extends Price {
+  publisher: string;
+}
+
+export interface QuoteTable {
+  /** Each publisher's last word on each price. */
+  quotes: Quote[];
+  /** How many prices each feed last gave. */
+  pulledCounts: Record<string, number | undefined>;
+}
+
+/** What a file or a feed gives, with at most one price for an area and a fuel. */
+export interface PriceList {
+  publisher: string;
+  prices: Price[];
+  notes: string[];
+}
+
+/** The publisher of whatever is uploaded. */
+export const OPERATOR = 'The operator';
+
+export const FUEL_NAMES: Record<SoldFuel, string> = {
+  petrol: 'Petrol',
+  diesel: 'Diesel',
+  lpg: 'LPG',
+  electric: 'DC charging',
+};
+
+export const keyOfPrice = ({ area, fuel }: Pick<Price, 'area' | 'fuel'>): string => `${fuel} ${area}`;
+
+export const keyOfQuote = (quote: Quote): string => `${keyOfPrice(quote)} ${quote.publisher}`;
+
+export const inOrder = (quotes: Iterable<Quote>): Quote[] =>
+  [...quotes].sort((a, b) => (keyOfQuote(a) < keyOfQuote(b) ? -1 : 1));
+
+export const toWholeKurus = (lira: number): number => toLira(toKurus(lira));
+
+/** In kuruş, so that half a kuruş always rounds up. */
+export const medianPrice = (prices: { lira: number }[]): number =>
+  toLira(Math.round(median(prices.map(({ lira }) => toKurus(lira)))));
+
+export function byPrice<Item extends Pick<Price, 'area' | 'fuel'>>(items: Item[]): Map<string, Item[]> {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOfPrice(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export interface ServedPrice extends Price {
+  publishers: string[];
+}
+
+/** Only the newest day counts. On that day the operator's word stands, or else the median of the feeds. */
+function settle(quotes: Quote[]): ServedPrice {
+  const { area, fuel, date } = quotes.reduce((newest, quote) => (quote.date > newest.date ? quote : newest));
+  const ofDay = quotes.filter(quote => quote.date === date);
+  const own = ofDay.filter(quote => quote.publisher === OPERATOR);
+  const counted = own.length ? own : ofDay;
+  return { area, fuel, date, lira: medianPrice(counted), publishers: counted.map(quote => quote.publisher) };
+}
+
+/** The prices that drivers get, by `keyOfPrice`. */
+export const servedPrices = (quotes: Quote[]): Map<string, ServedPrice> =>
+  new Map([...byPrice(quotes)].map(([key, group]) => [key, settle(group)]));
+
+export const datesOf = (prices: Price[]): string[] => [...new Set(prices.map(price => price.date))].sort();

@@ -1,0 +1,140 @@
+import type { SoldFuel } from '../../src/types/fuel';
+import { PUMP_FUELS } from '../../src/utils/fuel/unitPrice';
+import { IS_IN_RANGE } from '../../src/utils/text/readQuantity';
+import { Refusal } from '../imports/Refusal';
+import type { Row } from '../sheets/Row';
+import { listDay } from '../sheets/listDay';
+import { keyOf, readRows, readSheet } from '../sheets/readSheet';
+import type { Cell, Upload } from '../subject';
+import { AREA_NAMES, areasNamed } from './areas';
+import {
+  FUEL_NAMES,
+  OPERATOR,
+  type Price,
+  type PriceList,
+  type QuoteTable,
+  datesOf,
+  keyOfPrice,
+  servedPrices,
+  toWholeKurus,
+} from './quotes';
+
+const COLUMNS = {
+  province: ['İl', 'İl adı', 'Şehir', 'province', 'city'],
+  plate: ['Plaka', 'Plaka kodu', 'İl kodu', 'plate', 'plate_code', 'cityCode'],
+  side: ['Yaka', 'side'],
+  petrol: [
+    'Benzin',
+    'Benzin 95',
+    'Kurşunsuz',
+    'Kurşunsuz 95',
+    'Kurşunsuz benzin',
+    'Kurşunsuz benzin 95',
+    'petrol',
+    'gasoline',
+  ],
+  diesel: ['Motorin', 'Dizel', 'Mazot', 'diesel'],
+  lpg: ['LPG', 'Otogaz', 'LPG otogaz', 'Otogaz LPG', 'autogas'],
+  charger: ['Şarj işletmecisi', 'İşletmeci', 'operator'],
+  electric: ['kWh', 'DC', 'dc_try_per_kwh'],
+  date: ['Tarih', 'date', 'fetched_at', 'checked_at', 'valid_from'],
+};
+
+type Column = keyof typeof COLUMNS;
+
+const MAX_NAME_LENGTH = 60;
+const MAX_CHARGERS = 500;
+
+function areasOf(row: Row<Column>): string[] {
+  const [first, second] = (['province', 'plate'] as const)
+    .filter(column => row.text(column))
+    .map(column => {
+      const areas = areasNamed(row.text(column));
+      return areas.length ? areas : row.fail(column, 'is not a province');
+    });
+  if (!first) row.fail('province', 'is empty');
+  const areas = first.filter(area => second?.includes(area) ?? true);
+  if (!areas.length) row.fail('plate', `is not the plate code of ${row.text('province')}`);
+  if (!keyOf(row.text('side'))) return areas;
+  const sides = areasNamed(`İstanbul ${row.text('side')}`).filter(side => areas.includes(side));
+  return sides.length ? sides : row.fail('side', 'is not this row’s side of İstanbul');
+}
+
+function chargerOf(row: Row<Column>): string {
+  const name = row.text('charger');
+  if (!/[a-z]/.test(keyOf(name))) row.fail('charger', 'does not name a charging operator');
+  return name.length <= MAX_NAME_LENGTH ? name : row.fail('charger', `is over ${MAX_NAME_LENGTH} characters`);
+}
+
+function liraIn(row: Row<Column>, fuel: SoldFuel): number | undefined {
+  const lira = row.number(fuel);
+  if (lira === undefined) return undefined;
+  return IS_IN_RANGE.price(lira)
+    ? toWholeKurus(lira)
+    : row.fail(fuel, 'is not a price above 0 and below 1000');
+}
+
+export async function readPriceSheet(upload: Upload, today: string): Promise<PriceList> {
+  const sheet = await readSheet(upload, COLUMNS, [
+    ['province', 'plate', 'charger'],
+    ['petrol', 'diesel', 'lpg', 'electric'],
+  ]);
+  const hasOwnDates = sheet.rows.some(row => row.text('date'));
+  const sheetDay = hasOwnDates ? upload.date : listDay(sheet.titles, upload.date);
+  // A price dated ahead would look fresh for too long, and would shut out the true ones until its day.
+  if (sheetDay && sheetDay > today) throw new Refusal(`The list’s date, ${sheetDay}, is after today.`);
+
+  const prices = new Map<string, Price>();
+  const seen = new Map<string, { lira: number; line: number }>();
+  readRows(sheet, row => {
+    for (const fuel of [...PUMP_FUELS, 'electric'] as const) {
+      const lira = liraIn(row, fuel);
+      if (lira === undefined) continue;
+      const date = row.day('date') ?? sheetDay ?? row.fail('date', 'is empty');
+      if (date > today) row.fail('date', 'is after today');
+      for (const area of fuel === 'electric' ? [chargerOf(row)] : areasOf(row)) {
+        const key = keyOfPrice({ fuel, area: keyOf(area) });
+        const twin = seen.get(`${key} ${date}`);
+        if (twin && twin.lira !== lira) {
+          row.fail(fuel, `differs from row ${twin.line}, of the same place and day`);
+        }
+        seen.set(`${key} ${date}`, { lira, line: row.line });
+        if (date > (prices.get(key)?.date ?? '')) prices.set(key, { area, fuel, lira, date });
+      }
+    }
+  });
+
+  const all = [...prices.values()];
+  const atChargers = all.filter(price => price.fuel === 'electric');
+  if (!all.length) throw new Refusal('The file has no prices.');
+  if (atChargers.length > MAX_CHARGERS) {
+    throw new Refusal(`The file has over ${MAX_CHARGERS} charging operators.`);
+  }
+  const notes = PUMP_FUELS.filter(fuel => atChargers.length < all.length && sheet.at[fuel] === undefined).map(
+    fuel => `No column is headed "${COLUMNS[fuel][0]}", so ${FUEL_NAMES[fuel]} keeps its prices.`,
+  );
+  if (upload.date && all.some(price => price.date !== upload.date)) {
+    notes.push(`Rows with a date of their own keep it, in place of ${upload.date}.`);
+  }
+  return { publisher: OPERATOR, prices: all, notes };
+}
+
+/** A province whose fuels are of different days has a row for each day. */
+export function exportPrices({ quotes }: QuoteTable): Cell[][] {
+  const served = [...servedPrices(quotes).values()];
+  const atPumps = [...AREA_NAMES].flatMap(([area, name]) => {
+    const prices = served.filter(price => price.area === area);
+    return datesOf(prices).map(date => [
+      name,
+      ...PUMP_FUELS.map(fuel => prices.find(price => price.fuel === fuel && price.date === date)?.lira ?? ''),
+      date,
+    ]);
+  });
+  const atChargers = served
+    .filter(price => price.fuel === 'electric')
+    .map(({ area, lira, date }) => ['', '', '', '', date, area, lira]);
+  const header = (['province', ...PUMP_FUELS, 'date', 'charger', 'electric'] as const).map(
+    column => COLUMNS[column][0],
+  );
+  return [header, ...atPumps.map(row => [...row, '', '']), ...atChargers];
+}
