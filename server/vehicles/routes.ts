@@ -38,7 +38,7 @@ export function vehicleRoutes(app: FastifyInstance, { watch }: RouteContext<Vehi
     schema: FastifySchema,
     find: (index: CatalogueIndex, input: Input) => unknown,
   ) {
-    app.get(path, { schema: { ...schema, tags: ['vehicles'] } }, async (request, reply) => {
+    app.get(path, { schema: { ...schema, tags: ['Reference'] } }, async (request, reply) => {
       const input = schema.params ? request.params : request.query;
       const body = JSON.stringify(find(await catalogue(), input as Input));
       // From the body, since a new release can answer otherwise from the same table.

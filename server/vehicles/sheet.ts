@@ -19,9 +19,9 @@ const COLUMNS = {
   year: ['year', 'Yıl', 'Model yılı', 'model year'],
   trim: ['trim', 'Donanım', 'Versiyon', 'Paket', 'version'],
   fuelType: ['fuelType', 'fuel', 'Yakıt', 'Yakıt türü', 'Yakıt tipi'],
-  cityL100: ['cityL100', 'city', 'Şehir içi'],
-  highwayL100: ['highwayL100', 'highway', 'Şehir dışı'],
-  mixedL100: ['mixedL100', 'mixed', 'combined', 'Karma', 'Ortalama'],
+  cityL100: ['cityL100', 'city', 'Şehir içi', 'Şehir içi tüketim'],
+  highwayL100: ['highwayL100', 'highway', 'Şehir dışı', 'Şehir dışı tüketim'],
+  mixedL100: ['mixedL100', 'mixed', 'combined', 'Karma', 'Karma tüketim', 'Ortalama', 'Ortalama tüketim'],
   kwh100: ['kwh100', 'kWh', 'kWh/100 km'],
   cycle: ['cycle', 'Çevrim', 'test'],
   tollClass: ['tollClass', 'class', 'Sınıf', 'Araç sınıfı'],
@@ -51,10 +51,14 @@ function rowReader() {
   const fuelOf = remembering((text: string) => fuelOfWord(searchKey(text)) ?? false);
   const cycleOf = remembering((text: string) => CYCLES.find(cycle => keyOf(cycle) === keyOf(text)) ?? false);
   const answerOf = remembering(keyOf);
+  const ids = new Set<string>();
 
   return (row: Row<Column>): Candidate | { removal: string } => {
     const sourceId = row.text('sourceId').toLowerCase() || undefined;
     if (sourceId && !/^[a-z\d-]{1,150}$/.test(sourceId)) row.fail('sourceId', 'is not an id from an export');
+    if (sourceId && ids.size === ids.add(sourceId).size) {
+      row.fail('sourceId', 'is on an earlier row too: empty it to add a vehicle');
+    }
     const answer = answerOf(row.text('remove'));
     if (YES.includes(answer)) return { removal: sourceId ?? row.fail('remove', 'needs a sourceId') };
     if (!NO.includes(answer)) row.fail('remove', 'is neither x nor empty');
@@ -95,7 +99,10 @@ export async function readVehicleSheet(upload: Upload, today: string): Promise<V
   const rows = siftInto(skips, sheet, rowReader());
   const candidates = rows.filter(row => 'entry' in row);
   const removals = rows.filter(row => 'removal' in row).map(row => row.removal);
-  return refuseIfEmpty({ ...cleanList(candidates, skips, today), removals });
+  const { vehicles, notes } = cleanList(candidates, skips, today);
+  const unread = sheet.header.filter((name, place) => name && !Object.values(sheet.at).includes(place));
+  if (unread.length) notes.push(`These columns were not read: ${unread.join(', ').slice(0, 200)}.`);
+  return refuseIfEmpty({ vehicles, removals, notes });
 }
 
 export function exportVehicles(table: VehicleTable): Cell[][] {

@@ -1,10 +1,11 @@
 import carRows from '../../data/cars.json';
 import type { CatalogueRow } from '../../src/types/vehicles';
 import { commonIdOf } from '../../src/utils/vehicles/catalogue';
+import { pack, unpack } from '../reference/packing';
 import type { Vehicle } from './vehicle';
 
 /**
- * The imported vehicles. Each page is itself JSON, so that a server can read the table a page at a time
+ * The imported vehicles. Each page is gzipped JSON in base64, so that a server can read the table a page at a time
  * and answer requests in between. The common cars are in it only where the operator has edited one.
  */
 export interface VehicleTable {
@@ -41,7 +42,7 @@ export const isSameVehicle = (a: Vehicle, b: Vehicle): boolean =>
   FIELDS.every(field => a[field] === b[field]);
 
 export const readPage = (page: string): Vehicle[] =>
-  (JSON.parse(page) as unknown[][]).map(row => {
+  (unpack(Buffer.from(page, 'base64')) as unknown[][]).map(row => {
     const vehicle: Partial<Record<keyof Vehicle, unknown>> = {};
     FIELDS.forEach((field, place) => (vehicle[field] = row[place] ?? undefined));
     return vehicle as Vehicle;
@@ -63,7 +64,7 @@ export function writeTable(vehicles: Iterable<Vehicle>): VehicleTable {
   const pages: string[] = [];
   for (let start = 0; start < rows.length; start += PAGE_ROWS) {
     const page = rows.slice(start, start + PAGE_ROWS).map(vehicle => FIELDS.map(field => vehicle[field]));
-    pages.push(JSON.stringify(page));
+    pages.push(Buffer.from(pack(page)).toString('base64'));
   }
   return { pages };
 }

@@ -130,6 +130,17 @@ test('an edited export renames, corrects and removes, but cannot remove a common
   assert.deepEqual([byId(rows[1][0]).length, byId(rows[69][0]).length], [1, 0]);
 });
 
+test('a copied row that kept its id, and a column of no known name, are reported', async () => {
+  const [header, egea] = exportVehicles(EMPTY);
+  const copy = egea.map(cell => (cell === 2022 ? 2023 : cell));
+  const { changes, notes } = await plan(EMPTY, writeSheet([[...header, 'Renk'], egea, copy]));
+  assert.deepEqual(changes, []);
+  assert.deepEqual(notes, [
+    'Skipped 1 row: "sourceId" is on an earlier row too: empty it to add a vehicle (row 3).',
+    'These columns were not read: Renk.',
+  ]);
+});
+
 test('a figure that moves by over half is held', async () => {
   const { next } = await plan(EMPTY, FILE);
   const { holds } = await plan(next, FILE.replace('18.1', '31.8'));

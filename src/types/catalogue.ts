@@ -1,3 +1,4 @@
+import type { FuelType } from './fuel';
 import type { CatalogueRow } from './vehicles';
 
 /** EPA figures already allow for real use. `unstated` is a figure whose publisher names no test. */
@@ -59,6 +60,12 @@ export interface IndexedMake extends CatalogueChoice {
   models: Map<string, IndexedModel>;
 }
 
+/** Places in the index, and for each how loosely it fits the words so far. */
+export interface CatalogueHits {
+  places: Int32Array;
+  costs: Uint8Array;
+}
+
 export interface CatalogueIndex {
   /** By search key, in the order to show. */
   makes: Map<string, IndexedMake>;
@@ -68,7 +75,12 @@ export interface CatalogueIndex {
   models: IndexedModel[];
   /** Trims repeat, so each one's words are kept, and tested, once. */
   trimWords: string[];
-  /** For each of `cars`, its place in `models` and in `trimWords`. */
+  trimFuels: FuelType[];
+  /** For each of `cars`: its place in `models` and in `trimWords`, its year and its market. A search reads only these. */
   modelOf: Int32Array;
   trimOf: Int32Array;
+  yearOf: Uint16Array;
+  marketOf: Uint8Array;
+  /** Room for the hits of one search at a time. */
+  scratch: CatalogueHits;
 }

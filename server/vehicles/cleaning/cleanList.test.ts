@@ -77,6 +77,7 @@ for (const [change, cause] of [
   [{ cityL100: 5, highwayL100: 8 }, /swapped/],
   [{ cityL100: 24, highwayL100: 29, mixedL100: 26, cycle: 'WLTP' }, /not litres/],
   [{ cityL100: 35, highwayL100: 33, mixedL100: 34, fuelType: 'hybrid' }, /not litres/],
+  [{ cityL100: undefined, highwayL100: undefined, mixedL100: 28 }, /lone figure/],
   [{ mixedL100: 4 }, /not between/],
   [{ cityL100: 3.2, highwayL100: 3, mixedL100: 3.1, cycle: 'WLTP' }, /WLTP/],
   [{ fuelType: 'hybrid', trim: 'PHEV', mixedL100: 2.8 }, /charged battery/],

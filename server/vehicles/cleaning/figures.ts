@@ -11,7 +11,8 @@ const PLUG_IN_NAME = /\b(phev|plug-in|e-hybrid)\b/i;
 
 /** No car uses less, in litres or kWh, without help from a second source. */
 const LEAST = { litres: 2.5, wltpLitres: 3.4, plugInLitres: 4, kwh: 8 };
-const MOST_FOR_HYBRID = 20;
+/** Above this, a hybrid's figure, or one with no other to check it by, is more likely miles a gallon. */
+const LIKELY_MPG = 20;
 /** Above this in town, every engine uses less on the open road. */
 const THIRSTY_LITRES = 12;
 const TOLERANCE = 1.12;
@@ -54,13 +55,17 @@ export function doubtOf(entry: Entry): string | undefined {
     return 'a plug-in’s figure counts on a charged battery';
   }
   if (mixed && mixed < LEAST.wltpLitres && cycle === 'WLTP') return 'no car does so well in the WLTP test';
-  if (!city || !highway) return undefined;
+  if (!city || !highway) {
+    return (city ?? highway ?? mixed ?? 0) > LIKELY_MPG
+      ? 'a lone figure this high may not be litres'
+      : undefined;
+  }
 
   // WLTP's open road is fast enough to cost a small or tall vehicle more than its town.
   const mayFavourTown = fuelType === 'hybrid' || cycle === 'WLTP' || HYBRID_NAME.test(name);
   const isReversed =
     city > THIRSTY_LITRES ? highway > city * 1.05 : highway > city * TOLERANCE && !mayFavourTown;
-  if (isReversed || (fuelType === 'hybrid' && city > MOST_FOR_HYBRID)) {
+  if (isReversed || (fuelType === 'hybrid' && city > LIKELY_MPG)) {
     return 'city and highway are swapped, or are not litres';
   }
   if (mixed && (mixed * TOLERANCE < Math.min(city, highway) || mixed > Math.max(city, highway) * TOLERANCE)) {

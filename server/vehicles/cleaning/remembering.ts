@@ -2,9 +2,9 @@
 export function remembering<Texts extends string[], Result>(work: (...texts: Texts) => Result) {
   const results = new Map<string, Result>();
   return (...texts: Texts): Result => {
-    const key = texts.join('\0');
-    const result = results.get(key) ?? work(...texts);
-    results.set(key, result);
+    const key = texts.length === 1 ? texts[0] : texts.join('\0');
+    let result = results.get(key);
+    if (result === undefined) results.set(key, (result = work(...texts)));
     return result;
   };
 }

@@ -1,42 +1,40 @@
-import type { CatalogueIndex, IndexedModel } from '../../types/catalogue';
+import type { CatalogueHits, CatalogueIndex, IndexedModel } from '../../types/catalogue';
 import type { QueryWord } from './catalogueQuery';
-
-/** Places in the index, and for each how loosely it fits the words so far. */
-export interface Hits {
-  places: Int32Array;
-  costs: Uint8Array;
-}
 
 export const NO_MATCH = -1;
 
 const UNTESTED = 0;
 const COST = { wholeName: 1, startOfName: 2, trim: 3 };
 
-export function allHits({ cars }: CatalogueIndex): Hits {
-  const places = new Int32Array(cars.length);
+export function allHits({ scratch: { places, costs } }: CatalogueIndex): CatalogueHits {
   for (let place = 0; place < places.length; place++) places[place] = place;
-  return { places, costs: new Uint8Array(cars.length) };
+  return { places, costs: costs.fill(0) };
 }
 
-/** Keeps the hits that have a cost. */
-export function narrow({ places, costs }: Hits, costOf: (place: number) => number): Hits {
-  const [keptPlaces, keptCosts] = [new Int32Array(places.length), new Uint8Array(places.length)];
+/** Keeps the hits that have a cost, by writing over the old ones. If none has, those are still whole. */
+export function narrow({ places, costs }: CatalogueHits, costOf: (place: number) => number): CatalogueHits {
   let count = 0;
   for (let hit = 0; hit < places.length; hit++) {
     const cost = costOf(places[hit]);
     if (cost === NO_MATCH) continue;
-    keptPlaces[count] = places[hit];
-    keptCosts[count++] = costs[hit] + cost;
+    places[count] = places[hit];
+    costs[count++] = costs[hit] + cost;
   }
-  return { places: keptPlaces.subarray(0, count), costs: keptCosts.subarray(0, count) };
+  return { places: places.subarray(0, count), costs: costs.subarray(0, count) };
 }
 
-export function narrowByWord(index: CatalogueIndex, hits: Hits, { key, fuel }: QueryWord): Hits {
-  const { cars, models, trimWords, modelOf, trimOf } = index;
-  if (fuel) return narrow(hits, place => (cars[place].fuelType === fuel ? 0 : NO_MATCH));
+export function narrowByWord(
+  index: CatalogueIndex,
+  hits: CatalogueHits,
+  { key, fuel }: QueryWord,
+): CatalogueHits {
+  const { models, trimWords, trimFuels, modelOf, trimOf, yearOf } = index;
+  if (fuel) return narrow(hits, place => (trimFuels[trimOf[place]] === fuel ? 0 : NO_MATCH));
 
   const [start, whole] = [` ${key}`, ` ${key} `];
-  const mayStartYear = /^(19|20)\d?$/.test(key);
+  // "201" may be on its way to a year of that decade.
+  const years = /^(19|20)\d?$/.test(key) ? 10 ** (4 - key.length) : 0;
+  const firstYear = years && Number(key) * years;
   // The 4 of "Clio 4" is a generation, and not its doors or gears.
   const isLoneDigit = /^\d$/.test(key);
   const modelCosts = new Int8Array(models.length);
@@ -52,7 +50,7 @@ export function narrowByWord(index: CatalogueIndex, hits: Hits, { key, fuel }: Q
     const model = modelOf[place];
     if (modelCosts[model] === UNTESTED) modelCosts[model] = testModel(models[model]);
     if (modelCosts[model] !== NO_MATCH) return modelCosts[model];
-    if (mayStartYear && String(cars[place].year).startsWith(key)) return COST.trim;
+    if (yearOf[place] >= firstYear && yearOf[place] < firstYear + years) return COST.trim;
     const trim = trimOf[place];
     if (trimCosts[trim] === UNTESTED) trimCosts[trim] = testTrim(trimWords[trim]);
     return trimCosts[trim];

@@ -17,8 +17,8 @@ const compareCars = (a: CatalogueItem, b: CatalogueItem) =>
   compareText(a.sourceId, b.sourceId);
 
 function getOrAdd<Value>(map: Map<string, Value>, key: string, create: () => Value): Value {
-  const value = map.get(key) ?? create();
-  map.set(key, value);
+  let value = map.get(key);
+  if (value === undefined) map.set(key, (value = create()));
   return value;
 }
 
@@ -47,16 +47,19 @@ export function* indexingSteps(cars: CatalogueItem[]): Generator<void, Catalogue
     cars: [],
     models: [],
     trimWords: [],
+    trimFuels: [],
     modelOf: new Int32Array(cars.length),
     trimOf: new Int32Array(cars.length),
+    yearOf: new Uint16Array(cars.length),
+    marketOf: new Uint8Array(cars.length),
+    scratch: { places: new Int32Array(cars.length), costs: new Uint8Array(cars.length) },
   };
   const trimPlaces = new Map<string, number>();
   const placeOfTrim = (car: CatalogueItem) =>
-    getOrAdd(
-      trimPlaces,
-      `${car.fuelType}${car.tollClass}${car.trim}`,
-      () => index.trimWords.push(trimWordsOf(car)) - 1,
-    );
+    getOrAdd(trimPlaces, `${car.fuelType}${car.tollClass}${car.trim}`, () => {
+      index.trimFuels.push(car.fuelType);
+      return index.trimWords.push(trimWordsOf(car)) - 1;
+    });
 
   for (const [makeKey, carsByModel] of inOrder(yield* groupByMake(cars), rankOfMake)) {
     const models: IndexedMake['models'] = new Map();
@@ -73,9 +76,12 @@ export function* indexingSteps(cars: CatalogueItem[]): Generator<void, Catalogue
         start: index.cars.length,
       };
       for (const car of modelCars.sort(compareCars)) {
-        index.modelOf[index.cars.length] = index.models.length;
-        index.trimOf[index.cars.length] = placeOfTrim(car);
-        if (index.cars.push(car) % CARS_PER_STEP === 0) yield;
+        const place = index.cars.push(car) - 1;
+        index.modelOf[place] = index.models.length;
+        index.trimOf[place] = placeOfTrim(car);
+        index.yearOf[place] = car.year;
+        index.marketOf[place] = marketOf(car);
+        if (place % CARS_PER_STEP === 0) yield;
       }
       models.set(modelKey, model);
       index.models.push(model);

@@ -1,13 +1,13 @@
-import type { CatalogueIndex, CatalogueMatches, PageRange } from '../../types/catalogue';
-import { type Hits, allHits, narrowByWord } from './catalogueHits';
-import { MARKETS, marketOf } from './catalogueMarket';
+import type { CatalogueHits, CatalogueIndex, CatalogueMatches, PageRange } from '../../types/catalogue';
+import { allHits, narrowByWord } from './catalogueHits';
+import { MARKETS } from './catalogueMarket';
 import { type Query, readQuery } from './catalogueQuery';
-import { keepAround, keepNearest, nearestYearsOf, yearGap } from './catalogueYears';
+import { keepAround, keepNearest, nearestYearsOf } from './catalogueYears';
 
 export const PAGE_SIZE = 50;
 
 interface Match {
-  hits: Hits;
+  hits: CatalogueHits;
   ignoredWords: string[];
   year?: number;
 }
@@ -40,25 +40,30 @@ function matchText(index: CatalogueIndex, text: string): Match {
 }
 
 /** The least comes first: the best fit, the very year unless American, the commonest in Turkey, the nearest year. */
-function rankOf({ cars, models, modelOf }: CatalogueIndex, place: number, cost: number, year?: number) {
-  const market = marketOf(cars[place]);
-  const gap = year ? yearGap(cars[place], year) : 0;
-  const isSecondBest = gap > 0 || market === MARKETS.america;
-  const isRare = !models[modelOf[place]].isCommon;
-  return (cost << 12) | (Number(isSecondBest) << 11) | (market << 9) | (Number(isRare) << 8) | gap;
+function rankerOf({ models, modelOf, yearOf, marketOf }: CatalogueIndex, year?: number) {
+  const { america } = MARKETS;
+  return (place: number, cost: number) => {
+    const market = marketOf[place];
+    const gap = year ? Math.abs(yearOf[place] - year) : 0;
+    const secondBest = gap > 0 || market === america ? 1 : 0;
+    const rare = models[modelOf[place]].isCommon ? 0 : 1;
+    return (cost << 12) | (secondBest << 11) | (market << 9) | (rare << 8) | gap;
+  };
 }
 
-/** At least the first `count`. Ranks are few, so the hits are dealt into them and never sorted. */
-function bestPlaces(index: CatalogueIndex, { hits, year }: Match, count: number): number[] {
+/** Ranks are few, so the hits are dealt into them and never sorted. */
+function placesOnPage(index: CatalogueIndex, { hits, year }: Match, offset: number, limit: number): number[] {
+  const rankOf = rankerOf(index, year);
   const byRank = new Map<number, number[]>();
+  // Neighbours mostly share a rank.
+  let [lastRank, pile] = [-1, [] as number[]];
   for (let hit = 0; hit < hits.places.length; hit++) {
-    const place = hits.places[hit];
-    const rank = rankOf(index, place, hits.costs[hit], year);
-    const places = byRank.get(rank);
-    if (!places) byRank.set(rank, [place]);
-    else if (places.length < count) places.push(place);
+    const rank = rankOf(hits.places[hit], hits.costs[hit]);
+    if (rank !== lastRank) byRank.set((lastRank = rank), (pile = byRank.get(rank) ?? []));
+    if (pile.length < offset + limit) pile.push(hits.places[hit]);
   }
-  return [...byRank].sort(([a], [b]) => a - b).flatMap(([, places]) => places);
+  const piles = [...byRank].sort(([a], [b]) => a - b).map(([, places]) => places);
+  return ([] as number[]).concat(...piles).slice(offset, offset + limit);
 }
 
 /** Free text in Turkish or English: names, a year, a fuel, a size, an engine. An empty text matches all. */
@@ -69,7 +74,7 @@ export function searchVehicles(
 ): CatalogueMatches {
   const found = matchText(index, text);
   const { hits, ignoredWords, year } = found;
-  const page = bestPlaces(index, found, offset + limit).slice(offset, offset + limit);
+  const page = placesOnPage(index, found, offset, limit);
   return {
     total: hits.places.length,
     items: page.map(place => index.cars[place]),

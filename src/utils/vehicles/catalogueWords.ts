@@ -43,6 +43,8 @@ const FUEL_OF_WORD = new Map(
   ),
 );
 
+const LETTERS_AND_NUMBER = /^([a-z]+)(\d+)|^(\d+)([a-z]+)$/;
+
 // The point becomes a letter, so that "1.6" stays one word and does not find a 1.4 with six gears.
 const partsOf = (text: string) => fold(text.replace(/(\d)[.,](?=\d)/g, '$1p')).split(' ');
 
@@ -52,12 +54,16 @@ export const searchKey = (text: string): string => partsOf(text).join('');
 /** Its words, with neighbours joined and numbers split off, so that "C 180" and "C180" find each other. */
 function wordsOf(text: string): string[] {
   const parts = partsOf(text);
-  const joined = parts.slice(1).map((part, index) => parts[index] + part);
-  const pieces = parts.flatMap(part => /^([a-z]+)(\d+)|^(\d+)([a-z]+)$/.exec(part)?.slice(1) ?? []);
-  return [...parts, ...joined, ...pieces.filter(Boolean)];
+  const words = [...parts];
+  parts.forEach((part, index) => {
+    if (index) words.push(parts[index - 1] + part);
+    const pieces = LETTERS_AND_NUMBER.exec(part);
+    if (pieces) words.push(pieces[1] ?? pieces[3], pieces[2] ?? pieces[4]);
+  });
+  return words;
 }
 
-const spaced = (words: string[]) => ` ${[...new Set(words)].join(' ')} `;
+const spaced = (words: string[]) => ['', ...words, ''].join(' ');
 
 export const fuelOfWord = (word: string): FuelType | undefined => FUEL_OF_WORD.get(word);
 
@@ -75,5 +81,5 @@ export function trimWordsOf({ trim, fuelType, tollClass }: CatalogueItem): strin
   const own = spaced(wordsOf(trim));
   const others = TRIM_WORDS.filter(([sign]) => sign.test(own)).map(([, words]) => words);
   if (tollClass === 6) others.push('motorcycle motosiklet');
-  return `${own}${[FUEL_WORDS[fuelType], ...others].join(' ')} `;
+  return [own, FUEL_WORDS[fuelType], ...others].join(' ');
 }
