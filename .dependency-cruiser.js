@@ -46,13 +46,27 @@ module.exports = {
       name: 'cli-takes-only-rules',
       severity: 'error',
       from: { path: '^cli/' },
-      to: { path: '^(scripts|testing|src/(?!types/|utils/(?!storage/|device/)))' },
+      to: { path: '^(scripts|server|testing|src/(?!types/|utils/(?!storage/|device/)))' },
     },
     {
       name: 'no-state-in-components',
       severity: 'error',
       from: { path: '^src/components/' },
       to: { path: '^node_modules/(zustand|@tanstack|@react-navigation|@react-native-async-storage)/' },
+    },
+    {
+      name: 'server-takes-only-rules',
+      severity: 'error',
+      from: { path: '^server/' },
+      to: {
+        path: '^(cli|scripts/(?!roads/sharedFolder)|testing|src/(?!types/|theme/colors|utils/(?!storage/|device/)))',
+      },
+    },
+    {
+      name: 'subjects-plug-in-at-one-place',
+      severity: 'error',
+      from: { path: '^server/([^/]+)', pathNot: '^server/(subjects\\.ts|bench/)' },
+      to: { path: '^server/(tariffs|prices|vehicles)/', pathNot: '^server/$1/' },
     },
     { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
   ],
