@@ -9,7 +9,7 @@ import { Refusal } from './flags';
 import { run } from './run';
 
 const NOW = new Date(2027, 0, 5);
-const estimate = (line, radar?) => run(line.split(' '), radar, NOW, () => {});
+const estimate = (line, radar?) => run(line.split(' '), { radar }, NOW, () => {});
 const routesOf = async (line, radar?) => JSON.parse(await estimate(`${line} --json`, radar)).routes;
 
 const command = (args, env = {}) =>

@@ -6,6 +6,7 @@ import { betterOrderText, betterTimeText, faultText } from '../src/utils/present
 import { loadTables } from '../src/utils/tables/loadTables';
 import { betterOrder } from '../src/utils/trip/betterOrder';
 import { planTrip } from '../src/utils/trip/planTrip';
+import { currentPrices } from './currentPrices';
 import { findPlace } from './findPlace';
 import { Refusal, splitArguments } from './flags';
 import { printJson } from './printJson';
@@ -13,10 +14,15 @@ import { printTable } from './printTable';
 import { readRequest } from './readRequest';
 import { USAGE } from './usage';
 
-/** What the command prints. It throws a Refusal for bad input or no route, and tells of any guess that it makes. */
+export interface Services {
+  radar?: RadarSettings;
+  serverUrl?: string;
+}
+
+/** What the command prints. It throws a Refusal for bad input or no route, and tells of any guess or fallback. */
 export async function run(
   args: string[],
-  radar: RadarSettings | undefined,
+  { radar, serverUrl }: Services,
   now: Date,
   tell: (note: string) => void,
 ): Promise<string> {
@@ -26,6 +32,7 @@ export async function run(
   const request = await readRequest(flags, now, name =>
     findPlace(name, tables.geometry.gazetteer, radar, tell),
   );
+  if (serverUrl) tables.prices = await currentPrices(tables.prices, serverUrl, tell);
   const planning = await planTrip(request, tables, { radar });
   if (planning.failure) throw new Refusal(faultText(planning, planning.failure, request.journey));
 

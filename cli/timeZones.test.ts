@@ -6,7 +6,7 @@ const ESTIMATES = `
   const { run } = require('./cli/run');
   (async () => {
     for (const [now, ...words] of JSON.parse(process.argv[1])) {
-      console.log(await run(words, undefined, new Date(now), () => {}));
+      console.log(await run(words, {}, new Date(now), () => {}));
     }
   })();
 `;

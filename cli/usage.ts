@@ -27,4 +27,5 @@ a typical petrol car of class 1 with one person in it.
   --ac, --roof-box, --avoid-ferries
   --json                   print {from, to, stops, routes}
 
-Set RADAR_KEY for door-to-door routes from Radar.`;
+Set RADAR_KEY for door-to-door routes from Radar, and TRIP_COST_URL for a
+server's current prices.`;

@@ -1,3 +1,4 @@
+import { FRESH_DAYS } from '../../src/utils/estimate/pricing';
 import { daysBetween } from '../../src/utils/time/days';
 import { prepareDocument, sendDocument } from '../http/documents';
 import type { Kind, Listing, Subject } from '../subject';
@@ -8,8 +9,6 @@ import { shell } from './feeds/shell';
 import { fuelTableOf, seedQuotes } from './fuelTable';
 import { FUEL_NAMES, type PriceList, type QuoteTable, datesOf, servedPrices } from './quotes';
 import { exportPrices, readPriceSheet } from './sheet';
-
-const FRESH_DAYS = 7;
 
 /** A fuel is as old as its oldest price. */
 function describe({ quotes }: QuoteTable): Listing[] {

@@ -1,16 +1,40 @@
+import { useEffect } from 'react';
 import { create } from 'zustand';
+import type { Prices } from '../types/prices';
 import type { Tables } from '../types/tables';
+import { newerPrices } from '../utils/reference/newerPrices';
+import { FUEL_SOURCE, TOLL_SOURCE } from '../utils/reference/priceSources';
+import { serverUrl } from '../utils/reference/serverUrl';
 import { rehearseTrip } from '../utils/trip/rehearseTrip';
+import { servedTable } from './servedTable';
+import { useKeptFresh } from './useKeptFresh';
 
-export const useTablesStore = create<{ tables?: Tables; hasFailed: boolean }>(() => ({ hasFailed: false }));
+export const useTablesStore = create<{ tables?: Tables; shipped?: Prices; hasFailed: boolean }>(() => ({
+  hasFailed: false,
+}));
+
+export const [servedTolls, servedFuel] = [servedTable(TOLL_SOURCE), servedTable(FUEL_SOURCE)];
+
+const newestOf = (shipped: Prices) =>
+  newerPrices(
+    shipped,
+    servedTolls.useServed.getState().copy?.table,
+    servedFuel.useServed.getState().copy?.table,
+  );
 
 /** Imported on demand, so that none of data/ is read before the first screen. */
 export async function fetchTables(): Promise<void> {
   useTablesStore.setState({ hasFailed: false });
   try {
-    const { loadTables } = await import('../utils/tables/loadTables');
-    const tables = loadTables();
-    useTablesStore.setState({ tables });
+    // With the device's copies, so that the first total is not one at older prices.
+    const [{ loadTables }] = await Promise.all([
+      import('../utils/tables/loadTables'),
+      servedTolls.open(),
+      servedFuel.open(),
+    ]);
+    const { prices: shipped, ...rest } = loadTables();
+    const tables = { ...rest, prices: newestOf(shipped) };
+    useTablesStore.setState({ tables, shipped });
     setTimeout(() => rehearseTrip(tables));
   } catch (error) {
     console.error(error);
@@ -19,3 +43,22 @@ export async function fetchTables(): Promise<void> {
 }
 
 export const useTables = (): Tables | undefined => useTablesStore(state => state.tables);
+
+const refreshPrices = () => [servedTolls, servedFuel].forEach(({ refresh }) => refresh());
+
+function takeNewPrices({ copy }: { copy?: unknown }, before: { copy?: unknown }): void {
+  const { tables, shipped } = useTablesStore.getState();
+  if (tables && shipped && copy !== before.copy) {
+    useTablesStore.setState({ tables: { ...tables, prices: newestOf(shipped) } });
+  }
+}
+
+/** Keeps the prices as new as the server's, behind whatever the driver is doing. */
+export function useCurrentPrices(): void {
+  useEffect(() => servedTolls.useServed.subscribe(takeNewPrices), []);
+  useEffect(() => servedFuel.useServed.subscribe(takeNewPrices), []);
+  useKeptFresh(
+    refreshPrices,
+    useTablesStore(({ tables }) => !!tables && !!serverUrl()),
+  );
+}

@@ -6,6 +6,7 @@ import { ThemeProvider } from 'styled-components/native';
 import { startAfresh } from '../hooks/trip/usePlanner';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useStartUp } from '../hooks/useStartUp';
+import { useCurrentPrices } from '../hooks/useTables';
 import { deviceLocale } from '../utils/i18n/deviceLocale';
 import { followLocale } from '../utils/i18n/translate';
 import { CrashScreen } from './CrashScreen';
@@ -16,6 +17,7 @@ followLocale(deviceLocale());
 export function App() {
   const theme = useAppTheme();
   useStartUp();
+  useCurrentPrices();
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>

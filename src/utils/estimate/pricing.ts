@@ -13,7 +13,7 @@ import { dayOf, daysBetween } from '../time/days';
 
 export const DEFAULT_OPTIONS: TripOptions = { passengers: 1, ac: false, roofBox: false, avoidFerries: false };
 
-const FRESH_DAYS = 7;
+export const FRESH_DAYS = 7;
 const ROAD_TO_CROW = 1.3;
 
 /** Fuel is priced where the trip starts. */
