@@ -37,7 +37,20 @@ test('LPG raises the suggestion once, and leaves what was typed', async ({ page 
   for (const fuel of ['LPG', 'Petrol', 'LPG']) await press(page, fuel, 'radio');
   await expect(field(page, 'In the city')).toHaveValue('9,5');
   await expect(field(page, 'On the open road')).toHaveValue('8.5');
-  await expect(shown(page, /Raised by 30%/)).toBeVisible();
+  await expect(shown(page, /Raised by 30%/)).toHaveCount(1);
+  await field(page, 'On the open road').fill('8');
+  await expect(shown(page, /Raised by 30%/)).toHaveCount(0);
+});
+
+test('an error goes when switching fuel brings a good figure back', async ({ page }) => {
+  await openCar(page, 'egea 2022');
+  await press(page, 'Diesel', 'radio');
+  await field(page, 'In the city').focus();
+  await field(page, 'On the open road').focus();
+  await expect(page.getByRole('alert')).toContainText('Enter a number');
+  await press(page, 'Petrol', 'radio');
+  await expect(field(page, 'In the city')).toHaveValue('7.7');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a refused form keeps its text, and leaving it asks first', async ({ page }) => {
@@ -67,7 +80,7 @@ test('options and an own price reprice the trip, and outlast a restart', async (
   const listed = await lira();
   await press(page, 'Options');
   await press(page, 'One passenger more');
-  await field(page, /Your own price/).fill('1.320');
+  await field(page, /Your own price/).fill('1,320');
   await press(page, 'Done');
   await expect(page.getByRole('alert')).toContainText('thousands or decimals');
   await field(page, /Your own price/).fill('10,5');
@@ -80,7 +93,8 @@ test('options and an own price reprice the trip, and outlast a restart', async (
   expect(await lira()).toBe(own);
   await press(page, 'Options, 2 changed');
   await expect(shown(page, /Typed on/)).toBeVisible();
-  await field(page, /Your own price/).fill('');
+  await press(page, 'Use the listed price');
+  await expect(field(page, /Your own price/)).toHaveValue('');
   await press(page, 'Done');
   await expect.poll(lira).toBeGreaterThan(listed);
 });

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { loadSavedState } from '../utils/storage/records';
 import { useGarage } from './saved/useGarage';
 import { usePreferences } from './saved/usePreferences';
-import { useStorageNotice } from './saved/useStorageNotice';
+import { reportUnreadable, setNotice } from './saved/useStorageNotice';
 import { followConnection } from './useConnection';
 import { fetchTables } from './useTables';
 
@@ -11,16 +11,14 @@ async function restoreSavedState(): Promise<void> {
     const { vehicles, defaultVehicleId, options, hourValue, ownPrices, unreadableCount } =
       await loadSavedState();
     useGarage.setState({ vehicles, defaultId: defaultVehicleId });
-    usePreferences.setState(defaults => ({
-      ownPrices,
-      options: options ?? defaults.options,
-      hourValue: hourValue ?? defaults.hourValue,
+    usePreferences.setState(shown => ({
+      ownPrices: { ...ownPrices, ...shown.ownPrices },
+      options: { ...(options ?? shown.options), ...shown.unstoredOptions },
+      hourValue: hourValue ?? shown.hourValue,
     }));
-    if (unreadableCount) {
-      useStorageNotice.setState({ notice: { kind: 'unreadable', items: unreadableCount } });
-    }
+    reportUnreadable('start-up', unreadableCount);
   } catch {
-    useStorageNotice.setState({ notice: { kind: 'readFailed' } });
+    setNotice('start-up', { problem: 'readFailed', retry: restoreSavedState });
   }
   useGarage.setState({ isLoaded: true });
 }

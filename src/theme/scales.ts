@@ -30,7 +30,7 @@ export const mapLine = { chosen: 5, casing: 9, other: 4, border: 1 } as const;
 
 export const opacity = { pressed: 0.55, disabled: 0.4 } as const;
 
-export const motion = { panelMs: 240, cameraMs: 450 } as const;
+export const motion = { panelMs: 240, cameraMs: 450, doubleTapMs: 350 } as const;
 
 /** `maxScale` limits how far a style follows the system's text size. */
 export const typeScale = {

@@ -3,9 +3,32 @@ import type { TripOptions } from './trip';
 import type { GarageVehicle } from './vehicles';
 
 /** A record's key decides its value's type. */
-export type StoredRecords = { options: TripOptions; 'default-vehicle': string; 'hour-value': number } & {
+export type StoredValues = { options: TripOptions; 'default-vehicle': string; 'hour-value': number } & {
   [key: `vehicle/${string}`]: GarageVehicle;
 } & Record<`price/${SoldFuel}`, OwnPrice>;
+
+export type RecordKey = keyof StoredValues & string;
+
+/** What is kept under every key. A deleted record stays as a tombstone, with `deletedAt` and no value. */
+export interface StoredRecord {
+  version: number;
+  /** ISO 8601, and always later than the record that it replaced. */
+  updatedAt: string;
+  /** The account that it belongs to, or null for a guest's. */
+  ownerId: string | null;
+  deletedAt?: string;
+  value?: unknown;
+}
+
+export type SyncKind = 'vehicle' | 'trip' | 'log' | 'setting';
+
+export interface Change {
+  key: string;
+  /** From the stored value to the new one. No value deletes the record. */
+  update(stored: unknown): unknown;
+  /** The app's own tidying, which must lose to anything that the driver did on another device. */
+  isTidying?: boolean;
+}
 
 export interface SavedState {
   /** Oldest first. */
@@ -17,4 +40,10 @@ export interface SavedState {
   unreadableCount: number;
 }
 
-export type StorageNotice = { kind: 'writeFailed' | 'readFailed' } | { kind: 'unreadable'; items: number };
+export type StorageProblem = 'writeFailed' | 'laterVersion' | 'tooLarge' | 'readFailed' | 'unreadable';
+
+export interface StorageNotice {
+  problem: StorageProblem;
+  items?: number;
+  retry?(): void;
+}

@@ -109,7 +109,7 @@ test('the first vehicle is the default, deleting the default promotes the next, 
 test('a failed save is shown, and what was typed stays', async () => {
   await renderApp();
   await press(/^Vehicle/);
-  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('full'));
+  jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('full'));
   await addOwnCar('Mine');
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('6,5')).toBeOnTheScreen();

@@ -3,6 +3,7 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { TapGuard } from '../components/base/TapGuard';
 import { startAfresh } from '../hooks/trip/usePlanner';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useStartUp } from '../hooks/useStartUp';
@@ -22,7 +23,9 @@ export function App() {
         <ThemeProvider theme={theme}>
           <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
           <ErrorBoundary FallbackComponent={CrashScreen} onReset={startAfresh}>
-            <Navigator />
+            <TapGuard>
+              <Navigator />
+            </TapGuard>
           </ErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -1,21 +1,31 @@
+import { Button } from '../components/base/Button';
 import { IconButton } from '../components/base/IconButton';
 import { Warning } from '../components/base/Warning';
-import { dismissStorageNotice, useStorageNotice } from '../hooks/saved/useStorageNotice';
+import { setNotice, useStorageNotice } from '../hooks/saved/useStorageNotice';
 import { t } from '../utils/i18n/translate';
 
+/** The latest problem with storage. It stands for every notice of its kind. */
 export function StorageWarning() {
-  const { notice } = useStorageNotice();
-  if (!notice) return null;
+  const notices = Object.entries(useStorageNotice(state => state.notices));
+  const latest = notices.at(-1)?.[1];
+  if (!latest) return null;
+  const alike = notices.filter(([, { problem }]) => problem === latest.problem);
+  const retries = alike.flatMap(([, { retry }]) => retry ?? []);
   return (
     <Warning
-      text={
-        notice.kind === 'unreadable'
-          ? t('storage.unreadable', { items: notice.items })
-          : t(`storage.${notice.kind}`)
-      }
+      text={t(`storage.${latest.problem}`, { items: latest.items })}
       action={
-        <IconButton icon="close" color="warning" label={t('action.dismiss')} onPress={dismissStorageNotice} />
+        <IconButton
+          icon="close"
+          color="warning"
+          label={t('action.dismiss')}
+          onPress={() => alike.forEach(([subject]) => setNotice(subject))}
+        />
       }
-    />
+    >
+      {retries.length > 0 && (
+        <Button look="plain" label={t('action.retry')} onPress={() => retries.forEach(retry => retry())} />
+      )}
+    </Warning>
   );
 }

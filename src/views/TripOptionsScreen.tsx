@@ -13,7 +13,7 @@ import { useTrip } from '../hooks/trip/useTrip';
 import { useTables } from '../hooks/useTables';
 import { listedPrice, soldFuelOf } from '../utils/fuel/unitPrice';
 import { priceSourceText, unitOf, unitPriceText } from '../utils/presenters/bill';
-import { formatDate } from '../utils/i18n/format';
+import { formatDate, formatMoney } from '../utils/i18n/format';
 import { t } from '../utils/i18n/translate';
 import type { ScreenProps } from './screenProps';
 import { StorageWarning } from './StorageWarning';
@@ -29,12 +29,12 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
   const origin = useTrip(trip => trip.from);
   const options = usePreferences(preferences => preferences.options);
   const fuel = soldFuelOf(useVehicleInUse().vehicle.fuelType);
-  const { own, control, markEdited, guard, finish } = useOwnPriceForm(fuel);
+  const { own, control, keep, backToListed, guard, finish } = useOwnPriceForm(fuel);
 
   const listed =
     tables && listedPrice(fuel, origin, tables.prices.fuel, tables.geometry.gazetteer.provinceNames);
   const hint = [
-    own && t('options.ownPriceTyped', { date: formatDate(own.date) }),
+    own && t('options.ownPriceTyped', { amount: formatMoney(own.kurus), date: formatDate(own.date) }),
     fuel === 'electric' && t('options.homeCharging'),
     listed &&
       t('options.ownPriceHint', { amount: unitPriceText(listed, fuel), source: priceSourceText(listed) }),
@@ -69,8 +69,11 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
             unit={`₺/${unitOf(fuel)}`}
             hint={hint.filter(Boolean).join(' ')}
             onSubmitEditing={() => finish()}
-            onType={markEdited}
+            onType={keep}
           />
+          {own && (
+            <Button look="secondary" icon="restore" label={t('options.useListed')} onPress={backToListed} />
+          )}
         </Stack>
       </ScrollView>
       <DiscardDialog subject="options" {...guard} />

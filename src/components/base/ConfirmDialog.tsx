@@ -4,6 +4,7 @@ import { radius, size, space } from '../../theme/scales';
 import { Button } from './Button';
 import { Heading } from './Heading';
 import { Stack } from './layout';
+import { TapShield } from './TapGuard';
 import { Text } from './Text';
 
 const Scrim = styled.View`
@@ -46,5 +47,6 @@ export const ConfirmDialog = ({ title, text, confirmLabel, cancelLabel, onConfir
         </ScrollView>
       </Card>
     </Scrim>
+    <TapShield />
   </Modal>
 );

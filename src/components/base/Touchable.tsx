@@ -1,6 +1,8 @@
+import { useContext } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { opacity, size } from '../../theme/scales';
 import { spaceKeyPresses } from './spaceKey';
+import { AdmitTap } from './TapGuard';
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
@@ -10,20 +12,26 @@ const styles = StyleSheet.create({
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
+  /** Each tap counts, however quick, as on a stepper. */
+  repeats?: boolean;
   onPress(): void;
 }
 
-/** Large enough for a thumb, and dimmed while pressed. */
-export const Touchable = ({ style, role = 'button', ...props }: TouchableProps) => (
-  <Pressable
-    role={role}
-    style={({ pressed }) => [
-      styles.target,
-      style,
-      pressed && styles.pressed,
-      props.disabled && styles.disabled,
-    ]}
-    {...(role !== 'button' && spaceKeyPresses(props.onPress))}
-    {...props}
-  />
-);
+/** Large enough for a thumb, and dimmed while pressed. A double tap presses it once. */
+export function Touchable({ style, role = 'button', repeats, onPress, ...props }: TouchableProps) {
+  const admitTap = useContext(AdmitTap);
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [
+        styles.target,
+        style,
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      onPress={event => (repeats || admitTap(event?.nativeEvent)) && onPress()}
+      {...(role !== 'button' && spaceKeyPresses(onPress))}
+      {...props}
+    />
+  );
+}

@@ -10,13 +10,21 @@ const Ground = styled(Row)`
   background-color: ${({ theme }) => theme.colors.warningSoft};
 `;
 
-export const Warning = ({ text, action }: { text: string; action?: ReactNode }) => (
+interface Props {
+  text: string;
+  /** Beside the text, where `children` go under it. */
+  action?: ReactNode;
+  children?: ReactNode;
+}
+
+export const Warning = ({ text, action, children }: Props) => (
   <Ground $gap="sm" $padX="md" $padY="sm" role="alert">
     <Icon name="alert-outline" color="warning" />
     <Stack $fill>
       <Text variant="caption" color="warning">
         {text}
       </Text>
+      {children}
     </Stack>
     {action}
   </Ground>

@@ -6,7 +6,7 @@ interface Props<Form extends FieldValues> extends ComponentProps<typeof TextFiel
   control: Control<Form>;
   name: FieldPathByValue<Form, string>;
   /** Called when the driver, and not the form, changes the text. */
-  onType?(): void;
+  onType?(text: string): void;
 }
 
 export function FormTextField<Form extends FieldValues>({ control, name, onType, ...props }: Props<Form>) {
@@ -19,7 +19,7 @@ export function FormTextField<Form extends FieldValues>({ control, name, onType,
       onBlur={field.onBlur}
       onChangeText={text => {
         field.onChange(text);
-        onType?.();
+        onType?.(text);
       }}
       {...props}
     />

@@ -26,6 +26,7 @@ export const PassengerStepper = ({ value, onChange }: { value: number; onChange(
     </Row>
     <Steps $gap="xs">
       <IconButton
+        repeats
         icon="minus"
         label={t('options.fewer')}
         disabled={value <= 1}
@@ -35,6 +36,7 @@ export const PassengerStepper = ({ value, onChange }: { value: number; onChange(
         {value}
       </Text>
       <IconButton
+        repeats
         icon="plus"
         label={t('options.more')}
         disabled={value >= MAX_PASSENGERS}

@@ -18,6 +18,9 @@ const Card = styled.View<{ $isInUse: boolean }>`
 
 interface Props {
   vehicle: GarageVehicle;
+  name: string;
+  /** Its year and trim, if it came from the catalogue. */
+  model?: string;
   isDefault: boolean;
   isInUse: boolean;
   onUse(): void;
@@ -26,18 +29,20 @@ interface Props {
   onDelete(): void;
 }
 
-export function GarageCard({ vehicle, isDefault, isInUse, onUse, onMakeDefault, onEdit, onDelete }: Props) {
-  const action = (name: 'makeDefault' | 'edit' | 'delete') => ({
-    label: t(`garage.${name}`),
-    'aria-label': t('garage.actionOn', { action: t(`garage.${name}`), name: vehicle.nickname }),
+export function GarageCard(props: Props) {
+  const { vehicle, name, model, isDefault, isInUse, onUse, onMakeDefault, onEdit, onDelete } = props;
+  const action = (deed: 'makeDefault' | 'edit' | 'delete') => ({
+    label: t(`garage.${deed}`),
+    'aria-label': t('garage.actionOn', { action: t(`garage.${deed}`), name }),
   });
   return (
     <Card $isInUse={isInUse} role="listitem">
       <ListRow
         icon={vehicleIcon(vehicle)}
         iconColor={isInUse ? 'accent' : 'quiet'}
-        title={vehicle.nickname}
+        title={name}
         details={[
+          ...(model ? [model] : []),
           [
             t(`fuel.${vehicle.fuelType}`),
             t(`body.${vehicle.body}`),

@@ -1,7 +1,8 @@
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import type { GarageVehicle, VehicleDetails } from '../../types/vehicles';
-import { removeRecord, writeRecord } from '../../utils/storage/records';
+import { put, remove } from '../../utils/storage/changes';
+import { commit } from '../../utils/storage/records';
 import { reportWrite } from './useStorageNotice';
 
 interface Garage {
@@ -32,7 +33,9 @@ export async function saveVehicle(details: VehicleDetails, saved?: GarageVehicle
     id: saved?.id ?? uuid.v4(),
     createdAt: saved?.createdAt ?? new Date().toISOString(),
   };
-  if (!(await reportWrite(writeRecord(`vehicle/${vehicle.id}`, vehicle)))) return false;
+  if (!(await reportWrite(`vehicle/${saved?.id ?? 'new'}`, commit(put(`vehicle/${vehicle.id}`, vehicle))))) {
+    return false;
+  }
   useGarage.setState(({ vehicles }) =>
     saved
       ? { vehicles: vehicles.map(other => (other.id === vehicle.id ? vehicle : other)) }
@@ -42,7 +45,7 @@ export async function saveVehicle(details: VehicleDetails, saved?: GarageVehicle
 }
 
 export async function makeDefault(id: string): Promise<void> {
-  if (await reportWrite(writeRecord('default-vehicle', id))) {
+  if (await reportWrite('default-vehicle', commit(put('default-vehicle', id)))) {
     useGarage.setState({ defaultId: id, pickedId: id });
   }
 }
@@ -50,11 +53,9 @@ export async function makeDefault(id: string): Promise<void> {
 export async function deleteVehicle(id: string): Promise<void> {
   const garage = useGarage.getState();
   const next = garage.vehicles[garage.vehicles.findIndex(vehicle => vehicle.id === id) + 1];
-  if (!(await reportWrite(removeRecord(`vehicle/${id}`)))) return;
-  const isPromoted =
-    defaultVehicleOf(garage)?.id === id &&
-    next &&
-    (await reportWrite(writeRecord('default-vehicle', next.id)));
+  const isPromoted = defaultVehicleOf(garage)?.id === id && next;
+  const write = commit(remove(`vehicle/${id}`), ...(isPromoted ? [put('default-vehicle', next.id)] : []));
+  if (!(await reportWrite(`vehicle/${id}`, write))) return;
   useGarage.setState(({ vehicles, defaultId }) => ({
     vehicles: vehicles.filter(vehicle => vehicle.id !== id),
     defaultId: isPromoted ? next.id : defaultId,

@@ -1,46 +1,53 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { object } from 'yup';
-import type { SoldFuel } from '../../types/fuel';
+import type { OwnPrice, SoldFuel } from '../../types/fuel';
 import { formatTyped } from '../../utils/i18n/format';
 import { toKurus, toLira } from '../../utils/money/kurus';
 import { quantityField } from '../../utils/text/quantityField';
-import { readNumber } from '../../utils/text/readNumber';
+import { readQuantity } from '../../utils/text/readQuantity';
+import { dayOf } from '../../utils/time/days';
 import { useLeaveGuard } from '../useLeaveGuard';
-import { setOwnPrice, usePreferences } from './usePreferences';
+import { applyOwnPrice, storeOwnPrice, usePreferences } from './usePreferences';
 
 const schema = object({ price: quantityField('price', { mayBeBlank: true }) });
 
-/** A good price is kept however the screen is left. A bad one holds the driver back. */
+/** A good price is stored as it is typed. A bad one puts the earlier price back, and holds the driver. */
 export function useOwnPriceForm(fuel: SoldFuel) {
   const navigation = useNavigation();
-  const own = usePreferences(({ ownPrices }) => ownPrices[fuel]);
-  const defaultValues = { price: formatTyped(own && toLira(own.kurus)) };
-  const { control, handleSubmit } = useForm({
+  const earlier = usePreferences(({ ownPrices }) => ownPrices[fuel]);
+  const { control, handleSubmit, setValue } = useForm({
     resolver: yupResolver(schema),
-    defaultValues,
+    defaultValues: { price: formatTyped(earlier && toLira(earlier.kurus)) },
     mode: 'onTouched',
   });
-  const price = useWatch({ control, name: 'price' });
-  const isValid = schema.isValidSync({ price });
+  const [typed, setTyped] = useState<{ price?: OwnPrice; isBad: boolean }>();
 
-  // Typing the same price again renews its date, so this follows edits and not the value.
-  const wasEdited = useRef(false);
+  function keep(text: string) {
+    const { value, failure } = readQuantity(text, 'price');
+    const isBad = !!failure && failure !== 'blank';
+    const price = isBad ? earlier : value ? { kurus: toKurus(value), date: dayOf(new Date()) } : undefined;
+    setTyped({ price, isBad });
+    storeOwnPrice(fuel, price);
+  }
+
+  // A new price searches for routes again, which is too slow to do at each keystroke.
   useEffect(
-    () =>
-      navigation.addListener('beforeRemove', () => {
-        if (wasEdited.current && isValid) setOwnPrice(fuel, toKurus(readNumber(price).value ?? 0));
-      }),
-    [navigation, fuel, price, isValid],
+    () => navigation.addListener('beforeRemove', () => typed && applyOwnPrice(fuel, typed.price)),
+    [navigation, fuel, typed],
   );
 
   return {
-    own,
-    guard: useLeaveGuard(!isValid),
+    own: typed ? typed.price : earlier,
+    guard: useLeaveGuard(!!typed?.isBad),
     finish: handleSubmit(() => navigation.goBack()),
     control,
-    markEdited: () => (wasEdited.current = true),
+    keep,
+    backToListed() {
+      setValue('price', '', { shouldValidate: true });
+      keep('');
+    },
   };
 }

@@ -1,36 +1,53 @@
 import { create } from 'zustand';
-import type { OwnPrices, SoldFuel } from '../../types/fuel';
+import type { OwnPrice, OwnPrices, SoldFuel } from '../../types/fuel';
+import type { Change } from '../../types/storage';
 import type { TripOptions } from '../../types/trip';
 import { DEFAULT_HOUR_VALUE } from '../../utils/estimate/hourValue';
 import { DEFAULT_OPTIONS } from '../../utils/estimate/pricing';
-import { removeRecord, writeRecord } from '../../utils/storage/records';
-import { dayOf } from '../../utils/time/days';
+import { edit, put } from '../../utils/storage/changes';
+import { commit } from '../../utils/storage/records';
 import { reportWrite } from './useStorageNotice';
 
-export const usePreferences = create<{ options: TripOptions; ownPrices: OwnPrices; hourValue: number }>(
-  () => ({
-    options: DEFAULT_OPTIONS,
-    ownPrices: {},
-    hourValue: DEFAULT_HOUR_VALUE,
-  }),
-);
+interface Preferences {
+  options: TripOptions;
+  ownPrices: OwnPrices;
+  hourValue: number;
+  /** Switches that storage has yet to take. Each write carries them all, so none is lost behind a later one. */
+  unstoredOptions?: Partial<TripOptions>;
+}
+
+export const usePreferences = create<Preferences>(() => ({
+  options: DEFAULT_OPTIONS,
+  ownPrices: {},
+  hourValue: DEFAULT_HOUR_VALUE,
+}));
 
 // These apply at once. If storing fails the driver is told, and the trip is still priced as they asked.
 
+export const storeSetting = (change: Change): Promise<boolean> =>
+  reportWrite(change.key, commit(change), () => storeSetting(change));
+
 export function changeOptions(change: Partial<TripOptions>): void {
-  const options = { ...usePreferences.getState().options, ...change };
-  usePreferences.setState({ options });
-  reportWrite(writeRecord('options', options));
+  const before = usePreferences.getState();
+  const unstoredOptions = { ...before.unstoredOptions, ...change };
+  usePreferences.setState({ options: { ...before.options, ...change }, unstoredOptions });
+  storeSetting(edit('options', (stored = DEFAULT_OPTIONS) => ({ ...stored, ...unstoredOptions }))).then(
+    isStored => {
+      if (isStored && usePreferences.getState().unstoredOptions === unstoredOptions) {
+        usePreferences.setState({ unstoredOptions: undefined });
+      }
+    },
+  );
 }
 
 export function setHourValue(hourValue: number): void {
   usePreferences.setState({ hourValue });
-  reportWrite(writeRecord('hour-value', hourValue));
+  storeSetting(put('hour-value', hourValue));
 }
 
-/** With no amount, goes back to the listed price. */
-export function setOwnPrice(fuel: SoldFuel, kurus?: number): void {
-  const price = kurus ? { kurus, date: dayOf(new Date()) } : undefined;
+/** With no price, goes back to the listed one. */
+export const storeOwnPrice = (fuel: SoldFuel, price?: OwnPrice): Promise<boolean> =>
+  storeSetting(put(`price/${fuel}`, price));
+
+export const applyOwnPrice = (fuel: SoldFuel, price?: OwnPrice): void =>
   usePreferences.setState(({ ownPrices }) => ({ ownPrices: { ...ownPrices, [fuel]: price } }));
-  reportWrite(price ? writeRecord(`price/${fuel}`, price) : removeRecord(`price/${fuel}`));
-}

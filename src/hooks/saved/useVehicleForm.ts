@@ -13,12 +13,12 @@ import {
   vehicleOfForm,
   withFuel,
 } from '../../utils/vehicles/vehicleForm';
-import { saveVehicle } from './useGarage';
+import { saveVehicle, useGarage } from './useGarage';
 
 export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
-  const { control, formState, getValues, handleSubmit, setValue } = useForm<VehicleForm>({
+  const { control, formState, getFieldState, getValues, handleSubmit, setValue } = useForm<VehicleForm>({
     resolver: yupResolver(vehicleFormSchema),
-    defaultValues: initialVehicleForm(saved, car),
+    defaultValues: initialVehicleForm(saved, car, useGarage.getState().vehicles),
     mode: 'onTouched',
   });
   const [typed, setTyped] = useState<ReadonlySet<keyof Figures>>(new Set());
@@ -29,7 +29,8 @@ export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
   function changeFuel(next: FuelType) {
     const form = withFuel(getValues(), next, car, typed);
     for (const name of ['fuelType', 'cityL100', 'highwayL100', 'kwh100'] as const) {
-      setValue(name, form[name], { shouldDirty: true, shouldValidate: formState.isSubmitted });
+      const shouldValidate = formState.isSubmitted || getFieldState(name).invalid;
+      setValue(name, form[name], { shouldDirty: true, shouldValidate });
     }
   }
 
@@ -38,18 +39,15 @@ export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
     setValue('tollClass', kindOfBody(next, getValues('tollClass')).tollClass, { shouldDirty: true });
   }
 
-  const shownFigures = figuresNeededBy(fuelType);
   return {
     control,
     fuelType,
     changeFuel,
     body,
     changeBody,
-    shownFigures,
-    /** Whether a figure on screen is the catalogue's and not the driver's. */
-    hasSuggestion:
-      !!car &&
-      suggestedFields(getValues(), car, typed).some(name => shownFigures.includes(name) && getValues(name)),
+    shownFigures: figuresNeededBy(fuelType),
+    /** The figures that are the catalogue's and not the driver's. */
+    suggested: car ? suggestedFields(getValues(), car, typed).filter(name => getValues(name)) : [],
     markTyped: (name: keyof Figures) => !typed.has(name) && setTyped(new Set([...typed, name])),
     hasUnsavedText: formState.isDirty && !isSaved,
     isSaving: formState.isSubmitting || isSaved,

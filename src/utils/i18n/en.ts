@@ -270,7 +270,8 @@ export const en = {
     avoidFerriesHint: 'Roads and bridges only',
     ownPrice: 'Your own price ({{fuel}})',
     ownPriceHint: 'Leave blank to use {{amount}}: {{source}}.',
-    ownPriceTyped: 'Typed on {{date}}.',
+    ownPriceTyped: 'Typed on {{date}}, and counted as {{amount}}.',
+    useListed: 'Use the listed price',
     homeCharging: 'Charging at home? Enter the price on your electricity bill.',
     discardTitle: 'Discard this price?',
     discardText: 'It cannot be used as it is typed.',
@@ -316,8 +317,9 @@ export const en = {
     highwayL100: 'On the open road',
     kwh100: 'Average use',
     official: 'Official figure: {{amount}} ({{fuel}}, {{cycle}})',
+    officialCombined: 'Official combined figure: {{amount}} ({{fuel}}, {{cycle}})',
     ownFigures: 'Your trip computer’s figures give the best estimate.',
-    nedc: 'The older NEDC test understates use, so its figures are raised by 22%.',
+    nedc: 'Raised by 22%, as the older NEDC test understates use.',
     lpg: 'Raised by 30% for LPG, which holds less energy than petrol.',
     lpgTyped: 'Enter what the car uses on LPG: usually about 30% more than on petrol.',
     tollClass: 'Toll class',
@@ -335,7 +337,10 @@ export const en = {
   },
   storage: {
     writeFailed: 'Your change could not be saved on this device. Free some space and try again.',
-    readFailed: 'Your saved vehicles and options could not be read. Nothing was deleted; restart the app.',
+    laterVersion:
+      'This was saved by a newer version of the app, so your change was not stored over it. Update the app.',
+    tooLarge: 'This is too large to be saved.',
+    readFailed: 'Your saved vehicles and options could not be read. Nothing was deleted.',
     unreadable: 'Saved items that could not be read: {{items}}. They are kept aside, and the rest opened.',
   },
   about: {

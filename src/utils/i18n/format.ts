@@ -2,7 +2,7 @@ import moment from 'moment';
 import 'moment/locale/tr';
 import type { Kurus } from '../../types/estimate';
 import { KURUS_PER_LIRA, toLira } from '../money/kurus';
-import { language, t } from './translate';
+import { decimalMark, language, t } from './translate';
 
 // Importing a locale also makes it moment's default.
 moment.locale('en');
@@ -25,7 +25,7 @@ export function formatNumber(value: number, decimals = 0): string {
 
 /** A number as it would be typed into a field. */
 export const formatTyped = (value: number | undefined): string =>
-  value === undefined ? '' : String(value).replace('.', language() === 'tr' ? ',' : '.');
+  value === undefined ? '' : String(value).replace('.', decimalMark());
 
 export const formatMoney = (kurus: Kurus): string =>
   `${formatNumber(toLira(kurus), kurus % KURUS_PER_LIRA ? 2 : 0)} ₺`;

@@ -271,7 +271,8 @@ export const tr: typeof en = {
     avoidFerriesHint: 'Yalnızca yollar ve köprüler',
     ownPrice: 'Kendi fiyatınız ({{fuel}})',
     ownPriceHint: 'Boş bırakırsanız {{amount}} kullanılır: {{source}}.',
-    ownPriceTyped: '{{date}} tarihinde girildi.',
+    ownPriceTyped: '{{date}} tarihinde girildi; {{amount}} olarak hesaplanır.',
+    useListed: 'Liste fiyatına dön',
     homeCharging: 'Evde mi şarj ediyorsunuz? Elektrik faturanızdaki birim fiyatı girin.',
     discardTitle: 'Bu fiyattan vazgeçilsin mi?',
     discardText: 'Yazıldığı hâliyle kullanılamıyor.',
@@ -317,8 +318,9 @@ export const tr: typeof en = {
     highwayL100: 'Şehir dışı',
     kwh100: 'Ortalama tüketim',
     official: 'Resmî değer: {{amount}} ({{fuel}}, {{cycle}})',
+    officialCombined: 'Resmî karma tüketim: {{amount}} ({{fuel}}, {{cycle}})',
     ownFigures: 'En iyi tahmini yol bilgisayarınızdaki değerler verir.',
-    nedc: 'Eski NEDC testi tüketimi düşük gösterir; bu yüzden değerleri %22 artırıldı.',
+    nedc: 'Eski NEDC testi tüketimi düşük gösterdiği için %22 artırıldı.',
     lpg: 'LPG’nin enerjisi benzinden az olduğu için %30 artırıldı.',
     lpgTyped: 'Aracın LPG tüketimini girin: genellikle benzinden %30 kadar fazladır.',
     tollClass: 'Geçiş ücreti sınıfı',
@@ -343,8 +345,10 @@ export const tr: typeof en = {
   },
   storage: {
     writeFailed: 'Değişikliğiniz bu cihaza kaydedilemedi. Biraz yer açıp yeniden deneyin.',
-    readFailed:
-      'Kayıtlı araçlarınız ve seçenekleriniz okunamadı. Hiçbir şey silinmedi; uygulamayı yeniden açın.',
+    laterVersion:
+      'Bu kayıt uygulamanın daha yeni bir sürümüne ait; değişikliğiniz üzerine yazılmadı. Uygulamayı güncelleyin.',
+    tooLarge: 'Bu, kaydedilemeyecek kadar büyük.',
+    readFailed: 'Kayıtlı araçlarınız ve seçenekleriniz okunamadı. Hiçbir şey silinmedi.',
     unreadable: 'Okunamayan kayıt sayısı: {{items}}. Bunlar ayrıca saklanıyor; diğerleri açıldı.',
   },
   about: {

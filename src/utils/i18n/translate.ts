@@ -20,6 +20,8 @@ export const { t } = i18next;
 
 export const language = (): 'en' | 'tr' => (i18next.language === 'tr' ? 'tr' : 'en');
 
+export const decimalMark = (): string => (language() === 'tr' ? ',' : '.');
+
 /** Turkish for a Turkish locale such as "tr-TR", and English for any other. */
 export function followLocale(locale: string): void {
   i18next.changeLanguage(/^tr\b/i.test(locale) ? 'tr' : 'en');

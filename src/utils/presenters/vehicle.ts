@@ -1,6 +1,8 @@
-import type { Figures } from '../../types/vehicles';
+import type { FuelType } from '../../types/fuel';
+import type { CatalogueRow, Figures } from '../../types/vehicles';
 import { formatTyped } from '../i18n/format';
 import { t } from '../i18n/translate';
+import { isLpgConversion, officialFigures } from '../vehicles/figures';
 
 export function consumptionText({ cityL100, highwayL100, kwh100 }: Figures): string {
   if (kwh100) return t('garage.mixed', { amount: formatTyped(kwh100), unit: t('unit.kwhPer100') });
@@ -8,4 +10,31 @@ export function consumptionText({ cityL100, highwayL100, kwh100 }: Figures): str
     return t('garage.mixed', { amount: formatTyped(cityL100), unit: t('unit.litresPer100') });
   }
   return t('garage.litres', { city: formatTyped(cityL100), highway: formatTyped(highwayL100) });
+}
+
+export const modelText = ({ year, make, model, trim }: CatalogueRow): string =>
+  `${year} ${make} ${model} ${trim}`;
+
+function officialText(name: keyof Figures, car: CatalogueRow): string | undefined {
+  const figure = officialFigures(car)[name];
+  if (!figure) return undefined;
+  const test = { amount: formatTyped(figure), cycle: car.cycle, fuel: t(`fuel.${car.fuelType}`) };
+  return t(car[name] ? 'vehicle.official' : 'vehicle.officialCombined', test);
+}
+
+/** What stands under one figure of the form. Only a suggested figure has been raised: a typed one never is. */
+export function figureHint(
+  name: keyof Figures,
+  fuelType: FuelType,
+  car: CatalogueRow | undefined,
+  isSuggested: boolean,
+): string {
+  const isRaisedForLpg = isSuggested && !!car && isLpgConversion(car, fuelType);
+  return [
+    car && officialText(name, car),
+    isSuggested && car?.cycle === 'NEDC' && t('vehicle.nedc'),
+    fuelType === 'lpg' && car?.fuelType !== 'lpg' && t(isRaisedForLpg ? 'vehicle.lpg' : 'vehicle.lpgTyped'),
+  ]
+    .filter(Boolean)
+    .join('\n');
 }

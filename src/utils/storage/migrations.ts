@@ -1,22 +1,36 @@
+import type { StoredRecord } from '../../types/storage';
 import type { TollClass } from '../../types/tolls';
-import { field } from '../text/json';
+import { field, textOf } from '../text/json';
 import { kindOfClass } from '../vehicles/bodies';
 
-/** Takes a record's kind and its value in one version, and gives the value in the next. It must not throw. */
-type Migration = (kind: string, value: unknown) => unknown;
+/** Takes a record in one version, and gives it in the next. It must not throw, or read the clock. */
+type Migration = (kind: string, record: Partial<StoredRecord>) => Partial<StoredRecord>;
+
+/** Version 1 kept no time of change, so a record gets the earliest that it can have had. */
+const firstKnownTime = (value: unknown) =>
+  new Date(Date.parse(textOf(field(value, 'createdAt') ?? field(value, 'date'))) || 0).toISOString();
 
 /** The first leads from version 1 to 2. Each new one needs a new file in samples/. */
 const MIGRATIONS: Migration[] = [
-  (kind, value) =>
-    kind === 'vehicle'
-      ? { ...(value as object), ...kindOfClass(field(value, 'tollClass') as TollClass) }
-      : value,
+  (kind, { value }) => ({
+    updatedAt: firstKnownTime(value),
+    ownerId: null,
+    value:
+      kind === 'vehicle'
+        ? { ...(value as object), ...kindOfClass(field(value, 'tollClass') as TollClass) }
+        : value,
+  }),
 ];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
 
-/** The value in today's version, or nothing if its own is none that this release knows. */
-export const migrate = (kind: string, version: unknown, value: unknown): unknown =>
-  Number.isInteger(version) && Number(version) >= 1 && Number(version) <= FORMAT_VERSION
-    ? MIGRATIONS.slice(Number(version) - 1).reduce((older, step) => step(kind, older), value)
-    : undefined;
+/** The record in today's version, not yet checked. Nothing if its own is none that this release knows. */
+export function migrate(kind: string, record: unknown): Partial<StoredRecord> | undefined {
+  const version = field(record, 'version');
+  if (!Number.isInteger(version) || Number(version) < 1 || Number(version) > FORMAT_VERSION) return undefined;
+  const migrated = MIGRATIONS.slice(Number(version) - 1).reduce(
+    (older, step) => step(kind, older),
+    record as Partial<StoredRecord>,
+  );
+  return { ...migrated, version: FORMAT_VERSION };
+}

@@ -1,10 +1,17 @@
 import fc from 'fast-check';
-import { loadSavedState, storage, writeRecord } from './records';
+import { killAfter } from '../../../testing/killStorage';
+import { edit, put, remove } from './changes';
+import { parseRecord } from './recordFormat';
+import { commit, loadSavedState, storage } from './records';
 import version1 from './samples/version1.json';
 import version2 from './samples/version2.json';
 
 const [TOGG_KEY] = Object.keys(version1);
 
+const stored = async key => JSON.parse(await storage.getItem(key));
+const setClock = time => jest.spyOn(Date, 'now').mockReturnValue(new Date(time).getTime());
+
+afterEach(() => jest.restoreAllMocks());
 beforeEach(async () => {
   await storage.clear();
   await storage.setMany(version1);
@@ -48,9 +55,86 @@ test('what version 2 stored opens whole, beside records that are still in versio
   });
 });
 
-test('a record is written as the newest sample has it', async () => {
-  await writeRecord('hour-value', 600);
-  expect(await storage.getItem('hour-value')).toBe(version2['hour-value']);
+test('a record and a tombstone are written as the newest sample has them', async () => {
+  await storage.setItem('price/diesel', version1['price/electric']);
+  setClock('2027-01-06T08:00:00.000Z');
+  await commit(put('hour-value', 600), remove('price/diesel'));
+  for (const key of ['hour-value', 'price/diesel']) expect(await storage.getItem(key)).toBe(version2[key]);
+  expect((await loadSavedState()).ownPrices.diesel).toBeUndefined();
+});
+
+test('a version 1 record is as old as it can be, so that any later edit wins over it', () => {
+  const times = Object.entries(version1).map(([key, text]) =>
+    parseRecord(key, text).value.updatedAt.slice(0, 13),
+  );
+  expect(times).toEqual([
+    '2027-01-05T10',
+    '2027-01-05T09',
+    '1970-01-01T00',
+    '1970-01-01T00',
+    '2027-01-05T00',
+  ]);
+});
+
+test('version 1 opens whole after a kill at any step of moving it to version 2', async () => {
+  const whole = await loadSavedState();
+  const objectKeys = Object.keys(version1).filter(key => key !== 'default-vehicle');
+  async function migrateAll() {
+    await loadSavedState();
+    for (const key of objectKeys) await commit(edit(key, value => ({ ...value })));
+  }
+  let steps = 0;
+  for (let wasKilled = true; wasKilled; steps++) {
+    await storage.clear();
+    await storage.setMany({ ...version1, 'hour-value': '{' });
+    wasKilled = await killAfter(steps, storage, migrateAll);
+    expect({ ...(await loadSavedState()), unreadableCount: 0 }).toEqual(whole);
+    expect(Object.values(await storage.getMany(await storage.getAllKeys()))).toContain('{');
+  }
+  expect(steps).toBeGreaterThan(12);
+  for (const key of objectKeys) expect((await stored(key)).version).toBe(2);
+});
+
+test('each change is stamped later than the last whatever the clock says, and keeps its owner', async () => {
+  const step = fc.tuple(
+    fc.date({ min: new Date(0), max: new Date('2100'), noInvalidDate: true }),
+    fc.boolean(),
+  );
+  await fc.assert(
+    fc.asyncProperty(fc.array(step), async steps => {
+      await storage.setItem('hour-value', version2['hour-value'].replace('null', '"ayse"'));
+      for (const [index, [time, deletes]] of steps.entries()) {
+        const last = await stored('hour-value');
+        setClock(time);
+        await commit(deletes && !last.deletedAt ? remove('hour-value') : put('hour-value', index));
+        const next = await stored('hour-value');
+        expect(next.updatedAt > last.updatedAt).toBe(true);
+        expect(next.ownerId).toBe('ayse');
+        expect('value' in next).toBe(!next.deletedAt);
+      }
+    }),
+  );
+});
+
+test('changes land in the order in which they were made, however slow storage is', async () => {
+  const { setMany } = storage;
+  jest.spyOn(storage, 'setMany').mockImplementationOnce(async texts => {
+    await new Promise(resolve => setTimeout(resolve, 20));
+    return setMany(texts);
+  });
+  await Promise.all([commit(put('hour-value', 1)), commit(edit('hour-value', value => value + 1))]);
+  expect((await loadSavedState()).hourValue).toBe(2);
+});
+
+test('a record over 64 kB is refused, counted in bytes', async () => {
+  const write = commit(edit(TOGG_KEY, togg => ({ ...togg, nickname: 'ş'.repeat(32_000) })));
+  await expect(write).rejects.toMatchObject({ problem: 'tooLarge' });
+});
+
+test('writing over a damaged record keeps its text aside', async () => {
+  await storage.setItem('hour-value', '{"version":2');
+  await commit(put('hour-value', 5));
+  expect(Object.values(await storage.getMany(await storage.getAllKeys()))).toContain('{"version":2');
 });
 
 test('any damaged record is kept aside and reported once, and the rest open', async () => {
@@ -74,11 +158,14 @@ test('any damaged record is kept aside and reported once, and the rest open', as
   );
 });
 
-test("a later release's record is left where it is", async () => {
+test("a later release's record is left where it is, and no change is made over it or beside it", async () => {
   const later = JSON.stringify({ version: 99, value: {} });
   await storage.setItem(TOGG_KEY, later);
   expect((await loadSavedState()).unreadableCount).toBe(1);
-  expect(await storage.getItem(TOGG_KEY)).toBe(later);
+  for (const change of [remove(TOGG_KEY), put(TOGG_KEY, {})]) {
+    await expect(commit(put('hour-value', 5), change)).rejects.toMatchObject({ problem: 'laterVersion' });
+  }
+  expect(await storage.getMany([TOGG_KEY, 'hour-value'])).toEqual({ [TOGG_KEY]: later, 'hour-value': null });
 });
 
 test('a damaged record stays put when it cannot be copied aside', async () => {

@@ -1,5 +1,7 @@
 import type { InputProblem, Quantity } from '../../types/input';
 import type { Outcome } from '../../types/trip';
+import { decimalMark } from '../i18n/translate';
+import { toKurus, toLira } from '../money/kurus';
 import { readNumber } from './readNumber';
 
 export const MAX_PASSENGERS = 9;
@@ -9,11 +11,14 @@ export const MAX_HOUR_VALUE = 100_000;
 const isWholeUpTo = (most: number) => (value: number) =>
   Number.isInteger(value) && value >= 1 && value <= most;
 
+/** Money is kept in whole kuruş, so 999.999 would become 1,000. */
+const asStored = (lira: number) => toLira(toKurus(lira));
+
 /** The limits of every number that a driver gives, for forms, the terminal and stored records alike. */
 export const IS_IN_RANGE: Record<Quantity, (value: number) => boolean> = {
   litres: value => value > 0 && value < 40,
   kwh: value => value > 0 && value < 60,
-  price: value => value >= 0.01 && value < 1000,
+  price: value => value >= 0.01 && asStored(value) < 1000,
   passengers: isWholeUpTo(MAX_PASSENGERS),
   tollClass: isWholeUpTo(6),
   hourValue: value => value >= 0 && value <= MAX_HOUR_VALUE,
@@ -21,6 +26,6 @@ export const IS_IN_RANGE: Record<Quantity, (value: number) => boolean> = {
 
 export function readQuantity(text: string, quantity: Quantity): Outcome<number, InputProblem> {
   // Nobody values an hour to a thousandth of a lira, so there "1.000" is a thousand.
-  const read = readNumber(text, { isLarge: quantity === 'hourValue' });
+  const read = readNumber(text, { isLarge: quantity === 'hourValue', decimalMark: decimalMark() });
   return read.failure || IS_IN_RANGE[quantity](read.value) ? read : { failure: quantity };
 }

@@ -6,9 +6,10 @@ import type { CatalogueModel, Figures, VehicleDetails, VehicleForm } from '../..
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { formatTyped } from '../i18n/format';
 import { quantityField } from '../text/quantityField';
-import { readNumber } from '../text/readNumber';
+import { readQuantity } from '../text/readQuantity';
 import { BODIES, TOLL_CLASSES, kindOfClass } from './bodies';
 import { figuresNeededBy, suggestedFigures } from './figures';
+import { suggestedName } from './names';
 
 type FigureName = keyof Figures;
 
@@ -38,7 +39,11 @@ const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
   kwh100: formatTyped(kwh100),
 });
 
-export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel): VehicleForm {
+export function initialVehicleForm(
+  saved?: VehicleDetails,
+  car?: CatalogueModel,
+  garage: VehicleDetails[] = [],
+): VehicleForm {
   if (saved) {
     return {
       nickname: saved.nickname,
@@ -50,7 +55,7 @@ export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel)
   }
   if (!car) return { nickname: '', fuelType: 'petrol', ...kindOfClass(1), ...textsOf({}) };
   return {
-    nickname: `${car.make} ${car.model}`,
+    nickname: suggestedName(car, garage),
     fuelType: car.fuelType,
     ...kindOfClass(car.tollClass),
     ...textsOf(suggestedFigures(car)),
@@ -83,7 +88,8 @@ export function withFuel(
 /** For a form that the schema has passed. */
 export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleDetails {
   const { fuelType, tollClass, body } = form;
-  const figure = (name: FigureName) => readNumber(form[name]).value as number;
+  const figure = (name: FigureName) =>
+    readQuantity(form[name], name === 'kwh100' ? 'kwh' : 'litres').value as number;
   const details = { nickname: form.nickname.trim(), tollClass, body, catalogueId };
   return fuelType === 'electric'
     ? { ...details, fuelType, kwh100: figure('kwh100') }

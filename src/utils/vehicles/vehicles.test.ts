@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { FUEL_TYPES } from '../fuel/unitPrice';
+import { figureHint } from '../presenters/vehicle';
 import { loadTables } from '../tables/loadTables';
 import { searchCatalogue } from './catalogue';
 import { suggestedFigures } from './figures';
+import { nameIn } from './names';
 import { initialVehicleForm, vehicleFormSchema, vehicleOfForm, withFuel } from './vehicleForm';
 
 const { catalogue: cars } = loadTables();
@@ -85,4 +87,25 @@ describe('the form', () => {
   ])('refuses %j as %s', async (change, problem) => {
     expect(await problemOf(change)).toBe(problem);
   });
+});
+
+test('only a suggested figure is said to be raised, and a combined figure is called one', () => {
+  expect(figureHint('cityL100', 'lpg', car('egea 2022'), true)).toMatch(/Raised by 30%/);
+  expect(figureHint('cityL100', 'lpg', car('egea 2022'), false)).not.toMatch(/Raised/);
+  expect(figureHint('cityL100', 'diesel', car('clio 2019'), false)).toBe(
+    'Official figure: 4.3 (Diesel, NEDC)',
+  );
+  expect(figureHint('cityL100', 'diesel', car('fluence'), true)).toMatch(
+    /^Official combined figure: 4.5.*\n.*22%/,
+  );
+});
+
+test('cars of one model are told apart', () => {
+  const garage = ['a', 'b', 'c'].map(id => ({ id, nickname: 'Fiat Egea' }));
+  expect(initialVehicleForm(undefined, car('egea 2022'), garage).nickname).toBe('Fiat Egea 2022');
+  expect(garage.map(vehicle => nameIn(garage, vehicle))).toEqual([
+    'Fiat Egea',
+    'Fiat Egea (2)',
+    'Fiat Egea (3)',
+  ]);
 });

@@ -13,6 +13,7 @@ import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { cautionsOf } from '../../utils/presenters/notices';
 import { routeName } from '../../utils/presenters/routeNames';
+import { StorageWarning } from '../StorageWarning';
 
 interface Props {
   offer: PlannedOffer;
@@ -42,6 +43,7 @@ export function PanelHeader({ offer: { plan, routes, chosen }, snap, onChoose, o
       cautions={cautionsOf(chosen, plan)}
       costBar={isCramped && offersRoutes ? 'none' : costBar}
     >
+      {snap === 'full' && <StorageWarning />}
       {isSearching && <Progress label={t('home.loadingMore')} />}
       {offersRoutes &&
         (fitsStrip ? (

@@ -13,8 +13,11 @@ import {
   useGarage,
   vehicleInUseOf,
 } from '../../hooks/saved/useGarage';
+import { useTables } from '../../hooks/useTables';
 import type { GarageVehicle } from '../../types/vehicles';
 import { t } from '../../utils/i18n/translate';
+import { modelText } from '../../utils/presenters/vehicle';
+import { nameIn } from '../../utils/vehicles/names';
 
 interface Props {
   onAdd(): void;
@@ -25,7 +28,13 @@ interface Props {
 export function GarageTab({ onAdd, onEdit, onPicked }: Props) {
   const garage = useGarage();
   const [toDelete, setToDelete] = useState<GarageVehicle>();
+  const catalogue = useTables()?.catalogue;
   if (!garage.isLoaded) return null;
+
+  function modelOf({ catalogueId }: GarageVehicle) {
+    const car = catalogue?.find(({ id }) => id === catalogueId);
+    return car && modelText(car);
+  }
 
   if (!garage.vehicles.length) {
     return (
@@ -44,6 +53,8 @@ export function GarageTab({ onAdd, onEdit, onPicked }: Props) {
             <GarageCard
               key={vehicle.id}
               vehicle={vehicle}
+              name={nameIn(garage.vehicles, vehicle)}
+              model={modelOf(vehicle)}
               isDefault={vehicle === defaultVehicleOf(garage)}
               isInUse={vehicle === vehicleInUseOf(garage)}
               onUse={() => {
@@ -60,7 +71,7 @@ export function GarageTab({ onAdd, onEdit, onPicked }: Props) {
       </Stack>
       {toDelete && (
         <ConfirmDialog
-          title={t('garage.deleteTitle', { name: toDelete.nickname })}
+          title={t('garage.deleteTitle', { name: nameIn(garage.vehicles, toDelete) })}
           text={t('garage.deleteText')}
           confirmLabel={t('garage.delete')}
           cancelLabel={t('action.cancel')}

@@ -14,12 +14,10 @@ import { useGarage } from '../../hooks/saved/useGarage';
 import { useVehicleForm } from '../../hooks/saved/useVehicleForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTables } from '../../hooks/useTables';
-import type { Figures } from '../../types/vehicles';
 import { FUEL_TYPES } from '../../utils/fuel/unitPrice';
-import { formatTyped } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
+import { figureHint, modelText } from '../../utils/presenters/vehicle';
 import { BODIES, CLASSES_OF } from '../../utils/vehicles/bodies';
-import { isLpgConversion, officialFigures } from '../../utils/vehicles/figures';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 
@@ -30,29 +28,13 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
   );
   const form = useVehicleForm(saved, car);
   const guard = useLeaveGuard(form.hasUnsavedText);
-  const { control, fuelType, hasSuggestion, isSaved } = form;
+  const { control, fuelType, isSaved } = form;
 
   // In an effect, so that the guard has let go first.
   useEffect(() => {
     if (isSaved) navigation.popTo('VehiclePicker', { tab: 'garage' });
   }, [isSaved, navigation]);
 
-  const isRaisedForLpg = !!car && hasSuggestion && isLpgConversion(car, fuelType);
-  const notes = [
-    hasSuggestion && car?.cycle === 'NEDC' && t('vehicle.nedc'),
-    fuelType === 'lpg' && car?.fuelType !== 'lpg' && t(isRaisedForLpg ? 'vehicle.lpg' : 'vehicle.lpgTyped'),
-    t('vehicle.ownFigures'),
-  ];
-  function officialOf(name: keyof Figures) {
-    const figure = car && officialFigures(car)[name];
-    return figure
-      ? t('vehicle.official', {
-          amount: formatTyped(figure),
-          cycle: car.cycle,
-          fuel: t(`fuel.${car.fuelType}`),
-        })
-      : undefined;
-  }
   const footer = (
     <>
       <StorageWarning />
@@ -68,7 +50,7 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
     >
       <ScrollView keyboardShouldPersistTaps="handled">
         <Stack $gap="lg" $padX="lg" $padY="sm">
-          {car && <Text color="quiet">{`${car.year} ${car.make} ${car.model} ${car.trim}`}</Text>}
+          {car && <Text color="quiet">{modelText(car)}</Text>}
           <FormTextField control={control} name="nickname" label={t('vehicle.nickname')} />
           <Stack $gap="xs">
             <Text variant="label">{t('vehicle.fuel')}</Text>
@@ -87,12 +69,12 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
               name={name}
               label={t(`vehicle.${name}`)}
               unit={t(name === 'kwh100' ? 'unit.kwhPer100' : 'unit.litresPer100')}
-              hint={officialOf(name)}
+              hint={figureHint(name, fuelType, car, form.suggested.includes(name))}
               onType={() => form.markTyped(name)}
             />
           ))}
-          <Text variant="caption" color="quiet" aria-live="polite">
-            {notes.filter(Boolean).join(' ')}
+          <Text variant="caption" color="quiet">
+            {t('vehicle.ownFigures')}
           </Text>
           <Stack $gap="xs">
             <Text variant="label">{t('vehicle.body')}</Text>

@@ -1,0 +1,49 @@
+import type { StorageProblem, StoredRecord } from '../../types/storage';
+import type { Outcome } from '../../types/trip';
+import { field, parseJson, textOf } from '../text/json';
+import { utf8Of } from '../text/utf8';
+import { FORMAT_VERSION, migrate } from './migrations';
+import { RECORD_KINDS, kindOf } from './recordKinds';
+
+/** What the server takes. */
+export const MAX_RECORD_BYTES = 64_000;
+
+// Tidying is stamped just after the record that it removes, and any edit of that record later still.
+const STEP_MS = { tidying: 1, edit: 2 };
+
+/** A write that would do harm, and that trying again will not cure. */
+export class Refusal extends Error {
+  constructor(readonly problem: StorageProblem) {
+    super(problem);
+  }
+}
+
+function isWhole(kind: string, record?: Partial<StoredRecord>): record is StoredRecord {
+  if (!record || Number.isNaN(Date.parse(textOf(record.updatedAt)))) return false;
+  if (record.ownerId !== null && typeof record.ownerId !== 'string') return false;
+  return record.deletedAt ? record.value === undefined : !!RECORD_KINDS[kind]?.isValid(record.value);
+}
+
+/** A stored text as a record of today's version. */
+export function parseRecord(key: string, text: string): Outcome<StoredRecord, 'laterVersion' | 'damaged'> {
+  const stored = parseJson(text);
+  if (Number(field(stored, 'version')) > FORMAT_VERSION) return { failure: 'laterVersion' };
+  const record = migrate(kindOf(key), stored);
+  return isWhole(kindOf(key), record) ? { value: record } : { failure: 'damaged' };
+}
+
+/** The text of the record that follows `last`, stamped later than it whatever the clock says. */
+export function recordText(value: unknown, last?: StoredRecord, isTidying = false): string {
+  const lastTime = last ? Date.parse(last.updatedAt) : 0;
+  const time = isTidying ? lastTime + STEP_MS.tidying : Math.max(Date.now(), lastTime + STEP_MS.edit);
+  const updatedAt = new Date(time).toISOString();
+  const record: StoredRecord = {
+    version: FORMAT_VERSION,
+    updatedAt,
+    ownerId: last?.ownerId ?? null,
+    ...(value === undefined ? { deletedAt: updatedAt } : { value }),
+  };
+  const text = JSON.stringify(record);
+  if (utf8Of(text).length > MAX_RECORD_BYTES) throw new Refusal('tooLarge');
+  return text;
+}
