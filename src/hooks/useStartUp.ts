@@ -3,12 +3,13 @@ import { loadSavedState } from '../utils/storage/records';
 import { useGarage } from './saved/useGarage';
 import { usePreferences } from './saved/usePreferences';
 import { reportUnreadable, setNotice } from './saved/useStorageNotice';
+import { keepOpenTrip, reopenTrip } from './trip/keptTrip';
 import { followConnection } from './useConnection';
 import { fetchTables } from './useTables';
 
 async function restoreSavedState(): Promise<void> {
   try {
-    const { vehicles, defaultVehicleId, options, hourValue, ownPrices, unreadableCount } =
+    const { vehicles, defaultVehicleId, options, hourValue, ownPrices, openTrip, unreadableCount } =
       await loadSavedState();
     useGarage.setState({ vehicles, defaultId: defaultVehicleId });
     usePreferences.setState(shown => ({
@@ -16,6 +17,7 @@ async function restoreSavedState(): Promise<void> {
       options: { ...(options ?? shown.options), ...shown.unstoredOptions },
       hourValue: hourValue ?? shown.hourValue,
     }));
+    if (openTrip) reopenTrip(openTrip);
     reportUnreadable('start-up', unreadableCount);
   } catch {
     setNotice('start-up', { problem: 'readFailed', retry: restoreSavedState });
@@ -26,6 +28,8 @@ async function restoreSavedState(): Promise<void> {
 /** Reads what the driver saved at once, and the tables after the first screen is drawn. */
 export function useStartUp(): void {
   useEffect(followConnection, []);
+  const isRestored = useGarage(garage => garage.isLoaded);
+  useEffect(() => (isRestored ? keepOpenTrip() : undefined), [isRestored]);
   useEffect(() => {
     restoreSavedState();
     const frame = requestAnimationFrame(() => setTimeout(fetchTables));

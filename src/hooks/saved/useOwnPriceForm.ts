@@ -12,42 +12,51 @@ import { dayOf } from '../../utils/time/days';
 import { useLeaveGuard } from '../useLeaveGuard';
 import { applyOwnPrice, storeOwnPrice, usePreferences } from './usePreferences';
 
-const schema = object({ price: quantityField('price', { mayBeBlank: true }) });
+const field = quantityField('price', { mayBeBlank: true });
+const schema = object({ price: field, home: field });
+
+type FieldName = 'price' | 'home';
 
 /** A good price is stored as it is typed. A bad one puts the earlier price back, and holds the driver. */
 export function useOwnPriceForm(fuel: SoldFuel) {
   const navigation = useNavigation();
-  const earlier = usePreferences(({ ownPrices }) => ownPrices[fuel]);
+  const { [fuel]: own, home } = usePreferences(({ ownPrices }) => ownPrices);
+  const textOf = (price?: OwnPrice) => formatTyped(price && toLira(price.kurus));
   const { control, handleSubmit, setValue } = useForm({
     resolver: yupResolver(schema),
-    defaultValues: { price: formatTyped(earlier && toLira(earlier.kurus)) },
+    defaultValues: { price: textOf(own), home: textOf(home) },
     mode: 'onTouched',
   });
-  const [typed, setTyped] = useState<{ price?: OwnPrice; isBad: boolean }>();
+  const [typed, setTyped] = useState<Partial<Record<FieldName, { kept?: OwnPrice; isBad: boolean }>>>({});
 
-  function keep(text: string) {
+  function keep(name: FieldName, text: string) {
     const { value, failure } = readQuantity(text, 'price');
     const isBad = !!failure && failure !== 'blank';
-    const price = isBad ? earlier : value ? { kurus: toKurus(value), date: dayOf(new Date()) } : undefined;
-    setTyped({ price, isBad });
-    storeOwnPrice(fuel, price);
+    const fresh = value ? { kurus: toKurus(value), date: dayOf(new Date()) } : undefined;
+    const kept = isBad ? { price: own, home }[name] : fresh;
+    setTyped(others => ({ ...others, [name]: { kept, isBad } }));
+    storeOwnPrice(name === 'home' ? name : fuel, kept);
   }
 
   // A new price searches for routes again, which is too slow to do at each keystroke.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => typed && applyOwnPrice(fuel, typed.price)),
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        if (typed.price) applyOwnPrice(fuel, typed.price.kept);
+        if (typed.home) applyOwnPrice('home', typed.home.kept);
+      }),
     [navigation, fuel, typed],
   );
 
   return {
-    own: typed ? typed.price : earlier,
-    guard: useLeaveGuard(!!typed?.isBad),
+    own: typed.price ? typed.price.kept : own,
+    guard: useLeaveGuard(Object.values(typed).some(({ isBad }) => isBad)),
     finish: handleSubmit(() => navigation.goBack()),
     control,
     keep,
     backToListed() {
       setValue('price', '', { shouldValidate: true });
-      keep('');
+      keep('price', '');
     },
   };
 }

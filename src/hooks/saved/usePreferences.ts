@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { OwnPrice, OwnPrices, SoldFuel } from '../../types/fuel';
+import type { OwnPrice, OwnPriceName, OwnPrices } from '../../types/fuel';
 import type { Change } from '../../types/storage';
 import type { TripOptions } from '../../types/trip';
 import { DEFAULT_HOUR_VALUE } from '../../utils/estimate/hourValue';
@@ -46,8 +46,8 @@ export function setHourValue(hourValue: number): void {
 }
 
 /** With no price, goes back to the listed one. */
-export const storeOwnPrice = (fuel: SoldFuel, price?: OwnPrice): Promise<boolean> =>
-  storeSetting(put(`price/${fuel}`, price));
+export const storeOwnPrice = (name: OwnPriceName, price?: OwnPrice): Promise<boolean> =>
+  storeSetting(put(`price/${name}`, price));
 
-export const applyOwnPrice = (fuel: SoldFuel, price?: OwnPrice): void =>
-  usePreferences.setState(({ ownPrices }) => ({ ownPrices: { ...ownPrices, [fuel]: price } }));
+export const applyOwnPrice = (name: OwnPriceName, price?: OwnPrice): void =>
+  usePreferences.setState(({ ownPrices }) => ({ ownPrices: { ...ownPrices, [name]: price } }));

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
-import type { OwnPrice, SoldFuel } from '../../types/fuel';
-import type { Change, SavedState } from '../../types/storage';
+import type { OwnPrice, OwnPriceName } from '../../types/fuel';
+import type { Change, OpenTrip, SavedState } from '../../types/storage';
 import type { TripOptions } from '../../types/trip';
 import type { GarageVehicle } from '../../types/vehicles';
 import { createQueue, draftChanges, readRecords } from './database';
@@ -20,9 +20,10 @@ export const loadSavedState = (): Promise<SavedState> =>
     state.unreadableCount = await readRecords(storage, (key, value) => {
       const [kind, name] = key.split('/');
       if (kind === 'vehicle') state.vehicles.push(value as GarageVehicle);
-      else if (kind === 'price') state.ownPrices[name as SoldFuel] = value as OwnPrice;
+      else if (kind === 'price') state.ownPrices[name as OwnPriceName] = value as OwnPrice;
       else if (kind === 'options') state.options = value as TripOptions;
       else if (kind === 'hour-value') state.hourValue = value as number;
+      else if (kind === 'open-trip') state.openTrip = value as OpenTrip;
       else if (kind === 'default-vehicle') state.defaultVehicleId = value as string;
     });
     state.vehicles.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));

@@ -76,6 +76,15 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
           <Text variant="caption" color="quiet">
             {t('vehicle.ownFigures')}
           </Text>
+          {fuelType === 'electric' && (
+            <FormTextField
+              control={control}
+              name="batteryKwh"
+              label={t('vehicle.battery')}
+              unit={t('unit.kwh')}
+              hint={t('vehicle.batteryHint')}
+            />
+          )}
           <Stack $gap="xs">
             <Text variant="label">{t('vehicle.body')}</Text>
             <Segments

@@ -1,8 +1,6 @@
 import styled from 'styled-components/native';
 import { radius, size } from '../../theme/scales';
-import { t } from '../../utils/i18n/translate';
-import { MAX_PASSENGERS } from '../../utils/text/readQuantity';
-import { Icon } from '../base/Icon';
+import { Icon, type IconName } from '../base/Icon';
 import { IconButton } from '../base/IconButton';
 import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
@@ -13,22 +11,37 @@ const Steps = styled(Row)`
   background-color: ${({ theme }) => theme.colors.sunken};
 `;
 
-export const PassengerStepper = ({ value, onChange }: { value: number; onChange(value: number): void }) => (
+interface Props {
+  icon: IconName;
+  label: string;
+  hint?: string;
+  /** The names of its two buttons. */
+  fewer: string;
+  more: string;
+  value: number;
+  max: number;
+  onChange(value: number): void;
+}
+
+/** A count from one up. */
+export const Stepper = ({ icon, label, hint, fewer, more, value, max, onChange }: Props) => (
   <Row $gap="sm" $padX="lg" $padY="sm" $wrap $spread>
     <Row $gap="md">
-      <Icon name="account-multiple-outline" scale="lg" />
+      <Icon name={icon} scale="lg" />
       <Stack>
-        <Text variant="body">{t('options.passengers')}</Text>
-        <Text variant="caption" color="quiet">
-          {t('options.passengersHint')}
-        </Text>
+        <Text variant="body">{label}</Text>
+        {!!hint && (
+          <Text variant="caption" color="quiet">
+            {hint}
+          </Text>
+        )}
       </Stack>
     </Row>
     <Steps $gap="xs">
       <IconButton
         repeats
         icon="minus"
-        label={t('options.fewer')}
+        label={fewer}
         disabled={value <= 1}
         onPress={() => onChange(value - 1)}
       />
@@ -38,8 +51,8 @@ export const PassengerStepper = ({ value, onChange }: { value: number; onChange(
       <IconButton
         repeats
         icon="plus"
-        label={t('options.more')}
-        disabled={value >= MAX_PASSENGERS}
+        label={more}
+        disabled={value >= max}
         onPress={() => onChange(value + 1)}
       />
     </Steps>
