@@ -21,3 +21,5 @@ jest.mock(
 );
 
 jest.mock('../src/utils/i18n/deviceLocale', () => ({ deviceLocale: () => 'en-GB' }));
+
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));

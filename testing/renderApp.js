@@ -1,4 +1,6 @@
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { useDeletion } from '../src/hooks/history/useDeletion';
+import { useHistory } from '../src/hooks/history/useHistory';
 import { useGarage } from '../src/hooks/saved/useGarage';
 import { usePreferences } from '../src/hooks/saved/usePreferences';
 import { useStorageNotice } from '../src/hooks/saved/useStorageNotice';
@@ -16,13 +18,26 @@ export const press = async (name, role = 'button') =>
 /** Starts the phone app as after a restart: only what is in storage is left. */
 export async function renderApp({ onFirstScreen } = {}) {
   if (screen.isDetached === undefined) screen.unmount();
-  for (const store of [useGarage, usePreferences, useStorageNotice, useTrip, usePlanning, useTablesStore]) {
+  for (const store of [
+    useGarage,
+    usePreferences,
+    useStorageNotice,
+    useTrip,
+    usePlanning,
+    useTablesStore,
+    useHistory,
+    useDeletion,
+  ]) {
     store.setState(store.getInitialState(), true);
   }
   render(<App />);
   onFirstScreen?.();
   await act(async () => {
-    while (!useTablesStore.getState().tables || !useGarage.getState().isLoaded) {
+    while (
+      !useTablesStore.getState().tables ||
+      !useGarage.getState().isLoaded ||
+      !(useHistory.getState().book || useHistory.getState().hasFailed)
+    ) {
       await new Promise(resolve => setTimeout(resolve, 10));
     }
   });

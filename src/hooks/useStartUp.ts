@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { loadSavedState } from '../utils/storage/records';
+import { loadHistory } from './history/useHistory';
 import { useGarage } from './saved/useGarage';
 import { usePreferences } from './saved/usePreferences';
 import { reportUnreadable, setNotice } from './saved/useStorageNotice';
@@ -25,14 +26,14 @@ async function restoreSavedState(): Promise<void> {
   useGarage.setState({ isLoaded: true });
 }
 
-/** Reads what the driver saved at once, and the tables after the first screen is drawn. */
+/** Reads what the driver saved at once, and the tables and then History after the first screen is drawn. */
 export function useStartUp(): void {
   useEffect(followConnection, []);
   const isRestored = useGarage(garage => garage.isLoaded);
   useEffect(() => (isRestored ? keepOpenTrip() : undefined), [isRestored]);
   useEffect(() => {
     restoreSavedState();
-    const frame = requestAnimationFrame(() => setTimeout(fetchTables));
+    const frame = requestAnimationFrame(() => setTimeout(() => fetchTables().then(loadHistory)));
     return () => cancelAnimationFrame(frame);
   }, []);
 }

@@ -8,6 +8,7 @@ export const size = {
   column: 560,
   dialog: 360,
   plot: 148,
+  chart: 88,
   tile: 32,
   dot: 8,
   townDot: 5,
@@ -22,8 +23,10 @@ export const size = {
   tallWindow: 640,
   /** Below this window width, at the normal text size, three totals do not fit side by side. */
   stripWindow: 300,
-  /** Below this window width the Options chip has no room for its name. */
+  /** Below this window width there is no room for five chips over the map. */
   narrowWindow: 380,
+  /** From this window width the Options chip has room for its name. */
+  wideWindow: 428,
 } as const;
 
 export const mapLine = { chosen: 5, casing: 9, other: 4, border: 1 } as const;

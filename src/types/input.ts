@@ -5,6 +5,7 @@ export type Quantity =
   | 'kwh'
   | 'battery'
   | 'price'
+  | 'amount'
   | 'stayHours'
   | 'timesAWeek'
   | 'passengers'
@@ -12,4 +13,5 @@ export type Quantity =
   | 'hourValue';
 
 /** Why typed text was refused. A quantity's name means that it is out of that quantity's range. */
-export type InputProblem = NumberProblem | Quantity | 'nicknameBlank' | 'nicknameLong';
+export type InputProblem =
+  NumberProblem | Quantity | 'nicknameBlank' | 'nicknameLong' | 'noAmount' | 'noteLong';

@@ -10,4 +10,7 @@ export type Screens = {
   VehicleForm: { vehicleId?: string; catalogueId?: string };
   Directions: undefined;
   About: undefined;
+  History: undefined;
+  Entry: { id: string };
+  Log: { entryId: string; logId?: string };
 };

@@ -1,6 +1,8 @@
 import type { OwnPrice, OwnPriceName, OwnPrices } from './fuel';
 import type { JourneyDraft } from './journey';
 import type { SkippedToll } from './plan';
+import type { Entry, KeptAs } from './history';
+import type { Log } from './spending';
 import type { TripOptions } from './trip';
 import type { GarageVehicle } from './vehicles';
 
@@ -10,6 +12,7 @@ export interface OpenTrip {
   pickId?: string;
   vehicleId?: string;
   isAtlasChosen: boolean;
+  keptAs?: KeptAs;
 }
 
 /** A record's key decides its value's type. */
@@ -20,6 +23,8 @@ export type StoredValues = {
   'open-trip': OpenTrip;
 } & {
   [key: `vehicle/${string}`]: GarageVehicle;
+  [key: `trip/${string}`]: Entry;
+  [key: `log/${string}`]: Log;
 } & Record<`price/${OwnPriceName}`, OwnPrice>;
 
 export type RecordKey = keyof StoredValues & string;

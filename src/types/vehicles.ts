@@ -7,9 +7,21 @@ export type Consumption =
 
 export type Vehicle = Consumption & VehicleKind;
 
-export type VehicleDetails = Vehicle & { nickname: string; catalogueId?: string };
+export type VehicleDetails = Vehicle & {
+  nickname: string;
+  catalogueId?: string;
+  /** How many logs it had when the driver last turned down a correction of its figures. */
+  logsDeclined?: number;
+};
 
 export type GarageVehicle = VehicleDetails & { id: string; createdAt: string };
+
+/** A vehicle of the garage, or with no id the typical car. */
+export interface NamedVehicle {
+  id?: string;
+  name: string;
+  vehicle: Vehicle;
+}
 
 export interface Figures {
   cityL100?: number;

@@ -5,6 +5,9 @@ import type { Screens } from '../types/navigation';
 import { t } from '../utils/i18n/translate';
 import { AboutScreen } from './AboutScreen';
 import { DirectionsScreen } from './DirectionsScreen';
+import { EntryScreen } from './history/EntryScreen';
+import { HistoryScreen } from './history/HistoryScreen';
+import { LogScreen } from './history/LogScreen';
 import { HomeScreen } from './home/HomeScreen';
 import { StopsScreen } from './journey/StopsScreen';
 import { TimesScreen } from './journey/TimesScreen';
@@ -28,6 +31,9 @@ export function Navigator() {
         <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
         <Stack.Screen name="VehiclePicker" component={VehiclePickerScreen} />
         <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
+        <Stack.Screen name="History" component={HistoryScreen} />
+        <Stack.Screen name="Entry" component={EntryScreen} />
+        <Stack.Screen name="Log" component={LogScreen} />
         <Stack.Screen name="About" component={AboutScreen} options={{ animation: 'slide_from_bottom' }} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Modal, ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { radius, size, space } from '../../theme/scales';
@@ -30,10 +31,20 @@ interface Props {
   cancelLabel: string;
   onConfirm(): void;
   onCancel(): void;
+  /** A milder answer, between the two. */
+  children?: ReactNode;
 }
 
 /** Asks before something is lost. The safe answer comes first, so that it takes the keyboard's focus. */
-export const ConfirmDialog = ({ title, text, confirmLabel, cancelLabel, onConfirm, onCancel }: Props) => (
+export const ConfirmDialog = ({
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+  children,
+}: Props) => (
   <Modal transparent animationType="fade" onRequestClose={onCancel} aria-label={title}>
     <Scrim>
       <Card>
@@ -42,6 +53,7 @@ export const ConfirmDialog = ({ title, text, confirmLabel, cancelLabel, onConfir
             <Heading>{title}</Heading>
             <Text color="quiet">{text}</Text>
             <Button label={cancelLabel} look="secondary" onPress={onCancel} />
+            {children}
             <Button label={confirmLabel} look="danger" onPress={onConfirm} />
           </Stack>
         </ScrollView>

@@ -14,12 +14,14 @@ const Ground = styled.KeyboardAvoidingView`
 interface Props {
   title: string;
   onBack(): void;
+  /** At the end of the title's row. */
+  action?: ReactNode;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, footer, children }: Props) {
+export function Screen({ title, onBack, action, footer, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Ground behavior="padding" role="main">
@@ -29,9 +31,12 @@ export function Screen({ title, onBack, footer, children }: Props) {
       >
         <Row $gap="xs" $padX="xs" $padY="xs">
           <IconButton icon="arrow-left" label={t('action.back')} color="text" onPress={onBack} />
-          <Text variant="title" role="heading" aria-level={1}>
-            {title}
-          </Text>
+          <Stack $fill>
+            <Text variant="title" role="heading" aria-level={1}>
+              {title}
+            </Text>
+          </Stack>
+          {action}
         </Row>
         <Stack $fill>{children}</Stack>
         {footer && (

@@ -10,7 +10,7 @@ export function fontOf(variant: TypeStyle, { manualTextScale }: Theme) {
   return { fontSize: fontSize * scale, lineHeight: lineHeight * scale, fontWeight };
 }
 
-type Align = 'auto' | 'center';
+type Align = 'auto' | 'center' | 'right';
 
 const Styled = styled.Text<{ $variant: TypeStyle; $color: ColorRole; $align: Align }>(
   ({ theme, $variant, $color, $align }) => {

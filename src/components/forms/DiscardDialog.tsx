@@ -2,7 +2,7 @@ import { t } from '../../utils/i18n/translate';
 import { ConfirmDialog } from '../base/ConfirmDialog';
 
 interface Props {
-  subject: 'options' | 'vehicle';
+  subject: 'options' | 'vehicle' | 'log';
   isAsking: boolean;
   stay(): void;
   leave(): void;

@@ -14,7 +14,7 @@ const DIALOGS = [
   { mode: 'time', format: 'HH:mm' },
 ] as const;
 
-export function TimeInput({ label, value, onChange }: TimeInputProps) {
+export function TimeInput({ label, value, isDayOnly, onChange }: TimeInputProps) {
   const { isDark } = useTheme();
   const picker = {
     value: new Date(value),
@@ -26,7 +26,7 @@ export function TimeInput({ label, value, onChange }: TimeInputProps) {
   return (
     <Row $gap="sm" $wrap $fill>
       {Platform.OS === 'android' ? (
-        DIALOGS.map(({ mode, format }) => (
+        DIALOGS.slice(0, isDayOnly ? 1 : 2).map(({ mode, format }) => (
           <Button
             key={mode}
             look="secondary"
@@ -38,7 +38,7 @@ export function TimeInput({ label, value, onChange }: TimeInputProps) {
       ) : (
         <DateTimePicker
           {...picker}
-          mode="datetime"
+          mode={isDayOnly ? 'date' : 'datetime'}
           display="compact"
           locale={language() === 'tr' ? 'tr-TR' : 'en-GB'}
           themeVariant={isDark ? 'dark' : 'light'}

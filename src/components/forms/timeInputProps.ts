@@ -4,5 +4,7 @@ import type { Instant } from '../../types/journey';
 export interface TimeInputProps {
   label: string;
   value: Instant;
+  /** Picks a day, and leaves the hour as it is. */
+  isDayOnly?: boolean;
   onChange(time: Instant): void;
 }

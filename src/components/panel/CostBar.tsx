@@ -1,5 +1,3 @@
-import styled from 'styled-components/native';
-import { radius, size, space } from '../../theme/scales';
 import type { RouteCost } from '../../types/estimate';
 import type { FuelType } from '../../types/fuel';
 import { fuelLabel } from '../../utils/presenters/bill';
@@ -7,20 +5,7 @@ import { subtotalText } from '../../utils/presenters/route';
 import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { Row, Stack } from '../base/layout';
-import { Text } from '../base/Text';
-
-const PARTS = ['fuel', 'tolls', 'ferries'] as const;
-
-const Swatch = styled.View<{ $part: (typeof PARTS)[number] }>`
-  min-width: ${size.dot}px;
-  height: ${size.bar}px;
-  border-radius: ${radius.round}px;
-  background-color: ${({ theme, $part }) => theme.colors[$part]};
-`;
-
-const Legend = styled(Row)`
-  column-gap: ${space.md}px;
-`;
+import { CostLegend, PARTS, Swatch } from './CostLegend';
 
 interface Props {
   route: RouteCost;
@@ -45,21 +30,7 @@ export function CostBar({ route, fuelType, scale = route.total, hasLegend = true
           part => route[part] > 0 && <Swatch key={part} $part={part} style={{ flex: route[part] }} />,
         )}
       </Row>
-      {hasLegend && (
-        <Legend $wrap>
-          {PARTS.map(
-            part =>
-              legend[part] && (
-                <Row key={part} $gap="xs">
-                  <Swatch $part={part} />
-                  <Text variant="caption" color="quiet">
-                    {legend[part]}
-                  </Text>
-                </Row>
-              ),
-          )}
-        </Legend>
-      )}
+      {hasLegend && <CostLegend {...legend} />}
     </Stack>
   );
 }

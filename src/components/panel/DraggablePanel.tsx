@@ -11,7 +11,7 @@ import { t } from '../../utils/i18n/translate';
 import { IconButton } from '../base/IconButton';
 import { Column, Hairline, floating } from '../base/layout';
 import { Touchable } from '../base/Touchable';
-import { dragEatsClick } from './dragEatsClick';
+import { dragEatsClick } from '../base/dragEatsClick';
 import { type PanelDrag, PanelScroll } from './PanelScroll';
 
 const SNAPS: PanelSnap[] = ['collapsed', 'half', 'full'];

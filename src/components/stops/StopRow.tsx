@@ -11,7 +11,7 @@ import { IconButton } from '../base/IconButton';
 import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
-import { dragEatsClick } from '../panel/dragEatsClick';
+import { dragEatsClick } from '../base/dragEatsClick';
 import { StopNumber } from './StopNumber';
 
 const Ground = styled.View`

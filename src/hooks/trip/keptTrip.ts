@@ -8,20 +8,21 @@ import { storeSetting } from '../saved/usePreferences';
 import { useTrip } from './useTrip';
 
 /** Opens the trip from before a restart, unless the driver has already begun another. */
-export function reopenTrip({ journey, skips, pickId, vehicleId, isAtlasChosen }: OpenTrip): void {
+export function reopenTrip({ journey, skips, pickId, vehicleId, isAtlasChosen, keptAs }: OpenTrip): void {
   if (useTrip.getState().journey !== NO_JOURNEY) return;
-  useTrip.setState({ journey, skips, isAtlasChosen, awaitedPick: pickId });
+  useTrip.setState({ journey, skips, isAtlasChosen, keptAs, awaitedPick: pickId });
   useGarage.setState({ pickedId: vehicleId });
 }
 
 function storeTrip(): void {
-  const { journey, skips, pick, awaitedPick, isAtlasChosen } = useTrip.getState();
+  const { journey, skips, pick, awaitedPick, isAtlasChosen, keptAs } = useTrip.getState();
   const trip: OpenTrip = {
     journey: keptJourney(journey),
     skips: skips.map(({ leg, charge, row }) => ({ leg, charge, row })),
     pickId: pick ? routeIdOf(pick) : awaitedPick,
     vehicleId: useGarage.getState().pickedId,
     isAtlasChosen,
+    keptAs,
   };
   storeSetting(put('open-trip', journey === NO_JOURNEY ? undefined : trip));
 }

@@ -1,9 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
 import type { FoundPlaces, Place } from '../../types/places';
+import { placeKey } from '../../utils/history/keeping';
+import { recentPlaces, withRecentFirst } from '../../utils/history/recents';
 import { isAddressLike, searchPlaces } from '../../utils/places/searchPlaces';
 import { searchAddresses } from '../../utils/radar/searchAddresses';
 import { radarSettings } from '../../utils/radar/settings';
+import { useHistory } from '../history/useHistory';
 import { queryClient } from '../queryClient';
 import { useRetryOnReconnect } from '../useConnection';
 import { useTables } from '../useTables';
@@ -11,11 +14,14 @@ import { useTables } from '../useTables';
 const DEBOUNCE_MS = 300;
 const MIN_ADDRESS_LETTERS = 3;
 const SUGGESTIONS = 12;
+const RECENT_PLACES = 5;
 // Addresses come under the towns, and must not be pushed out of reach.
 const TOWNS_ABOVE_ADDRESSES = 5;
 
 export interface PlaceResults extends Omit<FoundPlaces, 'places'> {
   query: string;
+  /** Offered before anything is typed. */
+  recent: Place[];
   towns: Place[];
   addresses: Place[];
   addressStatus: 'idle' | 'searching' | 'failed';
@@ -34,10 +40,19 @@ function useSettled(text: string): string {
 export function usePlaceSearch(text: string, near?: Place): PlaceResults {
   const gazetteer = useTables()?.geometry.gazetteer;
   const query = text.trim();
-  const listed = useMemo((): FoundPlaces => {
-    if (gazetteer && query) return searchPlaces(query, gazetteer);
-    return { places: gazetteer?.towns.slice(0, SUGGESTIONS) ?? [], match: 'partial' };
-  }, [query, gazetteer]);
+  const entries = useHistory(history => history.recent);
+  const known = useMemo(
+    () => recentPlaces(entries).filter(place => !near || placeKey(place) !== placeKey(near)),
+    [entries, near],
+  );
+  const listed = useMemo((): FoundPlaces & Pick<PlaceResults, 'recent'> => {
+    if (gazetteer && query) {
+      return { ...withRecentFirst(searchPlaces(query, gazetteer), known, query), recent: [] };
+    }
+    const recent = query ? [] : known.slice(0, RECENT_PLACES);
+    const isNew = (town: Place) => !recent.some(place => placeKey(place) === placeKey(town));
+    return { places: gazetteer?.towns.slice(0, SUGGESTIONS).filter(isNew) ?? [], match: 'partial', recent };
+  }, [query, gazetteer, known]);
 
   const radar = query.length >= MIN_ADDRESS_LETTERS && isAddressLike(query) ? radarSettings() : undefined;
   const isSettled = useSettled(radar ? query : '') === query;
@@ -58,11 +73,12 @@ export function usePlaceSearch(text: string, near?: Place): PlaceResults {
   useRetryOnReconnect(addressStatus, refetch);
   return useMemo(() => {
     const addresses = data?.value ?? [];
-    const { places: towns, match, problem } = listed;
+    const { places: towns, match, problem, recent } = listed;
     return {
       query,
       match,
       problem,
+      recent,
       towns: addresses.length ? towns.slice(0, TOWNS_ABOVE_ADDRESSES) : towns,
       addresses,
       addressStatus,

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 import type { RouteCost } from '../../types/estimate';
+import type { KeptAs } from '../../types/history';
 import type { JourneyDraft } from '../../types/journey';
 import type { SkippedToll } from '../../types/plan';
 import type { RouteFacts } from '../../types/routes';
@@ -21,10 +22,11 @@ interface Trip {
   skips: Skipped[];
   /** The driver asked for the atlas in place of Radar, for this trip. */
   isAtlasChosen: boolean;
+  keptAs?: KeptAs;
 }
 
 const NO_PICK = { pick: undefined, awaitedPick: undefined };
-const UNTOUCHED = { ...NO_PICK, skips: [], isAtlasChosen: false };
+const UNTOUCHED = { ...NO_PICK, skips: [], isAtlasChosen: false, keptAs: undefined };
 
 export const useTrip = create<Trip>(() => ({ journey: NO_JOURNEY, ...UNTOUCHED }));
 

@@ -12,7 +12,7 @@ import { extraMinutes } from '../vehicles/speedLimits';
 
 export const sumOfLines = (lines: ChargeLine[]): Kurus => sumBy(lines, line => line.amount ?? 0);
 
-export const routeIdOf = (legs: RouteFacts[]): string => legs.map(({ id }) => id).join('+');
+export const routeIdOf = (legs: Pick<RouteFacts, 'id'>[]): string => legs.map(({ id }) => id).join('+');
 
 export const minutesOf = (facts: RouteFacts, { vehicle }: Pricing): number =>
   facts.minutes + extraMinutes(facts.fastRoads, vehicle.body);

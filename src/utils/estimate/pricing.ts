@@ -18,7 +18,7 @@ const ROAD_TO_CROW = 1.3;
 
 /** Fuel is priced where the trip starts. */
 export function pricingOf(
-  { journey, vehicle, options, ownPrices, time }: TripRequest,
+  { journey, vehicle, options, ownPrices, time }: Omit<TripRequest, 'skips' | 'hourValue'>,
   { geometry, prices }: Tables,
 ): Pricing {
   const fuel = soldFuelOf(vehicle.fuelType);

@@ -1,5 +1,6 @@
 import type { FuelPriceTable, FuelType, SoldFuel, UnitPrice } from '../../types/fuel';
 import type { Place } from '../../types/places';
+import { median } from '../lists/lists';
 import { toKurus } from '../money/kurus';
 import { positionOf } from '../places/locate';
 import { isInEurope } from '../places/regions';
@@ -9,12 +10,6 @@ const ISTANBUL = '34';
 export const FUEL_TYPES: FuelType[] = ['petrol', 'diesel', 'lpg', 'hybrid', 'electric'];
 
 export const soldFuelOf = (fuelType: FuelType): SoldFuel => (fuelType === 'hybrid' ? 'petrol' : fuelType);
-
-function median(values: number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-}
 
 /** The published price where the trip starts, or the national average if there is none. */
 export function listedPrice(

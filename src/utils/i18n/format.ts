@@ -26,11 +26,18 @@ export function formatNumber(value: number, decimals = 0): string {
 }
 
 /** A number as it would be typed into a field. */
-export const formatTyped = (value: number | undefined): string =>
-  value === undefined ? '' : String(value).replace('.', decimalMark());
+export const formatTyped = (value: number | undefined, decimals?: number): string =>
+  value === undefined ? '' : (decimals ? value.toFixed(decimals) : String(value)).replace('.', decimalMark());
 
-export const formatMoney = (kurus: Kurus): string =>
-  `${formatNumber(toLira(kurus), kurus % KURUS_PER_LIRA ? 2 : 0)} ₺`;
+const formatLira = (kurus: Kurus) => formatNumber(toLira(kurus), kurus % KURUS_PER_LIRA ? 2 : 0);
+
+export const formatMoney = (kurus: Kurus): string => `${formatLira(kurus)}\u00a0₺`;
+
+export const signOf = (value: number): string => (value > 0 ? '+' : value < 0 ? '−' : '');
+
+export const formatSigned = (kurus: Kurus): string => signOf(kurus) + formatLira(Math.abs(kurus));
+
+export const formatSignedMoney = (kurus: Kurus): string => signOf(kurus) + formatMoney(Math.abs(kurus));
 
 export const formatDistance = (km: number): string =>
   t('unit.km', { amount: formatNumber(km, km < 10 ? 1 : 0) });
@@ -44,11 +51,11 @@ export function formatDuration(exactMinutes: number): string {
     : t('unit.hours', { hours });
 }
 
-/** A day ("2026-11-14") or a month ("2026-11"). */
-export const formatDate = (date: string): string =>
-  moment(date)
-    .locale(language())
-    .format(date.length > 'YYYY-MM'.length ? 'D MMM YYYY' : 'MMM YYYY');
+/** A day ("2026-11-14") or a month ("2026-11"), the same in every time zone. */
+export const formatDate = (
+  date: string,
+  format = date.length > 'YYYY-MM'.length ? 'D MMM YYYY' : 'MMM YYYY',
+): string => moment.utc(date).locale(language()).format(format);
 
 /** On Turkey's clock, wherever the device is. */
 export const formatTime = (time: Instant, format = 'ddd D MMM, HH:mm'): string =>

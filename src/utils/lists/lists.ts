@@ -36,3 +36,14 @@ export function moved<Item>(items: Item[], from: number, to: number): Item[] {
 /** Those of some optional sentences that apply. */
 export const texts = (items: (string | false | 0 | undefined)[]): string[] =>
   items.filter((item): item is string => !!item);
+
+export function median(values: number[]): number {
+  const sorted = [...values].sort((a, b) => a - b);
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
+}
+
+export const inBatches = <Item>(items: Item[], size: number): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );

@@ -12,7 +12,7 @@ export const unitOf = (fuelType: FuelType): string => t(fuelType === 'electric' 
 export const fuelLabel = (fuelType: FuelType): string =>
   t(fuelType === 'electric' ? 'cost.charging' : 'cost.fuel');
 
-export const unitPriceText = ({ kurus }: UnitPrice, fuelType: FuelType): string =>
+export const unitPriceText = ({ kurus }: Pick<UnitPrice, 'kurus'>, fuelType: FuelType): string =>
   `${formatNumber(toLira(kurus), 2)}\u00a0₺/${unitOf(fuelType)}`;
 
 export const priceSourceText = ({ source, side, province, date }: UnitPrice): string =>

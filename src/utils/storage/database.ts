@@ -1,6 +1,6 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
 import type { Change } from '../../types/storage';
-import { inBatches } from '../lists/inBatches';
+import { inBatches } from '../lists/lists';
 import { Refusal, parseRecord, recordText } from './recordFormat';
 import { RECORD_KINDS, kindOf } from './recordKinds';
 

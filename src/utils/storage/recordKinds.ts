@@ -1,5 +1,6 @@
 import type { SyncKind } from '../../types/storage';
 import { type Check, inRange, isName } from './checks';
+import { isEntry, isLog } from './historyShapes';
 import { isGarageVehicle, isOpenTrip, isOptions, isOwnPrice } from './recordShapes';
 
 interface RecordKind {
@@ -11,6 +12,8 @@ interface RecordKind {
 /** By the part of a key before its slash. */
 export const RECORD_KINDS: Record<string, RecordKind | undefined> = {
   vehicle: { isValid: isGarageVehicle, syncsAs: 'vehicle' },
+  trip: { isValid: isEntry, syncsAs: 'trip' },
+  log: { isValid: isLog, syncsAs: 'log' },
   'default-vehicle': { isValid: isName, syncsAs: 'setting' },
   'hour-value': { isValid: inRange('hourValue'), syncsAs: 'setting' },
   options: { isValid: isOptions, syncsAs: 'setting' },

@@ -90,4 +90,5 @@ export const isOpenTrip = shape({
   pickId: maybe(isText),
   vehicleId: maybe(isText),
   isAtlasChosen: isFlag,
+  keptAs: maybe(shape({ entryId: isName, key: isName })),
 });

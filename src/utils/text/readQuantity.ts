@@ -24,13 +24,17 @@ export const IS_IN_RANGE: Record<Quantity, (value: number) => boolean> = {
   stayHours: value => value >= 0 && value <= 720,
   timesAWeek: isWholeUpTo(MAX_TIMES_A_WEEK),
   price: value => value >= 0.01 && asStored(value) < 1000,
+  amount: value => value >= 0 && asStored(value) < 1_000_000,
   passengers: isWholeUpTo(MAX_PASSENGERS),
   tollClass: isWholeUpTo(6),
   hourValue: value => value >= 0 && value <= MAX_HOUR_VALUE,
 };
 
 export function readQuantity(text: string, quantity: Quantity): Outcome<number, InputProblem> {
-  // Nobody values an hour to a thousandth of a lira, so there "1.000" is a thousand.
-  const read = readNumber(text, { isLarge: quantity === 'hourValue', decimalMark: decimalMark() });
+  // Nobody pays, or values an hour, to a thousandth of a lira, so there "1.000" is a thousand.
+  const read = readNumber(text, {
+    isLarge: quantity === 'hourValue' || quantity === 'amount',
+    decimalMark: decimalMark(),
+  });
   return read.failure || IS_IN_RANGE[quantity](read.value) ? read : { failure: quantity };
 }

@@ -27,3 +27,10 @@ export const daysBetween = (earlier: string, later: string): number =>
   moment.utc(later).diff(moment.utc(earlier), 'days');
 
 export const yearOf = (day: string): number => Number(day.slice(0, 4));
+
+/** The day on the device's own calendar. */
+export const localDay = (time: Date): string => moment(time).format('YYYY-MM-DD');
+
+/** A real day of this century, as YYYY-MM-DD. */
+export const isDay = (text: string): boolean =>
+  /^20\d\d-\d\d-\d\d$/.test(text) && !!new Date(text).toJSON()?.startsWith(text);

@@ -1,4 +1,6 @@
-import type { CatalogueRow, GarageVehicle, VehicleDetails } from '../../types/vehicles';
+import type { CatalogueRow, GarageVehicle, NamedVehicle, VehicleDetails } from '../../types/vehicles';
+import { t } from '../i18n/translate';
+import { TYPICAL_CAR } from './figures';
 
 /** Make and model, with as much more as it takes to differ from the cars in the garage. */
 export function suggestedName({ make, model, year }: CatalogueRow, garage: VehicleDetails[]): string {
@@ -11,3 +13,8 @@ export function nameIn(garage: GarageVehicle[], { id, nickname }: GarageVehicle)
   const rank = garage.filter(other => other.nickname === nickname).findIndex(other => other.id === id);
   return rank > 0 ? `${nickname} (${rank + 1})` : nickname;
 }
+
+export const namedVehicle = (garage: GarageVehicle[], saved?: GarageVehicle): NamedVehicle =>
+  saved
+    ? { id: saved.id, name: nameIn(garage, saved), vehicle: saved }
+    : { name: t('home.typicalCar'), vehicle: TYPICAL_CAR };

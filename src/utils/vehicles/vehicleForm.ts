@@ -100,6 +100,11 @@ export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleD
     readQuantity(form[name], name === 'kwh100' ? 'kwh' : 'litres').value as number;
   const details = { nickname: form.nickname.trim(), tollClass, body, catalogueId };
   return fuelType === 'electric'
-    ? { ...details, fuelType, kwh100: figure('kwh100'), batteryKwh: readNumber(form.batteryKwh).value }
+    ? {
+        ...details,
+        fuelType,
+        kwh100: figure('kwh100'),
+        batteryKwh: readQuantity(form.batteryKwh, 'battery').value,
+      }
     : { ...details, fuelType, cityL100: figure('cityL100'), highwayL100: figure('highwayL100') };
 }

@@ -2,6 +2,7 @@ import { useDeferredValue, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { MapCredit } from '../../components/map/MapCredit';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
+import { useKeepOnceSettled } from '../../hooks/history/useKeeping';
 import { useFreshRoute } from '../../hooks/trip/useFreshRoute';
 import { type PlannedOffer, useOffer } from '../../hooks/trip/useOffer';
 import { useFault, usePlanner } from '../../hooks/trip/usePlanner';
@@ -41,6 +42,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   if (!offer && snap !== 'collapsed') setSnap('collapsed');
   useAnnouncement(offer ? headlineOf(offer) : failure && t(`failure.${failure}`));
 
+  const keepNow = useKeepOnceSettled(offer);
+  function onHistory() {
+    keepNow();
+    navigation.navigate('History');
+  }
+
   const onCompare = () => setSnap('full');
   const body = offer && <PanelBody {...{ offer, navigation, onCompare }} showsCards={snap === 'full'} />;
   // A collapsed panel hides its body, so there the total is drawn first and the body follows.
@@ -54,7 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         isOutsideTurkey={failure === 'outsideTurkey'}
         onChoose={pickAfresh}
       />
-      <TripControls snap={snap} navigation={navigation} onCover={setCoveredAbove} />
+      <TripControls {...{ snap, navigation, onHistory }} onCover={setCoveredAbove} />
       <DraggablePanel
         snap={snap}
         canMove={!!offer}

@@ -15,6 +15,7 @@ import { isPartial, planNotices, planWarnings, routeWarnings } from '../../utils
 import { shareText } from '../../utils/presenters/shareText';
 import { TimeTips } from '../journey/TimeTips';
 import type { ScreenProps } from '../screenProps';
+import { KeepActions } from './KeepActions';
 import { RadarRetry } from './RadarRetry';
 import { TimeOrMoney } from './TimeOrMoney';
 import { TripBreakdown } from './TripBreakdown';
@@ -59,6 +60,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
           label={t('directions.title')}
           onPress={() => navigation.navigate('Directions')}
         />
+        <KeepActions offer={offer} onLog={entryId => navigation.navigate('Log', { entryId })} />
         {!showsCards && routes.length > 1 && (
           <Button look="secondary" icon="call-split" label={t('panel.compare')} onPress={onCompare} />
         )}
@@ -83,6 +85,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
         {isAtlasChosen && <RadarRetry />}
       </Stack>
       <Notices notices={planNotices(plan, [chosen])} />
+      <Button look="plain" label={t('about.sourcesTitle')} onPress={() => navigation.navigate('About')} />
     </Stack>
   );
 }

@@ -15,6 +15,7 @@ import { headlineFacts } from '../../utils/presenters/journey';
 import { cautionsOf } from '../../utils/presenters/notices';
 import { routeName } from '../../utils/presenters/routeNames';
 import { StorageWarning } from '../StorageWarning';
+import { ChangeSinceKept } from './ChangeSinceKept';
 
 interface Props {
   offer: PlannedOffer;
@@ -24,7 +25,8 @@ interface Props {
 }
 
 /** The total, and as much of the choice of routes as the screen has room for. */
-export function PanelHeader({ offer: { plan, routes, chosen }, snap, onChoose, onCompare }: Props) {
+export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
+  const { plan, routes, chosen } = offer;
   const { width, height } = useWindowDimensions();
   const { textScale } = useTheme();
   const fitsStrip = textScale <= LARGE_TEXT_SCALE && width / textScale >= size.stripWindow;
@@ -45,6 +47,7 @@ export function PanelHeader({ offer: { plan, routes, chosen }, snap, onChoose, o
       cautions={cautionsOf(chosen, plan)}
       costBar={isCramped && offersRoutes ? 'none' : costBar}
     >
+      <ChangeSinceKept offer={offer} />
       {snap === 'full' && <StorageWarning />}
       {isSearching && <Progress label={t('home.loadingMore')} />}
       {offersRoutes &&

@@ -27,16 +27,17 @@ const Chips = styled(Row)`
 interface Props {
   snap: PanelSnap;
   navigation: ScreenProps<'Home'>['navigation'];
+  onHistory(): void;
   onCover(height: number): void;
 }
 
 /** What floats at the top of the map. It gives way as the panel rises: first the card, then the chips. */
-export function TripControls({ snap, navigation, onCover }: Props) {
+export function TripControls({ snap, navigation, onHistory, onCover }: Props) {
   const journey = useJourney();
   const { options, ownPrices } = usePreferences();
   const { vehicle, name } = useVehicleInUse();
   const paddingTop = useSafeAreaInsets().top + space.sm;
-  const isNarrow = useWindowDimensions().width / useTheme().textScale < size.narrowWindow;
+  const width = useWindowDimensions().width / useTheme().textScale;
   if (snap === 'full') return null;
 
   const { passengers, ac, roofBox, avoidFerries } = options;
@@ -73,7 +74,9 @@ export function TripControls({ snap, navigation, onCover }: Props) {
         />
         <MapChip
           icon="tune-variant"
-          text={[!isNarrow && !hasEnds(journey) && t('home.options'), changed].filter(Boolean).join(' · ')}
+          text={[width >= size.wideWindow && !hasEnds(journey) && t('home.options'), changed]
+            .filter(Boolean)
+            .join(' · ')}
           label={changed ? t('home.optionsChanged', { changed }) : t('home.options')}
           isActive={changed > 0}
           onPress={() => navigation.navigate('TripOptions')}
@@ -86,11 +89,15 @@ export function TripControls({ snap, navigation, onCover }: Props) {
             onPress={() => navigation.navigate('Times')}
           />
         )}
-        <MapChip
-          icon="information-outline"
-          label={t('about.title')}
-          onPress={() => navigation.navigate('About')}
-        />
+        <MapChip icon="history" label={t('history.title')} onPress={onHistory} />
+        {/* A fifth chip would leave no room for the vehicle's name. The panel leads to About too. */}
+        {(!hasEnds(journey) || width >= size.narrowWindow) && (
+          <MapChip
+            icon="information-outline"
+            label={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        )}
       </Chips>
       <StorageWarning />
     </OverMap>

@@ -2,6 +2,8 @@ import { Stack } from '../../components/base/layout';
 import { Progress } from '../../components/base/Progress';
 import { Failure, type WayOn } from '../../components/home/Failure';
 import { Welcome } from '../../components/home/Welcome';
+import { openEntry } from '../../hooks/history/openEntry';
+import { useHistory } from '../../hooks/history/useHistory';
 import { useHasRadar } from '../../hooks/useHasRadar';
 import { changeOptions } from '../../hooks/saved/usePreferences';
 import { removeStop, setEnds } from '../../hooks/trip/usePlaces';
@@ -9,19 +11,23 @@ import { planAgain, useFault } from '../../hooks/trip/usePlanner';
 import { useShownFailure } from '../../hooks/trip/useShownFailure';
 import { chooseAtlas, clearTrip, restoreAllTolls, useTrip } from '../../hooks/trip/useTrip';
 import { fetchTables, useTablesStore } from '../../hooks/useTables';
+import type { Entry } from '../../types/history';
 import type { ShownFailure, TripEnd } from '../../types/trip';
 import { t } from '../../utils/i18n/translate';
 import { hasEnds } from '../../utils/journey/stages';
 import { searchPlaces } from '../../utils/places/searchPlaces';
 import { faultText } from '../../utils/presenters/journey';
 import type { ScreenProps } from '../screenProps';
+import { RecentTrips } from './RecentTrips';
 
 /** The home screen with no total: empty, loading or failed. */
 export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation'>) {
   const fault = useFault();
   const failure = useShownFailure(fault?.failure);
   const { tables, hasFailed } = useTablesStore();
-  const { journey, isAtlasChosen } = useTrip();
+  const { journey, isAtlasChosen, keptAs } = useTrip();
+  const recent = useHistory(history => history.recent);
+  const keptId = useHistory(({ book }) => book?.entryById.get(keptAs?.entryId ?? '')?.id);
   const hasRadar = useHasRadar();
 
   function waysOn(cause: ShownFailure): WayOn[] {
@@ -29,6 +35,9 @@ export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation
     const atlas = { label: t('home.useAtlas'), onPress: () => chooseAtlas(true) };
     const change = (slot: TripEnd) => () => navigation.navigate('PlaceSearch', { slot });
     const editStops = { label: t('stops.edit'), onPress: () => navigation.navigate('Stops', {}) };
+    const kept = keptId
+      ? [{ label: t('history.useKept'), onPress: () => navigation.navigate('Entry', { id: keptId }) }]
+      : [];
     const { stop, stage } = fault ?? {};
     // Where a stop or the leg beside one is to blame, the ends are not what to change.
     const [changeTo, changeFrom] = stop
@@ -60,12 +69,12 @@ export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation
       case 'unavailable':
       case 'busy':
       case 'badReply':
-        return [retry, atlas];
+        return [retry, ...kept, atlas];
       case 'offline':
       case 'badKey':
       case 'quota':
       case 'replyTooLarge':
-        return [atlas, retry];
+        return [...kept, atlas, retry];
     }
   }
 
@@ -97,6 +106,11 @@ export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation
         onClear={clearTrip}
       />
     );
+  }
+  if (!hasEnds(journey) && recent.length) {
+    // Without its vehicle, an entry has a question to ask first.
+    const open = (entry: Entry) => openEntry(entry) || navigation.navigate('Entry', { id: entry.id });
+    return <RecentTrips entries={recent} onOpen={open} />;
   }
   if (!hasEnds(journey)) return <Welcome isReady={!!tables} onTry={tryExample} />;
   return (

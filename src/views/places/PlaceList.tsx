@@ -90,9 +90,10 @@ function ListEnd({ results }: { results: PlaceResults }) {
 
 export const PlaceList = memo(
   ({ results, onChoose }: { results: PlaceResults; onChoose(place: Place): void }) => {
-    const { query, match, addresses } = results;
-    const towns =
-      match === 'near' && results.towns.length ? [t('search.didYouMean'), ...results.towns] : results.towns;
+    const { query, match, recent, addresses } = results;
+    const guess = match === 'near' && results.towns.length ? [t('search.didYouMean')] : [];
+    const recents = recent.length ? [t('history.recentPlaces'), ...recent, t('history.otherPlaces')] : [];
+    const towns = [...recents, ...guess, ...results.towns];
     return (
       <FlashList<Place | string>
         {...SEARCH_LIST}

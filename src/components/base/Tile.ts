@@ -1,0 +1,10 @@
+import styled from 'styled-components/native';
+import { radius, space } from '../../theme/scales';
+import { Stack } from './layout';
+
+/** Sets one subject apart on a plain screen. */
+export const Tile = styled(Stack)`
+  padding: ${space.md}px;
+  border-radius: ${radius.md}px;
+  background-color: ${({ theme }) => theme.colors.sunken};
+`;

@@ -1,0 +1,64 @@
+import styled from 'styled-components/native';
+import { size, space } from '../../theme/scales';
+import { Icon } from '../base/Icon';
+import { Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+import { Touchable, type TouchableProps } from '../base/Touchable';
+
+const Shape = styled(Touchable)`
+  min-height: ${size.row}px;
+  padding: ${space.md}px ${space.lg}px;
+`;
+
+// With large text the figures drop under the words, which keep a readable width.
+const Words = styled(Stack)`
+  flex-grow: 1;
+  flex-shrink: 1;
+  flex-basis: ${({ theme }) => size.row * 2.5 * theme.textScale}px;
+`;
+
+const Figures = styled(Stack)`
+  align-items: flex-end;
+  margin-left: auto;
+  max-width: 100%;
+`;
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  title: string;
+  details: string[];
+  amount: string;
+  /** Under the amount. */
+  note?: string;
+  /** What a screen reader says for the bookmark, on a row that has one. */
+  savedLabel?: string;
+}
+
+export function TripRow({ title, details, amount, note, savedLabel, ...props }: Props) {
+  return (
+    <Shape aria-label={[title, savedLabel, ...details, amount, note].filter(Boolean).join(', ')} {...props}>
+      <Row $gap="sm" $wrap $top>
+        <Words $gap="hair">
+          <Text variant="place" numberOfLines={2}>
+            {title}
+          </Text>
+          {details.map((detail, index) => (
+            <Row key={index} $gap="xs">
+              {!index && !!savedLabel && <Icon name="bookmark" color="accent" scale="sm" />}
+              <Text variant="caption" color="quiet" numberOfLines={2}>
+                {detail}
+              </Text>
+            </Row>
+          ))}
+        </Words>
+        <Figures $gap="hair">
+          <Text variant="heading">{amount}</Text>
+          {!!note && (
+            <Text variant="caption" color="quiet">
+              {note}
+            </Text>
+          )}
+        </Figures>
+      </Row>
+    </Shape>
+  );
+}

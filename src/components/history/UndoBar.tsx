@@ -1,0 +1,20 @@
+import styled from 'styled-components/native';
+import { radius } from '../../theme/scales';
+import { t } from '../../utils/i18n/translate';
+import { Button } from '../base/Button';
+import { Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+
+const Ground = styled(Row)`
+  border-radius: ${radius.md}px;
+  background-color: ${({ theme }) => theme.colors.accentSoft};
+`;
+
+export const UndoBar = ({ text, onUndo }: { text: string; onUndo(): void }) => (
+  <Ground $gap="sm" $padX="md" $padY="xs" role="alert">
+    <Stack $fill>
+      <Text variant="note">{text}</Text>
+    </Stack>
+    <Button look="plain" textStyle="chip" label={t('history.undo')} onPress={onUndo} />
+  </Ground>
+);

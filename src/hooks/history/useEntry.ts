@@ -1,0 +1,25 @@
+import { useEffect, useState } from 'react';
+import type { Entry } from '../../types/history';
+import { amending } from '../../utils/storage/historyChanges';
+import { changeHistory, readEntry, useHistory } from './useHistory';
+
+export const amendEntry = (
+  id: string,
+  change: Partial<Pick<Entry, 'isSaved' | 'vehicleId'>>,
+): Promise<unknown> => changeHistory(`trip/${id}`, () => amending(id, change));
+
+/** One entry, whole, read again whenever it changes. Null if it cannot be read. */
+export function useEntry(id: string): Entry | null | undefined {
+  const summary = useHistory(({ book }) => book?.entryById.get(id));
+  const [entry, setEntry] = useState<Entry | null | undefined>(() =>
+    useHistory.getState().recent.find(recent => recent.id === id),
+  );
+  useEffect(() => {
+    if (!summary) return;
+    readEntry(id).then(
+      read => setEntry(read ?? null),
+      () => setEntry(shown => shown ?? null),
+    );
+  }, [id, summary]);
+  return entry;
+}

@@ -1,0 +1,53 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import uuid from 'react-native-uuid';
+import type { Entry } from '../../types/history';
+import type { Log, LogForm } from '../../types/spending';
+import { averagePrice } from '../../utils/history/freeze';
+import { compare } from '../../utils/spending/compare';
+import {
+  amountsOfForm,
+  initialLogForm,
+  likelyPrice,
+  logFormSchema,
+  logOfForm,
+} from '../../utils/spending/logForm';
+import { logging } from '../../utils/storage/historyChanges';
+import { localDay } from '../../utils/time/days';
+import { deleteLog } from './useDeletion';
+import { changeHistory } from './useHistory';
+import { useRepriced } from './useRepriced';
+
+export function useLogForm(entry: Entry, saved?: Log) {
+  const [{ id, today }] = useState(() => ({ id: saved?.id ?? uuid.v4(), today: localDay(new Date()) }));
+  const { control, formState, getValues, handleSubmit, trigger } = useForm<LogForm>({
+    resolver: yupResolver(logFormSchema),
+    defaultValues: initialLogForm(today, saved),
+  });
+  const [isDone, setIsDone] = useState(false);
+  const [, , , day] = useWatch({ control, name: ['fuel', 'tolls', 'ferries', 'day'] });
+  const now = useRepriced(entry, entry.bill.car.vehicle);
+  const price = likelyPrice(
+    entry,
+    day,
+    { day: today, price: now && averagePrice(now.route, now.pricing) },
+    saved,
+  );
+
+  return {
+    control,
+    price,
+    comparison: compare(entry.bill.totals, amountsOfForm(getValues())),
+    /** "Enter an amount" stands under the fuel, and any amount answers it. */
+    recheck: () => formState.isSubmitted && trigger('fuel'),
+    hasUnsavedText: formState.isDirty && !isDone,
+    isBusy: formState.isSubmitting || isDone,
+    isDone,
+    save: handleSubmit(async form => {
+      const log = logOfForm(form, { id, tripId: entry.id }, price);
+      setIsDone(!!(await changeHistory(`log/${id}`, () => logging(entry, log))));
+    }),
+    remove: async () => setIsDone(await deleteLog(id)),
+  };
+}

@@ -1,0 +1,60 @@
+import type { Book, Calculation, Entry, KeptAs } from '../../types/history';
+import type { Instant, Journey } from '../../types/journey';
+import type { Place } from '../../types/places';
+import { routeIdOf } from '../estimate/costRoute';
+import { dayOf } from '../time/days';
+import { placesOf } from './summaries';
+
+/** How many entries that are neither saved nor logged are kept. */
+export const MAX_SPARE_ENTRIES = 200;
+
+// To about 100 m, since two fixes from one parked car differ.
+export const placeKey = ({ lat, lng }: Place) => `${lat.toFixed(3)},${lng.toFixed(3)}`;
+
+const roughEnds = ({ from, to }: Journey) => String([from, to].map(placeKey));
+
+type Question = Pick<Calculation, 'journey' | 'options' | 'vehicleId' | 'legs'>;
+
+/** Equal for two calculations that were asked the same thing and took the same route, whatever the prices. */
+export function calculationKey({ journey, options, vehicleId, legs }: Question): string {
+  const { stops, isRoundTrip, departure, returnTime, timesAWeek } = journey;
+  const { passengers, ac, roofBox, avoidFerries } = options;
+  return JSON.stringify([
+    [placesOf(journey).map(placeKey), stops.map(({ stayMinutes }) => stayMinutes)],
+    [isRoundTrip, departure, returnTime, timesAWeek],
+    [vehicleId, passengers, ac, roofBox, avoidFerries],
+    routeIdOf(legs),
+  ]);
+}
+
+/** The id of the entry that stands for a calculation, which the driver may since have deleted. */
+export function entryIdFor(
+  key: string,
+  keptAs: KeptAs | undefined,
+  recent: Entry[],
+  now: Instant,
+): string | undefined {
+  if (keptAs?.key === key) return keptAs.entryId;
+  return recent.find(entry => dayOf(entry.madeAt) === dayOf(now) && calculationKey(entry) === key)?.id;
+}
+
+/** The entry that a calculation takes the place of: the same day's try between the same ends, unless saved or logged. */
+export const earlierTry = (
+  book: Book,
+  recent: Entry[],
+  { journey, madeAt }: Calculation,
+): Entry | undefined =>
+  recent.find(
+    entry =>
+      book.spare.has(entry.id) &&
+      dayOf(entry.madeAt) === dayOf(madeAt) &&
+      roughEnds(entry.journey) === roughEnds(journey),
+  );
+
+/** The oldest spare entries, which must go to make room for this one. */
+export function overflowOf(book: Book, entry: Entry): string[] {
+  const others = [...book.spare].filter(id => id !== entry.id);
+  const excess = others.length + (entry.isSaved ? 0 : 1) - MAX_SPARE_ENTRIES;
+  const ageOf = (id: string) => book.entryById.get(id)?.madeAt ?? 0;
+  return excess > 0 ? others.sort((a, b) => ageOf(a) - ageOf(b)).slice(0, excess) : [];
+}

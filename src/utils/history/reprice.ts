@@ -1,0 +1,34 @@
+import type { Pricing, RouteCost } from '../../types/estimate';
+import type { Calculation } from '../../types/history';
+import type { Journey } from '../../types/journey';
+import type { TripRequest } from '../../types/plan';
+import type { RouteFacts } from '../../types/routes';
+import type { Tables } from '../../types/tables';
+import { costRoute } from '../estimate/costRoute';
+import { pricingOf } from '../estimate/pricing';
+import { dayOf, daysBetween, minutesAfter } from '../time/days';
+
+const MINUTES_A_DAY = 24 * 60;
+
+/** A journey of the past leaves today at its own hour, so that a night price stays a night price. */
+export function broughtForward(journey: Journey, now: Date): Journey {
+  const { departure, returnTime } = journey;
+  const first = departure ?? returnTime;
+  const days = first ? daysBetween(dayOf(first), dayOf(now)) : 0;
+  if (days <= 0) return journey;
+  const later = (time?: number) => time && minutesAfter(time, days * MINUTES_A_DAY);
+  return { ...journey, departure: later(departure), returnTime: later(returnTime) };
+}
+
+const keptFacts = ({ legs }: Calculation): RouteFacts[] => legs.map(leg => ({ ...leg, line: [], towns: [] }));
+
+/** The same roads at today's prices. It asks no router, so it works offline. */
+export function reprice(
+  calculation: Calculation,
+  today: Pick<TripRequest, 'vehicle' | 'ownPrices' | 'time'>,
+  tables: Tables,
+): { route: RouteCost; pricing: Pricing } {
+  const journey = broughtForward(calculation.journey, today.time);
+  const pricing = pricingOf({ ...today, journey, options: calculation.options }, tables);
+  return { route: costRoute(keptFacts(calculation), pricing), pricing };
+}

@@ -1,0 +1,83 @@
+import type { FuelType } from '../../types/fuel';
+import type { Entry, EntrySummary, PriceChange } from '../../types/history';
+import type { Instant } from '../../types/journey';
+import type { CostPart, Totals } from '../../types/totals';
+import type { NamedVehicle, Vehicle } from '../../types/vehicles';
+import { monthOf } from '../history/summaries';
+import { sumOfParts } from '../history/totals';
+import { formatDate, formatSigned, formatSignedMoney } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { texts } from '../lists/lists';
+import { dayOf, daysBetween } from '../time/days';
+import { fuelLabel } from './bill';
+import { boundedText } from './route';
+
+// Any longer ago, and a month's name alone could be this year's.
+const DAYS_WITHOUT_YEAR = 300;
+
+export const partLabel = (part: CostPart, fuelType: FuelType): string =>
+  part === 'fuel' ? fuelLabel(fuelType) : t(part === 'tolls' ? 'cost.tolls' : 'cost.ferry');
+
+export const estimateText = (totals: Totals): string =>
+  boundedText(sumOfParts(totals), !totals.unknown.length);
+
+export const entryTitle = ({ places, isRoundTrip }: Pick<EntrySummary, 'places' | 'isRoundTrip'>): string =>
+  `${places[0]} ${isRoundTrip ? '⇄' : '→'} ${places[places.length - 1]}`;
+
+export const viaText = ({ places }: EntrySummary): string | undefined =>
+  places.length > 2 ? t('history.via', { stops: places.slice(1, -1).join(', ') }) : undefined;
+
+export const optionsText = ({ options: { passengers, ac, roofBox, avoidFerries } }: Entry): string[] =>
+  texts([
+    passengers > 1 && t('history.people', { passengers }),
+    ac && t('options.ac'),
+    roofBox && t('options.roofBox'),
+    avoidFerries && t('options.avoidFerries'),
+  ]);
+
+function whenText(madeAt: Instant, now: Date): string {
+  const [then, today] = [dayOf(madeAt), dayOf(now)];
+  if (monthOf(then) === monthOf(today)) return formatDate(then, 'D MMMM');
+  return formatDate(then, daysBetween(then, today) < DAYS_WITHOUT_YEAR ? 'MMMM' : 'MMMM YYYY');
+}
+
+/** "+640 ₺ since July: fuel +410, tolls +230". */
+export function changeText(
+  change: PriceChange,
+  { madeAt, fuelType }: Pick<EntrySummary, 'madeAt' | 'fuelType'>,
+  now: Date,
+): string {
+  const when = whenText(madeAt, now);
+  const nameOf = (part: CostPart) =>
+    t(`history.cause.${part === 'fuel' && fuelType === 'electric' ? 'charging' : part}`);
+  const causes = change.causes
+    .map(({ part, amount }) => `${nameOf(part)} ${formatSigned(amount)}`)
+    .join(', ');
+  return texts([
+    causes
+      ? t('history.change', { amount: formatSignedMoney(change.total), when, causes })
+      : !change.incomparable.length && t('history.noChange', { when }),
+    change.incomparable.length > 0 &&
+      t('history.incomparable', { parts: change.incomparable.map(nameOf).join(', ') }),
+  ]).join('. ');
+}
+
+const PRICED_BY = ['fuelType', 'cityL100', 'highwayL100', 'kwh100', 'batteryKwh', 'tollClass', 'body'];
+
+/** Where a change is not the prices' alone. */
+export function vehicleChangeText({ bill: { car: then } }: Entry, now: NamedVehicle): string | undefined {
+  if (then.id !== now.id) return t('history.otherVehicle', { name: then.name });
+  const termsOf = (vehicle: Vehicle) => JSON.stringify(vehicle, PRICED_BY);
+  return termsOf(then.vehicle) === termsOf(now.vehicle) ? undefined : t('history.otherFigures');
+}
+
+const countText = (key: 'trips' | 'saved' | 'logs', count: number) => t(`history.count.${key}`, { count });
+
+export const clearingText = (trips: number, saved: number, logs: number): string =>
+  t('history.clearText', {
+    what: texts([
+      countText('trips', trips),
+      saved && countText('saved', saved),
+      logs && countText('logs', logs),
+    ]).join(', '),
+  });

@@ -1,0 +1,127 @@
+import type { AsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Entry, EntrySummary, LogSummary } from '../../types/history';
+import type { Log } from '../../types/spending';
+import { summaryOfEntry, summaryOfLog } from '../history/summaries';
+import { inBatches } from '../lists/lists';
+import { field, parseJson } from '../text/json';
+import { readRecords } from './database';
+import { FORMAT_VERSION } from './migrations';
+import { kindOf } from './recordKinds';
+
+// A summary of every trip and log, in pages: a few reads list them all, and a change rewrites one page.
+// The records are the truth, and the index is made again from them whenever it cannot be read.
+
+export type Row = [key: string, summary: EntrySummary | LogSummary];
+
+export interface Index {
+  /** How many rows each page holds. */
+  sizes: number[];
+  pageOf: Map<string, number>;
+}
+
+const ROWS_A_PAGE = 100;
+const PAGES_A_READ = 128;
+
+const pageKey = (page: number) => `index/${page}`;
+
+const pageText = (rows: Row[]) => JSON.stringify({ version: FORMAT_VERSION, rows });
+
+function rowsIn(text: string): Row[] | undefined {
+  const page = parseJson(text);
+  const rows = field(page, 'rows');
+  return field(page, 'version') === FORMAT_VERSION && Array.isArray(rows) ? rows : undefined;
+}
+
+export const summaryOf = (key: string, value: unknown): Row[1] =>
+  kindOf(key) === 'trip' ? summaryOfEntry(value as Entry) : summaryOfLog(value as Log);
+
+/** Pages are numbered from 0 with no gap, and none is ever removed. */
+async function readPages(database: AsyncStorage): Promise<(Row[] | undefined)[]> {
+  const pages: (Row[] | undefined)[] = [];
+  for (;;) {
+    const keys = Array.from({ length: PAGES_A_READ }, (_, offset) => pageKey(pages.length + offset));
+    const texts = await database.getMany(keys);
+    for (const key of keys) {
+      const text = texts[key];
+      if (!text) return pages;
+      pages.push(rowsIn(text));
+    }
+  }
+}
+
+async function rebuild(database: AsyncStorage, oldPageCount: number) {
+  const rows: Row[] = [];
+  const unreadableCount = await readRecords(database, (key, value) =>
+    rows.push([key, summaryOf(key, value)]),
+  );
+  const pages = inBatches(rows, ROWS_A_PAGE);
+  while (pages.length < oldPageCount) pages.push([]);
+  // With no page written, a kill before this leaves the index to be made again next time.
+  await database.setMany(Object.fromEntries(pages.map((page, number) => [pageKey(number), pageText(page)])));
+  return { pages, unreadableCount };
+}
+
+export async function readIndex(database: AsyncStorage) {
+  const stored = await readPages(database);
+  const { pages, unreadableCount } =
+    stored.length && stored.every(page => !!page)
+      ? { pages: stored, unreadableCount: 0 }
+      : await rebuild(database, stored.length);
+  const index: Index = { sizes: pages.map(rows => rows.length), pageOf: new Map() };
+  const [entries, logs]: [EntrySummary[], LogSummary[]] = [[], []];
+  pages.forEach((rows, page) =>
+    rows.forEach(row => {
+      const summary = row[1];
+      index.pageOf.set(row[0], page);
+      if ('tripId' in summary) logs.push(summary);
+      else entries.push(summary);
+    }),
+  );
+  return { index, entries, logs, unreadableCount };
+}
+
+/** The pages to store beside changed records, and what to do once they are stored. No summary drops the row. */
+export async function draftPages(
+  database: AsyncStorage,
+  index: Index,
+  changed: Map<string, Row[1] | undefined>,
+) {
+  const sizes = [...index.sizes];
+  const keysByPage = new Map<number, string[]>();
+  for (const [key, summary] of changed) {
+    let page = index.pageOf.get(key);
+    if (page === undefined) {
+      if (!summary) continue;
+      const withRoom = sizes.findIndex(size => size < ROWS_A_PAGE);
+      page = withRoom < 0 ? sizes.push(0) - 1 : withRoom;
+      sizes[page]++;
+    }
+    keysByPage.set(page, [...(keysByPage.get(page) ?? []), key]);
+  }
+
+  // Read afresh, since another tab of a browser may have added to them.
+  const stored = await database.getMany([...keysByPage.keys()].map(pageKey));
+  const texts: Record<string, string> = {};
+  for (const [page, keys] of keysByPage) {
+    const rows = rowsIn(stored[pageKey(page)] ?? pageText([]));
+    const kept = rows?.filter(([key]) => !keys.includes(key));
+    for (const key of keys) {
+      const summary = changed.get(key);
+      if (summary) kept?.push([key, summary]);
+    }
+    // A damaged page stays so, for the next start to notice.
+    if (kept) texts[pageKey(page)] = pageText(kept);
+    sizes[page] = kept?.length ?? ROWS_A_PAGE;
+  }
+
+  function confirm() {
+    index.sizes = sizes;
+    for (const [page, keys] of keysByPage) {
+      for (const key of keys) {
+        if (changed.get(key)) index.pageOf.set(key, page);
+        else index.pageOf.delete(key);
+      }
+    }
+  }
+  return { texts, confirm };
+}

@@ -1,0 +1,80 @@
+import type { Entry } from '../../types/history';
+import type { Log } from '../../types/spending';
+import { COST_PARTS } from '../history/totals';
+import { toLira } from '../money/kurus';
+import { isDay } from '../time/days';
+import {
+  type Check,
+  allOf,
+  between,
+  inRange,
+  isCount,
+  isFlag,
+  isName,
+  isNumber,
+  isText,
+  listOf,
+  maybe,
+  oneOf,
+  shape,
+} from './checks';
+import { isCharge, isJourneyDraft, isOptions, isPlace, isSkip, isUnitPrice, isVehicle } from './recordShapes';
+
+const length = { km: isNumber, minutes: isNumber };
+
+const isLeg = shape({
+  ...length,
+  id: isName,
+  seaKm: isNumber,
+  highwayShare: isNumber,
+  congestedShare: isNumber,
+  fastRoads: shape({ motorway: shape(length), other: shape(length) }),
+  charges: listOf(isCharge),
+  chargesReached: listOf(isNumber),
+});
+
+const words = { title: isText, details: listOf(isText), amount: isText };
+
+const areRows = listOf(
+  shape({ ...words, kind: oneOf(['fuel', 'charging', 'highway', 'bridge', 'tunnel', 'ferry']) }),
+);
+
+const isBill = shape({
+  ...length,
+  totals: shape({
+    fuel: isCount,
+    tolls: isCount,
+    ferries: maybe(isCount),
+    unknown: listOf(oneOf(COST_PARTS)),
+  }),
+  routeName: isText,
+  sections: listOf(shape({ ...words, fuel: areRows, charges: areRows })),
+  fuelPrice: isUnitPrice,
+  car: shape({ id: maybe(isName), name: isName, vehicle: isVehicle }),
+});
+
+export const isEntry = shape({
+  id: isName,
+  isSaved: isFlag,
+  madeAt: between(0, Date.UTC(9999, 0)),
+  journey: allOf(isJourneyDraft, shape({ from: isPlace, to: isPlace })),
+  options: isOptions,
+  skips: listOf(isSkip),
+  vehicleId: maybe(isName),
+  legs: listOf(isLeg),
+  bill: isBill,
+} satisfies Record<keyof Entry, Check>);
+
+const isAmount = maybe(kurus => isCount(kurus) && inRange('amount')(toLira(Number(kurus))));
+
+export const isLog = shape({
+  id: isName,
+  tripId: isName,
+  day: day => isText(day) && isDay(String(day)),
+  note: isText,
+  fuel: isAmount,
+  tolls: isAmount,
+  ferries: isAmount,
+  fuelPrice: isUnitPrice,
+  isPriceTyped: isFlag,
+} satisfies Record<keyof Log, Check>);

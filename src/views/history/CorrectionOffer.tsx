@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { Button } from '../../components/base/Button';
+import { Row } from '../../components/base/layout';
+import { Text } from '../../components/base/Text';
+import { Tile } from '../../components/base/Tile';
+import { saveVehicle, useGarage } from '../../hooks/saved/useGarage';
+import type { Book } from '../../types/history';
+import type { GarageVehicle } from '../../types/vehicles';
+import { t } from '../../utils/i18n/translate';
+import { correctionText } from '../../utils/presenters/spending';
+import { consumptionText } from '../../utils/presenters/vehicle';
+import { correctionFor } from '../../utils/spending/correction';
+import { nameIn } from '../../utils/vehicles/names';
+
+/** Offers the figures that a vehicle's logs point to. Nothing changes until the driver says so. */
+export function CorrectionOffer({ vehicle, book }: { vehicle: GarageVehicle; book: Book }) {
+  const name = useGarage(({ vehicles }) => nameIn(vehicles, vehicle));
+  const correction = useMemo(() => correctionFor(vehicle, book), [vehicle, book]);
+  const [isCorrected, setIsCorrected] = useState(false);
+
+  if (!correction) {
+    return (
+      isCorrected && (
+        <Text variant="caption" color="good" role="alert">
+          {t('correction.done', { name, figures: consumptionText(vehicle) })}
+        </Text>
+      )
+    );
+  }
+  const accept = async () =>
+    setIsCorrected(await saveVehicle({ ...vehicle, ...correction.figures }, vehicle));
+  const decline = () => saveVehicle({ ...vehicle, logsDeclined: correction.logCount }, vehicle);
+  return (
+    <Tile $gap="sm">
+      <Text variant="label">{correctionText(correction, name)}</Text>
+      <Text variant="caption" color="quiet">
+        {t('correction.figures', {
+          now: consumptionText(vehicle),
+          next: consumptionText(correction.figures),
+        })}
+      </Text>
+      <Row $gap="sm" $wrap>
+        <Button label={t('correction.accept')} onPress={accept} />
+        <Button look="plain" label={t('correction.decline')} onPress={decline} />
+      </Row>
+    </Tile>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { Button } from '../../components/base/Button';
+import { Heading } from '../../components/base/Heading';
+import { Row, Stack } from '../../components/base/layout';
+import { Text } from '../../components/base/Text';
+import { Tile } from '../../components/base/Tile';
+import { ComparisonTable } from '../../components/history/ComparisonTable';
+import { useGarage } from '../../hooks/saved/useGarage';
+import type { Book, Entry } from '../../types/history';
+import { formatDate } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { compare } from '../../utils/spending/compare';
+import { CorrectionOffer } from './CorrectionOffer';
+
+// A commute can have hundreds.
+const LOGS_AT_A_TIME = 5;
+
+interface Props {
+  entry: Entry;
+  book: Book;
+  onEdit(logId: string): void;
+}
+
+export function EntryLogs({ entry: { id, bill }, book, onEdit }: Props) {
+  const logs = book.logsOf.get(id);
+  const vehicle = useGarage(({ vehicles }) => vehicles.find(other => other.id === bill.car.id));
+  const [count, setCount] = useState(LOGS_AT_A_TIME);
+  if (!logs) return null;
+  return (
+    <Stack $gap="md">
+      <Heading>{t('log.heading')}</Heading>
+      {vehicle && <CorrectionOffer vehicle={vehicle} book={book} />}
+      {logs.slice(0, count).map(log => (
+        <Tile key={log.id} $gap="xs">
+          <Row $spread $wrap>
+            <Text variant="label">{formatDate(log.day)}</Text>
+            <Button
+              look="plain"
+              label={t('garage.edit')}
+              aria-label={t('log.editOf', { date: formatDate(log.day) })}
+              onPress={() => onEdit(log.id)}
+            />
+          </Row>
+          {!!log.note && <Text color="quiet">{log.note}</Text>}
+          <ComparisonTable comparison={compare(bill.totals, log)} fuelType={bill.car.vehicle.fuelType} />
+        </Tile>
+      ))}
+      {logs.length > count && (
+        <Button look="secondary" label={t('log.earlier')} onPress={() => setCount(count + LOGS_AT_A_TIME)} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { Stack } from '../../components/base/layout';
+import { Progress } from '../../components/base/Progress';
+import { Screen } from '../../components/base/Screen';
+import { Segments } from '../../components/forms/Segments';
+import { Failure } from '../../components/home/Failure';
+import { loadHistory, useHistory } from '../../hooks/history/useHistory';
+import { t } from '../../utils/i18n/translate';
+import type { ScreenProps } from '../screenProps';
+import { StorageWarning } from '../StorageWarning';
+import { ClearAll } from './ClearAll';
+import { LastDeletion } from './LastDeletion';
+import { SpendingTab } from './SpendingTab';
+import { TripsTab } from './TripsTab';
+
+const TABS = ['all', 'saved', 'spending'] as const;
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+  const { book, hasFailed } = useHistory();
+  const [tab, setTab] = useState<(typeof TABS)[number]>('all');
+  const isShown = useIsFocused();
+  const onOpen = (id: string) => navigation.navigate('Entry', { id });
+
+  return (
+    <Screen
+      title={t('history.title')}
+      onBack={navigation.goBack}
+      action={tab === 'all' && book && book.entries.length > 0 && <ClearAll book={book} />}
+    >
+      <Stack $gap="sm" $padX="lg" $padY="xs">
+        <Segments
+          kind="tab"
+          label={t('history.title')}
+          choices={TABS.map(value => ({ value, label: t(`history.tab.${value}`) }))}
+          value={tab}
+          onChange={value => setTab(value)}
+        />
+        <StorageWarning />
+      </Stack>
+      {hasFailed && (
+        <Failure
+          icon="alert-circle-outline"
+          message={t('history.readFailed')}
+          waysOn={[{ label: t('action.retry'), onPress: loadHistory }]}
+        />
+      )}
+      {!book && !hasFailed && (
+        <Stack $padX="lg" $padY="xl">
+          <Progress label={t('history.loading')} />
+        </Stack>
+      )}
+      <Stack $fill>
+        {book &&
+          (tab === 'spending' ? (
+            <SpendingTab {...{ book, isShown, onOpen }} />
+          ) : (
+            <TripsTab
+              {...{ book, isShown, onOpen }}
+              isSavedOnly={tab === 'saved'}
+              onPlan={navigation.goBack}
+            />
+          ))}
+      </Stack>
+      <LastDeletion of="trip" />
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+import { useEffect, useState } from 'react';
+import { Controller } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/base/Button';
+import { IconButton } from '../../components/base/IconButton';
+import { Stack } from '../../components/base/layout';
+import { Screen } from '../../components/base/Screen';
+import { Text } from '../../components/base/Text';
+import { Tile } from '../../components/base/Tile';
+import { DayField } from '../../components/forms/DayField';
+import { DiscardDialog } from '../../components/forms/DiscardDialog';
+import { FormTextField } from '../../components/forms/FormTextField';
+import { ComparisonTable } from '../../components/history/ComparisonTable';
+import { useEntry } from '../../hooks/history/useEntry';
+import { useHistory } from '../../hooks/history/useHistory';
+import { useLogForm } from '../../hooks/history/useLogForm';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import type { Entry } from '../../types/history';
+import { summaryOfEntry } from '../../utils/history/summaries';
+import { formatDate } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { unitOf, unitPriceText } from '../../utils/presenters/bill';
+import { entryTitle } from '../../utils/presenters/history';
+import { dayOf } from '../../utils/time/days';
+import type { ScreenProps } from '../screenProps';
+import { StorageWarning } from '../StorageWarning';
+
+function LogForm({ entry, navigation, route }: ScreenProps<'Log'> & { entry: Entry }) {
+  const [{ saved, title }] = useState(() => ({
+    saved: useHistory.getState().book?.logById.get(route.params.logId ?? ''),
+    title: entryTitle(summaryOfEntry(entry)),
+  }));
+  const form = useLogForm(entry, saved);
+  const guard = useLeaveGuard(form.hasUnsavedText);
+  const { control, comparison, isDone } = form;
+  const { fuelType } = entry.bill.car.vehicle;
+
+  // In an effect, so that the guard has let go first.
+  useEffect(() => {
+    if (isDone) navigation.popTo('Entry', { id: entry.id });
+  }, [isDone, navigation, entry.id]);
+
+  const footer = (
+    <>
+      <StorageWarning />
+      <Button label={t('log.save')} disabled={form.isBusy} onPress={form.save} />
+    </>
+  );
+  return (
+    <Screen
+      title={t(saved ? 'log.editTitle' : 'log.title')}
+      onBack={navigation.goBack}
+      action={
+        saved && (
+          <IconButton icon="delete-outline" color="danger" label={t('log.delete')} onPress={form.remove} />
+        )
+      }
+      footer={footer}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Stack $gap="lg" $padX="lg" $padY="sm">
+          <Text color="quiet">{`${title} · ${t('history.estimateOf', { date: formatDate(dayOf(entry.madeAt)) })}`}</Text>
+          {comparison.lines.map(({ part }) => (
+            <FormTextField
+              key={part}
+              control={control}
+              name={part}
+              label={t(`log.${part === 'fuel' && fuelType === 'electric' ? 'charging' : part}`)}
+              unit="₺"
+              onType={form.recheck}
+            />
+          ))}
+          <Tile>
+            <ComparisonTable comparison={comparison} fuelType={fuelType} />
+          </Tile>
+          <Controller
+            control={control}
+            name="day"
+            render={({ field }) => (
+              <DayField label={t('log.day')} value={field.value} onChange={field.onChange} />
+            )}
+          />
+          <FormTextField control={control} name="note" label={t('log.note')} autoCorrect />
+          <FormTextField
+            control={control}
+            name="fuelPrice"
+            label={t('log.price')}
+            unit={`₺/${unitOf(fuelType)}`}
+            hint={t('log.priceHint', { amount: unitPriceText({ kurus: form.price }, fuelType) })}
+          />
+        </Stack>
+      </ScrollView>
+      <DiscardDialog subject="log" {...guard} />
+    </Screen>
+  );
+}
+
+export function LogScreen(props: ScreenProps<'Log'>) {
+  const entry = useEntry(props.route.params.entryId);
+  return entry ? (
+    <LogForm {...props} entry={entry} />
+  ) : (
+    <Screen title={t('log.title')} onBack={props.navigation.goBack}>
+      <Stack $padX="lg">{entry === null && <Text>{t('history.entryUnreadable')}</Text>}</Stack>
+    </Screen>
+  );
+}

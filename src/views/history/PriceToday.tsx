@@ -1,0 +1,115 @@
+import { Badge } from '../../components/base/Badge';
+import { Button } from '../../components/base/Button';
+import { Row, Stack } from '../../components/base/layout';
+import { Text } from '../../components/base/Text';
+import { Warning } from '../../components/base/Warning';
+import { CostBar } from '../../components/panel/CostBar';
+import { vehicleIcon } from '../../components/vehicles/vehicleIcon';
+import { amendEntry } from '../../hooks/history/useEntry';
+import { openEntry } from '../../hooks/history/openEntry';
+import { useRepriced, useVehicleOf } from '../../hooks/history/useRepriced';
+import { useGarage } from '../../hooks/saved/useGarage';
+import type { Entry } from '../../types/history';
+import { isFuelPriceStale } from '../../utils/estimate/pricing';
+import { priceChange, totalsOf } from '../../utils/history/totals';
+import { formatDate } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { texts } from '../../utils/lists/lists';
+import { changeText, estimateText, vehicleChangeText } from '../../utils/presenters/history';
+import { totalText } from '../../utils/presenters/route';
+import { dayOf } from '../../utils/time/days';
+import { namedVehicle } from '../../utils/vehicles/names';
+import type { ScreenProps } from '../screenProps';
+
+interface Props {
+  entry: Entry;
+  navigation: ScreenProps<'Entry'>['navigation'];
+}
+
+const Total = ({ label, amount }: { label: string; amount: string }) => (
+  <Stack>
+    <Text variant="label" color="quiet">
+      {label}
+    </Text>
+    <Text variant="total" role="heading" aria-level={2}>
+      {amount}
+    </Text>
+  </Stack>
+);
+
+function VehicleQuestion({ entry }: { entry: Entry }) {
+  const vehicles = useGarage(garage => garage.vehicles);
+  const choices = (vehicles.length ? vehicles : [undefined]).map(saved => namedVehicle(vehicles, saved));
+  return (
+    <>
+      <Warning text={t('history.vehicleGone', { name: entry.bill.car.name })} />
+      {choices.map(({ id, name, vehicle }) => (
+        <Button
+          key={id ?? name}
+          look="secondary"
+          icon={vehicleIcon(vehicle)}
+          label={name}
+          onPress={() => amendEntry(entry.id, { vehicleId: id })}
+        />
+      ))}
+    </>
+  );
+}
+
+/** The entry at today's prices. Until it can be priced, its own result stands. */
+export function PriceToday({ entry, navigation }: Props) {
+  const car = useVehicleOf(entry);
+  const today = useRepriced(entry, car?.vehicle);
+  if (!car || !today) {
+    return (
+      <Stack $gap="sm">
+        <Total
+          label={t('history.estimateOf', { date: formatDate(dayOf(entry.madeAt)) })}
+          amount={estimateText(entry.bill.totals)}
+        />
+        <Text variant="note" color="quiet">
+          {t('disclaimer')}
+        </Text>
+        {!car && <VehicleQuestion entry={entry} />}
+      </Stack>
+    );
+  }
+
+  const { route, pricing } = today;
+  const now = new Date();
+  const cautions = texts([
+    route.isBarred && t('charge.note.barred'),
+    !route.isComplete && t('panel.caution.incomplete'),
+    route.oldTariffYear && t('panel.caution.oldTariff', { year: route.oldTariffYear }),
+    isFuelPriceStale(pricing, now) && t('price.stale'),
+  ]);
+  function showOnMap() {
+    openEntry(entry);
+    navigation.popToTop();
+  }
+  return (
+    <Stack $gap="sm">
+      <Total label={t('history.today', { name: car.name })} amount={totalText(route)} />
+      <Text variant="label">
+        {changeText(
+          priceChange(entry.bill.totals, totalsOf(route)),
+          { madeAt: entry.madeAt, fuelType: car.vehicle.fuelType },
+          now,
+        )}
+      </Text>
+      {texts([vehicleChangeText(entry, car)]).map(note => (
+        <Text key={note} variant="caption" color="quiet">
+          {note}
+        </Text>
+      ))}
+      <CostBar route={route} fuelType={car.vehicle.fuelType} />
+      <Row $gap="xs" $wrap $spread>
+        <Text variant="note" color="quiet">
+          {t('disclaimer')}
+        </Text>
+        {cautions.length > 0 && <Badge label={cautions.join(' · ')} tone="warning" />}
+      </Row>
+      <Button look="secondary" icon="map-outline" label={t('history.showOnMap')} onPress={showOnMap} />
+    </Stack>
+  );
+}

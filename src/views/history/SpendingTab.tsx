@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/base/Button';
+import { EmptyState } from '../../components/base/EmptyState';
+import { Stack } from '../../components/base/layout';
+import { Warning } from '../../components/base/Warning';
+import { TripRow } from '../../components/history/TripRow';
+import { useCsvExport } from '../../hooks/history/useCsvExport';
+import { useGarage } from '../../hooks/saved/useGarage';
+import { useListPlace } from '../../hooks/useListPlace';
+import type { Book, LogSummary } from '../../types/history';
+import { monthOf } from '../../utils/history/summaries';
+import { sumOfParts } from '../../utils/history/totals';
+import { formatDate, formatMoney } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { texts } from '../../utils/lists/lists';
+import { entryTitle } from '../../utils/presenters/history';
+import { differenceText } from '../../utils/presenters/spending';
+import { compare } from '../../utils/spending/compare';
+import { logsIn, spentByMonth } from '../../utils/spending/months';
+import { CorrectionOffer } from './CorrectionOffer';
+import { MonthlySpending } from './MonthlySpending';
+
+interface Props {
+  book: Book;
+  isShown: boolean;
+  onOpen(entryId: string): void;
+}
+
+function LogRow({ log, book, onOpen }: { log: LogSummary } & Omit<Props, 'isShown'>) {
+  const entry = book.entryById.get(log.tripId);
+  return (
+    entry && (
+      <TripRow
+        title={entryTitle(entry)}
+        details={texts([`${formatDate(log.day, 'D MMM')} · ${entry.vehicleName}`, log.note])}
+        amount={formatMoney(sumOfParts(log))}
+        note={differenceText(compare(entry.totals, log).total)}
+        onPress={() => onOpen(entry.id)}
+      />
+    )
+  );
+}
+
+export function SpendingTab({ book, isShown, onOpen }: Props) {
+  const vehicles = useGarage(garage => garage.vehicles);
+  const logs = useMemo(() => logsIn(book), [book]);
+  const spent = useMemo(() => spentByMonth(logs), [logs]);
+  const [chosen, setChosen] = useState<string>();
+  const month = chosen ?? monthOf(logs[0]?.day ?? '');
+  const csv = useCsvExport(book);
+  const place = useListPlace<LogSummary>();
+
+  if (!logs.length) {
+    return (
+      <ScrollView tabIndex={0}>
+        <EmptyState icon="chart-bar" title={t('spending.empty')} hint={t('spending.emptyHint')} />
+      </ScrollView>
+    );
+  }
+  const header = (
+    <Stack $gap="md" $padX="lg" $padY="md">
+      <MonthlySpending spent={spent} month={month} onChoose={setChosen} />
+      {vehicles.map(vehicle => (
+        <CorrectionOffer key={vehicle.id} vehicle={vehicle} book={book} />
+      ))}
+      <Button look="secondary" icon="file-export-outline" label={t('spending.export')} onPress={csv.send} />
+      {csv.hasFailed && <Warning text={t('spending.exportFailed')} />}
+    </Stack>
+  );
+  return (
+    isShown && (
+      <FlashList
+        {...place}
+        maintainVisibleContentPosition={{ disabled: true }}
+        data={logs.filter(({ day }) => day.startsWith(month))}
+        renderItem={({ item }) => <LogRow log={item} book={book} onOpen={onOpen} />}
+        ListHeaderComponent={header}
+      />
+    )
+  );
+}

@@ -1,0 +1,54 @@
+import type { Calculation, Entry } from '../src/types/history';
+import type { Journey } from '../src/types/journey';
+import type { TripRequest } from '../src/types/plan';
+import type { Log } from '../src/types/spending';
+import type { Tables } from '../src/types/tables';
+import type { NamedVehicle } from '../src/types/vehicles';
+import { DEFAULT_HOUR_VALUE } from '../src/utils/estimate/hourValue';
+import { offerRoutes } from '../src/utils/estimate/offerRoutes';
+import { DEFAULT_OPTIONS } from '../src/utils/estimate/pricing';
+import { freeze } from '../src/utils/history/freeze';
+import { journeyThrough } from '../src/utils/journey/stages';
+import { searchPlaces } from '../src/utils/places/searchPlaces';
+import { planTrip } from '../src/utils/trip/planTrip';
+import { namedVehicle } from '../src/utils/vehicles/names';
+
+interface Terms extends Partial<Pick<TripRequest, 'options' | 'ownPrices' | 'time'>> {
+  car?: NamedVehicle;
+  journey?: Partial<Journey>;
+}
+
+/** A trip through named places, planned on the atlas and frozen as the app does it. */
+export async function calculate(names: string[], tables: Tables, terms: Terms = {}): Promise<Calculation> {
+  const {
+    car = namedVehicle([]),
+    options = DEFAULT_OPTIONS,
+    ownPrices = {},
+    time = new Date('2026-07-14T09:00Z'),
+  } = terms;
+  const places = names.map(name => searchPlaces(name, tables.geometry.gazetteer).places[0]);
+  const journey = { ...journeyThrough(places), ...terms.journey };
+  const hourValue = DEFAULT_HOUR_VALUE;
+  const planning = await planTrip(
+    { journey, vehicle: car.vehicle, options, ownPrices, skips: [], hourValue, time },
+    tables,
+  );
+  if (!planning.value) throw new Error(planning.failure);
+  return freeze(planning.value, offerRoutes(planning.value, hourValue), {
+    car,
+    skips: [],
+    madeAt: time.getTime(),
+  });
+}
+
+export const entryOf = (calculation: Calculation, id: string, more?: Partial<Entry>): Entry => ({
+  ...calculation,
+  id,
+  isSaved: false,
+  ...more,
+});
+
+export const logOf = (id: string, tripId: string, more?: Partial<Log>): Log => ({
+  ...{ id, tripId, day: '2026-07-15', note: '', fuel: 132_000, fuelPrice: 5000, isPriceTyped: false },
+  ...more,
+});
