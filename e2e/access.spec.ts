@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { en } from '../src/utils/i18n/en';
 import { tr } from '../src/utils/i18n/tr';
 import { expect, panelTop, planTrip, press, test, totalOf } from './app';
+import { storeHalfYear } from './stored';
 
 const SET_UPS = [
   { locale: 'en-GB', colorScheme: 'light', width: 430, height: 932, fontPixels: 16 },
@@ -30,12 +31,12 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
   test.describe(name, () => {
     test.use({ locale, colorScheme, viewport: { width, height } });
 
-    test('every screen fits, and axe finds no serious fault', async ({ page, context }) => {
+    async function inspector(page, context, first = 0) {
       await (
         await context.newCDPSession(page)
       ).send('Page.setFontSizes', { fontSizes: { standard: fontPixels } });
-      let count = 0;
-      async function inspect(screen) {
+      let count = first;
+      return async function inspect(screen) {
         await page.waitForTimeout(900);
         await page.screenshot({
           path: `build/screens/${name}-${String(++count).padStart(2, '0')}-${screen}.png`,
@@ -44,8 +45,11 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
         const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
         expect.soft(serious.map(({ id, nodes }) => `${screen}: ${id} at ${nodes[0].html}`)).toEqual([]);
         expect.soft(await layoutFaults(page), screen).toEqual([]);
-      }
+      };
+    }
 
+    test('every screen fits, and axe finds no serious fault', async ({ page, context }) => {
+      const inspect = await inspector(page, context);
       await page.goto('./');
       await inspect('welcome');
       await press(page, new RegExp(`^${words.home.from}:`));
@@ -82,6 +86,35 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
       await inspect('garage');
       await press(page, `${words.garage.delete}: Fiat Egea`);
       await inspect('dialog');
+    });
+
+    test("History's screens fit, and axe finds no serious fault", async ({ page, context }) => {
+      const inspect = await inspector(page, context, 50);
+      const { history, log } = words;
+      await storeHalfYear(page);
+      await page.goto('./');
+      await expect(page.getByRole('heading', { name: history.recentTrips })).toBeVisible();
+      await inspect('recent');
+      await press(page, /^Afyonkarahisar/);
+      await inspect('reopened');
+      await press(page, history.title);
+      await inspect('history');
+      await press(page, history.clear);
+      await inspect('clear');
+      await press(page, words.action.cancel);
+      await page.getByRole('textbox').fill('trabzon');
+      await press(page, /^Bakırköy/);
+      await inspect('entry');
+      await press(page, log.start);
+      await page.getByRole('textbox', { name: log.fuel }).fill('11.320,50');
+      await inspect('log');
+      await press(page, log.save);
+      await inspect('logged');
+      await press(page, history.delete);
+      await inspect('undo');
+      await press(page, history.undo);
+      await press(page, history.tab.spending, 'tab');
+      await inspect('spending');
     });
   });
 }

@@ -12,7 +12,12 @@ async function openCar(page, query) {
 
 test.beforeEach(({ page }) => page.goto('./'));
 
-test('acceptance 1: a fresh garage invites the first vehicle, and opens the catalogue', async ({ page }) => {
+test('acceptance 1: a fresh garage invites the first vehicle, and History has no trips yet', async ({
+  page,
+}) => {
+  await press(page, 'History');
+  await expect(shown(page, 'No trips yet')).toBeVisible();
+  await press(page, 'Plan a trip');
   await press(page, 'Vehicle: Typical petrol car');
   await press(page, 'Add your first vehicle');
   await expect(page.getByRole('heading', { name: 'Dacia' })).toBeVisible();

@@ -123,7 +123,36 @@ test('the first route shows at once with no tag, and a late reply never replaces
   await expect(page.getByRole('radio')).toHaveCount(0);
 });
 
-test('acceptance 9: offline says so, and the atlas answers', async ({ page, context }) => {
+test('acceptance 9: offline says so, and a saved trip still opens, at a new fuel price', async ({
+  page,
+  context,
+}) => {
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(panelOf(page).getByRole('radio').nth(1)).toBeVisible();
+  await press(page, en.panel.move.collapsed);
+  await press(page, 'Save route');
+  await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
+  await press(page, en.home.clear);
+  await page.reload();
+  await expect(page.getByRole('button', { name: /^Kadıköy → Ankara/ })).toBeVisible();
+
+  await context.setOffline(true);
+  const asked = directionsAsked().length;
+  await press(page, 'Options');
+  await page.getByRole('textbox', { name: /Your own price/ }).fill('100');
+  await press(page, 'Done');
+  await planTrip(page, 'Bursa', 'İzmir');
+  await expect(page.getByRole('alert')).toContainText("You're offline; routes can't be calculated");
+  await press(page, 'History');
+  await press(page, /^Kadıköy → Ankara, Saved/);
+  await expect(shown(page, /^\+([\d,]+)\s₺ since .*: fuel \+\1$/)).toBeVisible();
+  await press(page, 'Show on the map');
+  await press(page, en.history.useKept);
+  await expect(shown(page, /^Today, with/)).toBeVisible();
+  expect(directionsAsked()).toHaveLength(asked);
+});
+
+test('offline, the atlas answers', async ({ page, context }) => {
   await expect(page.getByRole('button', { name: /Bodrum/ })).toBeEnabled();
   await context.setOffline(true);
   await planTrip(page, 'Kadıköy', 'Ankara');

@@ -11,6 +11,6 @@ export type Screens = {
   Directions: undefined;
   About: undefined;
   History: undefined;
-  Entry: { id: string };
+  Entry: { id: string; isJustLogged?: boolean };
   Log: { entryId: string; logId?: string };
 };

@@ -1,3 +1,4 @@
+import { formatDate } from '../../utils/i18n/format';
 import { dayOf } from '../../utils/time/days';
 import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
@@ -22,5 +23,8 @@ export const DayField = ({ label, value, onChange }: Props) => (
         onChange={time => onChange(dayOf(time))}
       />
     </Row>
+    <Text variant="caption" color="quiet">
+      {formatDate(value, 'D MMMM YYYY, dddd')}
+    </Text>
   </Stack>
 );

@@ -7,7 +7,10 @@ import { Touchable, type TouchableProps } from '../base/Touchable';
 
 const Shape = styled(Touchable)`
   min-height: ${size.row}px;
-  padding: ${space.md}px ${space.lg}px;
+  margin: 0 ${space.lg}px;
+  padding: ${space.md}px 0;
+  border-top-width: ${size.hairline}px;
+  border-top-color: ${({ theme }) => theme.colors.hairline};
 `;
 
 // With large text the figures drop under the words, which keep a readable width.

@@ -5,9 +5,9 @@ import { t } from '../../utils/i18n/translate';
 import { logsCsv } from '../../utils/spending/logsCsv';
 import { localDay } from '../../utils/time/days';
 
-export function useCsvExport(book: Book) {
+export function useCsvExport() {
   const [hasFailed, setHasFailed] = useState(false);
-  const send = () =>
+  const send = (book: Book) =>
     sendCsv(`${t('spending.fileName')}-${localDay(new Date())}.csv`, logsCsv(book)).then(
       () => setHasFailed(false),
       () => setHasFailed(true),

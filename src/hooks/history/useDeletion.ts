@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import type { Book } from '../../types/history';
 import type { Change } from '../../types/storage';
 import { remove } from '../../utils/storage/changes';
 import { deleting } from '../../utils/storage/historyChanges';
@@ -38,7 +39,11 @@ export async function undoDeletion(kind: Kind): Promise<void> {
 /** `spare` leaves the saved and the logged. It cannot be undone. */
 export async function clearHistory(which: 'all' | 'spare'): Promise<void> {
   forgetDeletion('trip');
-  await changeHistory('clear', book =>
-    deleting(book, [...(which === 'all' ? book.entryById.keys() : book.spare)]),
-  );
+  // Newest first, so that each leaves from the end of the list.
+  const idsIn = ({ entries, spare }: Book) =>
+    entries
+      .map(({ id }) => id)
+      .filter(id => which === 'all' || spare.has(id))
+      .reverse();
+  await changeHistory('clear', book => deleting(book, idsIn(book)));
 }

@@ -503,7 +503,7 @@ export const en = {
     day: 'Date',
     note: 'Note (optional)',
     price: 'Price paid (optional)',
-    priceHint: 'It tells a dearer price from higher use. Leave blank to use {{amount}}.',
+    priceHint: 'Helps to tell dearer fuel from higher use. Leave blank to use {{amount}}.',
     estimate: 'Estimate',
     actual: 'Actual',
     partial: 'A blank line is left out of both totals.',
@@ -523,7 +523,7 @@ export const en = {
     later: 'Later months',
     percent: '{{sign}}{{amount}}%',
     atMost: 'at most {{amount}}',
-    export: 'Export all as CSV',
+    export: 'Export CSV',
     exportFailed: 'The file could not be made. Try again.',
     fileName: 'trip-costs',
     column: {
@@ -543,8 +543,8 @@ export const en = {
     },
   },
   correction: {
-    more: 'By {{logs}} logs, {{name}} uses {{percent}}% more than its figures say',
-    less: 'By {{logs}} logs, {{name}} uses {{percent}}% less than its figures say',
+    more: 'Over {{logs}} logs, {{name}} used {{percent}}% more than its figures say',
+    less: 'Over {{logs}} logs, {{name}} used {{percent}}% less than its figures say',
     figures: 'Now: {{now}}\nFrom your logs: {{next}}',
     accept: 'Correct the figures',
     decline: 'Keep them',

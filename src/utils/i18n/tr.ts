@@ -532,7 +532,7 @@ export const tr: typeof en = {
     later: 'Sonraki aylar',
     percent: '{{sign}}%{{amount}}',
     atMost: 'en çok {{amount}}',
-    export: 'Tümünü CSV olarak aktar',
+    export: 'CSV aktar',
     exportFailed: 'Dosya oluşturulamadı. Yeniden deneyin.',
     fileName: 'yol-masraflari',
     column: {

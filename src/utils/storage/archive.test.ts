@@ -6,6 +6,7 @@ import { historyStorage, openArchive } from './archive';
 import { remove } from './changes';
 import { amending, deleting, keeping, logging } from './historyChanges';
 import { recordText } from './recordFormat';
+import version2 from './samples/version2.json';
 
 let calculation;
 beforeAll(async () => (calculation = await calculate(['Kadıköy', 'Bursa'], loadTables())));
@@ -28,6 +29,16 @@ async function dropIndex() {
     (await historyStorage.getAllKeys()).filter(key => key.startsWith('index/')),
   );
 }
+
+test('the trips and logs that version 2 stored open whole', async () => {
+  const texts = Object.entries(version2).filter(([key]) => /^(trip|log)\//.test(key));
+  await historyStorage.setMany(Object.fromEntries(texts));
+  const archive = await openArchive();
+  const [entry, log] = texts.map(([, text]) => JSON.parse(text).value);
+  expect(await archive.readEntries(idsOf(archive))).toEqual([entry]);
+  expect(archive.book.logsOf.get(entry.id)).toMatchObject([log]);
+  expect(archive.unreadableCount).toBe(0);
+});
 
 test('after any changes, the book in memory, the stored index and the records agree', async () => {
   const step = fc.tuple(

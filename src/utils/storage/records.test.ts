@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { killAfter } from '../../../testing/killStorage';
 import { edit, put, remove } from './changes';
 import { parseRecord } from './recordFormat';
+import { RECORD_KINDS, kindOf } from './recordKinds';
 import { commit, loadSavedState, storage } from './records';
 import version1 from './samples/version1.json';
 import version2 from './samples/version2.json';
@@ -53,6 +54,12 @@ test('what version 2 stored opens whole, beside records that are still in versio
     hourValue: 600,
     unreadableCount: 0,
   });
+});
+
+test('every kind of record is in a sample, and only the open trip stays on the device', () => {
+  const kinds = Object.keys(RECORD_KINDS);
+  expect(new Set(Object.keys({ ...version1, ...version2 }).map(kindOf))).toEqual(new Set(kinds));
+  expect(kinds.filter(kind => !RECORD_KINDS[kind].syncsAs)).toEqual(['open-trip']);
 });
 
 test('a record and a tombstone are written as the newest sample has them', async () => {

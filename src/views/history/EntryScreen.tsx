@@ -20,7 +20,7 @@ import { LastDeletion } from './LastDeletion';
 import { PriceToday } from './PriceToday';
 
 export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
-  const { id } = route.params;
+  const { id, isJustLogged } = route.params;
   const entry = useEntry(id);
   const book = useBook();
   const summary = book?.entryById.get(id);
@@ -39,6 +39,13 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
       <IconButton icon="delete-outline" color="danger" label={t('history.delete')} onPress={remove} />
     </Row>
   );
+  const logs = entry && book && (
+    <EntryLogs
+      entry={entry}
+      book={book}
+      onEdit={logId => navigation.navigate('Log', { entryId: id, logId })}
+    />
+  );
   const footer = entry && (
     <>
       <StorageWarning />
@@ -52,8 +59,9 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
 
   return (
     <Screen title={t('history.entryTitle')} onBack={navigation.goBack} action={actions} footer={footer}>
-      <ScrollView>
-        {book && summary && (
+      {/* What was just logged is read first, from the top. */}
+      <ScrollView key={String(isJustLogged)} tabIndex={0}>
+        {summary && (
           <Stack $gap="xl" $padX="lg" $padY="md">
             <Stack $gap="xs">
               <Text variant="title" role="heading" aria-level={2}>
@@ -73,12 +81,9 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
             {entry === null && <Warning text={t('history.entryUnreadable')} />}
             {entry && (
               <>
+                {isJustLogged && logs}
                 <PriceToday entry={entry} navigation={navigation} />
-                <EntryLogs
-                  entry={entry}
-                  book={book}
-                  onEdit={logId => navigation.navigate('Log', { entryId: id, logId })}
-                />
+                {!isJustLogged && logs}
                 <FrozenBreakdown entry={entry} />
               </>
             )}

@@ -1,10 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
+import { Button } from '../../components/base/Button';
 import { Stack } from '../../components/base/layout';
 import { Progress } from '../../components/base/Progress';
 import { Screen } from '../../components/base/Screen';
+import { Warning } from '../../components/base/Warning';
 import { Segments } from '../../components/forms/Segments';
 import { Failure } from '../../components/home/Failure';
+import { useCsvExport } from '../../hooks/history/useCsvExport';
 import { loadHistory, useHistory } from '../../hooks/history/useHistory';
 import { t } from '../../utils/i18n/translate';
 import type { ScreenProps } from '../screenProps';
@@ -20,14 +23,18 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { book, hasFailed } = useHistory();
   const [tab, setTab] = useState<(typeof TABS)[number]>('all');
   const isShown = useIsFocused();
-  const onOpen = (id: string) => navigation.navigate('Entry', { id });
+  const onOpen = useCallback((id: string) => navigation.navigate('Entry', { id }), [navigation]);
+  const csv = useCsvExport();
+  const actions = {
+    all: !!book?.entries.length && <ClearAll book={book} />,
+    saved: undefined,
+    spending: !!book?.logById.size && (
+      <Button look="plain" textStyle="chip" label={t('spending.export')} onPress={() => csv.send(book)} />
+    ),
+  };
 
   return (
-    <Screen
-      title={t('history.title')}
-      onBack={navigation.goBack}
-      action={tab === 'all' && book && book.entries.length > 0 && <ClearAll book={book} />}
-    >
+    <Screen title={t('history.title')} onBack={navigation.goBack} action={actions[tab]}>
       <Stack $gap="sm" $padX="lg" $padY="xs">
         <Segments
           kind="tab"
@@ -37,6 +44,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           onChange={value => setTab(value)}
         />
         <StorageWarning />
+        {csv.hasFailed && <Warning text={t('spending.exportFailed')} />}
       </Stack>
       {hasFailed && (
         <Failure

@@ -37,7 +37,7 @@ function LogForm({ entry, navigation, route }: ScreenProps<'Log'> & { entry: Ent
 
   // In an effect, so that the guard has let go first.
   useEffect(() => {
-    if (isDone) navigation.popTo('Entry', { id: entry.id });
+    if (isDone) navigation.popTo('Entry', { id: entry.id, isJustLogged: true });
   }, [isDone, navigation, entry.id]);
 
   const footer = (

@@ -1,12 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
-import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Stack } from '../../components/base/layout';
-import { Warning } from '../../components/base/Warning';
 import { TripRow } from '../../components/history/TripRow';
-import { useCsvExport } from '../../hooks/history/useCsvExport';
 import { useGarage } from '../../hooks/saved/useGarage';
 import { useListPlace } from '../../hooks/useListPlace';
 import type { Book, LogSummary } from '../../types/history';
@@ -49,7 +46,6 @@ export function SpendingTab({ book, isShown, onOpen }: Props) {
   const spent = useMemo(() => spentByMonth(logs), [logs]);
   const [chosen, setChosen] = useState<string>();
   const month = chosen ?? monthOf(logs[0]?.day ?? '');
-  const csv = useCsvExport(book);
   const place = useListPlace<LogSummary>();
 
   if (!logs.length) {
@@ -65,8 +61,6 @@ export function SpendingTab({ book, isShown, onOpen }: Props) {
       {vehicles.map(vehicle => (
         <CorrectionOffer key={vehicle.id} vehicle={vehicle} book={book} />
       ))}
-      <Button look="secondary" icon="file-export-outline" label={t('spending.export')} onPress={csv.send} />
-      {csv.hasFailed && <Warning text={t('spending.exportFailed')} />}
     </Stack>
   );
   return (

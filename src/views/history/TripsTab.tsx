@@ -2,12 +2,11 @@ import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
-import { ListHeading } from '../../components/base/ListHeading';
 import { SearchField } from '../../components/forms/SearchField';
+import { MonthHeading } from '../../components/history/MonthHeading';
 import { useListPlace } from '../../hooks/useListPlace';
 import type { Book, EntrySummary } from '../../types/history';
 import { listEntries } from '../../utils/history/listEntries';
-import { formatDate } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { SEARCH_LIST } from '../searchList';
 import { EntryRow } from './EntryRow';
@@ -49,7 +48,7 @@ export function TripsTab({ book, isSavedOnly, isShown, onOpen, onPlan }: Props) 
         data={rows}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
-            <ListHeading>{formatDate(item, 'MMMM YYYY')}</ListHeading>
+            <MonthHeading month={item} />
           ) : (
             <EntryRow entry={item} logs={book.logsOf.get(item.id)} onOpen={onOpen} />
           )
