@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { en } from '../src/utils/i18n/en';
-import { expect, liraIn, press, shown, test, totalOf } from './app';
+import { expect, liraIn, planTrip, press, shown, test, totalOf } from './app';
 import { storeHalfYear } from './stored';
 
 const field = (page, name) => page.getByRole('textbox', { name });
@@ -20,10 +20,11 @@ test('acceptance 10: 1,320 logged on a saved 1,200 estimate reads +120 (+10%)', 
     await press(page, 'Done');
   }
   await page.goto('./');
-  await press(page, 'Ankara → Antalya');
-  await setPrice(900);
-  await expect.poll(lira).toBeGreaterThan(20_000);
-  await setPrice((900 * 1200) / (await lira()));
+  await planTrip(page, 'Erzurum', 'Van');
+  // A price at which this toll-free trip comes to 1,200 ₺.
+  await setPrice(30);
+  await expect.poll(lira).toBeLessThan(1500);
+  await setPrice((30 * 1200) / (await lira()));
   await expect.poll(lira).toBe(1200);
 
   await press(page, en.panel.move.collapsed);

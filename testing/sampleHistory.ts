@@ -10,8 +10,10 @@ import { DEFAULT_OPTIONS } from '../src/utils/estimate/pricing';
 import { freeze } from '../src/utils/history/freeze';
 import { journeyThrough } from '../src/utils/journey/stages';
 import { searchPlaces } from '../src/utils/places/searchPlaces';
+import { dayOf } from '../src/utils/time/days';
 import { planTrip } from '../src/utils/trip/planTrip';
 import { namedVehicle } from '../src/utils/vehicles/names';
+import { seededRandom } from './seededRandom';
 
 interface Terms extends Partial<Pick<TripRequest, 'options' | 'ownPrices' | 'time'>> {
   car?: NamedVehicle;
@@ -52,3 +54,38 @@ export const logOf = (id: string, tripId: string, more?: Partial<Log>): Log => (
   ...{ id, tripId, day: '2026-07-15', note: '', fuel: 132_000, fuelPrice: 5000, isPriceTyped: false },
   ...more,
 });
+
+const TOWNS = [
+  'Kadıköy',
+  'Beşiktaş',
+  'Bursa',
+  'İzmir',
+  'Ankara',
+  'Bodrum',
+  'Trabzon',
+  'Edirne',
+  'Antalya',
+  'Şanlıurfa',
+];
+const NOTES = ['', '', 'Düğün dönüşü', 'Bayram trafiği, klima hep açıktı', 'İş gezisi; fiş muhasebede'];
+const HOURS_APART = 4;
+
+/** Seeded trips between ten towns, some with a stop or the way back, and a log for each. */
+export async function longHistory(count: number, tables: Tables): Promise<{ entries: Entry[]; logs: Log[] }> {
+  const random = seededRandom(count);
+  const pick = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
+  const id = () => 'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => pick([...'0123456789abcdef']));
+  const calculations: Calculation[] = [];
+  for (const [index, from] of TOWNS.entries()) {
+    const places = [from, ...[3, 7].slice(index % 2).map(step => TOWNS[(index + step) % TOWNS.length])];
+    calculations.push(await calculate(places, tables, { journey: { isRoundTrip: index % 3 === 0 } }));
+  }
+  const entries = Array.from({ length: count }, (_, index) => {
+    const madeAt = Date.parse('2027-01-01') - index * HOURS_APART * 3_600_000;
+    return entryOf(pick(calculations), id(), { madeAt, isSaved: random() < 0.2 });
+  });
+  const logs = entries.map(entry =>
+    logOf(id(), entry.id, { day: dayOf(entry.madeAt), note: pick(NOTES), tolls: 25_740 }),
+  );
+  return { entries, logs };
+}

@@ -8,7 +8,7 @@ import type { CostPart, Totals } from './totals';
 import type { TripOptions } from './trip';
 import type { Figures, NamedVehicle } from './vehicles';
 
-/** All that it takes to price a leg again. It has no line. */
+/** All that it takes to price a leg again. It has no line, though the atlas can draw one from its own `path`. */
 export type KeptLeg = Pick<
   RouteFacts,
   | 'id'
@@ -20,6 +20,7 @@ export type KeptLeg = Pick<
   | 'congestedShare'
   | 'charges'
   | 'chargesReached'
+  | 'path'
 >;
 
 /** The estimate as it was shown. Nothing changes it afterwards. */

@@ -1,22 +1,31 @@
 import type { Entry } from '../../types/history';
 import { routeIdOf } from '../../utils/estimate/costRoute';
+import { pricingOf } from '../../utils/estimate/pricing';
 import { calculationKey } from '../../utils/history/keeping';
+import { redraw } from '../../utils/history/redraw';
 import { broughtForward } from '../../utils/history/reprice';
+import { radarSettings } from '../../utils/radar/settings';
 import { pickVehicle, useGarage } from '../saved/useGarage';
 import { changeOptions } from '../saved/usePreferences';
-import { startTrip, useTrip } from '../trip/useTrip';
+import { useTrip } from '../trip/useTrip';
+import { useTablesStore } from '../useTables';
 
 /** Makes an entry the open trip, with its vehicle, options and route. False if its vehicle has been deleted. */
 export function openEntry(entry: Entry): boolean {
-  const { id, vehicleId, options, skips, legs } = entry;
+  const { id, vehicleId, options, skips, legs, bill } = entry;
   if (vehicleId && !useGarage.getState().vehicles.some(vehicle => vehicle.id === vehicleId)) return false;
-  const journey = broughtForward(entry.journey, new Date());
+  const { tables } = useTablesStore.getState();
+  const time = new Date();
+  const journey = broughtForward(entry.journey, time);
+  const terms = { journey, options, time, vehicle: bill.car.vehicle, ownPrices: {} };
+  const pick = tables && redraw(entry, pricingOf(terms, tables), tables.geometry);
+
   if (vehicleId) pickVehicle(vehicleId);
   changeOptions(options);
-  startTrip(journey);
   useTrip.setState({
-    skips,
-    awaitedPick: routeIdOf(legs),
+    ...{ journey, skips, pick },
+    awaitedPick: pick ? undefined : routeIdOf(legs),
+    isAtlasChosen: !!pick && !!radarSettings(),
     keptAs: { entryId: id, key: calculationKey({ ...entry, journey }) },
   });
   return true;

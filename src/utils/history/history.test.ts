@@ -10,6 +10,7 @@ import { bookOf } from './book';
 import { earlierTry } from './keeping';
 import { listEntries } from './listEntries';
 import { recentPlaces, recentTrips, withRecentFirst } from './recents';
+import { redraw } from './redraw';
 import { reprice } from './reprice';
 import { summaryOfEntry, summaryOfLog } from './summaries';
 import { priceChange, sumOfParts, totalsOf } from './totals';
@@ -25,7 +26,7 @@ const priceAt = (entry, time, ownPrices = {}) =>
 
 afterEach(() => followLocale('en'));
 
-test('any stored journey prices again to its own bill, with no line kept', async () => {
+test('any stored journey prices again to its own bill, and the atlas draws it again, with no line kept', async () => {
   const names = fc.shuffledSubarray(TOWNS, { minLength: 2, maxLength: 4 });
   const departure = fc.option(
     fc.nat(23).map(hour => Date.UTC(2026, 6, 20, hour)),
@@ -35,7 +36,11 @@ test('any stored journey prices again to its own bill, with no line kept', async
     fc.asyncProperty(names, fc.record({ isRoundTrip: fc.boolean(), departure }), async (places, journey) => {
       const entry = stored(await calculate(places, tables, { journey }));
       expect(priceAt(entry, JULY)).toEqual(entry.bill.totals);
-      expect(JSON.stringify(entry.legs)).not.toMatch(/"(line":\[|path|towns|waypoints)/);
+      const { pricing } = reprice(entry, { vehicle: TYPICAL_CAR, ownPrices: {}, time: JULY }, tables);
+      expect(redraw(entry, pricing, tables.geometry)).toMatchObject(entry.legs);
+      const onOtherAtlas = { ...entry, legs: entry.legs.map(leg => ({ ...leg, path: [1, 2, ...leg.path] })) };
+      expect(redraw(onOtherAtlas, pricing, tables.geometry)).toBeUndefined();
+      expect(JSON.stringify(entry.legs)).not.toMatch(/"(line":\[|towns|waypoints)/);
     }),
     { numRuns: 25 },
   );

@@ -31,6 +31,7 @@ const isLeg = shape({
   fastRoads: shape({ motorway: shape(length), other: shape(length) }),
   charges: listOf(isCharge),
   chargesReached: listOf(isNumber),
+  path: maybe(listOf(isCount)),
 });
 
 const words = { title: isText, details: listOf(isText), amount: isText };
