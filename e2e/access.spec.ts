@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { en } from '../src/utils/i18n/en';
 import { tr } from '../src/utils/i18n/tr';
 import { expect, panelTop, planTrip, press, test, totalOf } from './app';
-import { storeHalfYear } from './stored';
+import { storeHalfYear } from './halfYear';
 
 const SET_UPS = [
   { locale: 'en-GB', colorScheme: 'light', width: 430, height: 932, fontPixels: 16 },

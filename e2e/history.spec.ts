@@ -1,7 +1,10 @@
 import { en } from '../src/utils/i18n/en';
 import version1 from '../src/utils/storage/samples/version1.json';
+import { loadTables } from '../src/utils/tables/loadTables';
+import { longHistory, textsOf } from '../testing/sampleHistory';
 import { choosePlace, expect, liraIn, planTrip, press, shown, test, totalOf } from './app';
-import { store, storeHalfYear } from './stored';
+import { storeHalfYear } from './halfYear';
+import { store } from './store';
 
 const rowsOf = page => page.getByRole('button', { name: /^\S+ [→⇄] .*,.*₺/ });
 const titlesOf = async page => (await rowsOf(page).allInnerTexts()).map(text => text.split('\n')[0]);
@@ -141,6 +144,20 @@ test('a swipe deletes a trip with its logs, a short one does nothing, and undo b
   await press(page, 'History');
   await expect(page.getByRole('button', { name: /^Kadıköy → Bursa, Saved.*2 logs/ })).toBeVisible();
   expect(await titlesOf(page)).toEqual(titles);
+});
+
+test('a long list comes back to its place after a trip is opened', async ({ page }) => {
+  await store(page, 'trip-cost-history', textsOf('trip', (await longHistory(150, loadTables())).entries));
+  await page.goto('./');
+  await press(page, 'History');
+  await rowsOf(page).first().hover();
+  await page.mouse.wheel(0, 5000);
+  const nameAt = y => page.evaluate(at => document.elementFromPoint(100, at).closest('button')?.ariaLabel, y);
+  await expect.poll(() => nameAt(500)).toMatch(/2\d Dec/);
+  const name = await nameAt(500);
+  await page.mouse.click(100, 500);
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name }).first()).toBeInViewport();
 });
 
 test('Clear all says what goes, and can spare what is saved or logged', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { en } from '../src/utils/i18n/en';
 import { expect, liraIn, planTrip, press, shown, test, totalOf } from './app';
-import { storeHalfYear } from './stored';
+import { storeHalfYear } from './halfYear';
 
 const field = (page, name) => page.getByRole('textbox', { name });
 const totalLine = page => page.getByRole('listitem', { name: /^Total/ }).first();
@@ -33,7 +33,7 @@ test('acceptance 10: 1,320 logged on a saved 1,200 estimate reads +120 (+10%)', 
   await field(page, 'Fuel spent').fill('1,320');
   await press(page, 'Save log');
   await expect(shown(page, 'What it really cost')).toBeVisible();
-  await expect(totalLine(page)).toHaveText(/\+120\s₺ \(\+10%\).*1,200\s₺.*1,320\s₺/);
+  await expect(totalLine(page)).toHaveText(/1,200\s₺.*1,320\s₺.*\+120\s₺ \(\+10%\)/);
   await expect(totalLine(page)).toBeInViewport();
 
   // The log keeps to the frozen bill, whatever fuel costs later.

@@ -10,6 +10,7 @@ import { DEFAULT_OPTIONS } from '../src/utils/estimate/pricing';
 import { freeze } from '../src/utils/history/freeze';
 import { journeyThrough } from '../src/utils/journey/stages';
 import { searchPlaces } from '../src/utils/places/searchPlaces';
+import { recordText } from '../src/utils/storage/recordFormat';
 import { dayOf } from '../src/utils/time/days';
 import { planTrip } from '../src/utils/trip/planTrip';
 import { namedVehicle } from '../src/utils/vehicles/names';
@@ -54,6 +55,10 @@ export const logOf = (id: string, tripId: string, more?: Partial<Log>): Log => (
   ...{ id, tripId, day: '2026-07-15', note: '', fuel: 132_000, fuelPrice: 5000, isPriceTyped: false },
   ...more,
 });
+
+/** As storage holds them. */
+export const textsOf = (kind: string, values: { id: string }[]): Record<string, string> =>
+  Object.fromEntries(values.map(value => [`${kind}/${value.id}`, recordText(value)]));
 
 const TOWNS = [
   'Kadıköy',

@@ -13,11 +13,15 @@ import { Text } from '../base/Text';
 
 // With large text the two figures drop under the name, and stay side by side.
 const Name = styled.View`
-  flex: 1 1 ${({ theme }) => size.row * 1.7 * theme.textScale}px;
+  flex: 1 1 ${({ theme }) => size.row * 1.2 * theme.textScale}px;
 `;
 
 const Pair = styled(Row)`
-  flex: 1 1 ${({ theme }) => size.row * 3 * theme.textScale}px;
+  flex: 2 1 ${({ theme }) => size.row * 3.6 * theme.textScale}px;
+`;
+
+const Cell = styled(Text)`
+  flex: 1;
 `;
 
 const colorOf = ({ difference, isComplete }: ComparedLine): ColorRole =>
@@ -28,7 +32,7 @@ function Line({ name, line, isTotal }: { name: string; line: ComparedLine; isTot
   const estimated = isComplete || estimate ? boundedText(estimate, isComplete) : t('cost.unknown');
   const paid = actual === undefined ? undefined : formatMoney(actual);
   const difference = differenceText(line);
-  const variant = isTotal ? 'label' : 'text';
+  const variant = isTotal ? 'chip' : 'figure';
   const spoken = [
     name,
     `${t('log.estimate')} ${estimated}`,
@@ -36,28 +40,26 @@ function Line({ name, line, isTotal }: { name: string; line: ComparedLine; isTot
     difference,
   ];
   return (
-    <Row $wrap $top role="listitem" accessible aria-label={spoken.filter(Boolean).join(', ')}>
-      <Name>
-        <Text variant={variant}>{name}</Text>
-        {difference && (
-          <Text variant="captionStrong" color={colorOf(line)}>
-            {difference}
-          </Text>
-        )}
-      </Name>
-      <Pair $gap="sm" $top>
-        <Stack $fill>
-          <Text variant={variant} color="quiet" align="right">
+    <Stack role="listitem" accessible aria-label={spoken.filter(Boolean).join(', ')}>
+      <Row $wrap $top>
+        <Name>
+          <Text variant="label">{name}</Text>
+        </Name>
+        <Pair $gap="xs" $top>
+          <Cell variant={variant} color="quiet" align="right">
             {estimated}
-          </Text>
-        </Stack>
-        <Stack $fill>
-          <Text variant={variant} color={paid ? 'text' : 'quiet'} align="right">
+          </Cell>
+          <Cell variant={variant} color={paid ? 'text' : 'quiet'} align="right">
             {paid ?? '–'}
-          </Text>
-        </Stack>
-      </Pair>
-    </Row>
+          </Cell>
+        </Pair>
+      </Row>
+      {difference && (isTotal || !!line.difference) && (
+        <Text variant={isTotal ? 'heading' : 'captionStrong'} color={colorOf(line)} align="right">
+          {difference}
+        </Text>
+      )}
+    </Stack>
   );
 }
 
@@ -69,13 +71,11 @@ export function ComparisonTable({ comparison, fuelType }: { comparison: Comparis
     <Stack $gap="sm">
       <Row $wrap aria-hidden>
         <Name />
-        <Pair $gap="sm">
+        <Pair $gap="xs">
           {[t('log.estimate'), t('log.actual')].map(heading => (
-            <Stack key={heading} $fill>
-              <Text variant="caption" color="quiet" align="right">
-                {heading}
-              </Text>
-            </Stack>
+            <Cell key={heading} variant="note" color="quiet" align="right">
+              {heading}
+            </Cell>
           ))}
         </Pair>
       </Row>

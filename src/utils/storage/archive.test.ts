@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { killAfter } from '../../../testing/killStorage';
-import { calculate, entryOf, logOf } from '../../../testing/sampleHistory';
+import { calculate, entryOf, logOf, textsOf } from '../../../testing/sampleHistory';
 import { loadTables } from '../tables/loadTables';
 import { historyStorage, openArchive } from './archive';
 import { remove } from './changes';
@@ -21,7 +21,10 @@ const range = count => Array.from({ length: count }, (_, number) => number);
 
 const seed = count =>
   historyStorage.setMany(
-    Object.fromEntries(range(count).map(number => [`trip/t${number}`, recordText(trip(number))])),
+    textsOf(
+      'trip',
+      range(count).map(number => trip(number)),
+    ),
   );
 
 async function dropIndex() {

@@ -32,14 +32,18 @@ export async function openArchive(): Promise<Archive> {
 
   async function commit(changes: Change[]) {
     const { texts, changed } = await draftChanges(historyStorage, changes);
-    const summaries = new Map(
-      changed.map(({ key, after }) => [key, after ? summaryOf(key, after) : undefined]),
+    const rows = changed.map(({ key, after }) => {
+      const [kind, id] = key.split('/');
+      return { kind, id, summary: after ? summaryOf(key, after) : undefined };
+    });
+    const pages = await draftPages(
+      historyStorage,
+      index,
+      new Map(rows.map(({ id, summary }) => [id, summary])),
     );
-    const pages = await draftPages(historyStorage, index, summaries);
     await historyStorage.setMany({ ...texts, ...pages.texts });
     pages.confirm();
-    for (const [key, summary] of summaries) {
-      const [kind, id] = key.split('/');
+    for (const { kind, id, summary } of rows) {
       if (kind === 'trip') setEntry(book, id, summary as EntrySummary | undefined);
       else setLog(book, id, summary as LogSummary | undefined);
     }

@@ -11,11 +11,12 @@ import { kindOf } from './recordKinds';
 // A summary of every trip and log, in pages: a few reads list them all, and a change rewrites one page.
 // The records are the truth, and the index is made again from them whenever it cannot be read.
 
-export type Row = [key: string, summary: EntrySummary | LogSummary];
+type Row = EntrySummary | LogSummary;
 
-export interface Index {
+interface Index {
   /** How many rows each page holds. */
   sizes: number[];
+  /** By id, which no trip shares with a log. */
   pageOf: Map<string, number>;
 }
 
@@ -32,7 +33,7 @@ function rowsIn(text: string): Row[] | undefined {
   return field(page, 'version') === FORMAT_VERSION && Array.isArray(rows) ? rows : undefined;
 }
 
-export const summaryOf = (key: string, value: unknown): Row[1] =>
+export const summaryOf = (key: string, value: unknown): Row =>
   kindOf(key) === 'trip' ? summaryOfEntry(value as Entry) : summaryOfLog(value as Log);
 
 /** Pages are numbered from 0 with no gap, and none is ever removed. */
@@ -51,12 +52,9 @@ async function readPages(database: AsyncStorage): Promise<(Row[] | undefined)[]>
 
 async function rebuild(database: AsyncStorage, oldPageCount: number) {
   const rows: Row[] = [];
-  const unreadableCount = await readRecords(database, (key, value) =>
-    rows.push([key, summaryOf(key, value)]),
-  );
+  const unreadableCount = await readRecords(database, (key, value) => rows.push(summaryOf(key, value)));
   const pages = inBatches(rows, ROWS_A_PAGE);
   while (pages.length < oldPageCount) pages.push([]);
-  // With no page written, a kill before this leaves the index to be made again next time.
   await database.setMany(Object.fromEntries(pages.map((page, number) => [pageKey(number), pageText(page)])));
   return { pages, unreadableCount };
 }
@@ -69,14 +67,13 @@ export async function readIndex(database: AsyncStorage) {
       : await rebuild(database, stored.length);
   const index: Index = { sizes: pages.map(rows => rows.length), pageOf: new Map() };
   const [entries, logs]: [EntrySummary[], LogSummary[]] = [[], []];
-  pages.forEach((rows, page) =>
-    rows.forEach(row => {
-      const summary = row[1];
-      index.pageOf.set(row[0], page);
-      if ('tripId' in summary) logs.push(summary);
-      else entries.push(summary);
-    }),
-  );
+  pages.forEach((rows, page) => {
+    for (const row of rows) {
+      index.pageOf.set(row.id, page);
+      if ('tripId' in row) logs.push(row);
+      else entries.push(row);
+    }
+  });
   return { index, entries, logs, unreadableCount };
 }
 
@@ -84,30 +81,30 @@ export async function readIndex(database: AsyncStorage) {
 export async function draftPages(
   database: AsyncStorage,
   index: Index,
-  changed: Map<string, Row[1] | undefined>,
+  changed: Map<string, Row | undefined>,
 ) {
   const sizes = [...index.sizes];
-  const keysByPage = new Map<number, string[]>();
-  for (const [key, summary] of changed) {
-    let page = index.pageOf.get(key);
+  const idsByPage = new Map<number, string[]>();
+  for (const [id, summary] of changed) {
+    let page = index.pageOf.get(id);
     if (page === undefined) {
       if (!summary) continue;
       const withRoom = sizes.findIndex(size => size < ROWS_A_PAGE);
       page = withRoom < 0 ? sizes.push(0) - 1 : withRoom;
       sizes[page]++;
     }
-    keysByPage.set(page, [...(keysByPage.get(page) ?? []), key]);
+    idsByPage.set(page, [...(idsByPage.get(page) ?? []), id]);
   }
 
   // Read afresh, since another tab of a browser may have added to them.
-  const stored = await database.getMany([...keysByPage.keys()].map(pageKey));
+  const stored = await database.getMany([...idsByPage.keys()].map(pageKey));
   const texts: Record<string, string> = {};
-  for (const [page, keys] of keysByPage) {
+  for (const [page, ids] of idsByPage) {
     const rows = rowsIn(stored[pageKey(page)] ?? pageText([]));
-    const kept = rows?.filter(([key]) => !keys.includes(key));
-    for (const key of keys) {
-      const summary = changed.get(key);
-      if (summary) kept?.push([key, summary]);
+    const kept = rows?.filter(({ id }) => !ids.includes(id));
+    for (const id of ids) {
+      const summary = changed.get(id);
+      if (summary) kept?.push(summary);
     }
     // A damaged page stays so, for the next start to notice.
     if (kept) texts[pageKey(page)] = pageText(kept);
@@ -116,10 +113,10 @@ export async function draftPages(
 
   function confirm() {
     index.sizes = sizes;
-    for (const [page, keys] of keysByPage) {
-      for (const key of keys) {
-        if (changed.get(key)) index.pageOf.set(key, page);
-        else index.pageOf.delete(key);
+    for (const [page, ids] of idsByPage) {
+      for (const id of ids) {
+        if (changed.get(id)) index.pageOf.set(id, page);
+        else index.pageOf.delete(id);
       }
     }
   }

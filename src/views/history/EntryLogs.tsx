@@ -13,7 +13,7 @@ import { compare } from '../../utils/spending/compare';
 import { CorrectionOffer } from './CorrectionOffer';
 
 // A commute can have hundreds.
-const LOGS_AT_A_TIME = 5;
+const LOGS_AT_A_TIME = 3;
 
 interface Props {
   entry: Entry;
@@ -29,7 +29,6 @@ export function EntryLogs({ entry: { id, bill }, book, onEdit }: Props) {
   return (
     <Stack $gap="md">
       <Heading>{t('log.heading')}</Heading>
-      {vehicle && <CorrectionOffer vehicle={vehicle} book={book} />}
       {logs.slice(0, count).map(log => (
         <Tile key={log.id} $gap="xs">
           <Row $spread $wrap>
@@ -48,6 +47,7 @@ export function EntryLogs({ entry: { id, bill }, book, onEdit }: Props) {
       {logs.length > count && (
         <Button look="secondary" label={t('log.earlier')} onPress={() => setCount(count + LOGS_AT_A_TIME)} />
       )}
+      {vehicle && <CorrectionOffer vehicle={vehicle} book={book} />}
     </Stack>
   );
 }

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { SearchField } from '../../components/forms/SearchField';
@@ -53,10 +54,9 @@ export function TripsTab({ book, isSavedOnly, isShown, onOpen, onPlan }: Props) 
             <EntryRow entry={item} logs={book.logsOf.get(item.id)} onOpen={onOpen} />
           )
         }
-        ListEmptyComponent={<Nothing {...{ query, isSavedOnly, onPlan }} />}
       />
     ),
-    [book, rows, place, query, isSavedOnly, onOpen, onPlan],
+    [book, rows, place, onOpen],
   );
 
   return (
@@ -69,7 +69,13 @@ export function TripsTab({ book, isSavedOnly, isShown, onOpen, onPlan }: Props) 
           onChangeText={setText}
         />
       )}
-      {isShown && list}
+      {rows.length ? (
+        isShown && list
+      ) : (
+        <ScrollView tabIndex={0}>
+          <Nothing {...{ query, isSavedOnly, onPlan }} />
+        </ScrollView>
+      )}
     </>
   );
 }

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
-import { Icon } from '../../components/base/Icon';
 import { Stack } from '../../components/base/layout';
-import { ListRow } from '../../components/base/ListRow';
 import { Text } from '../../components/base/Text';
+import { TripRow } from '../../components/history/TripRow';
 import type { Entry } from '../../types/history';
 import { recentTrips } from '../../utils/history/recents';
 import { summaryOfEntry } from '../../utils/history/summaries';
@@ -15,7 +14,7 @@ const TRIPS_SHOWN = 3;
 export function RecentTrips({ entries, onOpen }: { entries: Entry[]; onOpen(entry: Entry): void }) {
   const trips = useMemo(() => recentTrips(entries).slice(0, TRIPS_SHOWN), [entries]);
   return (
-    <Stack $gap="xs">
+    <Stack $gap="sm">
       <Stack $padX="lg">
         <Text variant="title" role="heading" aria-level={1}>
           {t('history.recentTrips')}
@@ -23,13 +22,12 @@ export function RecentTrips({ entries, onOpen }: { entries: Entry[]; onOpen(entr
       </Stack>
       <Stack>
         {trips.map(entry => (
-          <ListRow
+          <TripRow
             key={entry.id}
-            icon={entry.isSaved ? 'bookmark' : 'history'}
-            iconColor="accent"
             title={entryTitle(summaryOfEntry(entry))}
-            details={[`${formatTime(entry.madeAt, 'D MMM')} · ${estimateText(entry.bill.totals)}`]}
-            trailing={<Icon name="chevron-right" />}
+            details={[`${formatTime(entry.madeAt, 'D MMM')} · ${entry.bill.car.name}`]}
+            amount={estimateText(entry.bill.totals)}
+            savedLabel={entry.isSaved ? t('history.isSaved') : undefined}
             onPress={() => onOpen(entry)}
           />
         ))}

@@ -1,36 +1,11 @@
-import { calculate, entryOf, logOf } from '../testing/sampleHistory';
+import { calculate, entryOf, logOf, textsOf } from '../testing/sampleHistory';
 import { loadTables } from '../src/utils/tables/loadTables';
-import { recordText } from '../src/utils/storage/recordFormat';
 import { TYPICAL_CAR } from '../src/utils/vehicles/figures';
+import { store } from './store';
 
-/** Puts texts into one of the app's databases, as an earlier run would have left them. The app must not be open. */
-export async function store(page, database, texts) {
-  await page.route('**/blank', route =>
-    route.fulfill({ contentType: 'text/html', body: '<link rel="icon" href="data:,">' }),
-  );
-  await page.goto('./blank');
-  await page.evaluate(
-    ([name, rows]) =>
-      new Promise((resolve, reject) => {
-        const opening = indexedDB.open(name, 1);
-        opening.onupgradeneeded = () => opening.result.createObjectStore('entries');
-        opening.onsuccess = () => {
-          const writing = opening.result.transaction('entries', 'readwrite');
-          for (const [key, text] of Object.entries(rows)) writing.objectStore('entries').put(text, key);
-          writing.oncomplete = () => resolve(opening.result.close());
-          writing.onerror = reject;
-        };
-      }),
-    [database, texts],
-  );
-}
+const TODAY = new Date('2027-01-05T09:00Z');
 
-const textsOf = (kind, values) =>
-  Object.fromEntries(values.map(value => [`${kind}/${value.id}`, recordText(value)]));
-
-export const TODAY = new Date('2027-01-05T09:00Z');
-
-export const EGEA = { ...TYPICAL_CAR, id: 'egea', nickname: 'Egea', createdAt: '2026-01-01T00:00:00.000Z' };
+const EGEA = { ...TYPICAL_CAR, id: 'egea', nickname: 'Egea', createdAt: '2026-01-01T00:00:00.000Z' };
 
 /** Half a year of driving, while fuel grew dearer. It sets the page's clock to `TODAY`. */
 export async function storeHalfYear(page) {
