@@ -32,13 +32,18 @@ interface Props {
 export function SwipeToDelete({ itemId, onDelete, children }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   useEffect(() => swipeable.current?.reset(), [itemId]);
+  async function remove() {
+    // Undo may bring the item back to this very row.
+    if (await onDelete()) swipeable.current?.reset();
+    else swipeable.current?.close();
+  }
   return (
     <Swipeable
       ref={swipeable}
       renderRightActions={behind}
       rightThreshold={2 * size.row}
       overshootRight={false}
-      onSwipeableWillOpen={async () => (await onDelete()) || swipeable.current?.close()}
+      onSwipeableWillOpen={remove}
     >
       <Front ref={dragEatsClick}>{children}</Front>
     </Swipeable>
