@@ -1,5 +1,4 @@
 import type { Entry } from '../../types/history';
-import { routeIdOf } from '../../utils/estimate/costRoute';
 import { pricingOf } from '../../utils/estimate/pricing';
 import { calculationKey } from '../../utils/history/keeping';
 import { redraw } from '../../utils/history/redraw';
@@ -24,7 +23,7 @@ export function openEntry(entry: Entry): boolean {
   changeOptions(options);
   useTrip.setState({
     ...{ journey, skips, pick },
-    awaitedPick: pick ? undefined : routeIdOf(legs),
+    awaitedPick: pick ? undefined : legs.map(leg => leg.id),
     isAtlasChosen: !!pick && !!radarSettings(),
     keptAs: { entryId: id, key: calculationKey({ ...entry, journey }) },
   });

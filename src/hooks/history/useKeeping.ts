@@ -29,7 +29,7 @@ async function keep(offer: PlannedOffer, car: NamedVehicle, isAsked: boolean): P
   const key = calculationKey(calculation);
   let entryId: string | undefined;
 
-  const isStored = await changeHistory('keep', book => {
+  const isStored = await changeHistory(isAsked ? key : 'keep', book => {
     const { recent } = useHistory.getState();
     entryId = entryIdFor(key, keptAs, recent, calculation.madeAt);
     const known = book.entryById.get(entryId ?? '');

@@ -1,5 +1,4 @@
 import type { OpenTrip } from '../../types/storage';
-import { routeIdOf } from '../../utils/estimate/costRoute';
 import { keptJourney } from '../../utils/journey/keptJourney';
 import { NO_JOURNEY } from '../../utils/journey/stages';
 import { put } from '../../utils/storage/changes';
@@ -8,9 +7,9 @@ import { storeSetting } from '../saved/usePreferences';
 import { useTrip } from './useTrip';
 
 /** Opens the trip from before a restart, unless the driver has already begun another. */
-export function reopenTrip({ journey, skips, pickId, vehicleId, isAtlasChosen, keptAs }: OpenTrip): void {
+export function reopenTrip({ journey, skips, pick, vehicleId, isAtlasChosen, keptAs }: OpenTrip): void {
   if (useTrip.getState().journey !== NO_JOURNEY) return;
-  useTrip.setState({ journey, skips, isAtlasChosen, keptAs, awaitedPick: pickId });
+  useTrip.setState({ journey, skips, isAtlasChosen, keptAs, awaitedPick: pick });
   useGarage.setState({ pickedId: vehicleId });
 }
 
@@ -19,7 +18,7 @@ function storeTrip(): void {
   const trip: OpenTrip = {
     journey: keptJourney(journey),
     skips: skips.map(({ leg, charge, row }) => ({ leg, charge, row })),
-    pickId: pick ? routeIdOf(pick) : awaitedPick,
+    pick: pick?.map(({ id }) => id) ?? awaitedPick,
     vehicleId: useGarage.getState().pickedId,
     isAtlasChosen,
     keptAs,

@@ -1,7 +1,6 @@
 import type { Book, Calculation, Entry, KeptAs } from '../../types/history';
 import type { Instant, Journey } from '../../types/journey';
 import type { Place } from '../../types/places';
-import { routeIdOf } from '../estimate/costRoute';
 import { dayOf } from '../time/days';
 import { placesOf } from './summaries';
 
@@ -23,7 +22,7 @@ export function calculationKey({ journey, options, vehicleId, legs }: Question):
     [placesOf(journey).map(placeKey), stops.map(({ stayMinutes }) => stayMinutes)],
     [isRoundTrip, departure, returnTime, timesAWeek],
     [vehicleId, passengers, ac, roofBox, avoidFerries],
-    routeIdOf(legs),
+    legs.map(({ id }) => id),
   ]);
 }
 

@@ -573,9 +573,10 @@ export const tr: typeof en = {
     independent:
       'Bu uygulama ücretsiz ve reklamsızdır; hiçbir kamu kurumuna ya da yol işletmecisine bağlı değildir.',
     privacyTitle: 'Bu cihazdan ne çıkar?',
-    privacyOffline: 'Hiçbir şey. Rotalar, arama ve harita cihazda çalışır; garajınız cihazda kalır.',
+    privacyOffline:
+      'Hiçbir şey. Rotalar, arama ve harita cihazda çalışır; garajınız ve geçmişiniz cihazda kalır.',
     privacyRadar:
-      'Arama metni, başlangıç ile varışın konumları ve haritanın baktığınız bölümü Radar’a gider. Radar çağrı kayıtlarını varsayılan olarak bir yıl saklar. Garajınız ve fiyatlarınız cihazda kalır.',
+      'Arama metni, yolculuktaki yerlerin konumları ve haritanın baktığınız bölümü Radar’a gider. Radar çağrı kayıtlarını varsayılan olarak bir yıl saklar. Garajınız, geçmişiniz ve fiyatlarınız cihazda kalır.',
     sourcesTitle: 'Veri kaynakları',
     source: {
       tolls: {

@@ -87,7 +87,7 @@ export const isSkip = shape({ leg: isCount, row: isCount, charge: isCharge });
 export const isOpenTrip = shape({
   journey: isJourneyDraft,
   skips: listOf(isSkip),
-  pickId: maybe(isText),
+  pick: maybe(listOf(isName)),
   vehicleId: maybe(isText),
   isAtlasChosen: isFlag,
   keptAs: maybe(shape({ entryId: isName, key: isName })),

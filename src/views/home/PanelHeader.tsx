@@ -17,6 +17,9 @@ import { routeName } from '../../utils/presenters/routeNames';
 import { StorageWarning } from '../StorageWarning';
 import { ChangeSinceKept } from './ChangeSinceKept';
 
+// One line of them. The breakdown has the rest.
+const CRAMPED_FACTS = 2;
+
 interface Props {
   offer: PlannedOffer;
   snap: PanelSnap;
@@ -43,7 +46,7 @@ export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
       route={chosen}
       name={routeName(chosen, routes)}
       fuelType={plan.pricing.vehicle.fuelType}
-      facts={headlineFacts(plan, chosen)}
+      facts={headlineFacts(plan, chosen).slice(0, isCramped ? CRAMPED_FACTS : undefined)}
       cautions={cautionsOf(chosen, plan)}
       costBar={isCramped && offersRoutes ? 'none' : costBar}
     >
