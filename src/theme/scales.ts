@@ -8,6 +8,7 @@ export const size = {
   column: 560,
   dialog: 360,
   plot: 148,
+  chart: 88,
   tile: 32,
   dot: 8,
   townDot: 5,
@@ -22,15 +23,17 @@ export const size = {
   tallWindow: 640,
   /** Below this window width, at the normal text size, three totals do not fit side by side. */
   stripWindow: 300,
-  /** Below this window width the Options chip has no room for its name. */
+  /** Below this window width there is no room for five chips over the map. */
   narrowWindow: 380,
+  /** From this window width the Options chip has room for its name. */
+  wideWindow: 428,
 } as const;
 
 export const mapLine = { chosen: 5, casing: 9, other: 4, border: 1 } as const;
 
 export const opacity = { pressed: 0.55, disabled: 0.4 } as const;
 
-export const motion = { panelMs: 240, rowMs: 140, cameraMs: 450 } as const;
+export const motion = { panelMs: 240, rowMs: 140, cameraMs: 450, doubleTapMs: 350 } as const;
 
 /** `maxScale` limits how far a style follows the system's text size. */
 export const typeScale = {
@@ -46,6 +49,7 @@ export const typeScale = {
   tag: { fontSize: 12, lineHeight: 16, fontWeight: '600', maxScale: 1.5 },
   place: { fontSize: 17, lineHeight: 22, fontWeight: '500', maxScale: 1.5 },
   chip: { fontSize: 15, lineHeight: 20, fontWeight: '600', maxScale: 1.3 },
+  figure: { fontSize: 15, lineHeight: 20, fontWeight: '400', maxScale: 1.3 },
   note: { fontSize: 13, lineHeight: 18, fontWeight: '400', maxScale: 1.3 },
   map: { fontSize: 12, lineHeight: 16, fontWeight: '600', maxScale: 1 },
   credit: { fontSize: 10, lineHeight: 14, fontWeight: '400', maxScale: 1 },

@@ -8,7 +8,7 @@ import type {
   UnitPrice,
 } from '../../types/fuel';
 import type { Place } from '../../types/places';
-import { uniqueBy } from '../lists/lists';
+import { median, uniqueBy } from '../lists/lists';
 import { toKurus } from '../money/kurus';
 import { positionOf } from '../places/locate';
 import { isInEurope } from '../places/regions';
@@ -20,12 +20,6 @@ export const FUEL_TYPES: FuelType[] = ['petrol', 'diesel', 'lpg', 'hybrid', 'ele
 export const PUMP_FUELS: PumpFuel[] = ['petrol', 'diesel', 'lpg'];
 
 export const soldFuelOf = (fuelType: FuelType): SoldFuel => (fuelType === 'hybrid' ? 'petrol' : fuelType);
-
-export function median(values: number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
-  const middle = (sorted.length - 1) / 2;
-  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
-}
 
 const oldestDate = (prices: PumpPrice[]) => prices.map(price => price.date).sort()[0];
 

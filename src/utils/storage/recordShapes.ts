@@ -1,0 +1,94 @@
+import type { FuelType } from '../../types/fuel';
+import { FUEL_TYPES } from '../fuel/unitPrice';
+import { MAX_STOPS } from '../journey/stages';
+import { field } from '../text/json';
+import { TIME_RANGE } from '../time/readTime';
+import { BODIES } from '../vehicles/bodies';
+import { figuresNeededBy } from '../vehicles/figures';
+import {
+  type Check,
+  allOf,
+  between,
+  inRange,
+  isCount,
+  isFlag,
+  isName,
+  isText,
+  listOf,
+  maybe,
+  oneOf,
+  shape,
+} from './checks';
+
+const hasItsFigures: Check = vehicle =>
+  figuresNeededBy(field(vehicle, 'fuelType') as FuelType).every(name =>
+    inRange(name === 'kwh100' ? 'kwh' : 'litres')(field(vehicle, name)),
+  );
+
+export const isVehicle = allOf(
+  shape({
+    fuelType: oneOf(FUEL_TYPES),
+    tollClass: inRange('tollClass'),
+    body: oneOf(BODIES),
+    batteryKwh: maybe(inRange('battery')),
+  }),
+  hasItsFigures,
+);
+
+export const isGarageVehicle = allOf(
+  isVehicle,
+  shape({
+    id: isName,
+    createdAt: isName,
+    nickname: isName,
+    catalogueId: maybe(isText),
+    logsDeclined: maybe(isCount),
+  }),
+);
+
+export const isOptions = shape({
+  passengers: inRange('passengers'),
+  ac: isFlag,
+  roofBox: isFlag,
+  avoidFerries: isFlag,
+});
+
+export const isUnitPrice: Check = kurus => isCount(kurus) && kurus !== 0;
+
+export const isOwnPrice = shape({
+  kurus: isUnitPrice,
+  date: date => isText(date) && /^\d{4}-\d\d-\d\d$/.test(String(date)),
+});
+
+export const isPlace = shape({
+  label: isName,
+  lat: between(-90, 90),
+  lng: between(-180, 180),
+  cityCode: isText,
+  detail: isText,
+});
+
+const isTime = between(TIME_RANGE.earliest, TIME_RANGE.latest);
+
+export const isJourneyDraft = shape({
+  from: maybe(isPlace),
+  to: maybe(isPlace),
+  stops: listOf(shape({ id: isCount, place: isPlace, stayMinutes: isCount }), MAX_STOPS),
+  isRoundTrip: isFlag,
+  departure: maybe(isTime),
+  returnTime: maybe(isTime),
+  timesAWeek: maybe(inRange('timesAWeek')),
+});
+
+export const isCharge = shape({ kind: oneOf(['ticket', 'crossing', 'linkFee', 'unmatchedToll', 'ferry']) });
+
+export const isSkip = shape({ leg: isCount, row: isCount, charge: isCharge });
+
+export const isOpenTrip = shape({
+  journey: isJourneyDraft,
+  skips: listOf(isSkip),
+  pick: maybe(listOf(isName)),
+  vehicleId: maybe(isText),
+  isAtlasChosen: isFlag,
+  keptAs: maybe(shape({ entryId: isName, key: isName })),
+});
