@@ -20,7 +20,7 @@ test('acceptance 1: a fresh garage invites the first vehicle, and History has no
   await press(page, 'Plan a trip');
   await press(page, 'Vehicle: Typical petrol car');
   await press(page, 'Add your first vehicle');
-  await expect(page.getByRole('heading', { name: 'Dacia' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Fiat,/ })).toBeVisible();
 });
 
 test('acceptance 2: a catalogue diesel becomes the default with its figures, and outlasts a restart', async ({

@@ -1,5 +1,5 @@
 import carRows from '../../data/cars.json';
-import type { CatalogueRow } from '../../src/types/vehicles';
+import type { CatalogueRow } from '../../src/types/catalogue';
 import { commonIdOf } from '../../src/utils/vehicles/catalogue';
 import { pack, unpack } from '../reference/packing';
 import type { Vehicle } from './vehicle';

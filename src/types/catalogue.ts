@@ -1,14 +1,31 @@
 import type { FuelType } from './fuel';
-import type { CatalogueRow } from './vehicles';
+import type { TollClass } from './tolls';
 
 /** EPA figures already allow for real use. `unstated` is a figure whose publisher names no test. */
 export type TestCycle = 'WLTP' | 'NEDC' | 'WMTC' | 'EPA' | 'unstated';
 
-/** A vehicle as the server sends it. A figure that is not known is absent. */
-export interface CatalogueItem extends Omit<CatalogueRow, 'cycle'> {
+export interface Figures {
+  cityL100?: number;
+  highwayL100?: number;
+  kwh100?: number;
+}
+
+/** A figure that is not known is absent. */
+export interface CatalogueRow extends Figures {
+  make: string;
+  model: string;
+  year: number;
+  trim: string;
+  fuelType: FuelType;
+  mixedL100?: number;
+  cycle: TestCycle;
+  tollClass: TollClass;
+}
+
+/** A vehicle as the server sends it. */
+export interface CatalogueItem extends CatalogueRow {
   /** Stable across imports and servers. */
   sourceId: string;
-  cycle: TestCycle;
   /** One of the cars that ship with the app. */
   isCommon?: true;
   /** The model is built with axles both under and over 3.20 m apart, so the driver should check the class. */
@@ -43,6 +60,19 @@ export interface CatalogueChoice {
 
 export interface CatalogueChoices {
   items: CatalogueChoice[];
+}
+
+/** Free text, or with none the make, model and year chosen so far. */
+export interface CatalogueAsk {
+  query: string;
+  path: string[];
+}
+
+export type CatalogueEntry = CatalogueItem | CatalogueChoice;
+
+/** The answer to any ask. */
+export interface CatalogueListing extends Partial<Omit<CatalogueMatches, 'items'>> {
+  items: CatalogueEntry[];
 }
 
 export type BodySize = 'small' | 'compact' | 'large' | 'suv' | 'van';

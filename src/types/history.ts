@@ -6,7 +6,8 @@ import type { RouteFacts } from './routes';
 import type { Log } from './spending';
 import type { CostPart, Totals } from './totals';
 import type { TripOptions } from './trip';
-import type { Figures, NamedVehicle } from './vehicles';
+import type { Figures } from './catalogue';
+import type { NamedVehicle } from './vehicles';
 
 /** All that it takes to price a leg again. It has no line, though the atlas can draw one from its own `path`. */
 export type KeptLeg = Pick<

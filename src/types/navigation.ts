@@ -1,3 +1,4 @@
+import type { CatalogueItem } from './catalogue';
 import type { PlaceSlot } from './journey';
 
 export type Screens = {
@@ -7,8 +8,10 @@ export type Screens = {
   Times: undefined;
   TripOptions: undefined;
   VehiclePicker: { tab?: 'garage' | 'catalogue' };
-  VehicleForm: { vehicleId?: string; catalogueId?: string };
+  Catalogue: { path: string[] };
+  VehicleForm: { vehicleId?: string; car?: CatalogueItem };
   Directions: undefined;
+  Account: undefined;
   About: undefined;
   History: undefined;
   Entry: { id: string; isJustLogged?: boolean };

@@ -1,6 +1,6 @@
 import type { Kurus } from './estimate';
 import type { Amounts, CostPart } from './totals';
-import type { Figures } from './vehicles';
+import type { Figures } from './catalogue';
 
 /** What a trip really cost. An amount that was left blank is missing, which is not 0. */
 export interface Log extends Amounts {

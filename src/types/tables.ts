@@ -1,8 +1,8 @@
 import type { Atlas } from './atlas';
+import type { CatalogueIndex } from './catalogue';
 import type { Gazetteer } from './places';
 import type { Prices } from './prices';
 import type { TollMap } from './tollMap';
-import type { CatalogueModel } from './vehicles';
 
 /** Where things are. It holds no money, and changes only with a new build. */
 export interface Geometry {
@@ -16,5 +16,6 @@ export interface Geometry {
 export interface Tables {
   geometry: Geometry;
   prices: Prices;
-  catalogue: CatalogueModel[];
+  /** The common cars. */
+  catalogue: CatalogueIndex;
 }

@@ -1,5 +1,6 @@
+import type { CatalogueItem, Figures } from './catalogue';
 import type { FuelType } from './fuel';
-import type { TollClass, VehicleKind } from './tolls';
+import type { VehicleKind } from './tolls';
 
 export type Consumption =
   | { fuelType: Exclude<FuelType, 'electric'>; cityL100: number; highwayL100: number }
@@ -10,6 +11,8 @@ export type Vehicle = Consumption & VehicleKind;
 export type VehicleDetails = Vehicle & {
   nickname: string;
   catalogueId?: string;
+  /** Its row in the server's catalogue, kept so that the garage needs no server. */
+  car?: CatalogueItem;
   /** How many logs it had when the driver last turned down a correction of its figures. */
   logsDeclined?: number;
 };
@@ -21,29 +24,6 @@ export interface NamedVehicle {
   id?: string;
   name: string;
   vehicle: Vehicle;
-}
-
-export interface Figures {
-  cityL100?: number;
-  highwayL100?: number;
-  kwh100?: number;
-}
-
-export interface CatalogueRow extends Figures {
-  make: string;
-  model: string;
-  year: number;
-  trim: string;
-  fuelType: FuelType;
-  mixedL100?: number;
-  cycle: 'WLTP' | 'NEDC' | 'WMTC';
-  tollClass: TollClass;
-}
-
-export interface CatalogueModel extends CatalogueRow {
-  id: string;
-  /** Folded for search, each word after a space. */
-  words: string;
 }
 
 /** The vehicle form's fields, with numbers as they were typed. */

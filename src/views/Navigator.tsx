@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import type { Screens } from '../types/navigation';
 import { t } from '../utils/i18n/translate';
 import { AboutScreen } from './AboutScreen';
+import { AccountScreen } from './account/AccountScreen';
 import { DirectionsScreen } from './DirectionsScreen';
 import { EntryScreen } from './history/EntryScreen';
 import { HistoryScreen } from './history/HistoryScreen';
@@ -13,6 +14,7 @@ import { StopsScreen } from './journey/StopsScreen';
 import { TimesScreen } from './journey/TimesScreen';
 import { PlaceSearchScreen } from './places/PlaceSearchScreen';
 import { TripOptionsScreen } from './TripOptionsScreen';
+import { CatalogueScreen } from './vehicles/CatalogueScreen';
 import { VehicleFormScreen } from './vehicles/VehicleFormScreen';
 import { VehiclePickerScreen } from './vehicles/VehiclePickerScreen';
 
@@ -30,10 +32,12 @@ export function Navigator() {
         <Stack.Screen name="Directions" component={DirectionsScreen} />
         <Stack.Screen name="TripOptions" component={TripOptionsScreen} />
         <Stack.Screen name="VehiclePicker" component={VehiclePickerScreen} />
+        <Stack.Screen name="Catalogue" component={CatalogueScreen} />
         <Stack.Screen name="VehicleForm" component={VehicleFormScreen} />
         <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Entry" component={EntryScreen} />
         <Stack.Screen name="Log" component={LogScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
         <Stack.Screen name="About" component={AboutScreen} options={{ animation: 'slide_from_bottom' }} />
       </Stack.Navigator>
     </NavigationContainer>

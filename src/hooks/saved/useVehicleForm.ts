@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { FuelType } from '../../types/fuel';
 import type { Body } from '../../types/tolls';
-import type { CatalogueModel, Figures, GarageVehicle, VehicleForm } from '../../types/vehicles';
+import type { CatalogueItem, Figures } from '../../types/catalogue';
+import type { GarageVehicle, VehicleForm } from '../../types/vehicles';
 import { kindOfBody } from '../../utils/vehicles/bodies';
 import { figuresNeededBy } from '../../utils/vehicles/figures';
 import {
@@ -15,7 +16,7 @@ import {
 } from '../../utils/vehicles/vehicleForm';
 import { saveVehicle, useGarage } from './useGarage';
 
-export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
+export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueItem) {
   const { control, formState, getFieldState, getValues, handleSubmit, setValue } = useForm<VehicleForm>({
     resolver: yupResolver(vehicleFormSchema),
     defaultValues: initialVehicleForm(saved, car, useGarage.getState().vehicles),
@@ -53,7 +54,7 @@ export function useVehicleForm(saved?: GarageVehicle, car?: CatalogueModel) {
     isSaving: formState.isSubmitting || isSaved,
     isSaved,
     save: handleSubmit(async form =>
-      setIsSaved(await saveVehicle(vehicleOfForm(form, car?.id ?? saved?.catalogueId), saved)),
+      setIsSaved(await saveVehicle({ catalogueId: saved?.catalogueId, ...vehicleOfForm(form, car) }, saved)),
     ),
   };
 }

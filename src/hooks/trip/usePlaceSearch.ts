@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { FoundPlaces, Place } from '../../types/places';
 import { placeKey } from '../../utils/history/keeping';
 import { recentPlaces, withRecentFirst } from '../../utils/history/recents';
@@ -9,6 +9,7 @@ import { radarSettings } from '../../utils/radar/settings';
 import { useHistory } from '../history/useHistory';
 import { queryClient } from '../queryClient';
 import { useRetryOnReconnect } from '../useConnection';
+import { useSettled } from '../useSettled';
 import { useTables } from '../useTables';
 
 const DEBOUNCE_MS = 300;
@@ -26,15 +27,6 @@ export interface PlaceResults extends Omit<FoundPlaces, 'places'> {
   addresses: Place[];
   addressStatus: 'idle' | 'searching' | 'failed';
   retryAddresses(): void;
-}
-
-function useSettled(text: string): string {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
 }
 
 export function usePlaceSearch(text: string, near?: Place): PlaceResults {
@@ -55,7 +47,7 @@ export function usePlaceSearch(text: string, near?: Place): PlaceResults {
   }, [query, gazetteer, known]);
 
   const radar = query.length >= MIN_ADDRESS_LETTERS && isAddressLike(query) ? radarSettings() : undefined;
-  const isSettled = useSettled(radar ? query : '') === query;
+  const isSettled = useSettled(radar ? query : '', DEBOUNCE_MS) === query;
   const { data, isFetching, refetch } = useQuery(
     {
       queryKey: ['addresses', radar && query],

@@ -4,7 +4,7 @@ import type { Entry, EntrySummary, LogSummary } from '../../types/history';
 import type { Journey } from '../../types/journey';
 import type { Place } from '../../types/places';
 import type { Log } from '../../types/spending';
-import type { Figures } from '../../types/vehicles';
+import type { Figures } from '../../types/catalogue';
 import { fuelQuantity } from '../fuel/fuelQuantity';
 import { hasWayBack } from '../journey/stages';
 import { sumBy } from '../lists/lists';

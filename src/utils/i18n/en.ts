@@ -1,4 +1,9 @@
+import { accountEn } from './accountWords';
+import { alongEn } from './alongWords';
+
 export const en = {
+  ...accountEn,
+  ...alongEn,
   appName: 'Trip Cost',
   disclaimer: 'Every amount is an estimate.',
   action: {
@@ -389,12 +394,22 @@ export const en = {
     deleteTitle: 'Delete {{name}}?',
     deleteText: 'It will be removed from your garage.',
     tollClass: 'Class {{number}}',
+    noFigure: 'no figure',
     litres: '{{city}} city, {{highway}} highway L/100 km',
     mixed: '{{amount}} {{unit}}',
   },
   catalogue: {
     search: 'Search cars',
     hint: 'egea diesel, clio 2019…',
+    common: 'Common in Turkey',
+    others: 'Others',
+    choice: '{{name}}, vehicles: {{number}}',
+    american: 'US model',
+    nearestYears: 'Nearest years: {{years}}',
+    ignored: 'Left out of the search: {{words}}',
+    loading: 'Searching the full catalogue…',
+    unavailable: 'Catalogue unavailable. The common cars and your garage still work.',
+    noneAtAll: 'No vehicle matches “{{query}}”',
     notListed: 'My car isn’t listed',
     none: 'No common car matches “{{query}}”',
     noneHint: 'Try fewer words, or add your car with its own figures.',
@@ -415,6 +430,8 @@ export const en = {
     batteryHint: 'For the number of charging stops, and a first charge at your home price.',
     official: 'Official figure: {{amount}} ({{fuel}}, {{cycle}})',
     officialCombined: 'Official combined figure: {{amount}} ({{fuel}}, {{cycle}})',
+    unstatedTest: 'test not named',
+    checkWheelbase: 'This model is built with axles both under and over 3.20 m apart. Check yours.',
     ownFigures: 'Your trip computer’s figures give the best estimate.',
     nedc: 'Raised by 22%, as the older NEDC test understates use.',
     lpg: 'Raised by 30% for LPG, which holds less energy than petrol.',

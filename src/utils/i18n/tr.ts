@@ -1,6 +1,10 @@
+import { accountTr } from './accountWords';
+import { alongTr } from './alongWords';
 import type { en } from './en';
 
 export const tr: typeof en = {
+  ...accountTr,
+  ...alongTr,
   appName: 'Yol Masrafı',
   disclaimer: 'Tutarlar yalnızca tahmindir.',
   action: {
@@ -392,11 +396,21 @@ export const tr: typeof en = {
     deleteText: 'Garajınızdan kaldırılacak.',
     tollClass: '{{number}}. sınıf',
     litres: 'Şehir içi {{city}}, şehir dışı {{highway}} L/100 km',
+    noFigure: 'tüketim bilinmiyor',
     mixed: '{{amount}} {{unit}}',
   },
   catalogue: {
     search: 'Araç ara',
     hint: 'egea dizel, clio 2019…',
+    common: 'Türkiye’de yaygın',
+    others: 'Diğerleri',
+    choice: '{{name}}, {{number}} araç',
+    american: 'ABD modeli',
+    nearestYears: 'En yakın yıllar: {{years}}',
+    ignored: 'Aramaya katılmayan: {{words}}',
+    loading: 'Tüm katalogda aranıyor…',
+    unavailable: 'Kataloğa ulaşılamıyor. Yaygın araçlar ve garajınız kullanılabilir.',
+    noneAtAll: '“{{query}}” ile eşleşen araç yok',
     notListed: 'Aracım listede yok',
     none: '“{{query}}” ile eşleşen araç yok',
     noneHint: 'Daha az sözcük deneyin ya da aracınızı kendi değerleriyle ekleyin.',
@@ -417,6 +431,9 @@ export const tr: typeof en = {
     batteryHint: 'Şarj molası sayısı ve ilk şarjın ev fiyatıyla hesaplanması için.',
     official: 'Resmî değer: {{amount}} ({{fuel}}, {{cycle}})',
     officialCombined: 'Resmî karma tüketim: {{amount}} ({{fuel}}, {{cycle}})',
+    unstatedTest: 'test belirtilmemiş',
+    checkWheelbase:
+      'Bu modelin dingil mesafesi 3,20 m’nin altında da üstünde de olabiliyor. Aracınızınkini kontrol edin.',
     ownFigures: 'En iyi tahmini yol bilgisayarınızdaki değerler verir.',
     nedc: 'Eski NEDC testi tüketimi düşük gösterdiği için %22 artırıldı.',
     lpg: 'LPG’nin enerjisi benzinden az olduğu için %30 artırıldı.',

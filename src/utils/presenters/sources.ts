@@ -1,5 +1,6 @@
 import type { Editions } from '../../types/prices';
 import type { Tables } from '../../types/tables';
+import { pumpPricesOf } from '../fuel/unitPrice';
 import { formatDate } from '../i18n/format';
 import { t } from '../i18n/translate';
 
@@ -20,10 +21,10 @@ export function describeSources({ prices, catalogue }: Tables): { name: string; 
   const dates: Record<string, string> = {
     tolls: datesOf(prices.tariffs, prices.crossings, prices.linkFees),
     ferries: datesOf(prices.ferries),
-    fuel: formatDate(pumps.date),
+    fuel: spanOf(pumpPricesOf(pumps).map(({ date }) => date)),
     charging: formatDate(chargers.date),
     cars: spanOf(
-      catalogue.map(({ year }) => String(year)),
+      catalogue.cars.map(({ year }) => String(year)),
       String,
     ),
   };

@@ -1,24 +1,29 @@
 import type { FuelType } from '../../types/fuel';
-import type { CatalogueRow, Figures } from '../../types/vehicles';
+import type { CatalogueRow, Figures } from '../../types/catalogue';
 import { formatTyped } from '../i18n/format';
 import { t } from '../i18n/translate';
 import { isLpgConversion, officialFigures } from '../vehicles/figures';
 
 export function consumptionText({ cityL100, highwayL100, kwh100 }: Figures): string {
   if (kwh100) return t('garage.mixed', { amount: formatTyped(kwh100), unit: t('unit.kwhPer100') });
+  if (!cityL100 && !highwayL100) return t('garage.noFigure');
   if (cityL100 === highwayL100) {
     return t('garage.mixed', { amount: formatTyped(cityL100), unit: t('unit.litresPer100') });
   }
-  return t('garage.litres', { city: formatTyped(cityL100), highway: formatTyped(highwayL100) });
+  return t('garage.litres', { city: formatTyped(cityL100) || '?', highway: formatTyped(highwayL100) || '?' });
 }
 
 export const modelText = ({ year, make, model, trim }: CatalogueRow): string =>
-  `${year} ${make} ${model} ${trim}`;
+  `${year} ${make} ${model} ${trim}`.trim();
 
 function officialText(name: keyof Figures, car: CatalogueRow): string | undefined {
   const figure = officialFigures(car)[name];
   if (!figure) return undefined;
-  const test = { amount: formatTyped(figure), cycle: car.cycle, fuel: t(`fuel.${car.fuelType}`) };
+  const test = {
+    amount: formatTyped(figure),
+    cycle: car.cycle === 'unstated' ? t('vehicle.unstatedTest') : car.cycle,
+    fuel: t(`fuel.${car.fuelType}`),
+  };
   return t(car[name] ? 'vehicle.official' : 'vehicle.officialCombined', test);
 }
 

@@ -1,7 +1,18 @@
 import type { FuelPriceTable } from '../../types/fuel';
 import type { Tariff } from '../../types/prices';
 import type { TableSource, TollPrices } from '../../types/reference';
-import { type Check, allOf, between, inRange, isFlag, isName, listOf, maybe, shape } from '../storage/checks';
+import {
+  type Check,
+  allOf,
+  between,
+  inRange,
+  isDayText,
+  isFlag,
+  isName,
+  listOf,
+  maybe,
+  shape,
+} from '../text/checks';
 import { DAY_MINUTES, dayOf, minutesAfter } from '../time/days';
 import { TOLL_CLASSES } from '../vehicles/bodies';
 
@@ -21,13 +32,10 @@ const eachValue =
     Object.keys(value).length >= least &&
     Object.values(value).every(check);
 
-const DAY = String.raw`20\d\d-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])`;
-const CLOCK = String.raw`([01]\d|2[0-3]):[0-5]\d`;
-
-const isDay = matching(new RegExp(`^${DAY}$`));
-const isDayOrMonth: Check = value => isDay(value) || isDay(`${value}-01`);
-const isClock = matching(new RegExp(`^${CLOCK}$`));
-const isTime = matching(new RegExp(`^${DAY}T${CLOCK}$`));
+const isClock = matching(/^([01]\d|2[0-3]):[0-5]\d$/);
+const isDayOrMonth: Check = value => isDayText(value) || isDayText(`${value}-01`);
+const isTime: Check = value =>
+  isName(value) && isDayText(String(value).split('T')[0]) && isClock(String(value).slice(11));
 
 const isFares = eachValue(between(0, MAX_FARE));
 
@@ -47,10 +55,10 @@ const isSquare: Check = value => {
 
 const isTariff = allOf(
   shape({
-    validFrom: isDay,
+    validFrom: isDayText,
     plazas: listOf(isName, 500),
     fares: eachValue(Array.isArray),
-    carried: maybe(eachValue(eachValue(isDay))),
+    carried: maybe(eachValue(eachValue(isDayText))),
   }),
   isSquare,
 );
@@ -65,7 +73,7 @@ const isTollPrices = shape({
 
 // A price dated ahead would never look old. The day's grace is for a device whose clock is slow.
 const isPastDay: Check = value =>
-  isDay(value) && String(value) <= dayOf(minutesAfter(Date.now(), DAY_MINUTES));
+  isDayText(value) && String(value) <= dayOf(minutesAfter(Date.now(), DAY_MINUTES));
 
 const isFuelPrices = shape({
   pumps: shape({

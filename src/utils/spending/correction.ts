@@ -1,6 +1,7 @@
 import type { Book } from '../../types/history';
 import type { Correction } from '../../types/spending';
-import type { Figures, GarageVehicle } from '../../types/vehicles';
+import type { Figures } from '../../types/catalogue';
+import type { GarageVehicle } from '../../types/vehicles';
 import { median, sumBy } from '../lists/lists';
 import { IS_IN_RANGE } from '../text/readQuantity';
 import { figuresNeededBy } from '../vehicles/figures';

@@ -2,13 +2,13 @@ import type { Entry } from '../../types/history';
 import type { Log } from '../../types/spending';
 import { COST_PARTS } from '../history/totals';
 import { toLira } from '../money/kurus';
-import { isDay } from '../time/days';
 import {
   type Check,
   allOf,
   between,
   inRange,
   isCount,
+  isDayText,
   isFlag,
   isName,
   isNumber,
@@ -17,7 +17,7 @@ import {
   maybe,
   oneOf,
   shape,
-} from './checks';
+} from '../text/checks';
 import { isCharge, isJourneyDraft, isOptions, isPlace, isSkip, isUnitPrice, isVehicle } from './recordShapes';
 
 const length = { km: isNumber, minutes: isNumber };
@@ -71,7 +71,7 @@ const isAmount = maybe(kurus => isCount(kurus) && inRange('amount')(toLira(Numbe
 export const isLog = shape({
   id: isName,
   tripId: isName,
-  day: day => isText(day) && isDay(String(day)),
+  day: isDayText,
   note: isText,
   fuel: isAmount,
   tolls: isAmount,

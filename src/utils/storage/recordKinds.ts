@@ -1,5 +1,5 @@
 import type { SyncKind } from '../../types/storage';
-import { type Check, inRange, isName } from './checks';
+import { type Check, inRange, isName } from '../text/checks';
 import { isEntry, isLog } from './historyShapes';
 import { isGarageVehicle, isOpenTrip, isOptions, isOwnPrice } from './recordShapes';
 

@@ -4,6 +4,7 @@ import { MAX_STOPS } from '../journey/stages';
 import { field } from '../text/json';
 import { TIME_RANGE } from '../time/readTime';
 import { BODIES } from '../vehicles/bodies';
+import { isCatalogueItem } from '../vehicles/catalogueShapes';
 import { figuresNeededBy } from '../vehicles/figures';
 import {
   type Check,
@@ -18,7 +19,7 @@ import {
   maybe,
   oneOf,
   shape,
-} from './checks';
+} from '../text/checks';
 
 const hasItsFigures: Check = vehicle =>
   figuresNeededBy(field(vehicle, 'fuelType') as FuelType).every(name =>
@@ -42,6 +43,7 @@ export const isGarageVehicle = allOf(
     createdAt: isName,
     nickname: isName,
     catalogueId: maybe(isText),
+    car: maybe(isCatalogueItem),
     logsDeclined: maybe(isCount),
   }),
 );

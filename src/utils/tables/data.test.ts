@@ -4,7 +4,11 @@ import { BODIES, TOLL_CLASSES } from '../vehicles/bodies';
 import { TYPICAL_CAR, officialFigures } from '../vehicles/figures';
 import { loadTables } from './loadTables';
 
-const { geometry, prices, catalogue: cars } = loadTables();
+const {
+  geometry,
+  prices,
+  catalogue: { cars },
+} = loadTables();
 const { tollMap, gazetteer, atlas } = geometry;
 const systems = [...tollMap.systems.values()];
 
@@ -137,7 +141,7 @@ test('fuel prices are dated, belong to provinces, and lie within a quarter of ea
 });
 
 test("every car has its own id and its fuel's figures, and the typical car is the 2022 Egea", () => {
-  expect(new Set(cars.map(({ id }) => id)).size).toBe(cars.length);
+  expect(new Set(cars.map(({ sourceId }) => sourceId)).size).toBe(cars.length);
   const lacksFigures = car => {
     const { cityL100, highwayL100, kwh100 } = officialFigures(car);
     return car.fuelType === 'electric' ? !kwh100 : !cityL100 || !highwayL100;

@@ -6,11 +6,12 @@ import spots from '../../../data/spots.json';
 import type { AtlasTable } from '../../types/atlas';
 import type { SpotTable, TownRow } from '../../types/places';
 import type { Tables } from '../../types/tables';
-import type { CatalogueRow } from '../../types/vehicles';
+import type { CatalogueRow } from '../../types/catalogue';
 import { buildAtlas } from '../atlas/buildAtlas';
 import { buildGazetteer } from '../places/gazetteer';
 import { positionOf } from '../places/locate';
-import { buildCatalogue } from '../vehicles/catalogue';
+import { commonCars } from '../vehicles/catalogue';
+import { indexCatalogue } from '../vehicles/catalogueIndex';
 import { loadTolls } from './loadTolls';
 
 export function loadTables(): Tables {
@@ -24,6 +25,6 @@ export function loadTables(): Tables {
       land: outline.land,
     },
     prices,
-    catalogue: buildCatalogue(cars as CatalogueRow[]),
+    catalogue: indexCatalogue(commonCars(cars as CatalogueRow[])),
   };
 }

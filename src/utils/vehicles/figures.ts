@@ -1,5 +1,6 @@
 import type { FuelType } from '../../types/fuel';
-import type { CatalogueRow, Figures, Vehicle } from '../../types/vehicles';
+import type { CatalogueRow, Figures } from '../../types/catalogue';
+import type { Vehicle } from '../../types/vehicles';
 
 /** The 2022 Fiat Egea Sedan 1.4 (WLTP), which stands in until the driver adds a vehicle. */
 export const TYPICAL_CAR = {

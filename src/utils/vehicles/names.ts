@@ -1,4 +1,5 @@
-import type { CatalogueRow, GarageVehicle, NamedVehicle, VehicleDetails } from '../../types/vehicles';
+import type { CatalogueRow } from '../../types/catalogue';
+import type { GarageVehicle, NamedVehicle, VehicleDetails } from '../../types/vehicles';
 import { t } from '../i18n/translate';
 import { TYPICAL_CAR } from './figures';
 

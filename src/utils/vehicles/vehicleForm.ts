@@ -2,7 +2,8 @@ import { type ObjectSchema, mixed, object, string } from 'yup';
 import type { FuelType } from '../../types/fuel';
 import type { Quantity } from '../../types/input';
 import type { Body, TollClass } from '../../types/tolls';
-import type { CatalogueModel, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
+import type { CatalogueItem, Figures } from '../../types/catalogue';
+import type { VehicleDetails, VehicleForm } from '../../types/vehicles';
 import { batteryOf } from '../fuel/charging';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { formatTyped } from '../i18n/format';
@@ -47,7 +48,7 @@ const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
 
 export function initialVehicleForm(
   saved?: VehicleDetails,
-  car?: CatalogueModel,
+  car?: CatalogueItem,
   garage: VehicleDetails[] = [],
 ): VehicleForm {
   if (saved) {
@@ -73,7 +74,7 @@ export function initialVehicleForm(
 /** The figures that still hold the catalogue's suggestion, and so follow the fuel. What the driver typed never does. */
 export function suggestedFields(
   form: VehicleForm,
-  car: CatalogueModel,
+  car: CatalogueItem,
   typed: ReadonlySet<FigureName>,
 ): FigureName[] {
   const suggested = textsOf(suggestedFigures(car, form.fuelType));
@@ -83,7 +84,7 @@ export function suggestedFields(
 export function withFuel(
   form: VehicleForm,
   fuelType: FuelType,
-  car: CatalogueModel | undefined,
+  car: CatalogueItem | undefined,
   typed: ReadonlySet<FigureName>,
 ): VehicleForm {
   const next = { ...form, fuelType };
@@ -94,11 +95,16 @@ export function withFuel(
 }
 
 /** For a form that the schema has passed. */
-export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleDetails {
+export function vehicleOfForm(form: VehicleForm, car?: CatalogueItem): VehicleDetails {
   const { fuelType, tollClass, body } = form;
   const figure = (name: FigureName) =>
     readQuantity(form[name], name === 'kwh100' ? 'kwh' : 'litres').value as number;
-  const details = { nickname: form.nickname.trim(), tollClass, body, catalogueId };
+  const details = {
+    nickname: form.nickname.trim(),
+    tollClass,
+    body,
+    ...(car && { catalogueId: car.sourceId, car: car.isCommon ? undefined : car }),
+  };
   return fuelType === 'electric'
     ? {
         ...details,

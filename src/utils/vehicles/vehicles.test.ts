@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { figureHint } from '../presenters/vehicle';
 import { loadTables } from '../tables/loadTables';
-import { searchCatalogue } from './catalogue';
+import { searchVehicles } from './catalogueSearch';
 import { suggestedFigures } from './figures';
 import { nameIn } from './names';
 import { initialVehicleForm, vehicleFormSchema, vehicleOfForm, withFuel } from './vehicleForm';
 
-const { catalogue: cars } = loadTables();
-const car = text => searchCatalogue(text, cars)[0];
+const { catalogue } = loadTables();
+const car = text => searchVehicles(catalogue, text).items[0];
 const nothingTyped = new Set();
 
 test.each([
@@ -18,7 +18,7 @@ test.each([
   ['chr', ['1.8 Hybrid e-CVT']],
   ['lada', []],
 ])('"%s" narrows the catalogue', (text, trims) => {
-  expect(searchCatalogue(text, cars).map(({ trim }) => trim)).toEqual(trims);
+  expect(searchVehicles(catalogue, text).items.map(({ trim }) => trim)).toEqual(trims);
 });
 
 test('NEDC figures are raised by 22%, WLTP ones are not, and a mixed figure serves for both', () => {

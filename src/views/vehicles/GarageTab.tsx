@@ -18,6 +18,7 @@ import type { GarageVehicle } from '../../types/vehicles';
 import { t } from '../../utils/i18n/translate';
 import { modelText } from '../../utils/presenters/vehicle';
 import { nameIn } from '../../utils/vehicles/names';
+import { carOf } from '../../utils/vehicles/catalogue';
 
 interface Props {
   onAdd(): void;
@@ -31,8 +32,8 @@ export function GarageTab({ onAdd, onEdit, onPicked }: Props) {
   const catalogue = useTables()?.catalogue;
   if (!garage.isLoaded) return null;
 
-  function modelOf({ catalogueId }: GarageVehicle) {
-    const car = catalogue?.find(({ id }) => id === catalogueId);
+  function modelOf(vehicle: GarageVehicle) {
+    const car = carOf(vehicle, catalogue);
     return car && modelText(car);
   }
 

@@ -6,6 +6,7 @@ import { Stack } from '../../components/base/layout';
 import { ListHeading } from '../../components/base/ListHeading';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
+import { Warning } from '../../components/base/Warning';
 import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Segments } from '../../components/forms/Segments';
@@ -18,14 +19,14 @@ import { FUEL_TYPES } from '../../utils/fuel/unitPrice';
 import { t } from '../../utils/i18n/translate';
 import { figureHint, modelText } from '../../utils/presenters/vehicle';
 import { BODIES, CLASSES_OF } from '../../utils/vehicles/bodies';
+import { carOf } from '../../utils/vehicles/catalogue';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>) {
   const saved = useGarage(({ vehicles }) => vehicles.find(({ id }) => id === route.params.vehicleId));
-  const car = useTables()?.catalogue.find(
-    ({ id }) => id === (saved?.catalogueId ?? route.params.catalogueId),
-  );
+  const common = useTables()?.catalogue;
+  const car = saved ? carOf(saved, common) : route.params.car;
   const form = useVehicleForm(saved, car);
   const guard = useLeaveGuard(form.hasUnsavedText);
   const { control, fuelType, isSaved } = form;
@@ -100,6 +101,11 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
           </Stack>
         </Stack>
         <ListHeading>{t('vehicle.tollClass')}</ListHeading>
+        {car?.isTollClassUnsure && (
+          <Stack $padX="lg" $padY="xs">
+            <Warning text={t('vehicle.checkWheelbase')} />
+          </Stack>
+        )}
         <Controller
           control={control}
           name="tollClass"

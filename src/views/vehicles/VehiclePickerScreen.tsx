@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Stack } from '../../components/base/layout';
 import { Screen } from '../../components/base/Screen';
 import { Segments } from '../../components/forms/Segments';
@@ -12,7 +11,6 @@ const TABS = ['garage', 'catalogue'] as const;
 
 export function VehiclePickerScreen({ navigation, route }: ScreenProps<'VehiclePicker'>) {
   const { tab = 'garage' } = route.params;
-  const isFocused = useIsFocused();
   return (
     <Screen title={t('garage.title')} onBack={navigation.goBack}>
       <Stack $gap="sm" $padX="lg" $padY="xs">
@@ -32,10 +30,7 @@ export function VehiclePickerScreen({ navigation, route }: ScreenProps<'VehicleP
           onPicked={navigation.goBack}
         />
       ) : (
-        <CatalogueTab
-          isShown={isFocused}
-          onAdd={catalogueId => navigation.navigate('VehicleForm', { catalogueId })}
-        />
+        <CatalogueTab navigation={navigation} />
       )}
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { Quantity } from '../../types/input';
-import { field } from '../text/json';
-import { IS_IN_RANGE } from '../text/readQuantity';
+import { isDay } from '../time/days';
+import { field } from './json';
+import { IS_IN_RANGE } from './readQuantity';
 
 // Plain checks and not yup's, because a trip has hundreds of fields and thousands can be read at once.
 
@@ -9,6 +10,8 @@ export type Check = (value: unknown) => boolean;
 export const isText: Check = value => typeof value === 'string';
 
 export const isName: Check = value => isText(value) && value !== '';
+
+export const isDayText: Check = value => isText(value) && isDay(String(value));
 
 export const isFlag: Check = value => typeof value === 'boolean';
 

@@ -1,0 +1,3 @@
+export const accountEn = {};
+
+export const accountTr: typeof accountEn = {};

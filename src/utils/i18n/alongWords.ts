@@ -1,0 +1,3 @@
+export const alongEn = {};
+
+export const alongTr: typeof alongEn = {};
