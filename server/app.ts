@@ -1,9 +1,9 @@
-import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import Fastify, { type FastifyInstance } from 'fastify';
 import { adminRoutes } from './admin/routes';
 import { openDatabase } from './database/openDatabase';
 import { addMissingFeeds, scheduleFeeds } from './feeds/schedule';
+import { allowAnyOrigin } from './http/cors';
 import { answerErrors } from './http/errors';
 import { describeRoutes } from './http/openApi';
 import { validateWithYup } from './http/validation';
@@ -13,14 +13,17 @@ import { seedMissingTables } from './reference/snapshots';
 import type { Settings } from './settings';
 import { SUBJECTS, feedNamed } from './subjects';
 
+/** Only a refused request is told its count. */
+const NO_COUNTERS = {
+  'x-ratelimit-limit': false,
+  'x-ratelimit-remaining': false,
+  'x-ratelimit-reset': false,
+};
+
 /** The whole server, migrated and seeded, but not yet listening. */
-export async function buildApp(
-  settings: Settings,
-  logger: FastifyServerOptions['logger'] = false,
-): Promise<FastifyInstance> {
+export async function buildApp(settings: Settings): Promise<FastifyInstance> {
   settings.feeds.forEach(({ name }) => feedNamed(name));
   const app = Fastify({
-    logger,
     trustProxy: settings.trustProxy,
     requestTimeout: 5 * 60_000,
   });
@@ -33,13 +36,17 @@ export async function buildApp(
 
   app.setValidatorCompiler(validateWithYup);
   answerErrors(app);
-  await app.register(rateLimit, { max: settings.rateLimit, timeWindow: 60_000 });
+  await app.register(rateLimit, {
+    max: settings.rateLimit,
+    timeWindow: 60_000,
+    addHeadersOnExceeding: NO_COUNTERS,
+  });
   await describeRoutes(app);
 
   const tables = liveTables(app, db, SUBJECTS);
   const office = { db, tables, settings, stopping: stopper.signal };
   await app.register(async open => {
-    await open.register(cors, { origin: '*', exposedHeaders: 'etag', maxAge: 86_400 });
+    allowAnyOrigin(open);
     open.get('/health', { schema: { summary: 'Whether the server and its database answer' } }, async () => {
       await db.selectFrom('reference_tables').select('name').limit(1).execute();
       return { status: 'ok' };

@@ -1,3 +1,4 @@
+import { stop as stopCompiler } from 'esbuild';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { Refusal } from './imports/Refusal';
@@ -8,9 +9,10 @@ const SHUTDOWN_LIMIT_MS = 10_000;
 
 /** Listens until SIGINT or SIGTERM, and then lets the requests under way finish. */
 export async function serve(settings: Settings): Promise<{ app: FastifyInstance; url: string }> {
-  // Fastify logs each request at 'info', with the caller's address and search.
-  const app = await buildApp(settings, { level: 'warn' });
+  const app = await buildApp(settings);
   const url = await app.listen({ host: settings.host, port: settings.port });
+  // After an update tsx has compiled the source, and would keep its compiler in memory.
+  await stopCompiler();
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_LIMIT_MS).unref();

@@ -42,6 +42,8 @@ export interface Listing {
   title: string;
   /** The day of each edition, oldest first. */
   dates: string[];
+  /** The day of the oldest price that the newest edition carries over from earlier ones. */
+  carriedFrom?: string;
   detail?: string;
 }
 

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import helmet from '@fastify/helmet';
+import { build, stop } from 'esbuild';
 import type { FastifyInstance } from 'fastify';
 import { type Colors, darkColors, lightColors } from '../../src/theme/colors';
 
@@ -17,13 +18,13 @@ const buildStyles = async () =>
 
 /** On first use, so that the server needs no build step and starts no later. */
 async function buildScript(): Promise<string> {
-  const { build } = await import('esbuild');
   const { outputFiles } = await build({
     entryPoints: [join(PAGE, 'main.tsx')],
     bundle: true,
     minify: true,
     write: false,
   });
+  await stop();
   return outputFiles[0].text;
 }
 
@@ -46,10 +47,10 @@ export async function adminRoutes(app: FastifyInstance): Promise<void> {
   });
 
   function serve(path: string, type: string, make: () => Promise<string>) {
-    let made: string | undefined;
+    let made: Promise<string> | undefined;
     app.get(path, { schema: { hide: true } }, async (_, reply) => {
-      made ??= await make();
-      return reply.type(`${type}; charset=utf-8`).header('cache-control', 'no-cache').send(made);
+      const text = await (made ??= make());
+      return reply.type(`${type}; charset=utf-8`).header('cache-control', 'no-cache').send(text);
     });
   }
   serve('/admin', 'text/html', () => readFile(join(PAGE, 'index.html'), 'utf8'));

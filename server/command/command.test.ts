@@ -38,7 +38,7 @@ test('answers a question, imports, exports, lists and undoes on a server', async
 
   await run('undo', '2');
   assert.match((await run('history', 'ferries')).text, /edited.csv.*\(undone\)\n.*İDO.csv/);
-  assert.match((await run('status')).text, /free-days +None published/);
+  assert.match((await run('status')).text, /free-days +None published\n +vehicles +As shipped/);
   assert.match(
     (await runCommand(['status'], { TRIP_COST_URL, OPERATOR_TOKEN: 'wrong' })).text,
     /not the operator’s token/,

@@ -22,7 +22,7 @@ const headersWith = (token: string) => ({
 
 async function toDatabase(settings: Settings): Promise<Connection> {
   const operatorToken = randomUUID();
-  const app = await buildApp({ ...settings, operatorToken }, { level: 'error', stream: process.stderr });
+  const app = await buildApp({ ...settings, operatorToken });
   return {
     async send(method, path, payload) {
       const reply = await app.inject({

@@ -1,7 +1,7 @@
 import { clockOf } from '../../src/utils/time/days';
 import type { Question } from '../imports/Refusal';
 import type { ErrorReply, HistoryEntry, ImportReport, Status } from '../imports/reports';
-import { ageText, feedText } from '../operator/words';
+import { feedText, tableAgeText } from '../operator/words';
 import type { Change } from '../subject';
 
 const MAX_LINES = 20;
@@ -58,9 +58,9 @@ export function historyLines(entries: HistoryEntry[]): string[] {
 
 export const statusLines = ({ kinds, feeds }: Status): string[] => [
   'Tables',
-  ...kinds.map(({ name, lists }) => {
-    const mark = lists.some(({ isOutdated }) => isOutdated) ? ' (outdated)' : '';
-    return indented(`${name.padEnd(14)}${ageText(lists)}${mark}`);
+  ...kinds.map(kind => {
+    const mark = kind.lists.some(({ isOutdated }) => isOutdated) ? ' (outdated)' : '';
+    return indented(`${kind.name.padEnd(14)}${tableAgeText(kind)}${mark}`);
   }),
   'Feeds',
   ...feeds.map(feed =>

@@ -9,7 +9,7 @@ export async function openDatabase(
   { databaseUrl, dataDir }: Pick<Settings, 'databaseUrl' | 'dataDir'>,
   subjectMigrations: Record<string, Migration> = {},
 ): Promise<Database> {
-  const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir);
+  const dialect = databaseUrl ? await postgresDialect(databaseUrl) : sqliteDialect(dataDir);
   const db = new Kysely<Schema>({ dialect });
   const provider = { getMigrations: async () => ({ ...MIGRATIONS, ...subjectMigrations }) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();

@@ -1,7 +1,7 @@
 import { type Dialect, PostgresDialect } from 'kysely';
-import { Pool } from 'pg';
 
-export function postgresDialect(connectionString: string): Dialect {
+export async function postgresDialect(connectionString: string): Promise<Dialect> {
+  const { Pool } = await import('pg');
   const pool = new Pool({ connectionString, connectionTimeoutMillis: 5000 });
   // A lost connection would otherwise end the process. Its query fails, and the pool opens another.
   pool.on('error', () => {});

@@ -2,6 +2,7 @@ import { Cron } from 'croner';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../database/schema';
 import type { Office } from '../imports/office';
+import { log } from '../log';
 import type { Feed } from '../subject';
 import { FEEDS, feedNamed } from '../subjects';
 import { pullFeed } from './pullFeed';
@@ -49,7 +50,7 @@ export function scheduleFeeds(app: FastifyInstance, office: Office): void {
   async function pullAllDue() {
     for (const feed of feeds) {
       if (office.stopping.aborted) return;
-      await pullIfDue(office, feed).catch(err => app.log.warn({ err }, `The feed "${feed.name}" failed`));
+      await pullIfDue(office, feed).catch(err => log.warn({ err }, `The feed "${feed.name}" failed`));
     }
   }
 

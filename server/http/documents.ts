@@ -27,11 +27,16 @@ export function isCached(request: FastifyRequest, reply: FastifyReply, etag: str
 
 const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
-export function sendDocument(request: FastifyRequest, reply: FastifyReply, document: Document): FastifyReply {
+/** Sets the headers, and gives the body for an async handler to return. That is quicker than returning the reply. */
+export function sendDocument(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  document: Document,
+): Buffer | FastifyReply {
   reply.header('vary', 'accept-encoding');
   if (isCached(request, reply, document.etag)) return reply.code(304).send();
   reply.header('content-type', 'application/json; charset=utf-8');
-  return TAKES_GZIP.test(request.headers['accept-encoding'] ?? '')
-    ? reply.header('content-encoding', 'gzip').send(document.gzipped)
-    : reply.send(document.plain);
+  if (!TAKES_GZIP.test(request.headers['accept-encoding'] ?? '')) return document.plain;
+  reply.header('content-encoding', 'gzip');
+  return document.gzipped;
 }

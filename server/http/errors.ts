@@ -1,5 +1,6 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { Refusal } from '../imports/Refusal';
+import { log } from '../log';
 
 /** Every failure is an ErrorReply, and none shows SQL or a stack. */
 export function answerErrors(app: FastifyInstance): void {
@@ -13,7 +14,7 @@ export function answerErrors(app: FastifyInstance): void {
     }
     const { statusCode = 500, message } = error;
     if (statusCode < 500) return reply.code(statusCode).send({ message });
-    request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+    log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
     return reply.code(500).send({ message: 'The server failed. Its log has the cause.' });
   });
 }

@@ -30,7 +30,7 @@ export interface HistoryEntry {
   undoneAt: string | null;
 }
 
-export interface ListStatus extends Omit<Listing, 'dates'> {
+export interface ListStatus extends Omit<Listing, 'dates' | 'carriedFrom'> {
   /** Of the edition in force. */
   date?: string;
   ageInDays?: number;
@@ -46,6 +46,8 @@ export interface KindStatus {
   maxBytes: number;
   systems?: Choice[];
   lists: ListStatus[];
+  /** The day of the last import that is not undone. */
+  importedOn?: string;
 }
 
 export interface FeedStatus {

@@ -1,4 +1,4 @@
-import { daysBetween } from '../../src/utils/time/days';
+import { dayOf, daysBetween } from '../../src/utils/time/days';
 import { maxBytesOf } from '../imports/limits';
 import type { Office } from '../imports/office';
 import type { FeedStatus, KindStatus, ListStatus, Status } from '../imports/reports';
@@ -6,8 +6,9 @@ import type { Contents } from '../reference/contents';
 import type { Kind, Listing } from '../subject';
 import { FEEDS, KINDS } from '../subjects';
 
-function listStatus(kind: Kind, { dates, ...listing }: Listing, today: string): ListStatus {
-  const date = dates.findLast(day => day <= today);
+function listStatus(kind: Kind, { dates, carriedFrom, ...listing }: Listing, today: string): ListStatus {
+  const inForce = dates.findLast(day => day <= today);
+  const date = inForce === dates.at(-1) ? (carriedFrom ?? inForce) : inForce;
   return {
     ...listing,
     date,
@@ -24,12 +25,20 @@ async function kindStatuses({ db }: Office, today: string): Promise<KindStatus[]
     .select('listings')
     .execute();
   const listings: Contents['listings'] = Object.assign({}, ...tables.map(row => JSON.parse(row.listings)));
+  const imports = await db
+    .selectFrom('imports')
+    .select(({ fn }) => ['kind', fn.max('imported_at').as('at')])
+    .where('undone_at', 'is', null)
+    .groupBy('kind')
+    .execute();
+  const importDays = new Map(imports.map(({ kind, at }) => [kind, dayOf(new Date(at))]));
   return KINDS.map(kind => ({
     name: kind.name,
     title: kind.title,
     hint: kind.hint,
     maxBytes: maxBytesOf(kind),
     systems: kind.systems,
+    importedOn: importDays.get(kind.name),
     lists: (listings[kind.name] ?? []).map(listing => listStatus(kind, listing, today)),
   }));
 }

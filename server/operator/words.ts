@@ -1,10 +1,10 @@
-import type { FeedStatus, ListStatus } from '../imports/reports';
+import type { FeedStatus, KindStatus, ListStatus } from '../imports/reports';
 
-export const daysText = (days: number): string =>
+const daysText = (days: number): string =>
   days ? `${days} ${days === 1 ? 'day' : 'days'} old` : 'from today';
 
 /** A table is as old as its oldest list in force. */
-export function ageText(lists: ListStatus[], dayText = (day: string) => day): string {
+export function ageText(lists: ListStatus[], dayText: (day: string) => string): string {
   const [oldest, ...others] = lists
     .filter(({ date }) => date)
     .sort((a, b) => (b.ageInDays ?? 0) - (a.ageInDays ?? 0));
@@ -15,7 +15,14 @@ export function ageText(lists: ListStatus[], dayText = (day: string) => day): st
         `${dayText(oldest.date)}, ${daysText(oldest.ageInDays ?? 0)}`,
     next && `One waits for ${dayText(next)}`,
   ];
-  return sentences.filter(Boolean).join('. ') || (lists.length ? 'Undated' : 'None published');
+  return sentences.filter(Boolean).join('. ') || 'Undated';
+}
+
+/** A table whose lists have no dates, such as the catalogue, is as old as its last import. */
+export function tableAgeText({ lists, importedOn }: KindStatus, dayText = (day: string) => day): string {
+  if (!lists.length) return 'None published';
+  if (lists.some(({ date, waiting }) => date || waiting.length)) return ageText(lists, dayText);
+  return importedOn ? `Last imported on ${dayText(importedOn)}` : 'As shipped';
 }
 
 export const OUTCOMES = {

@@ -47,8 +47,10 @@ export function liveTable(db: Database, name: string, onError: (error: unknown) 
     return queue;
   }
 
+  const isTrusted = () => !queued && performance.now() - checkedAt <= TRUSTED_FOR_MS;
+
   function check() {
-    if (!queued && performance.now() - checkedAt > TRUSTED_FOR_MS) refresh();
+    if (!queued && !isTrusted()) refresh();
     return patience;
   }
 
@@ -58,6 +60,7 @@ export function liveTable(db: Database, name: string, onError: (error: unknown) 
       built = { view: await build(snapshot) };
     });
     return async () => {
+      if (built && isTrusted()) return built.view;
       await check();
       if (!built) await queue;
       if (!built) throw new Error(`The table "${name}" could not be loaded.`);

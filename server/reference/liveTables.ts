@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../database/schema';
+import { log } from '../log';
 import type { Subject } from '../subject';
 import { type LiveTable, liveTable } from './liveTable';
 
@@ -12,7 +13,7 @@ export function liveTables(app: FastifyInstance, db: Database, subjects: Subject
   const tables = Object.fromEntries(
     subjects.map(({ name }) => [
       name,
-      liveTable(db, name, err => app.log.error({ err }, `Could not refresh the table "${name}"`)),
+      liveTable(db, name, err => log.error({ err }, `Could not refresh the table "${name}"`)),
     ]),
   );
   const checkAll = () => Object.values(tables).forEach(table => table.check());

@@ -1,11 +1,10 @@
-import { unzipSync, zipSync } from 'fflate';
-import readXlsx from 'read-excel-file/node';
 import { Refusal } from '../imports/Refusal';
 import type { Cell } from '../subject';
 import { unpacksTooLarge } from './unpackFile';
 
 /** The reader trusts an archive, so it is given a copy in which no part is larger than it claimed. */
-function withinLimit(bytes: Uint8Array, maxBytes: number): Buffer {
+async function withinLimit(bytes: Uint8Array, maxBytes: number): Promise<Buffer> {
+  const { unzipSync, zipSync } = await import('fflate');
   let size = 0;
   const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
@@ -27,8 +26,10 @@ function cellOf(value: unknown): Cell {
 }
 
 export async function readWorkbook(bytes: Uint8Array, maxBytes: number) {
+  // Loaded on use, to keep it out of a resting server's memory.
+  const { default: readXlsx } = await import('read-excel-file/node');
   try {
-    const sheets = await readXlsx(withinLimit(bytes, maxBytes));
+    const sheets = await readXlsx(await withinLimit(bytes, maxBytes));
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map(row => row.map(cellOf)) }));
   } catch (error) {
     if (error instanceof Refusal) throw error;

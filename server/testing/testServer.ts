@@ -43,7 +43,7 @@ export async function testServer(test: TestContext, settings: Environment = {}) 
   });
 
   async function start() {
-    const app = await buildApp(readSettings(env), { level: 'error' });
+    const app = await buildApp(readSettings(env));
     apps.push(app);
     return clientOf(app);
   }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { KindStatus, ListStatus } from '../../imports/reports';
-import { ageText } from '../../operator/words';
+import { ageText, tableAgeText } from '../../operator/words';
 import { Failure } from './Failure';
 import { UploadDialog } from './UploadDialog';
 import { api } from './api';
@@ -40,7 +40,7 @@ function Table({ kind, onUpload }: { kind: KindStatus; onUpload: () => void }) {
             </span>
           )}
         </h3>
-        <p className="quiet">{ageText(lists, dayText)}</p>
+        <p className="quiet">{tableAgeText(kind, dayText)}</p>
       </div>
       <div className="actions">
         <button
@@ -65,7 +65,7 @@ export function Tables({ kinds, onNews }: { kinds: KindStatus[]; onNews: (news: 
   return (
     <section aria-labelledby="tables">
       <h2 id="tables">Tables</h2>
-      <ul className="rows">
+      <ul className="rows tables">
         {kinds.map(kind => (
           <Table key={kind.name} kind={kind} onUpload={() => setUploading(kind)} />
         ))}

@@ -193,7 +193,7 @@ summary {
 }
 .lists li {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(14rem, 100%), 1fr));
+  grid-template-columns: 3fr 2.5fr 4fr;
   gap: 0 1rem;
   padding: 0.375rem 0;
 }
@@ -294,6 +294,7 @@ fieldset {
   gap: 1rem;
 }
 dialog .content {
+  position: relative;
   padding-top: 0;
   overflow-y: auto;
   outline-offset: -2px;
@@ -329,6 +330,30 @@ fieldset {
 }
 
 @media (max-width: 40rem) {
+  h1 {
+    font-size: 1.5rem;
+  }
+  button {
+    padding: 0 0.75rem;
+  }
+  .tables > li {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 0.5rem;
+  }
+  .tables > li > :is(.actions, details) {
+    grid-area: 2 / 1;
+  }
+  .tables > li > .actions {
+    z-index: 1;
+    justify-self: end;
+  }
+  .tables summary {
+    margin: 0 0 0.625rem;
+  }
+  .lists li {
+    grid-template-columns: 1fr;
+  }
   .changes thead {
     position: absolute;
     clip-path: inset(50%);

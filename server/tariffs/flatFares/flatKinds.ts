@@ -56,7 +56,7 @@ const flatKind = (
       return {
         title: label,
         dates: editions.flatMap(({ validFrom }) => validFrom ?? []),
-        detail: hasAny(fares) ? `Newest: ${faresText(fares)}` : 'No fare is known',
+        detail: hasAny(fares) ? faresText(fares) : 'No fare is known',
       };
     }),
   isOutdated: isFromPastYear,

@@ -45,10 +45,11 @@ const describe = (table: TollTable): Listing[] =>
     const tariffs = servedTariffs(table, system);
     const last = tariffs.at(-1);
     const older = Object.values(last?.carried ?? {}).flatMap(exits => Object.values(exits));
-    const carried = older.length ? `, ${older.length} of them from as early as ${older.sort()[0]}` : '';
+    const carried = older.length ? `, ${older.length} carried into ${last?.validFrom}` : '';
     return {
       title: systemLabel(system),
       dates: (table.tariffs[system.id] ?? []).map(({ validFrom }) => validFrom),
+      carriedFrom: older.sort()[0],
       detail: `${counted(pairsOf(last).size, 'ticket')}${carried}`,
     };
   });
