@@ -13,16 +13,19 @@ export default defineConfig({
   workers: 1,
   use: { launchOptions, viewport: { width: 390, height: 844 }, locale: 'en-GB', actionTimeout: 15_000 },
   projects: [
-    { name: 'atlas', testIgnore: 'radar*.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/atlas/` } },
+    { name: 'atlas', testIgnore: '{radar,server}*.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/atlas/` } },
     { name: 'radar', testMatch: 'radar*.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/radar/` } },
+    { name: 'server', testMatch: 'server*.spec.ts', use: { baseURL: `${urlOf(PORTS.app)}/server/` } },
   ],
   webServer: {
     command: [
-      `RADAR_KEY= ${vite('build --base ./', 'atlas')}`,
+      vite('build --base ./', 'atlas'),
+      `TRIP_COST_URL=${urlOf(PORTS.server)} ${vite('build --base ./', 'server')}`,
       `RADAR_KEY=prj_test_pk_browser RADAR_URL=${urlOf(PORTS.radar)} ${vite('build --base ./', 'radar')}`,
       `${vite('preview', '')} --host 127.0.0.1 --port ${PORTS.app} --strictPort`,
     ].join(' && '),
     cwd: '..',
+    env: { RADAR_KEY: '', TRIP_COST_URL: '' },
     port: PORTS.app,
     timeout: 240_000,
   },

@@ -395,8 +395,8 @@ export const tr: typeof en = {
     deleteTitle: '{{name}} silinsin mi?',
     deleteText: 'Garajınızdan kaldırılacak.',
     tollClass: '{{number}}. sınıf',
-    litres: 'Şehir içi {{city}}, şehir dışı {{highway}} L/100 km',
     noFigure: 'tüketim bilinmiyor',
+    litres: 'Şehir içi {{city}}, şehir dışı {{highway}} L/100 km',
     mixed: '{{amount}} {{unit}}',
   },
   catalogue: {
