@@ -1,4 +1,4 @@
-import { formatDate } from '../../utils/i18n/format';
+import { formatDateAs } from '../../utils/i18n/format';
 import { dayOf } from '../../utils/time/days';
 import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
@@ -24,7 +24,7 @@ export const DayField = ({ label, value, onChange }: Props) => (
       />
     </Row>
     <Text variant="caption" color="quiet">
-      {formatDate(value, 'D MMMM YYYY, dddd')}
+      {formatDateAs(value, 'D MMMM YYYY, dddd')}
     </Text>
   </Stack>
 );

@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import { radius, size, space } from '../../theme/scales';
 import type { MonthSpent } from '../../types/spending';
 import type { CostPart } from '../../types/totals';
-import { formatDate, formatMoney } from '../../utils/i18n/format';
+import { formatDateAs, formatMoney } from '../../utils/i18n/format';
 import { Row } from '../base/layout';
 import { Text } from '../base/Text';
 import { Touchable } from '../base/Touchable';
@@ -51,7 +51,7 @@ export function MonthChart({ months, chosen, label, onChoose }: Props) {
           key={spent.month}
           role="radio"
           aria-checked={spent.month === chosen}
-          aria-label={`${formatDate(spent.month, 'MMMM YYYY')}: ${formatMoney(sumOf(spent))}`}
+          aria-label={`${formatDateAs(spent.month, 'MMMM YYYY')}: ${formatMoney(sumOf(spent))}`}
           $isChosen={spent.month === chosen}
           onPress={() => onChoose(spent.month)}
         >
@@ -62,7 +62,7 @@ export function MonthChart({ months, chosen, label, onChoose }: Props) {
             {!sumOf(spent) && <Block $color="hairline" />}
           </Bar>
           <Text variant="axis" color={spent.month === chosen ? 'text' : 'quiet'}>
-            {formatDate(spent.month, 'MMM')}
+            {formatDateAs(spent.month, 'MMM')}
           </Text>
         </Month>
       ))}

@@ -1,6 +1,6 @@
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
-import { formatDate } from '../../utils/i18n/format';
+import { formatDateAs } from '../../utils/i18n/format';
 import { Text } from '../base/Text';
 
 const Inset = styled.View`
@@ -10,7 +10,7 @@ const Inset = styled.View`
 export const MonthHeading = ({ month }: { month: string }) => (
   <Inset>
     <Text variant="captionStrong" color="quiet" role="heading" aria-level={2}>
-      {formatDate(month, 'MMMM YYYY')}
+      {formatDateAs(month, 'MMMM YYYY')}
     </Text>
   </Inset>
 );

@@ -65,8 +65,7 @@ test('a night journey of the past is priced at night again', async () => {
 describe('the change since an entry was made', () => {
   const then = { fuel: 200_000, tolls: 100_000, unknown: [] };
   const entry = { madeAt: +JULY, fuelType: 'petrol' };
-  const textAt = (now, time = JANUARY) =>
-    changeText(priceChange(then, { ...then, ...now }), entry, time).replace(/\u00a0/g, ' ');
+  const textAt = (now, time = JANUARY) => changeText(priceChange(then, { ...then, ...now }), entry, time);
 
   test('names its causes', () => {
     expect(textAt({ fuel: 241_000, tolls: 123_000 })).toBe('+640 ₺ since July: fuel +410, tolls +230');

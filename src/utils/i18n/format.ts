@@ -31,7 +31,7 @@ export const formatTyped = (value: number | undefined, decimals?: number): strin
 
 const formatLira = (kurus: Kurus) => formatNumber(toLira(kurus), kurus % KURUS_PER_LIRA ? 2 : 0);
 
-export const formatMoney = (kurus: Kurus): string => `${formatLira(kurus)}\u00a0₺`;
+export const formatMoney = (kurus: Kurus): string => `${formatLira(kurus)} ₺`;
 
 export const signOf = (value: number): string => (value > 0 ? '+' : value < 0 ? '−' : '');
 
@@ -52,10 +52,11 @@ export function formatDuration(exactMinutes: number): string {
 }
 
 /** A day ("2026-11-14") or a month ("2026-11"), the same in every time zone. */
-export const formatDate = (
-  date: string,
-  format = date.length > 'YYYY-MM'.length ? 'D MMM YYYY' : 'MMM YYYY',
-): string => moment.utc(date).locale(language()).format(format);
+export const formatDateAs = (date: string, format: string): string =>
+  moment.utc(date).locale(language()).format(format);
+
+export const formatDate = (date: string): string =>
+  formatDateAs(date, date.length > 'YYYY-MM'.length ? 'D MMM YYYY' : 'MMM YYYY');
 
 /** On Turkey's clock, wherever the device is. */
 export const formatTime = (time: Instant, format = 'ddd D MMM, HH:mm'): string =>

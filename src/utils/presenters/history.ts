@@ -5,7 +5,7 @@ import type { CostPart, Totals } from '../../types/totals';
 import type { NamedVehicle, Vehicle } from '../../types/vehicles';
 import { monthOf } from '../history/summaries';
 import { sumOfParts } from '../history/totals';
-import { formatDate, formatSigned, formatSignedMoney } from '../i18n/format';
+import { formatDateAs, formatSigned, formatSignedMoney } from '../i18n/format';
 import { t } from '../i18n/translate';
 import { texts } from '../lists/lists';
 import { dayOf, daysBetween } from '../time/days';
@@ -37,8 +37,8 @@ export const optionsText = ({ options: { passengers, ac, roofBox, avoidFerries }
 
 function whenText(madeAt: Instant, now: Date): string {
   const [then, today] = [dayOf(madeAt), dayOf(now)];
-  if (monthOf(then) === monthOf(today)) return formatDate(then, 'D MMMM');
-  return formatDate(then, daysBetween(then, today) < DAYS_WITHOUT_YEAR ? 'MMMM' : 'MMMM YYYY');
+  if (monthOf(then) === monthOf(today)) return formatDateAs(then, 'D MMMM');
+  return formatDateAs(then, daysBetween(then, today) < DAYS_WITHOUT_YEAR ? 'MMMM' : 'MMMM YYYY');
 }
 
 /** "+640 ₺ since July: fuel +410, tolls +230". */

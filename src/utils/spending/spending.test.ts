@@ -36,7 +36,7 @@ const bookWith = logs =>
 describe('estimate beside actual', () => {
   const textsOf = (estimate, paid) => {
     const { lines, total } = compare({ fuel: 120_000, tolls: 0, unknown: [], ...estimate }, paid);
-    return [...lines, total].map(line => differenceText(line)?.replace(/\u00a0/g, ' '));
+    return [...lines, total].map(differenceText);
   };
 
   test('1,320 on 1,200 is +120 (+10%)', () => {

@@ -5,7 +5,7 @@ import { MonthChart } from '../../components/history/MonthChart';
 import { CostLegend } from '../../components/panel/CostLegend';
 import type { MonthSpent } from '../../types/spending';
 import { sumOfParts } from '../../utils/history/totals';
-import { formatDate, formatMoney } from '../../utils/i18n/format';
+import { formatDateAs, formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { partLabel } from '../../utils/presenters/history';
 import { monthsAround } from '../../utils/spending/months';
@@ -41,7 +41,7 @@ export function MonthlySpending({ spent, month, onChoose }: Props) {
       <Row $spread $top>
         <Stack $fill aria-live="polite">
           <Text variant="label" color="quiet" role="heading" aria-level={2}>
-            {formatDate(month, 'MMMM YYYY')}
+            {formatDateAs(month, 'MMMM YYYY')}
           </Text>
           <Text variant="total">{formatMoney(sumOfParts(shown))}</Text>
         </Stack>

@@ -9,7 +9,7 @@ import { useListPlace } from '../../hooks/useListPlace';
 import type { Book, LogSummary } from '../../types/history';
 import { monthOf } from '../../utils/history/summaries';
 import { sumOfParts } from '../../utils/history/totals';
-import { formatDate, formatMoney } from '../../utils/i18n/format';
+import { formatDateAs, formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { texts } from '../../utils/lists/lists';
 import { entryTitle } from '../../utils/presenters/history';
@@ -31,7 +31,7 @@ function LogRow({ log, book, onOpen }: { log: LogSummary } & Omit<Props, 'isShow
     entry && (
       <TripRow
         title={entryTitle(entry)}
-        details={texts([`${formatDate(log.day, 'D MMM')} · ${entry.vehicleName}`, log.note])}
+        details={texts([`${formatDateAs(log.day, 'D MMM')} · ${entry.vehicleName}`, log.note])}
         amount={formatMoney(sumOfParts(log))}
         note={differenceText(compare(entry.totals, log).total)}
         onPress={() => onOpen(entry.id)}
