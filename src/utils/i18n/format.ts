@@ -31,7 +31,7 @@ export const formatTyped = (value: number | undefined, decimals?: number): strin
 
 const formatLira = (kurus: Kurus) => formatNumber(toLira(kurus), kurus % KURUS_PER_LIRA ? 2 : 0);
 
-export const formatMoney = (kurus: Kurus): string => `${formatLira(kurus)}\u00a0₺`;
+export const formatMoney = (kurus: Kurus): string => `${formatLira(kurus)} ₺`;
 
 export const signOf = (value: number): string => (value > 0 ? '+' : value < 0 ? '−' : '');
 
