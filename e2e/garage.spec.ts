@@ -1,4 +1,4 @@
-import { expect, liraIn, press, shown, test, totalOf } from './app';
+import { expect, liraIn, press, shown, test, totalOf, untilStored } from './app';
 
 const field = (page, name) => page.getByRole('textbox', { name });
 
@@ -12,10 +12,15 @@ async function openCar(page, query) {
 
 test.beforeEach(({ page }) => page.goto('./'));
 
-test('acceptance 1: a fresh garage invites the first vehicle, and opens the catalogue', async ({ page }) => {
+test('acceptance 1: a fresh garage invites the first vehicle, and History has no trips yet', async ({
+  page,
+}) => {
+  await press(page, 'History');
+  await expect(shown(page, 'No trips yet')).toBeVisible();
+  await press(page, 'Plan a trip');
   await press(page, 'Vehicle: Typical petrol car');
   await press(page, 'Add your first vehicle');
-  await expect(page.getByRole('heading', { name: 'Dacia' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Fiat,/ })).toBeVisible();
 });
 
 test('acceptance 2: a catalogue diesel becomes the default with its figures, and outlasts a restart', async ({
@@ -37,7 +42,20 @@ test('LPG raises the suggestion once, and leaves what was typed', async ({ page 
   for (const fuel of ['LPG', 'Petrol', 'LPG']) await press(page, fuel, 'radio');
   await expect(field(page, 'In the city')).toHaveValue('9,5');
   await expect(field(page, 'On the open road')).toHaveValue('8.5');
-  await expect(shown(page, /Raised by 30%/)).toBeVisible();
+  await expect(shown(page, /Raised by 30%/)).toHaveCount(1);
+  await field(page, 'On the open road').fill('8');
+  await expect(shown(page, /Raised by 30%/)).toHaveCount(0);
+});
+
+test('an error goes when switching fuel brings a good figure back', async ({ page }) => {
+  await openCar(page, 'egea 2022');
+  await press(page, 'Diesel', 'radio');
+  await field(page, 'In the city').focus();
+  await field(page, 'On the open road').focus();
+  await expect(page.getByRole('alert')).toContainText('Enter a number');
+  await press(page, 'Petrol', 'radio');
+  await expect(field(page, 'In the city')).toHaveValue('7.7');
+  await expect(page.getByRole('alert')).toHaveCount(0);
 });
 
 test('a refused form keeps its text, and leaving it asks first', async ({ page }) => {
@@ -67,7 +85,7 @@ test('options and an own price reprice the trip, and outlast a restart', async (
   const listed = await lira();
   await press(page, 'Options');
   await press(page, 'One passenger more');
-  await field(page, /Your own price/).fill('1.320');
+  await field(page, /Your own price/).fill('1,320');
   await press(page, 'Done');
   await expect(page.getByRole('alert')).toContainText('thousands or decimals');
   await field(page, /Your own price/).fill('10,5');
@@ -75,12 +93,13 @@ test('options and an own price reprice the trip, and outlast a restart', async (
   await expect.poll(lira).toBeLessThan(listed / 2);
   const own = await lira();
 
+  await untilStored(page, /"kurus":1050/);
   await page.reload();
-  await press(page, 'Ankara → Antalya');
   expect(await lira()).toBe(own);
   await press(page, 'Options, 2 changed');
   await expect(shown(page, /Typed on/)).toBeVisible();
-  await field(page, /Your own price/).fill('');
+  await press(page, 'Use the listed price');
+  await expect(field(page, /Your own price/)).toHaveValue('');
   await press(page, 'Done');
   await expect.poll(lira).toBeGreaterThan(listed);
 });

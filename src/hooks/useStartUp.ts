@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { loadSavedState } from '../utils/storage/records';
+import { loadHistory } from './history/useHistory';
 import { useGarage } from './saved/useGarage';
 import { usePreferences } from './saved/usePreferences';
-import { useStorageNotice } from './saved/useStorageNotice';
+import { reportUnreadable, setNotice } from './saved/useStorageNotice';
 import { keepOpenTrip, reopenTrip } from './trip/keptTrip';
 import { followConnection } from './useConnection';
 import { fetchTables } from './useTables';
@@ -12,29 +13,27 @@ async function restoreSavedState(): Promise<void> {
     const { vehicles, defaultVehicleId, options, hourValue, ownPrices, openTrip, unreadableCount } =
       await loadSavedState();
     useGarage.setState({ vehicles, defaultId: defaultVehicleId });
-    usePreferences.setState(defaults => ({
-      ownPrices,
-      options: options ?? defaults.options,
-      hourValue: hourValue ?? defaults.hourValue,
+    usePreferences.setState(shown => ({
+      ownPrices: { ...ownPrices, ...shown.ownPrices },
+      options: { ...(options ?? shown.options), ...shown.unstoredOptions },
+      hourValue: hourValue ?? shown.hourValue,
     }));
     if (openTrip) reopenTrip(openTrip);
-    if (unreadableCount) {
-      useStorageNotice.setState({ notice: { kind: 'unreadable', items: unreadableCount } });
-    }
+    reportUnreadable('start-up', unreadableCount);
   } catch {
-    useStorageNotice.setState({ notice: { kind: 'readFailed' } });
+    setNotice('start-up', { problem: 'readFailed', retry: restoreSavedState });
   }
   useGarage.setState({ isLoaded: true });
 }
 
-/** Reads what the driver saved at once, and the tables after the first screen is drawn. */
+/** Reads what the driver saved at once, and the tables and then History after the first screen is drawn. */
 export function useStartUp(): void {
   useEffect(followConnection, []);
   const isRestored = useGarage(garage => garage.isLoaded);
   useEffect(() => (isRestored ? keepOpenTrip() : undefined), [isRestored]);
   useEffect(() => {
     restoreSavedState();
-    const frame = requestAnimationFrame(() => setTimeout(fetchTables));
+    const frame = requestAnimationFrame(() => setTimeout(() => fetchTables().then(loadHistory)));
     return () => cancelAnimationFrame(frame);
   }, []);
 }

@@ -1,26 +1,55 @@
 import type { OwnPrice, OwnPriceName, OwnPrices } from './fuel';
 import type { JourneyDraft } from './journey';
 import type { SkippedToll } from './plan';
+import type { Entry, KeptAs } from './history';
+import type { Log } from './spending';
 import type { TripOptions } from './trip';
 import type { GarageVehicle } from './vehicles';
 
 export interface OpenTrip {
   journey: JourneyDraft;
   skips: SkippedToll[];
-  pickId?: string;
+  /** The ids of the driver's own choice of route, leg by leg. */
+  pick?: string[];
   vehicleId?: string;
   isAtlasChosen: boolean;
+  keptAs?: KeptAs;
 }
 
 /** A record's key decides its value's type. */
-export type StoredRecords = {
+export type StoredValues = {
   options: TripOptions;
   'default-vehicle': string;
   'hour-value': number;
   'open-trip': OpenTrip;
 } & {
   [key: `vehicle/${string}`]: GarageVehicle;
+  [key: `trip/${string}`]: Entry;
+  [key: `log/${string}`]: Log;
 } & Record<`price/${OwnPriceName}`, OwnPrice>;
+
+export type RecordKey = keyof StoredValues & string;
+
+/** What is kept under every key. A deleted record stays as a tombstone, with `deletedAt` and no value. */
+export interface StoredRecord {
+  version: number;
+  /** ISO 8601, and always later than the record that it replaced. */
+  updatedAt: string;
+  /** The account that it belongs to, or null for a guest's. */
+  ownerId: string | null;
+  deletedAt?: string;
+  value?: unknown;
+}
+
+export type SyncKind = 'vehicle' | 'trip' | 'log' | 'setting';
+
+export interface Change {
+  key: string;
+  /** From the stored value to the new one. No value deletes the record. */
+  update(stored: unknown): unknown;
+  /** The app's own tidying, which must lose to anything that the driver did on another device. */
+  isTidying?: boolean;
+}
 
 export interface SavedState {
   /** Oldest first. */
@@ -33,4 +62,10 @@ export interface SavedState {
   unreadableCount: number;
 }
 
-export type StorageNotice = { kind: 'writeFailed' | 'readFailed' } | { kind: 'unreadable'; items: number };
+export type StorageProblem = 'writeFailed' | 'laterVersion' | 'tooLarge' | 'readFailed' | 'unreadable';
+
+export interface StorageNotice {
+  problem: StorageProblem;
+  items?: number;
+  retry?(): void;
+}

@@ -31,7 +31,9 @@ test('an example trip is priced, changed for another route and shared as text', 
 
   fireEvent.press(screen.getByText('Share as text', { includeHiddenElements: true }));
   await act(async () => {});
-  expect(share.mock.calls[0][0].message).toMatch(/^Kadıköy → Bursa: [\d,]+\s₺\nDate: .*\nVehicle: Typical petrol car\n.*: 1\nRoute: Toll-free[^]*₺ a km[^]*estimate\.$/);
+  expect(share.mock.calls[0][0].message).toMatch(
+    /^Kadıköy → Bursa: [\d,]+\s₺\nDate: .*\nVehicle: Typical petrol car\n.*: 1\nRoute: Toll-free[^]*₺ a km[^]*estimate\.$/,
+  );
 });
 
 test('changing an option reprices', async () => {
@@ -108,7 +110,7 @@ test('the first vehicle is the default, deleting the default promotes the next, 
 test('a failed save is shown, and what was typed stays', async () => {
   await renderApp();
   await press(/^Vehicle/);
-  jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('full'));
+  jest.spyOn(storage, 'setMany').mockRejectedValueOnce(new Error('full'));
   await addOwnCar('Mine');
   expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('6,5')).toBeOnTheScreen();

@@ -3,9 +3,11 @@ import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { TapGuard } from '../components/base/TapGuard';
 import { startAfresh } from '../hooks/trip/usePlanner';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useStartUp } from '../hooks/useStartUp';
+import { useCurrentPrices } from '../hooks/useTables';
 import { deviceLocale } from '../utils/i18n/deviceLocale';
 import { followLocale } from '../utils/i18n/translate';
 import { CrashScreen } from './CrashScreen';
@@ -16,13 +18,16 @@ followLocale(deviceLocale());
 export function App() {
   const theme = useAppTheme();
   useStartUp();
+  useCurrentPrices();
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider theme={theme}>
           <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
           <ErrorBoundary FallbackComponent={CrashScreen} onReset={startAfresh}>
-            <Navigator />
+            <TapGuard>
+              <Navigator />
+            </TapGuard>
           </ErrorBoundary>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -14,7 +14,7 @@ import { useTables } from '../hooks/useTables';
 import { batteryOf } from '../utils/fuel/charging';
 import { listedPrice, soldFuelOf } from '../utils/fuel/unitPrice';
 import { priceSourceText, unitOf, unitPriceText } from '../utils/presenters/bill';
-import { formatDate } from '../utils/i18n/format';
+import { formatDate, formatMoney } from '../utils/i18n/format';
 import { t } from '../utils/i18n/translate';
 import { MAX_PASSENGERS } from '../utils/text/readQuantity';
 import type { ScreenProps } from './screenProps';
@@ -32,12 +32,12 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
   const options = usePreferences(preferences => preferences.options);
   const { vehicle } = useVehicleInUse();
   const fuel = soldFuelOf(vehicle.fuelType);
-  const { own, control, markEdited, guard, finish } = useOwnPriceForm(fuel);
+  const { own, control, keep, backToListed, guard, finish } = useOwnPriceForm(fuel);
 
   const listed =
     tables && listedPrice(fuel, origin, tables.prices.fuel, tables.geometry.gazetteer.provinceNames);
   const hint = [
-    own && t('options.ownPriceTyped', { date: formatDate(own.date) }),
+    own && t('options.ownPriceTyped', { amount: formatMoney(own.kurus), date: formatDate(own.date) }),
     listed &&
       t('options.ownPriceHint', { amount: unitPriceText(listed, fuel), source: priceSourceText(listed) }),
   ];
@@ -80,8 +80,11 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
             unit={`₺/${unitOf(fuel)}`}
             hint={hint.filter(Boolean).join(' ')}
             onSubmitEditing={() => finish()}
-            onType={() => markEdited('price')}
+            onType={text => keep('price', text)}
           />
+          {own && (
+            <Button look="secondary" icon="restore" label={t('options.useListed')} onPress={backToListed} />
+          )}
           {fuel === 'electric' && (
             <FormTextField
               control={control}
@@ -90,7 +93,7 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
               unit={`₺/${unitOf(fuel)}`}
               hint={t(batteryOf(vehicle) ? 'options.homePriceHint' : 'options.homePriceNeedsBattery')}
               onSubmitEditing={() => finish()}
-              onType={() => markEdited('home')}
+              onType={text => keep('home', text)}
             />
           )}
         </Stack>

@@ -38,11 +38,23 @@ export const Stepper = ({ icon, label, hint, fewer, more, value, max, onChange }
       </Stack>
     </Row>
     <Steps $gap="xs">
-      <IconButton icon="minus" label={fewer} disabled={value <= 1} onPress={() => onChange(value - 1)} />
+      <IconButton
+        repeats
+        icon="minus"
+        label={fewer}
+        disabled={value <= 1}
+        onPress={() => onChange(value - 1)}
+      />
       <Text variant="heading" aria-live="polite">
         {value}
       </Text>
-      <IconButton icon="plus" label={more} disabled={value >= max} onPress={() => onChange(value + 1)} />
+      <IconButton
+        repeats
+        icon="plus"
+        label={more}
+        disabled={value >= max}
+        onPress={() => onChange(value + 1)}
+      />
     </Steps>
   </Row>
 );

@@ -12,16 +12,11 @@ import { Text } from '../base/Text';
 import { CostBar } from './CostBar';
 
 const Padded = styled(Stack)`
-  padding: ${space.lg + space.xs}px ${space.lg}px ${space.md}px;
+  padding: ${space.xl}px ${space.lg}px ${space.md}px;
 `;
 
 const Headline = styled(Row)`
   column-gap: ${space.md}px;
-`;
-
-// Clear of the panel's close button.
-const Top = styled(Stack)`
-  margin-right: ${space.xxl}px;
 `;
 
 const Beside = styled.View`
@@ -44,7 +39,7 @@ interface Props {
 export function Summary({ route, name, fuelType, facts, cautions, costBar, children }: Props) {
   return (
     <Padded $gap="sm">
-      <Top $gap="hair" aria-live="polite">
+      <Stack $gap="xs" aria-live="polite">
         <Headline $wrap>
           <Text variant="total" role="heading" aria-level={1}>
             {!route.isComplete && <Text variant="chip" color="warning">{`${t('route.atLeastLabel')} `}</Text>}
@@ -58,11 +53,13 @@ export function Summary({ route, name, fuelType, facts, cautions, costBar, child
           </Beside>
         </Headline>
         {facts.length > 0 && (
-          <Text variant="chip" color="accent">
-            {facts.map(fact => fact.replaceAll(' ', '\u00a0')).join(' · ')}
-          </Text>
+          <Row $gap="xs" $wrap>
+            {facts.map(fact => (
+              <Badge key={fact} label={fact} tone="text" />
+            ))}
+          </Row>
         )}
-      </Top>
+      </Stack>
       {costBar !== 'none' && (
         <CostBar route={route} fuelType={fuelType} hasLegend={costBar === 'withLegend'} />
       )}

@@ -1,9 +1,10 @@
-import type { Vehicle } from '../../types/vehicles';
-import { t } from '../../utils/i18n/translate';
-import { TYPICAL_CAR } from '../../utils/vehicles/figures';
+import { useMemo } from 'react';
+import type { NamedVehicle } from '../../types/vehicles';
+import { namedVehicle } from '../../utils/vehicles/names';
 import { useGarage, vehicleInUseOf } from './useGarage';
 
-export function useVehicleInUse(): { vehicle: Vehicle; name: string } {
+export function useVehicleInUse(): NamedVehicle {
+  const vehicles = useGarage(garage => garage.vehicles);
   const saved = useGarage(vehicleInUseOf);
-  return { vehicle: saved ?? TYPICAL_CAR, name: saved?.nickname ?? t('home.typicalCar') };
+  return useMemo(() => namedVehicle(vehicles, saved), [vehicles, saved]);
 }

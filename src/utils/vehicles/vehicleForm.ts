@@ -2,14 +2,16 @@ import { type ObjectSchema, mixed, object, string } from 'yup';
 import type { FuelType } from '../../types/fuel';
 import type { Quantity } from '../../types/input';
 import type { Body, TollClass } from '../../types/tolls';
-import type { CatalogueModel, Figures, VehicleDetails, VehicleForm } from '../../types/vehicles';
+import type { CatalogueItem, Figures } from '../../types/catalogue';
+import type { VehicleDetails, VehicleForm } from '../../types/vehicles';
 import { batteryOf } from '../fuel/charging';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { formatTyped } from '../i18n/format';
 import { quantityField } from '../text/quantityField';
-import { readNumber } from '../text/readNumber';
+import { readQuantity } from '../text/readQuantity';
 import { BODIES, TOLL_CLASSES, kindOfClass } from './bodies';
 import { figuresNeededBy, suggestedFigures } from './figures';
+import { suggestedName } from './names';
 
 type FigureName = keyof Figures;
 
@@ -44,7 +46,11 @@ const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
   kwh100: formatTyped(kwh100),
 });
 
-export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel): VehicleForm {
+export function initialVehicleForm(
+  saved?: VehicleDetails,
+  car?: CatalogueItem,
+  garage: VehicleDetails[] = [],
+): VehicleForm {
   if (saved) {
     return {
       nickname: saved.nickname,
@@ -57,7 +63,7 @@ export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel)
   }
   if (!car) return { nickname: '', fuelType: 'petrol', batteryKwh: '', ...kindOfClass(1), ...textsOf({}) };
   return {
-    nickname: `${car.make} ${car.model}`,
+    nickname: suggestedName(car, garage),
     fuelType: car.fuelType,
     batteryKwh: '',
     ...kindOfClass(car.tollClass),
@@ -68,7 +74,7 @@ export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel)
 /** The figures that still hold the catalogue's suggestion, and so follow the fuel. What the driver typed never does. */
 export function suggestedFields(
   form: VehicleForm,
-  car: CatalogueModel,
+  car: CatalogueItem,
   typed: ReadonlySet<FigureName>,
 ): FigureName[] {
   const suggested = textsOf(suggestedFigures(car, form.fuelType));
@@ -78,7 +84,7 @@ export function suggestedFields(
 export function withFuel(
   form: VehicleForm,
   fuelType: FuelType,
-  car: CatalogueModel | undefined,
+  car: CatalogueItem | undefined,
   typed: ReadonlySet<FigureName>,
 ): VehicleForm {
   const next = { ...form, fuelType };
@@ -89,11 +95,22 @@ export function withFuel(
 }
 
 /** For a form that the schema has passed. */
-export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleDetails {
+export function vehicleOfForm(form: VehicleForm, car?: CatalogueItem): VehicleDetails {
   const { fuelType, tollClass, body } = form;
-  const figure = (name: FigureName) => readNumber(form[name]).value as number;
-  const details = { nickname: form.nickname.trim(), tollClass, body, catalogueId };
+  const figure = (name: FigureName) =>
+    readQuantity(form[name], name === 'kwh100' ? 'kwh' : 'litres').value as number;
+  const details = {
+    nickname: form.nickname.trim(),
+    tollClass,
+    body,
+    ...(car && { catalogueId: car.sourceId, car: car.isCommon ? undefined : car }),
+  };
   return fuelType === 'electric'
-    ? { ...details, fuelType, kwh100: figure('kwh100'), batteryKwh: readNumber(form.batteryKwh).value }
+    ? {
+        ...details,
+        fuelType,
+        kwh100: figure('kwh100'),
+        batteryKwh: readQuantity(form.batteryKwh, 'battery').value,
+      }
     : { ...details, fuelType, cityL100: figure('cityL100'), highwayL100: figure('highwayL100') };
 }

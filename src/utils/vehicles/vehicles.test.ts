@@ -1,12 +1,14 @@
 import fc from 'fast-check';
 import { FUEL_TYPES } from '../fuel/unitPrice';
+import { figureHint } from '../presenters/vehicle';
 import { loadTables } from '../tables/loadTables';
-import { searchCatalogue } from './catalogue';
+import { searchVehicles } from './catalogueSearch';
 import { suggestedFigures } from './figures';
+import { nameIn } from './names';
 import { initialVehicleForm, vehicleFormSchema, vehicleOfForm, withFuel } from './vehicleForm';
 
-const { catalogue: cars } = loadTables();
-const car = text => searchCatalogue(text, cars)[0];
+const { catalogue } = loadTables();
+const car = text => searchVehicles(catalogue, text).items[0];
 const nothingTyped = new Set();
 
 test.each([
@@ -16,7 +18,7 @@ test.each([
   ['chr', ['1.8 Hybrid e-CVT']],
   ['lada', []],
 ])('"%s" narrows the catalogue', (text, trims) => {
-  expect(searchCatalogue(text, cars).map(({ trim }) => trim)).toEqual(trims);
+  expect(searchVehicles(catalogue, text).items.map(({ trim }) => trim)).toEqual(trims);
 });
 
 test('NEDC figures are raised by 22%, WLTP ones are not, and a mixed figure serves for both', () => {
@@ -85,4 +87,25 @@ describe('the form', () => {
   ])('refuses %j as %s', async (change, problem) => {
     expect(await problemOf(change)).toBe(problem);
   });
+});
+
+test('only a suggested figure is said to be raised, and a combined figure is called one', () => {
+  expect(figureHint('cityL100', 'lpg', car('egea 2022'), true)).toMatch(/Raised by 30%/);
+  expect(figureHint('cityL100', 'lpg', car('egea 2022'), false)).not.toMatch(/Raised/);
+  expect(figureHint('cityL100', 'diesel', car('clio 2019'), false)).toBe(
+    'Official figure: 4.3 (Diesel, NEDC)',
+  );
+  expect(figureHint('cityL100', 'diesel', car('fluence'), true)).toMatch(
+    /^Official combined figure: 4.5.*\n.*22%/,
+  );
+});
+
+test('cars of one model are told apart', () => {
+  const garage = ['a', 'b', 'c'].map(id => ({ id, nickname: 'Fiat Egea' }));
+  expect(initialVehicleForm(undefined, car('egea 2022'), garage).nickname).toBe('Fiat Egea 2022');
+  expect(garage.map(vehicle => nameIn(garage, vehicle))).toEqual([
+    'Fiat Egea',
+    'Fiat Egea (2)',
+    'Fiat Egea (3)',
+  ]);
 });

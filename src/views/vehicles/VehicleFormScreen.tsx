@@ -6,6 +6,7 @@ import { Stack } from '../../components/base/layout';
 import { ListHeading } from '../../components/base/ListHeading';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
+import { Warning } from '../../components/base/Warning';
 import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { FormTextField } from '../../components/forms/FormTextField';
 import { Segments } from '../../components/forms/Segments';
@@ -14,45 +15,27 @@ import { useGarage } from '../../hooks/saved/useGarage';
 import { useVehicleForm } from '../../hooks/saved/useVehicleForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useTables } from '../../hooks/useTables';
-import type { Figures } from '../../types/vehicles';
 import { FUEL_TYPES } from '../../utils/fuel/unitPrice';
-import { formatTyped } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
+import { figureHint, modelText } from '../../utils/presenters/vehicle';
 import { BODIES, CLASSES_OF } from '../../utils/vehicles/bodies';
-import { isLpgConversion, officialFigures } from '../../utils/vehicles/figures';
+import { carOf } from '../../utils/vehicles/catalogue';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 
 export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleForm'>) {
   const saved = useGarage(({ vehicles }) => vehicles.find(({ id }) => id === route.params.vehicleId));
-  const car = useTables()?.catalogue.find(
-    ({ id }) => id === (saved?.catalogueId ?? route.params.catalogueId),
-  );
+  const common = useTables()?.catalogue;
+  const car = saved ? carOf(saved, common) : route.params.car;
   const form = useVehicleForm(saved, car);
   const guard = useLeaveGuard(form.hasUnsavedText);
-  const { control, fuelType, hasSuggestion, isSaved } = form;
+  const { control, fuelType, isSaved } = form;
 
   // In an effect, so that the guard has let go first.
   useEffect(() => {
     if (isSaved) navigation.popTo('VehiclePicker', { tab: 'garage' });
   }, [isSaved, navigation]);
 
-  const isRaisedForLpg = !!car && hasSuggestion && isLpgConversion(car, fuelType);
-  const notes = [
-    hasSuggestion && car?.cycle === 'NEDC' && t('vehicle.nedc'),
-    fuelType === 'lpg' && car?.fuelType !== 'lpg' && t(isRaisedForLpg ? 'vehicle.lpg' : 'vehicle.lpgTyped'),
-    t('vehicle.ownFigures'),
-  ];
-  function officialOf(name: keyof Figures) {
-    const figure = car && officialFigures(car)[name];
-    return figure
-      ? t('vehicle.official', {
-          amount: formatTyped(figure),
-          cycle: car.cycle,
-          fuel: t(`fuel.${car.fuelType}`),
-        })
-      : undefined;
-  }
   const footer = (
     <>
       <StorageWarning />
@@ -68,7 +51,7 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
     >
       <ScrollView keyboardShouldPersistTaps="handled">
         <Stack $gap="lg" $padX="lg" $padY="sm">
-          {car && <Text color="quiet">{`${car.year} ${car.make} ${car.model} ${car.trim}`}</Text>}
+          {car && <Text color="quiet">{modelText(car)}</Text>}
           <FormTextField control={control} name="nickname" label={t('vehicle.nickname')} />
           <Stack $gap="xs">
             <Text variant="label">{t('vehicle.fuel')}</Text>
@@ -87,12 +70,12 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
               name={name}
               label={t(`vehicle.${name}`)}
               unit={t(name === 'kwh100' ? 'unit.kwhPer100' : 'unit.litresPer100')}
-              hint={officialOf(name)}
+              hint={figureHint(name, fuelType, car, form.suggested.includes(name))}
               onType={() => form.markTyped(name)}
             />
           ))}
-          <Text variant="caption" color="quiet" aria-live="polite">
-            {notes.filter(Boolean).join(' ')}
+          <Text variant="caption" color="quiet">
+            {t('vehicle.ownFigures')}
           </Text>
           {fuelType === 'electric' && (
             <FormTextField
@@ -118,6 +101,11 @@ export function VehicleFormScreen({ navigation, route }: ScreenProps<'VehicleFor
           </Stack>
         </Stack>
         <ListHeading>{t('vehicle.tollClass')}</ListHeading>
+        {car?.isTollClassUnsure && (
+          <Stack $padX="lg" $padY="xs">
+            <Warning text={t('vehicle.checkWheelbase')} />
+          </Stack>
+        )}
         <Controller
           control={control}
           name="tollClass"
