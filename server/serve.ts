@@ -16,6 +16,8 @@ export async function serve(settings: Settings): Promise<{ app: FastifyInstance;
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => {
       setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_LIMIT_MS).unref();
+      // A kept-alive connection would otherwise hold the server open after its last reply.
+      setInterval(() => app.server.closeIdleConnections(), 100).unref();
       app.close();
     });
   }

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifyReply } from 'fastify';
+import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
 import type { InferType } from 'yup';
 import { dayOf } from '../../src/utils/time/days';
 import { importHeldList, pullFeed } from '../feeds/pullFeed';
@@ -26,9 +26,14 @@ import { operatorTokenOf } from './token';
 
 type Named<Query> = { Params: InferType<typeof nameParams>; Querystring: Query };
 
-const about = (summary: string, parts = {}) => ({
+const about = (summary: string, parts: FastifySchema = {}) => ({
   schema: { summary, tags: ['Operator'], security: [{ operator: [] }], ...parts },
 });
+
+const replies = {
+  200: '{outcome, id, summary, changes, changeCount, holds, holdCount, notes, basedOn}',
+  409: 'The same with the outcome "held", or a refusal because the table has changed',
+};
 
 const sendReport = (reply: FastifyReply, report: ImportReport) =>
   reply.code(report.outcome === 'held' ? 409 : 200).send(report);
@@ -46,7 +51,12 @@ export async function operatorRoutes(app: FastifyInstance, office: Office): Prom
 
   app.post<Named<InferType<typeof fileQuery>>>(
     '/kinds/:name/import',
-    about('Preview or import the file in the body', { params: nameParams, querystring: fileQuery }),
+    about('Preview or import the file in the body', {
+      params: nameParams,
+      querystring: fileQuery,
+      replies,
+      takesFile: true,
+    }),
     async ({ params, query, raw }, reply) => {
       const maxBytes = maxBytesOf(kindNamed(params.name));
       const content = { ...fileOptionsOf(query), maxBytes, bytes: await readBody(raw, maxBytes) };
@@ -72,14 +82,14 @@ export async function operatorRoutes(app: FastifyInstance, office: Office): Prom
 
   app.post<Named<InferType<typeof pullQuery>>>(
     '/feeds/:name/pull',
-    about('Pull a feed now', { params: nameParams, querystring: pullQuery }),
+    about('Pull a feed now', { params: nameParams, querystring: pullQuery, replies }),
     async ({ params, query }, reply) =>
       sendReport(reply, await pullFeed(office, feedNamed(params.name), query)),
   );
 
   app.post<Named<InferType<typeof heldQuery>>>(
     '/feeds/:name/held',
-    about('Preview or import a feed’s held list', { params: nameParams, querystring: heldQuery }),
+    about('Preview or import a feed’s held list', { params: nameParams, querystring: heldQuery, replies }),
     async ({ params, query }, reply) =>
       sendReport(reply, await importHeldList(office, feedNamed(params.name), query)),
   );

@@ -14,7 +14,7 @@ const PATIENCE_MS = 30;
 export interface LiveTable {
   watch: RouteContext<unknown>['watch'];
   /** Ends once every view is at least as new as the table was at the call. It never rejects. */
-  refresh(): Promise<void>;
+  refresh(): Promise<unknown>;
   /** Starts a refresh, unless one is under way or has only just run. */
   check(): Promise<unknown>;
 }
@@ -25,7 +25,8 @@ export function liveTable(db: Database, name: string, onError: (error: unknown) 
   let builtVersion = 0;
   let checkedAt = -Infinity;
   let queued = 0;
-  let queue = Promise.resolve();
+  let isFailing = false;
+  let queue: Promise<unknown> = Promise.resolve();
   let patience: Promise<unknown> = queue;
 
   async function rebuild() {
@@ -37,11 +38,16 @@ export function liveTable(db: Database, name: string, onError: (error: unknown) 
     builtVersion = version;
   }
 
+  function reportOnce(error: unknown) {
+    if (!isFailing) onError(error);
+    isFailing = true;
+  }
+
   function refresh() {
     queued++;
     queue = queue
       .then(rebuild)
-      .catch(onError)
+      .then(() => (isFailing = false), reportOnce)
       .finally(() => queued--);
     patience = Promise.race([queue, sleep(PATIENCE_MS)]);
     return queue;

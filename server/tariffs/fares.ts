@@ -6,7 +6,7 @@ import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import { readAmount } from '../sheets/readAmount';
 import type { Cell } from '../subject';
 
-const MAX_FARE = 1_000_000;
+const MAX_FARE = 100_000;
 
 /** No fare has three decimals, so "1.170" is 1170. */
 export function readFare(cell: Cell): Outcome<number, string> {

@@ -1,8 +1,10 @@
+import assert from 'node:assert/strict';
 import type { Charge } from '../../src/types/routes';
 import type { TollClass } from '../../src/types/tolls';
 import { sumBy } from '../../src/utils/lists/lists';
 import { toLira } from '../../src/utils/money/kurus';
 import { priceCharges } from '../../src/utils/pricing/priceCharges';
+import { TOLL_SOURCE } from '../../src/utils/reference/priceSources';
 import { loadTolls } from '../../src/utils/tables/loadTolls';
 import { yearOf } from '../../src/utils/time/days';
 import { TOLL_CLASSES, kindOfClass } from '../../src/utils/vehicles/bodies';
@@ -30,6 +32,10 @@ const kindNamed = (name: string): Kind<TollTable> => tariffs.kinds.filter(kind =
 export async function load(table: TollTable, name: string, file: string | Uint8Array, options?: FileOptions) {
   const list = await kindNamed(name).read(uploadOf(file, options), NEW_YEAR);
   const plan = kindNamed(name).apply(JSON.parse(JSON.stringify(table)), list, NEW_YEAR);
+  assert.ok(
+    TOLL_SOURCE.isTable(JSON.parse(JSON.stringify(servedPrices(plan.next)))),
+    'The app would refuse it.',
+  );
   return { ...plan, next: JSON.parse(JSON.stringify(plan.next)) as TollTable };
 }
 
