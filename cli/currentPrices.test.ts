@@ -16,9 +16,13 @@ test('each run asks the server, and says when the shipped tables stand in', asyn
   const server = await startServer(storage.env);
   try {
     expect(await estimate(server.url)).toEqual({ toll: KNOWN.avrasya, told: [] });
-    await server.import('crossings', `Geçiş;Sınıf 1\nAvrasya;${KNOWN.avrasya + 20}\n`, {
-      date: '2027-01-01',
-    });
+    await server.import(
+      'crossings',
+      `Geçiş;Sınıf 1;Sınıf 2;Sınıf 6\nAvrasya;${KNOWN.avrasya + 20};500;260\n`,
+      {
+        date: '2027-01-01',
+      },
+    );
     expect(await estimate(server.url)).toEqual({ toll: KNOWN.avrasya + 20, told: [] });
   } finally {
     await server.stop();

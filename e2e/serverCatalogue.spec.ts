@@ -4,10 +4,10 @@ import { test } from './server';
 test.use({ expectsRefusals: true });
 
 const row = (make, model, year, trim, figures = '6.1,4.2,,WLTP') =>
-  `${make}-${model}-${year}-${trim},${make},${model},${year},${trim},diesel,${figures}`;
+  `${make},${model},${year},${trim},diesel,${figures}`;
 const TRIMS = Array.from({ length: 120 }, (_, index) => `2.0 D ${100 + index} HP`);
 const CATALOGUE = [
-  'source_id,make,model,year,trim,fuel_type,city_l100,highway_l100,mixed_l100,cycle',
+  'make,model,year,trim,fuel_type,city_l100,highway_l100,mixed_l100,cycle',
   row('Saab', 'Turbo', 2008, '1.9 TiD', '7.3,,,WLTP'),
   ...TRIMS.map(trim => row('Volvo', 'V60', 2017, trim)),
 ].join('\n');

@@ -72,7 +72,10 @@ test('a new toll changes the route that is recommended, and an undo changes it b
   const chosen = page.getByRole('radio', { checked: true });
   await expect(chosen).not.toHaveAccessibleName(/Fastest/);
 
-  await server.import('crossings', 'Geçiş;Sınıf 1\nAvrasya;20\n', { date: TODAY, acceptJumps: true });
+  await server.import('crossings', 'Geçiş;Sınıf 1;Sınıf 2;Sınıf 6\nAvrasya;20;30;10\n', {
+    date: TODAY,
+    acceptJumps: true,
+  });
   await reconnect(context);
   await expect(chosen).toHaveAccessibleName(/Fastest.*Avrasya/);
 

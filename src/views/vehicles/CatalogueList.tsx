@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Stack } from '../../components/base/layout';
@@ -11,6 +11,7 @@ import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
 import { CarRow, ChoiceRow } from '../../components/vehicles/CatalogueRow';
 import { useCatalogue } from '../../hooks/useCatalogue';
+import { useListPlace } from '../../hooks/useListPlace';
 import type { CatalogueAsk, CatalogueEntry } from '../../types/catalogue';
 import { t } from '../../utils/i18n/translate';
 import { isCar, matchNotes, underHeadings } from '../../utils/presenters/catalogue';
@@ -36,21 +37,18 @@ export function CatalogueList({ ask, navigation }: Props) {
 
   // A FlashList on a covered screen measures itself for ever in a browser, so it is made anew on Back.
   const isShown = useIsFocused();
-  const list = useRef<FlashListRef<Row>>(null);
-  const place = useRef({ query, offset: 0 });
-  useEffect(() => {
-    if (place.current.query === query) return;
-    place.current = { query, offset: 0 };
-    list.current?.scrollToOffset({ offset: 0 });
-  }, [query]);
+  const { keepPlace, listProps } = useListPlace<Row>(query);
+
+  function open(entry: CatalogueEntry) {
+    keepPlace();
+    if (isCar(entry)) navigation.navigate('VehicleForm', { car: entry });
+    else navigation.push('Catalogue', { path: [...path, entry.name] });
+  }
 
   function rowOf(row: Row) {
     if (typeof row === 'string') return <ListHeading>{row}</ListHeading>;
-    return isCar(row) ? (
-      <CarRow car={row} onPress={() => navigation.navigate('VehicleForm', { car: row })} />
-    ) : (
-      <ChoiceRow choice={row} onPress={() => navigation.push('Catalogue', { path: [...path, row.name] })} />
-    );
+    const onPress = () => open(row);
+    return isCar(row) ? <CarRow car={row} onPress={onPress} /> : <ChoiceRow choice={row} onPress={onPress} />;
   }
 
   return (
@@ -66,11 +64,9 @@ export function CatalogueList({ ask, navigation }: Props) {
       {isShown && (
         <FlashList<Row>
           {...SEARCH_LIST}
-          ref={list}
+          {...listProps}
           data={rows}
           renderItem={({ item }) => rowOf(item)}
-          onLoad={() => list.current?.scrollToOffset({ offset: place.current.offset })}
-          onScroll={({ nativeEvent }) => (place.current.offset = nativeEvent.contentOffset.y)}
           onEndReached={loadMore}
           ListHeaderComponent={
             <>
