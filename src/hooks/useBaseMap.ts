@@ -4,7 +4,7 @@ import type { Town } from '../types/places';
 import { OUTLINE_PRECISION, decodeLine } from '../utils/geo/polyline';
 import { logoUrl, radarSettings } from '../utils/radar/settings';
 import { type LiveStyle, useLiveStyle } from './useLiveStyle';
-import { useTables } from './useTables';
+import { useTablesStore } from './useTables';
 
 export interface BaseMap extends LiveStyle {
   /** Radar's terms ask for its logo on its map. */
@@ -15,17 +15,18 @@ export interface BaseMap extends LiveStyle {
 
 /** Radar's map where it can be had, and otherwise the built-in one. */
 export function useBaseMap(isDark: boolean, hasRadarRoutes: boolean): BaseMap {
-  const tables = useTables();
+  // Not the whole tables, or each new price would draw the map again.
+  const geometry = useTablesStore(({ tables }) => tables?.geometry);
   const live = useLiveStyle(isDark, hasRadarRoutes);
   const radar = live.styleUrl ? radarSettings() : undefined;
 
   const outline = useMemo((): Outline | undefined => {
-    if (live.styleUrl || !tables) return undefined;
+    if (live.styleUrl || !geometry) return undefined;
     return {
-      land: tables.geometry.land.map(rings => rings.map(ring => decodeLine(ring, OUTLINE_PRECISION))),
-      turkey: tables.geometry.gazetteer.shore.rings.map(ring => [ring]),
+      land: geometry.land.map(rings => rings.map(ring => decodeLine(ring, OUTLINE_PRECISION))),
+      turkey: geometry.gazetteer.shore.rings.map(ring => [ring]),
     };
-  }, [live.styleUrl, tables]);
+  }, [live.styleUrl, geometry]);
 
-  return { ...live, logoUrl: radar && logoUrl(radar), outline, towns: tables?.geometry.gazetteer.towns };
+  return { ...live, logoUrl: radar && logoUrl(radar), outline, towns: geometry?.gazetteer.towns };
 }

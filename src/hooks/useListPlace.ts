@@ -1,33 +1,26 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
 
-interface Place {
-  contentKey: string;
-  index: number;
-  viewOffset: number;
-}
-
-/** Puts a FlashList that is made anew back where `keepPlace` left it, and at its top when `contentKey` changes. */
-export function useListPlace<Item>(contentKey: string) {
-  const ref = useRef<FlashListRef<Item>>(null);
-  const [kept, setKept] = useState<Place>();
-  const shownKey = useRef(contentKey);
+/** Props that bring a FlashList back to its place when it is mounted again, and to its top when `subject` changes. */
+export function useListPlace<Item>(subject?: string) {
+  const list = useRef<FlashListRef<Item>>(null);
+  const firstInView = useRef(0);
   useEffect(() => {
-    if (shownKey.current !== contentKey) ref.current?.scrollToOffset({ offset: 0 });
-    shownKey.current = contentKey;
-  }, [contentKey]);
+    firstInView.current = 0;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject]);
 
-  function keepPlace() {
-    const list = ref.current;
-    if (!list) return;
-    const index = Math.max(0, list.getFirstVisibleIndex());
-    const rowTop = list.getFirstItemOffset() + (list.getLayout(index)?.y ?? 0);
-    setKept({ contentKey, index, viewOffset: list.getAbsoluteLastScrollOffset() - rowTop });
-  }
-
-  const place = kept?.contentKey === contentKey ? kept : undefined;
-  return {
-    keepPlace,
-    listProps: { ref, initialScrollIndex: place?.index, initialScrollIndexParams: place },
-  };
+  return useMemo(
+    () =>
+      ({
+        ref: list,
+        onScroll() {
+          if (list.current) firstInView.current = list.current.getFirstVisibleIndex();
+        },
+        onLoad() {
+          if (firstInView.current > 0) list.current?.scrollToIndex({ index: firstInView.current });
+        },
+      }) satisfies Partial<FlashListProps<Item>> & { ref: unknown },
+    [],
+  );
 }

@@ -1,4 +1,5 @@
 import type { CatalogueChoice, CatalogueItem } from '../../types/catalogue';
+import { formatNumber } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
 import { carDetails } from '../../utils/presenters/catalogue';
 import { Icon } from '../base/Icon';
@@ -29,7 +30,7 @@ export const ChoiceRow = ({
     trailing={
       <>
         <Text variant="caption" color="quiet">
-          {count}
+          {formatNumber(count)}
         </Text>
         {CHEVRON}
       </>

@@ -433,7 +433,7 @@ export const tr: typeof en = {
     officialCombined: 'Resmî karma tüketim: {{amount}} ({{fuel}}, {{cycle}})',
     unstatedTest: 'test belirtilmemiş',
     checkWheelbase:
-      'Bu modelin dingil mesafesi 3,20 m’nin altında da üstünde de olabiliyor. Aracınızınkini kontrol edin.',
+      'Bu modelin aks aralığı 3,20 m’nin altında da üstünde de olabiliyor. Aracınızınkini kontrol edin.',
     ownFigures: 'En iyi tahmini yol bilgisayarınızdaki değerler verir.',
     nedc: 'Eski NEDC testi tüketimi düşük gösterdiği için %22 artırıldı.',
     lpg: 'LPG’nin enerjisi benzinden az olduğu için %30 artırıldı.',

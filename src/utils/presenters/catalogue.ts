@@ -31,8 +31,10 @@ export function underHeadings(
 }
 
 /** Where the matches are not quite what was typed. */
-export const matchNotes = ({ nearestYears, ignoredWords }: CatalogueListing): string[] =>
-  texts([
-    !!nearestYears?.offered.length && t('catalogue.nearestYears', { years: nearestYears.offered.join(', ') }),
+export function matchNotes({ items: [first], nearestYears, ignoredWords }: CatalogueListing): string[] {
+  const lacksYear = !!first && isCar(first) && first.year !== nearestYears?.asked;
+  return texts([
+    lacksYear && nearestYears && t('catalogue.nearestYears', { years: nearestYears.offered.join(', ') }),
     ignoredWords && t('catalogue.ignored', { words: ignoredWords.join(', ') }),
   ]);
+}

@@ -37,10 +37,9 @@ export function CatalogueList({ ask, navigation }: Props) {
 
   // A FlashList on a covered screen measures itself for ever in a browser, so it is made anew on Back.
   const isShown = useIsFocused();
-  const { keepPlace, listProps } = useListPlace<Row>(query);
+  const place = useListPlace<Row>(query);
 
   function open(entry: CatalogueEntry) {
-    keepPlace();
     if (isCar(entry)) navigation.navigate('VehicleForm', { car: entry });
     else navigation.push('Catalogue', { path: [...path, entry.name] });
   }
@@ -64,7 +63,7 @@ export function CatalogueList({ ask, navigation }: Props) {
       {isShown && (
         <FlashList<Row>
           {...SEARCH_LIST}
-          {...listProps}
+          {...place}
           data={rows}
           renderItem={({ item }) => rowOf(item)}
           onEndReached={loadMore}
