@@ -52,6 +52,9 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
       const inspect = await inspector(page, context);
       await page.goto('./');
       await inspect('welcome');
+      await press(page, words.about.title);
+      await inspect('about');
+      await press(page, words.action.back);
       await press(page, new RegExp(`^${words.home.from}:`));
       await inspect('search');
       await press(page, words.action.back);
@@ -84,9 +87,6 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
       await press(page, words.home.options);
       await inspect('options');
       await press(page, words.action.done);
-      await press(page, words.about.title);
-      await inspect('about');
-      await press(page, words.action.back);
       await press(page, new RegExp(words.home.typicalCar));
       await inspect('empty-garage');
       await press(page, words.garage.empty);

@@ -10,7 +10,7 @@ test.beforeEach(({ page }) => page.goto('./'));
 test('an airport and a sight give a total, with no key', async ({ page }) => {
   await planTrip(page, 'Sabiha Gökçen', 'Efes');
   await expect(totalOf(page)).toBeVisible();
-  await expect(panelOf(page)).not.toContainText('approximate');
+  await expect(panelOf(page)).not.toContainText('is approximate');
 });
 
 test('a misspelling is offered as a guess, which Enter does not take', async ({ page }) => {

@@ -132,8 +132,9 @@ test('acceptance 9: offline says so, and a saved trip still opens, at a new fuel
   await press(page, en.panel.move.collapsed);
   await press(page, 'Save route');
   await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
-  await press(page, en.home.clear);
   await page.reload();
+  await expect(panelOf(page).getByRole('radio', { name: /Recommended/ })).toBeVisible();
+  await press(page, en.home.clear);
   await expect(page.getByRole('button', { name: /^Kadıköy → Ankara/ })).toBeVisible();
 
   await context.setOffline(true);
@@ -244,14 +245,15 @@ test("the atlas's routes stay when Radar is tried again and fails", async ({ pag
   await expect(panelOf(page)).toContainText(en.notice.radar);
 });
 
-test('a double tap on Swap finishes the search that it broke into', async ({ page }) => {
+test('swapping twice finishes the search that it broke into', async ({ page }) => {
   const { held, release } = hold();
   serve({
     directions: asked => (asked.query.alternatives ? twoRoutes(asked) : held.then(() => twoRoutes(asked))),
   });
   await planTrip(page, 'Kadıköy', 'Ankara');
   await expect(panelOf(page)).toContainText(en.home.loadingMore);
-  await page.getByRole('button', { name: en.home.swap }).dblclick();
+  await page.getByRole('button', { name: en.home.swap }).press('Enter');
+  await page.keyboard.press('Enter');
   release();
   await expect(page.getByRole('radio', { name: /Recommended/ })).toBeVisible();
   await expect(panelOf(page)).not.toContainText(en.home.loadingMore);

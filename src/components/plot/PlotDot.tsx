@@ -31,6 +31,7 @@ export function PlotDot({ point, label, isChosen, onPress }: Props) {
   const finger = useRef<Point>(undefined);
   return (
     <Target
+      repeats
       role="radio"
       aria-checked={isChosen}
       aria-label={label}
