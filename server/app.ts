@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { accountRoutes } from './accounts/routes';
 import { adminRoutes } from './admin/routes';
 import { openDatabase } from './database/openDatabase';
 import { addMissingFeeds, scheduleFeeds } from './feeds/schedule';
@@ -51,6 +52,7 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
       await db.selectFrom('reference_tables').select('name').limit(1).execute();
       return { status: 'ok' };
     });
+    await open.register(scope => accountRoutes(scope, db, settings));
     for (const subject of SUBJECTS) {
       await open.register(async scope => subject.routes(scope, { db, watch: tables[subject.name].watch }));
     }

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { unescape } from 'node:querystring';
 import { Refusal } from './imports/Refusal';
 
 export interface Settings {
@@ -8,6 +9,11 @@ export interface Settings {
   databaseUrl?: string;
   /** Without it, one is generated in `dataDir`. */
   operatorToken?: string;
+  /** Signs tokens and guards codes. Without it, one is generated in `dataDir`. */
+  authSecret?: string;
+  /** Without it, mail is printed. */
+  smtpUrl?: string;
+  mailFrom: string;
   /** The feeds to pull on a schedule, each with any address that replaces its own. */
   feeds: { name: string; url?: string }[];
   feedTimeoutMs: number;
@@ -20,6 +26,7 @@ export interface Settings {
 export type Environment = Record<string, string | undefined>;
 
 const MIN_TOKEN_LENGTH = 16;
+const MIN_SECRET_LENGTH = 32;
 
 export const isLoopback = (host: string): boolean => /^(localhost|127(\.\d+){3}|::1|\[::1\])$/.test(host);
 
@@ -37,6 +44,26 @@ const readFeeds = (text = '') =>
       const [name, url] = entry.split(/[=](.*)/);
       return { name, url };
     });
+
+function readAccountSettings(env: Environment, host: string) {
+  const [authSecret, smtpUrl] = [env.AUTH_SECRET, env.SMTP_URL].map(text => text?.trim() || undefined);
+  if (!isLoopback(host) && (authSecret ?? '').length < MIN_SECRET_LENGTH) {
+    throw new Refusal(`On HOST ${host}, set AUTH_SECRET to at least ${MIN_SECRET_LENGTH} random characters.`);
+  }
+  if (!isLoopback(host) && !smtpUrl)
+    throw new Refusal(`On HOST ${host}, set SMTP_URL, for the sign-in codes.`);
+  if (smtpUrl && !(/^smtps?:\/\//.test(smtpUrl) && URL.canParse(smtpUrl))) {
+    throw new Refusal('SMTP_URL must be an address that starts with smtp:// or smtps://.');
+  }
+  const { username, hostname } = new URL(smtpUrl ?? 'smtp://localhost');
+  const user = unescape(username);
+  const domain = isLoopback(hostname) ? 'localhost' : hostname;
+  return {
+    authSecret,
+    smtpUrl,
+    mailFrom: env.MAIL_FROM || (user.includes('@') ? user : `trip-cost@${domain}`),
+  };
+}
 
 export function readSettings(env: Environment): Settings {
   const host = env.HOST || '127.0.0.1';
@@ -58,6 +85,7 @@ export function readSettings(env: Environment): Settings {
     dataDir: resolve(env.DATA_DIR || resolve(__dirname, '../.data')),
     databaseUrl: env.DATABASE_URL || undefined,
     operatorToken,
+    ...readAccountSettings(env, host),
     feeds: readFeeds(env.FEEDS),
     feedTimeoutMs: wholeNumber(env, 'FEED_TIMEOUT', 60, 1, 1800) * 1000,
     rateLimit: wholeNumber(env, 'RATE_LIMIT', 3000, 1, 1e9),

@@ -1,4 +1,6 @@
 import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import { createAccountTables } from '../accounts/tables';
+import { createSyncTables } from '../sync/tables';
 import { bytesType, createTableWithId } from './columns';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
@@ -41,4 +43,6 @@ async function createReferenceTables(db: Kysely<unknown>) {
 /** A released migration is never edited: add the next one. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-reference-tables': { up: createReferenceTables },
+  '002-accounts': { up: createAccountTables },
+  '003-sync': { up: createSyncTables },
 };

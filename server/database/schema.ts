@@ -1,7 +1,9 @@
 import type { Generated, Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables';
+import type { SyncTables } from '../sync/tables';
 
 /** Times are ISO 8601 text, which both databases store and sort alike. */
-export interface Schema {
+export interface Schema extends AccountTables, SyncTables {
   snapshots: { id: Generated<number>; body: Uint8Array; listings: string };
   reference_tables: { name: string; version: number; snapshot: number; changed_at: string };
   imports: {

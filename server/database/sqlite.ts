@@ -38,6 +38,7 @@ export function sqliteDialect(dataDir: string): Dialect {
     pragma journal_mode = wal;
     pragma synchronous = full;
     pragma foreign_keys = on;
+    pragma secure_delete = on;
   `);
   return {
     createDriver: () => new QueueingDriver({ database }),

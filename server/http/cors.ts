@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 
 const PREFLIGHT = {
-  'access-control-allow-methods': 'GET',
-  'access-control-allow-headers': '*',
+  'access-control-allow-methods': 'GET, POST, DELETE',
+  // The wildcard alone leaves this one out.
+  'access-control-allow-headers': 'authorization, *',
   'access-control-max-age': '86400',
 };
 

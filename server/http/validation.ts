@@ -13,7 +13,7 @@ function validate(schema: AnyObjectSchema, input: Record<string, unknown>) {
   }
 }
 
-/** Routes declare their `querystring` and `params` with yup. Keys that it does not name are dropped. */
+/** Routes declare their `querystring`, `params` and `body` with yup. Keys that it does not name are dropped. */
 export const validateWithYup: FastifySchemaCompiler<AnyObjectSchema> = ({ schema }) => {
   const names = Object.keys(schema.fields);
   // Most requests have no query, and yup takes half as long as all the rest of one.

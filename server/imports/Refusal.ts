@@ -1,3 +1,4 @@
+import type { SessionEnd } from '../../src/types/account';
 import type { Choice } from '../subject';
 
 /** A name in a file that fits nothing, or more than one thing. */
@@ -10,6 +11,7 @@ export interface Question {
 
 export interface RefusalDetails {
   status?: number;
+  reason?: SessionEnd;
   problems?: string[];
   questions?: Question[];
 }

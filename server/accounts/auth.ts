@@ -1,0 +1,89 @@
+import { CODE_LENGTH, CODE_MINUTES } from '../../src/utils/account/inputs';
+import { isPostgres } from '../database/columns';
+import type { Database } from '../database/schema';
+import { CODES_AN_HOUR } from './codeCounts';
+import type { Keys } from './keys';
+
+const DAY_SECONDS = 86_400;
+const SESSION_DAYS = 180;
+const TRIES = 3;
+
+export interface Session {
+  id: string;
+  userId: string;
+  /** Signed by better-auth. The part that the database holds opens nothing alone. */
+  token: string;
+}
+
+async function load(db: Database, keys: Keys) {
+  const [{ betterAuth }, { emailOTP }, { bearer }] = await Promise.all([
+    import('better-auth'),
+    import('better-auth/plugins/email-otp'),
+    import('better-auth/plugins/bearer'),
+  ]);
+  return betterAuth({
+    // Its own routes are not served, so it has no address.
+    baseURL: 'http://localhost',
+    secret: keys.library,
+    database: { db, type: isPostgres(db) ? 'postgres' : 'sqlite', transaction: true },
+    user: { modelName: 'users' },
+    session: { modelName: 'sessions', expiresIn: SESSION_DAYS * DAY_SECONDS, updateAge: DAY_SECONDS },
+    verification: { modelName: 'codes', storeIdentifier: { hash: async name => keys.disguise(name) } },
+    // It would ask for a table of passwords and social sign-ins, which we have no use for.
+    advanced: { database: { validateSchema: false } },
+    telemetry: { enabled: false },
+    logger: { disabled: true },
+    plugins: [
+      bearer({ requireSignature: true }),
+      emailOTP({
+        otpLength: CODE_LENGTH,
+        expiresIn: CODE_MINUTES * 60,
+        allowedAttempts: TRIES,
+        // A plain hash of six digits is undone in a second.
+        storeOTP: 'encrypted',
+        // The route sends the mail, since better-auth would hide a failure to.
+        sendVerificationOTP: async () => {},
+      }),
+    ],
+  }).api;
+}
+
+const withToken = (token: string) => ({ headers: new Headers({ authorization: `Bearer ${token}` }) });
+
+const isTurnedDown = (error: { statusCode?: number }) => (error.statusCode ?? 500) < 500;
+
+/** Codes and sessions, by better-auth. It loads at its first use, so that it costs start-up nothing. */
+export function createAuth(db: Database, keys: Keys) {
+  let loading: ReturnType<typeof load> | undefined;
+  const api = () => (loading ??= load(db, keys));
+
+  /** Using a session keeps it alive. */
+  async function sessionOf(token: string): Promise<Session | undefined> {
+    const found = await (await api()).getSession(withToken(token));
+    return found ? { id: found.session.id, userId: found.user.id, token } : undefined;
+  }
+
+  /** It takes the place of any earlier code. Of requests that race for one address, better-auth fails all but one. */
+  async function newCode(email: string, triesLeft = CODES_AN_HOUR.address): Promise<string> {
+    return (await api())
+      .createVerificationOTP({ body: { email, type: 'sign-in' } })
+      .catch(error => (triesLeft ? newCode(email, triesLeft - 1) : Promise.reject(error)));
+  }
+
+  return {
+    sessionOf,
+    newCode,
+    async signIn(email: string, otp: string): Promise<Session | undefined> {
+      const reply = await (
+        await api()
+      )
+        .signInEmailOTP({ body: { email, otp }, returnHeaders: true })
+        .catch(error => (isTurnedDown(error) ? undefined : Promise.reject(error)));
+      return reply && sessionOf(reply.headers.get('set-auth-token') ?? '');
+    },
+    signOut: async (token: string) => (await api()).signOut(withToken(token)),
+    codeNameOf: (email: string) => keys.disguise(`sign-in-otp-${email}`),
+  };
+}
+
+export type Auth = ReturnType<typeof createAuth>;

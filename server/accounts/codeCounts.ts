@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/schema';
+
+const HOUR_MS = 3_600_000;
+
+/** A caller gets more, since a mobile network puts many phones behind one address. */
+export const CODES_AN_HOUR = { address: 5, caller: 200 };
+
+/** Counts a code, and gives how many the asker has had in its hour. One statement, so processes share the count. */
+export async function countCode(db: Database, asker: string): Promise<number> {
+  const [now, end] = [0, HOUR_MS].map(ahead => new Date(Date.now() + ahead).toISOString());
+  const isOver = sql`code_counts.ends_at <= ${now}`;
+  const { count } = await db
+    .insertInto('code_counts')
+    .values({ asker, count: 1, ends_at: end })
+    .onConflict(conflict =>
+      conflict.column('asker').doUpdateSet({
+        count: sql`case when ${isOver} then 1 else code_counts.count + 1 end`,
+        ends_at: sql`case when ${isOver} then ${end} else code_counts.ends_at end`,
+      }),
+    )
+    .returning('count')
+    .executeTakeFirstOrThrow();
+  return count;
+}

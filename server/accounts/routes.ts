@@ -1,0 +1,34 @@
+import type { FastifyInstance } from 'fastify';
+import { parseJson } from '../../src/utils/text/json';
+import type { Database } from '../database/schema';
+import { Refusal } from '../imports/Refusal';
+import type { Settings } from '../settings';
+import { syncRoutes } from '../sync/routes';
+import { requireCaller } from './guard';
+import { ownDataRoutes } from './ownDataRoutes';
+import { createAccounts } from './service';
+import { signInRoutes } from './signInRoutes';
+import { sweepRegularly } from './sweep';
+
+/** Fastify's own refuses an empty body, and a whole batch for one "__proto__" in a value that we never look into. */
+async function readJson(_: unknown, text: string) {
+  const body = text ? parseJson(text) : {};
+  if (body === undefined) throw new Refusal('The body is not JSON.', { status: 400 });
+  return body;
+}
+
+export async function accountRoutes(app: FastifyInstance, db: Database, settings: Settings): Promise<void> {
+  const accounts = await createAccounts(db, settings);
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, readJson);
+  app.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  signInRoutes(app, accounts);
+  await app.register(async signedIn => {
+    requireCaller(signedIn, db, accounts.tokens);
+    ownDataRoutes(signedIn, accounts);
+    syncRoutes(signedIn, db);
+  });
+  await sweepRegularly(app, db);
+}

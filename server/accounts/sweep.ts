@@ -1,0 +1,20 @@
+import type { FastifyInstance } from 'fastify';
+import type { Database } from '../database/schema';
+import { log } from '../log';
+
+const EVERY_MS = 10 * 60_000;
+
+async function sweep(db: Database) {
+  const now = new Date().toISOString();
+  await db.deleteFrom('codes').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
+  await db.deleteFrom('code_counts').where('ends_at', '<', now).execute();
+}
+
+/** Deletes the codes, counts and sessions that have run out, as the privacy page promises. */
+export async function sweepRegularly(app: FastifyInstance, db: Database): Promise<void> {
+  await sweep(db);
+  const timer = setInterval(() => sweep(db).catch(err => log.error({ err }, 'A sweep failed')), EVERY_MS);
+  timer.unref();
+  app.addHook('onClose', async () => clearInterval(timer));
+}

@@ -1,0 +1,45 @@
+import { subtle } from 'node:crypto';
+import { SignJWT, jwtVerify } from 'jose';
+import type { Tokens } from '../../src/types/account';
+import type { Session } from './auth';
+import type { Keys } from './keys';
+
+const ACCESS_LIFE = '15 minutes';
+
+/** Whom a token was made for. Its session may have ended since. */
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+const importKey = (bytes: Buffer) =>
+  subtle.importKey('raw', bytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+
+export async function createTokens(keys: Keys) {
+  const [access, refresh] = await Promise.all([keys.access, keys.refresh].map(importKey));
+  const tokenFor = (userId: string, sid: string) =>
+    new SignJWT({ sid }).setProtectedHeader({ alg: 'HS256' }).setSubject(userId).setIssuedAt();
+  const read = (token: string, key: typeof access) =>
+    jwtVerify<{ sub: string; sid: string }>(token, key, { algorithms: ['HS256'] }).then(
+      ({ payload }) => payload,
+      () => undefined,
+    );
+
+  return {
+    issue: async ({ id, userId, token }: Session): Promise<Tokens> => ({
+      accessToken: await tokenFor(userId, id).setExpirationTime(ACCESS_LIFE).sign(access),
+      // It lasts as long as its session. It names the user, so that a deleted account needs no row to be known by.
+      refreshToken: await tokenFor(userId, token).sign(refresh),
+    }),
+    async readAccess(token: string): Promise<Caller | undefined> {
+      const claims = await read(token, access);
+      return claims && { userId: claims.sub, sessionId: claims.sid };
+    },
+    async readRefresh(token: string): Promise<Omit<Session, 'id'> | undefined> {
+      const claims = await read(token, refresh);
+      return claims && { userId: claims.sub, token: claims.sid };
+    },
+  };
+}
+
+export type TokenService = Awaited<ReturnType<typeof createTokens>>;

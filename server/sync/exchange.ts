@@ -1,0 +1,66 @@
+import type { RefusedChange, SyncReply } from '../../src/types/sync';
+import { uniqueBy } from '../../src/utils/lists/lists';
+import { userOf } from '../accounts/guard';
+import type { Caller } from '../accounts/tokens';
+import type { Database } from '../database/schema';
+import { readChange } from './readChange';
+import { changeText, countRecords, nameOf, readPage } from './records';
+import { type Offer, type Taking, takeChanges } from './takeChanges';
+
+/** An era, which a restored backup ends, and a position in it. */
+export const CURSOR = /^(\d{1,9})\.(\d{1,10})$/;
+
+async function takeNothing(db: Database, caller: Caller): Promise<Taking> {
+  const { sync_era: era, sync_count: count } = await userOf(db, caller);
+  return { era, before: count, after: count, corrections: [], refused: [] };
+}
+
+/** Where a device reads on from. A cursor from beyond the end shows that the database has gone back in time. */
+async function startOf(db: Database, userId: string, cursor: string | undefined, { era, before }: Taking) {
+  if (!cursor) return { era, from: 0, isReset: false };
+  const [itsEra, from] = cursor.split('.').map(Number);
+  if (itsEra === era && from <= before) return { era, from, isReset: false };
+  if (itsEra < era) return { era, from: 0, isReset: true };
+  // A new era makes the user's other devices start over too.
+  const next = itsEra + 1;
+  await db
+    .updateTable('users')
+    .set({ sync_era: next })
+    .where('id', '=', userId)
+    .where('sync_era', '<', next)
+    .execute();
+  return { era: next, from: 0, isReset: true };
+}
+
+/** Takes a device's changes and gives it what it lacks, as the JSON of a SyncReply. */
+export async function exchange(
+  db: Database,
+  caller: Caller,
+  changes: unknown[],
+  cursor?: string,
+): Promise<string> {
+  const [offers, unfit]: [Offer[], RefusedChange[]] = [[], []];
+  changes.map(readChange).forEach(({ value, failure }, index) => {
+    if (value) offers.push({ index, change: value });
+    else unfit.push({ index, ...failure });
+  });
+  const taking = offers.length
+    ? await db.transaction().execute(transaction => takeChanges(transaction, caller, offers))
+    : await takeNothing(db, caller);
+
+  const { userId } = caller;
+  const { era, from, isReset } = await startOf(db, userId, cursor, taking);
+  const { rows, hasMore } =
+    from < taking.before ? await readPage(db, userId, from, taking.before) : { rows: [], hasMore: false };
+  const position = hasMore ? rows[rows.length - 1].position : taking.after;
+  const reply: Omit<SyncReply, 'changes'> = {
+    cursor: `${era}.${position}`,
+    hasMore,
+    remaining: hasMore ? (await countRecords(db, userId, position, taking.before)).all : 0,
+    refused: [...unfit, ...taking.refused],
+    isReset,
+    now: new Date().toISOString(),
+  };
+  const texts = uniqueBy([...rows, ...taking.corrections], nameOf).map(changeText);
+  return `${JSON.stringify(reply).slice(0, -1)},"changes":[${texts.join()}]}`;
+}

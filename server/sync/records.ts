@@ -1,0 +1,68 @@
+import { sql } from 'kysely';
+import type { RecordName } from '../../src/types/sync';
+import { SYNC_LIMITS } from '../../src/utils/sync/limits';
+import type { Database } from '../database/schema';
+import type { Offered } from './readChange';
+import type { RecordRow } from './tables';
+
+export const nameOf = ({ kind, id }: RecordName): string => `${kind}/${id}`;
+
+/** A row as a change in JSON. Its value is never parsed. */
+export function changeText({ kind, id, version, updated_at, deleted_at, value }: Offered): string {
+  const head = JSON.stringify({
+    kind,
+    id,
+    updatedAt: updated_at,
+    deletedAt: deleted_at ?? undefined,
+    version,
+  });
+  return value === null ? head : `${head.slice(0, -1)},"value":${value}}`;
+}
+
+const recordsOf = (db: Database, userId: string) => db.selectFrom('records').where('user_id', '=', userId);
+
+const between = (db: Database, userId: string, after: number, last?: number) =>
+  recordsOf(db, userId)
+    .where('position', '>', after)
+    .$if(last !== undefined, query => query.where('position', '<=', Number(last)));
+
+/** The oldest rows after a position, as many as a request could carry. */
+export async function readPage(db: Database, userId: string, after: number, last?: number) {
+  const found = await between(db, userId, after, last)
+    .selectAll()
+    .orderBy('position')
+    .limit(SYNC_LIMITS.changes + 1)
+    .execute();
+  let bytes = 0;
+  const rows = found
+    .slice(0, SYNC_LIMITS.changes)
+    .filter(({ value }) => (bytes += Buffer.byteLength(value ?? '')) <= SYNC_LIMITS.requestBytes);
+  return { rows, hasMore: rows.length < found.length };
+}
+
+export async function countRecords(db: Database, userId: string, after = 0, last?: number) {
+  const { all, deleted } = await between(db, userId, after, last)
+    .select(({ fn }) => [fn.countAll().as('all'), fn.count('deleted_at').as('deleted')])
+    .executeTakeFirstOrThrow();
+  return { all: Number(all), deleted: Number(deleted) };
+}
+
+export async function readNamed(db: Database, userId: string, names: RecordName[]) {
+  const ids = names.map(({ id }) => id);
+  const rows = await recordsOf(db, userId).selectAll().where('id', 'in', ids).execute();
+  return new Map(rows.map(row => [nameOf(row), row]));
+}
+
+const REPLACED = Object.fromEntries(
+  ['position', 'version', 'updated_at', 'deleted_at', 'pulled_back', 'value'].map(name => [
+    name,
+    sql.raw(`excluded.${name}`),
+  ]),
+);
+
+export const writeRecords = (db: Database, userId: string, rows: RecordRow[]): Promise<unknown> =>
+  db
+    .insertInto('records')
+    .values(rows.map(row => ({ ...row, user_id: userId })))
+    .onConflict(conflict => conflict.columns(['user_id', 'id', 'kind']).doUpdateSet(REPLACED))
+    .execute();

@@ -1,0 +1,42 @@
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { array, object, string } from 'yup';
+import { SYNC_LIMITS } from '../../src/utils/sync/limits';
+import type { Database } from '../database/schema';
+import { Refusal } from '../imports/Refusal';
+import { CURSOR, exchange } from './exchange';
+
+const body = object({
+  cursor: string()
+    .nullable()
+    .matches(CURSOR, { message: 'cursor is not one of ours', excludeEmptyString: true }),
+  changes: array().strict().required(),
+});
+
+const tooLarge = () =>
+  new Refusal(
+    `A request may hold at most ${SYNC_LIMITS.changes} changes and ${SYNC_LIMITS.requestBytes / 1e6} MB.`,
+    { status: 413 },
+  );
+
+export function syncRoutes(app: FastifyInstance, db: Database): void {
+  app.post<{ Body: { cursor?: string; changes: unknown[] } }>(
+    '/sync',
+    {
+      bodyLimit: SYNC_LIMITS.requestBytes,
+      schema: {
+        summary: 'Takes the device’s changes, and gives those since its cursor',
+        tags: ['Accounts'],
+        security: [{ driver: [] }],
+        body,
+      },
+      errorHandler(error: FastifyError) {
+        throw error.statusCode === 413 ? tooLarge() : error;
+      },
+    },
+    async ({ caller, body: { cursor, changes } }, reply) => {
+      if (changes.length > SYNC_LIMITS.changes) throw tooLarge();
+      const text = await exchange(db, caller, changes, cursor);
+      return reply.type('application/json; charset=utf-8').send(text);
+    },
+  );
+}

@@ -1,0 +1,45 @@
+import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import type { SyncKind } from '../../src/types/storage';
+
+export interface RecordRow {
+  kind: SyncKind;
+  id: string;
+  /** The user's `sync_count` when it was written. */
+  position: number;
+  version: number;
+  updated_at: string;
+  deleted_at: string | null;
+  /** JSON as text, since PostgreSQL's own type refuses some. Null in a tombstone. */
+  value: string | null;
+  /** The last few far-future stamps that were pulled back, with spaces between, to know a repeat by. */
+  pulled_back: string;
+}
+
+export interface SyncTables {
+  records: RecordRow & { user_id: string };
+}
+
+const required = (column: ColumnDefinitionBuilder) => column.notNull();
+
+export async function createSyncTables(db: Kysely<unknown>): Promise<void> {
+  for (const name of ['sync_era', 'sync_count']) {
+    await db.schema
+      .alterTable('users')
+      .addColumn(name, 'integer', column => column.notNull().defaultTo(0))
+      .execute();
+  }
+  await db.schema
+    .createTable('records')
+    .addColumn('user_id', 'text', column => column.notNull().references('users.id').onDelete('cascade'))
+    .addColumn('kind', 'text', required)
+    .addColumn('id', 'text', required)
+    .addColumn('position', 'integer', required)
+    .addColumn('version', 'integer', required)
+    .addColumn('updated_at', 'text', required)
+    .addColumn('deleted_at', 'text')
+    .addColumn('pulled_back', 'text', required)
+    .addColumn('value', 'text')
+    .addPrimaryKeyConstraint('records_key', ['user_id', 'id', 'kind'])
+    .execute();
+  await db.schema.createIndex('records_in_order').on('records').columns(['user_id', 'position']).execute();
+}

@@ -1,0 +1,11 @@
+import type { SyncKind } from '../../types/storage';
+
+export const SYNC_KINDS: SyncKind[] = ['vehicle', 'setting', 'trip', 'log'];
+
+export const SYNC_LIMITS = {
+  changes: 500,
+  requestBytes: 2_000_000,
+  recordBytes: 64_000,
+  /** Of one user, not counting the deleted. */
+  records: 50_000,
+};
