@@ -15,7 +15,7 @@ module.exports = {
     only('components', ['^src/(theme|types)/', '^src/utils/(money|time|text|i18n|presenters)/']),
     only('views', [
       '^src/(components|hooks|theme|types)/',
-      '^src/utils/(?!http/|radar/|storage/|device/)',
+      '^src/utils/(?!http/|radar/|storage/|device/|sync/|account/(?!inputs))',
       '^package.json$',
     ]),
     {
@@ -57,7 +57,8 @@ module.exports = {
     {
       name: 'server-takes-only-rules',
       severity: 'error',
-      from: { path: '^server/' },
+      // The benchmark times the app's own sync code too.
+      from: { path: '^server/', pathNot: '^server/bench/benchSync' },
       to: {
         path: '^(cli|scripts/(?!roads/sharedFolder)|testing|src/(?!types/|theme/colors|utils/(?!storage/|device/)))',
       },

@@ -22,4 +22,16 @@ jest.mock(
 
 jest.mock('../src/utils/i18n/deviceLocale', () => ({ deviceLocale: () => 'en-GB' }));
 
+// The library's own JavaScript runs, over a stand-in for its native side.
+jest.mock('../node_modules/react-native-keychain/lib/commonjs/NativeKeychainManager', () => {
+  const items = new Map();
+  return {
+    getConstants: () => ({}),
+    setGenericPasswordForOptions: async ({ service }, username, password) =>
+      items.set(service, { username, password }),
+    getGenericPasswordForOptions: async ({ service }) => items.get(service) ?? false,
+    resetGenericPasswordForOptions: async ({ service }) => items.delete(service),
+  };
+});
+
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));

@@ -6,11 +6,11 @@ const { fetch, AbortController, TextDecoderStream } = global;
 let lastId = 0;
 
 /** The events of NetworkingModule.kt, in its order. The text comes whole unless pieces were asked for. */
-async function send(id, { method, url, headers, isIncremental }) {
+async function send(id, { method, url, headers, body, isIncremental }) {
   const emit = (name, ...values) => events.emit(name, [id, ...values]);
   try {
     if (!url.startsWith('http://127.0.0.1:')) throw new Error('Tests stay on loopback.');
-    const response = await fetch(url, { method, headers, signal: running.get(id).signal });
+    const response = await fetch(url, { method, headers, body, signal: running.get(id).signal });
     emit('didReceiveNetworkResponse', response.status, Object.fromEntries(response.headers), url);
     if (isIncremental) {
       for await (const piece of response.body?.pipeThrough(new TextDecoderStream()) ?? []) {
@@ -30,10 +30,10 @@ export const nativeNetworking = {
     events.on(name, listener);
     return { remove: () => events.off(name, listener) };
   },
-  sendRequest(method, _name, url, headers, _body, _type, isIncremental, _timeout, onCreate) {
+  sendRequest(method, _name, url, headers, body, _type, isIncremental, _timeout, onCreate) {
     running.set(++lastId, new AbortController());
     onCreate(lastId);
-    send(lastId, { method, url, headers, isIncremental });
+    send(lastId, { method, url, headers, body: body ?? undefined, isIncremental });
   },
   abortRequest: id => running.get(id)?.abort(),
 };

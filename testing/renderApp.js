@@ -1,4 +1,5 @@
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { useAccount } from '../src/hooks/account/useAccount';
 import { useDeletion } from '../src/hooks/history/useDeletion';
 import { useHistory } from '../src/hooks/history/useHistory';
 import { useGarage } from '../src/hooks/saved/useGarage';
@@ -27,6 +28,7 @@ export async function renderApp({ onFirstScreen } = {}) {
     useTablesStore,
     useHistory,
     useDeletion,
+    useAccount,
   ]) {
     store.setState(store.getInitialState(), true);
   }

@@ -1,7 +1,12 @@
+export type HttpMethod = 'GET' | 'POST' | 'DELETE';
+
 export interface HttpRequest {
+  method?: HttpMethod;
   url: string;
   query?: Record<string, string>;
   headers?: Record<string, string>;
+  /** Sent as JSON. */
+  body?: unknown;
   cancel?: AbortSignal;
 }
 
@@ -32,8 +37,10 @@ export type HttpFailure = 'unreachable' | 'timedOut' | 'tooLarge' | 'cancelled';
 
 /** A request as a platform sends it, and those who watch its reply arrive. */
 export interface Exchange {
+  method: HttpMethod;
   url: string;
   headers: Record<string, string>;
+  body?: string;
   signal: AbortSignal;
   onHead(head: HttpHead): void;
   onText(piece: string): void;

@@ -51,6 +51,13 @@ export interface Change {
   isTidying?: boolean;
 }
 
+/** Changes that have been worked out, and are yet to be stored. */
+export interface Draft {
+  /** To be stored with one `setMany`, which is all or nothing. */
+  texts: Record<string, string>;
+  changed: { key: string; before?: unknown; after: unknown }[];
+}
+
 export interface SavedState {
   /** Oldest first. */
   vehicles: GarageVehicle[];

@@ -4,28 +4,22 @@ import { Heading } from '../components/base/Heading';
 import { Stack } from '../components/base/layout';
 import { Screen } from '../components/base/Screen';
 import { Text } from '../components/base/Text';
-import { useHasRadar } from '../hooks/useHasRadar';
 import { useTables } from '../hooks/useTables';
 import { describeSources } from '../utils/presenters/sources';
 import { t } from '../utils/i18n/translate';
+import { PrivacyRow } from './account/PrivacyRow';
 import type { ScreenProps } from './screenProps';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
   const tables = useTables();
-  const hasRadar = useHasRadar();
   return (
     <Screen title={t('about.title')} onBack={navigation.goBack}>
-      {/* It holds no control, so it must take the keyboard's focus itself to be scrolled. */}
-      <ScrollView tabIndex={0}>
+      <ScrollView>
         <Stack $gap="xl" $padX="lg" $padY="md">
           <Stack $gap="sm">
             <Heading>{`${t('appName')} ${version}`}</Heading>
             <Text>{t('about.estimate')}</Text>
             <Text>{t('about.independent')}</Text>
-          </Stack>
-          <Stack $gap="sm">
-            <Heading>{t('about.privacyTitle')}</Heading>
-            <Text>{t(hasRadar ? 'about.privacyRadar' : 'about.privacyOffline')}</Text>
           </Stack>
           <Stack $gap="md">
             <Heading>{t('about.sourcesTitle')}</Heading>
@@ -40,6 +34,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
               ))}
           </Stack>
         </Stack>
+        <PrivacyRow />
       </ScrollView>
     </Screen>
   );

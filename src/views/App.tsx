@@ -10,6 +10,7 @@ import { useStartUp } from '../hooks/useStartUp';
 import { useCurrentPrices } from '../hooks/useTables';
 import { deviceLocale } from '../utils/i18n/deviceLocale';
 import { followLocale } from '../utils/i18n/translate';
+import { DeletedElsewhereDialog } from './account/DeletedElsewhere';
 import { CrashScreen } from './CrashScreen';
 import { Navigator } from './Navigator';
 
@@ -27,6 +28,7 @@ export function App() {
           <ErrorBoundary FallbackComponent={CrashScreen} onReset={startAfresh}>
             <TapGuard>
               <Navigator />
+              <DeletedElsewhereDialog />
             </TapGuard>
           </ErrorBoundary>
         </ThemeProvider>

@@ -1,7 +1,8 @@
 import { create } from 'zustand';
 import type { Book, Entry } from '../../types/history';
 import type { Change } from '../../types/storage';
-import { type Archive, openArchive } from '../../utils/storage/archive';
+import { openArchive } from '../../utils/storage/archive';
+import type { Archive } from '../../utils/storage/historyShelf';
 import { reportUnreadable, reportWrite } from '../saved/useStorageNotice';
 
 const RECENT_ENTRIES = 20;
@@ -38,7 +39,7 @@ async function open(): Promise<Archive> {
 }
 
 /** Opens History once, and again only after a failure. */
-function archiveOpened(): Promise<Archive> {
+export function archiveOpened(): Promise<Archive> {
   const opening = useHistory.getState().opening ?? open();
   useHistory.setState({ opening, hasFailed: false });
   return opening;
@@ -46,6 +47,12 @@ function archiveOpened(): Promise<Archive> {
 
 /** A failure shows as `hasFailed`. */
 export const loadHistory = (): Promise<unknown> => archiveOpened().catch(() => undefined);
+
+/** Shows what a sync or a change of account has stored. */
+export const reloadHistory = (): Promise<unknown> =>
+  archiveOpened()
+    .then(archive => archive.commit(() => []).then(() => show(archive)))
+    .catch(() => useHistory.setState({ book: undefined, recent: [], hasFailed: true, opening: undefined }));
 
 export const readEntry = async (id: string): Promise<Entry | undefined> =>
   (await (await archiveOpened()).readEntries([id]))[0];

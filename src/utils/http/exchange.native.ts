@@ -1,7 +1,15 @@
 import type { Exchange, Received } from '../../types/http';
 
 /** React Native's fetch holds a whole reply before it gives any. XMLHttpRequest gives it as text, piece by piece. */
-export const exchange = ({ url, headers, signal, onHead, onText }: Exchange): Promise<Received> =>
+export const exchange = ({
+  method,
+  url,
+  headers,
+  body,
+  signal,
+  onHead,
+  onText,
+}: Exchange): Promise<Received> =>
   new Promise((resolve, reject) => {
     const request = new XMLHttpRequest();
     const head = () => ({
@@ -21,7 +29,7 @@ export const exchange = ({ url, headers, signal, onHead, onText }: Exchange): Pr
     request.onerror = request.ontimeout = request.onabort = reject;
     signal.addEventListener('abort', () => request.abort());
 
-    request.open('GET', url);
+    request.open(method, url);
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
-    request.send();
+    request.send(body);
   });

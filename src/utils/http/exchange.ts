@@ -6,14 +6,14 @@ type Streaming = { body: { getReader(): Reader } | null };
 declare const TextDecoder: new () => { decode(bytes: Uint8Array, options: { stream: true }): string };
 
 /** For a browser and for Node, whose fetch gives a reply as it arrives. */
-export async function exchange({ url, headers, signal, onHead, onText }: Exchange): Promise<Received> {
-  const response = (await fetch(url, { headers, signal })) as Response & Streaming;
+export async function exchange({ url, onHead, onText, ...request }: Exchange): Promise<Received> {
+  const response = (await fetch(url, request)) as Response & Streaming;
   const head = { status: response.status, header: (name: string) => response.headers.get(name) };
   onHead(head);
 
   const [reader, decoder] = [response.body?.getReader(), new TextDecoder()];
   let text = '';
-  for (let bytes; !signal.aborted && (bytes = (await reader?.read())?.value);) {
+  for (let bytes; !request.signal.aborted && (bytes = (await reader?.read())?.value);) {
     const piece = decoder.decode(bytes, { stream: true });
     onText(piece);
     text += piece;

@@ -15,7 +15,7 @@ export function tryOnce(
   request: HttpRequest,
   { timeoutMs, maxLength, maxValues }: HttpPolicy,
 ): Promise<Outcome<HttpReply, HttpFailure>> {
-  const { headers = {}, cancel } = request;
+  const { method = 'GET', headers = {}, body, cancel } = request;
   return new Promise(resolve => {
     // React Native has neither AbortSignal.timeout nor AbortSignal.any.
     const controller = new AbortController();
@@ -35,8 +35,10 @@ export function tryOnce(
 
     const meter = jsonMeter();
     exchange({
+      method,
       url: addressOf(request),
-      headers,
+      headers: body === undefined ? headers : { 'Content-Type': 'application/json', ...headers },
+      body: JSON.stringify(body),
       signal: controller.signal,
       onHead({ header }) {
         if (Number(header('content-length')) > maxLength) fail('tooLarge');

@@ -580,11 +580,6 @@ export const en = {
     estimate:
       'Every amount is an estimate only. The price at the plaza, pump or quay is the one that counts.',
     independent: 'This app is free, has no ads, and is independent of any public body or road operator.',
-    privacyTitle: 'What leaves this device',
-    privacyOffline:
-      'Nothing. Routes, search and the map all work on the device, and your garage and history stay on it.',
-    privacyRadar:
-      'Search text, the positions of the trip’s places, and the part of the map that you look at go to Radar, which keeps call records for a year by default. Your garage, history and prices stay on the device.',
     sourcesTitle: 'Data sources',
     source: {
       tolls: { name: 'Tolls', text: 'Published tariffs of KGM and the Avrasya Tunnel’s operator, {{dates}}' },

@@ -589,11 +589,6 @@ export const tr: typeof en = {
     estimate: 'Her tutar yalnızca bir tahmindir. Geçerli olan gişedeki, pompadaki ya da iskeledeki fiyattır.',
     independent:
       'Bu uygulama ücretsiz ve reklamsızdır; hiçbir kamu kurumuna ya da yol işletmecisine bağlı değildir.',
-    privacyTitle: 'Bu cihazdan ne çıkar?',
-    privacyOffline:
-      'Hiçbir şey. Rotalar, arama ve harita cihazda çalışır; garajınız ve geçmişiniz cihazda kalır.',
-    privacyRadar:
-      'Arama metni, yolculuktaki yerlerin konumları ve haritanın baktığınız bölümü Radar’a gider. Radar çağrı kayıtlarını varsayılan olarak bir yıl saklar. Garajınız, geçmişiniz ve fiyatlarınız cihazda kalır.',
     sourcesTitle: 'Veri kaynakları',
     source: {
       tolls: {

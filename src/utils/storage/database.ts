@@ -1,23 +1,14 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import type { Change } from '../../types/storage';
+import type { Change, Draft } from '../../types/storage';
 import { inBatches } from '../lists/lists';
 import { Refusal, parseRecord, recordText } from './recordFormat';
-import { RECORD_KINDS, kindOf } from './recordKinds';
+import { RECORD_KINDS, kindOf, syncKindOf } from './recordKinds';
+import { type Shelf, markOf, storeTexts } from './shelf';
 
 // Older SQLite takes at most 999 values in a query.
 export const KEYS_A_READ = 500;
 
 const asideKey = (key: string) => `unreadable/${new Date().toISOString()}/${key}`;
-
-/** Runs jobs one after another. Android runs its storage calls side by side, so their order is not kept. */
-export function createQueue() {
-  let last: Promise<unknown> = Promise.resolve();
-  return <Result>(job: () => Promise<Result>): Promise<Result> => {
-    const result = last.then(job);
-    last = result.catch(() => undefined);
-    return result;
-  };
-}
 
 /** Copies first, so that a failure at any point leaves the text somewhere. */
 async function setAside(database: AsyncStorage, key: string, text: string): Promise<void> {
@@ -46,15 +37,11 @@ export async function readRecords(
   return unreadableCount;
 }
 
-export interface Draft {
-  /** To be stored with one `setMany`, which is all or nothing. */
-  texts: Record<string, string>;
-  changed: { key: string; before: unknown; after: unknown }[];
-}
-
 /** Works changes out against what is stored, so that nothing is written over unread. It writes nothing. */
-export async function draftChanges(database: AsyncStorage, changes: Change[]): Promise<Draft> {
+export async function draftChanges({ database, readAccount }: Shelf, changes: Change[]): Promise<Draft> {
   const draft: Draft = { texts: {}, changed: [] };
+  const { user, clockOffsetMs = 0 } = await readAccount();
+  let ownerId = user?.id ?? null;
   for (const batch of inBatches(changes, KEYS_A_READ)) {
     const stored = await database.getMany(batch.map(({ key }) => key));
     for (const { key, update, isTidying } of batch) {
@@ -64,10 +51,23 @@ export async function draftChanges(database: AsyncStorage, changes: Change[]): P
         : { value: undefined, failure: undefined };
       if (failure === 'laterVersion') throw new Refusal(failure);
       if (failure && text) draft.texts[asideKey(key)] = text;
+      // While signed out, what is made along with an account's record is that account's too: a log with its trip.
+      ownerId ??= last?.ownerId ?? null;
       const [before, after] = [last?.value, update(last?.value)];
-      if (after !== before || failure) draft.texts[key] = recordText(after, last, isTidying);
+      if (after !== before || failure) {
+        draft.texts[key] = recordText(after, last, { isTidying, ownerId, now: Date.now() + clockOffsetMs });
+        if (user && syncKindOf(key)) draft.texts[markOf(key)] = '1';
+      }
       draft.changed.push({ key, before, after });
     }
   }
   return draft;
 }
+
+/** Stores all of the changes or none. */
+export const commitTo = (shelf: Shelf, changes: Change[]): Promise<Draft['changed']> =>
+  shelf.inTurn(async () => {
+    const { texts, changed } = await draftChanges(shelf, changes);
+    await storeTexts(shelf, texts);
+    return changed;
+  });

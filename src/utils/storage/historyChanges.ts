@@ -5,13 +5,14 @@ import { overflowOf } from '../history/keeping';
 import { edit, put, remove } from './changes';
 
 /** It looks at the stored entry, which another tab may have saved since. */
-const trimming = (id: string): Change => ({
+export const trimming = (id: string): Change => ({
   ...edit(`trip/${id}`, stored => (stored?.isSaved ? stored : undefined)),
   isTidying: true,
 });
 
+/** Taking the place of an earlier try is tidying too, since another device may have saved that. */
 export const keeping = (book: Book, entry: Entry): Change[] => [
-  put(`trip/${entry.id}`, entry),
+  { ...put(`trip/${entry.id}`, entry), isTidying: true },
   ...overflowOf(book, entry).map(trimming),
 ];
 

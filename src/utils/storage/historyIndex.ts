@@ -23,7 +23,9 @@ interface Index {
 const ROWS_A_PAGE = 100;
 const PAGES_A_READ = 128;
 
-const pageKey = (page: number) => `index/${page}`;
+export const pageKey = (page: number) => `index/${page}`;
+
+export const isIndexKey = (key: string): boolean => kindOf(key) === 'index';
 
 const pageText = (rows: Row[]) => JSON.stringify({ version: FORMAT_VERSION, rows });
 
@@ -50,11 +52,13 @@ async function readPages(database: AsyncStorage): Promise<(Row[] | undefined)[]>
   }
 }
 
-async function rebuild(database: AsyncStorage, oldPageCount: number) {
+async function rebuild(database: AsyncStorage) {
   const rows: Row[] = [];
   const unreadableCount = await readRecords(database, (key, value) => rows.push(summaryOf(key, value)));
   const pages = inBatches(rows, ROWS_A_PAGE);
-  while (pages.length < oldPageCount) pages.push([]);
+  // Pages that are left over are emptied, those beyond a missing one too.
+  const oldPages = (await database.getAllKeys()).filter(isIndexKey).map(key => Number(key.split('/')[1]));
+  while (pages.length <= Math.max(-1, ...oldPages)) pages.push([]);
   await database.setMany(Object.fromEntries(pages.map((page, number) => [pageKey(number), pageText(page)])));
   return { pages, unreadableCount };
 }
@@ -64,7 +68,7 @@ export async function readIndex(database: AsyncStorage) {
   const { pages, unreadableCount } =
     stored.length && stored.every(page => !!page)
       ? { pages: stored, unreadableCount: 0 }
-      : await rebuild(database, stored.length);
+      : await rebuild(database);
   const index: Index = { sizes: pages.map(rows => rows.length), pageOf: new Map() };
   const [entries, logs]: [EntrySummary[], LogSummary[]] = [[], []];
   pages.forEach((rows, page) => {

@@ -1,14 +1,12 @@
 import type { StorageProblem, StoredRecord } from '../../types/storage';
 import type { Outcome } from '../../types/trip';
+import { SYNC_LIMITS } from '../sync/limits';
 import { field, parseJson, textOf } from '../text/json';
 import { utf8Of } from '../text/utf8';
 import { FORMAT_VERSION, migrate } from './migrations';
 import { RECORD_KINDS, kindOf } from './recordKinds';
 
-/** What the server takes. */
-export const MAX_RECORD_BYTES = 64_000;
-
-// Tidying is stamped just after the record that it removes, and any edit of that record later still.
+// Tidying is stamped just after the record that it replaces, and any edit of that record later still.
 const STEP_MS = { tidying: 1, edit: 2 };
 
 /** A write that would do harm, and that trying again will not cure. */
@@ -32,18 +30,26 @@ export function parseRecord(key: string, text: string): Outcome<StoredRecord, 'l
   return isWhole(kindOf(key), record) ? { value: record } : { failure: 'damaged' };
 }
 
+interface Stamp {
+  isTidying?: boolean;
+  /** Of a record that has none yet. */
+  ownerId?: string | null;
+  now?: number;
+}
+
 /** The text of the record that follows `last`, stamped later than it whatever the clock says. */
-export function recordText(value: unknown, last?: StoredRecord, isTidying = false): string {
+export function recordText(value: unknown, last?: StoredRecord, stamp: Stamp = {}): string {
+  const { isTidying, ownerId = null, now = Date.now() } = stamp;
   const lastTime = last ? Date.parse(last.updatedAt) : 0;
-  const time = isTidying ? lastTime + STEP_MS.tidying : Math.max(Date.now(), lastTime + STEP_MS.edit);
+  const time = isTidying && last ? lastTime + STEP_MS.tidying : Math.max(now, lastTime + STEP_MS.edit);
   const updatedAt = new Date(time).toISOString();
   const record: StoredRecord = {
     version: FORMAT_VERSION,
     updatedAt,
-    ownerId: last?.ownerId ?? null,
+    ownerId: last?.ownerId ?? ownerId,
     ...(value === undefined ? { deletedAt: updatedAt } : { value }),
   };
   const text = JSON.stringify(record);
-  if (utf8Of(text).length > MAX_RECORD_BYTES) throw new Refusal('tooLarge');
+  if (utf8Of(text).length > SYNC_LIMITS.recordBytes) throw new Refusal('tooLarge');
   return text;
 }

@@ -22,3 +22,8 @@ export const RECORD_KINDS: Record<string, RecordKind | undefined> = {
 };
 
 export const kindOf = (key: string): string => key.split('/')[0];
+
+export const syncKindOf = (key: string): SyncKind | undefined =>
+  RECORD_KINDS[kindOf(key)]?.syncsAs ?? undefined;
+
+export const shelfNameOf = (key: string) => (['trip', 'log'].includes(kindOf(key)) ? 'history' : 'settings');

@@ -75,7 +75,15 @@ const isTime = between(TIME_RANGE.earliest, TIME_RANGE.latest);
 export const isJourneyDraft = shape({
   from: maybe(isPlace),
   to: maybe(isPlace),
-  stops: listOf(shape({ id: isCount, place: isPlace, stayMinutes: isCount }), MAX_STOPS),
+  stops: listOf(
+    shape({
+      id: isCount,
+      place: isPlace,
+      stayMinutes: isCount,
+      wayside: maybe(oneOf(['serviceArea', 'openRoad'])),
+    }),
+    MAX_STOPS,
+  ),
   isRoundTrip: isFlag,
   departure: maybe(isTime),
   returnTime: maybe(isTime),

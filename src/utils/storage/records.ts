@@ -1,21 +1,23 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import type { OwnPrice, OwnPriceName } from '../../types/fuel';
 import type { Change, OpenTrip, SavedState } from '../../types/storage';
 import type { TripOptions } from '../../types/trip';
 import type { GarageVehicle } from '../../types/vehicles';
-import { createQueue, draftChanges, readRecords } from './database';
+import { commitTo, readRecords } from './database';
+import { thisDevice } from './thisDevice';
 
-/** The garage and the settings: all that is read at start-up. */
-export const storage = createAsyncStorage('trip-cost');
+const { settings } = thisDevice;
 
-const inTurn = createQueue();
+export const storage = settings.database;
 
 /** Stores all of the changes or none. */
-export const commit = (...changes: Change[]): Promise<void> =>
-  inTurn(async () => storage.setMany((await draftChanges(storage, changes)).texts));
+export const commit = (...changes: Change[]): Promise<unknown> => commitTo(settings, changes);
+
+/** The same on every device, so that all take the same vehicle for the default. */
+export const oldestFirst = (a: GarageVehicle, b: GarageVehicle): number =>
+  (a.createdAt === b.createdAt ? a.id < b.id : a.createdAt < b.createdAt) ? -1 : 1;
 
 export const loadSavedState = (): Promise<SavedState> =>
-  inTurn(async () => {
+  settings.inTurn(async () => {
     const state: SavedState = { vehicles: [], ownPrices: {}, unreadableCount: 0 };
     state.unreadableCount = await readRecords(storage, (key, value) => {
       const [kind, name] = key.split('/');
@@ -26,6 +28,6 @@ export const loadSavedState = (): Promise<SavedState> =>
       else if (kind === 'open-trip') state.openTrip = value as OpenTrip;
       else if (kind === 'default-vehicle') state.defaultVehicleId = value as string;
     });
-    state.vehicles.sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
+    state.vehicles.sort(oldestFirst);
     return state;
   });

@@ -1,14 +1,92 @@
+import { ScrollView } from 'react-native';
+import { Heading } from '../../components/base/Heading';
+import { Hairline, Stack } from '../../components/base/layout';
 import { ListRow } from '../../components/base/ListRow';
+import { Progress } from '../../components/base/Progress';
 import { Screen } from '../../components/base/Screen';
+import { Text } from '../../components/base/Text';
+import { Warning } from '../../components/base/Warning';
+import { canSignIn, useAccount } from '../../hooks/account/useAccount';
+import { type OwnData, useOwnData } from '../../hooks/account/useOwnData';
+import type { AccountState } from '../../types/account';
 import { t } from '../../utils/i18n/translate';
 import type { ScreenProps } from '../screenProps';
+import { DeletedElsewhere } from './DeletedElsewhere';
+import { DeleteRow } from './DeleteRow';
+import { PrivacyRow } from './PrivacyRow';
+import { SignInForm } from './SignInForm';
+import { SignOutRow } from './SignOutRow';
+import { SyncTile } from './SyncTile';
 
-export const AccountScreen = ({ navigation }: ScreenProps<'Account'>) => (
-  <Screen title={t('appName')} onBack={navigation.goBack}>
-    <ListRow
-      icon="information-outline"
-      title={t('about.title')}
-      onPress={() => navigation.navigate('About')}
-    />
-  </Screen>
-);
+function Standing({ state: { user, ended }, data }: { state: AccountState; data: OwnData }) {
+  if (user) {
+    return (
+      <>
+        <Stack>
+          <Text variant="caption" color="quiet">
+            {t('account.signedInAs')}
+          </Text>
+          <Heading>{user.email}</Heading>
+        </Stack>
+        <SyncTile />
+      </>
+    );
+  }
+  if (ended?.reason === 'deleted') return <DeletedElsewhere data={data} email={ended.email} />;
+  if (!canSignIn()) return <Text color="quiet">{t('account.deviceOnly')}</Text>;
+  return (
+    <>
+      {ended && <Warning text={t('account.expired')} />}
+      <SignInForm />
+    </>
+  );
+}
+
+/** How the last export, deletion or sign-out went. It stays in view wherever the list is scrolled to. */
+function outcomeOf({ busy, failed, failure, done }: OwnData, isGuest: boolean) {
+  const deleted = <Text role="status">{t('account.deleted')}</Text>;
+  if (busy) return <Progress label={t(`account.busy.${busy}`)} />;
+  // A deletion whose reply was lost shows as failed only until the next sync finds that it went through.
+  if (failed === 'delete' && failure !== 'deviceFailed' && isGuest) return deleted;
+  if (failed && failure)
+    return <Warning text={`${t(`account.failed.${failed}`)} ${t(`account.failure.${failure}`)}`} />;
+  return done === 'delete' && isGuest && deleted;
+}
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
+  const state = useAccount(store => store.state);
+  const data = useOwnData();
+  const email = state?.user?.email;
+  return (
+    <Screen
+      title={t('account.title')}
+      onBack={navigation.goBack}
+      footer={outcomeOf(data, !email && !state?.ended)}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <Stack $gap="md" $padX="lg" $padY="md">
+          {state && <Standing state={state} data={data} />}
+        </Stack>
+        <Stack $padY="sm">
+          <ListRow
+            icon="tray-arrow-down"
+            title={t('account.export')}
+            disabled={!!data.busy}
+            onPress={data.exportData}
+          />
+          <PrivacyRow />
+          <ListRow
+            icon="information-outline"
+            title={t('about.title')}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Stack>
+        <Hairline />
+        <Stack $padY="sm">
+          {email && <SignOutRow data={data} />}
+          <DeleteRow data={data} email={email} />
+        </Stack>
+      </ScrollView>
+    </Screen>
+  );
+}

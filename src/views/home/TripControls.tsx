@@ -13,6 +13,7 @@ import type { PanelSnap } from '../../types/map';
 import { soldFuelOf } from '../../utils/fuel/unitPrice';
 import { t } from '../../utils/i18n/translate';
 import { MAX_STOPS, hasEnds } from '../../utils/journey/stages';
+import { AccountChip } from '../account/AccountChip';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 
@@ -90,14 +91,7 @@ export function TripControls({ snap, navigation, onHistory, onCover }: Props) {
           />
         )}
         <MapChip icon="history" label={t('history.title')} onPress={onHistory} />
-        {/* A fifth chip would leave no room for the vehicle's name. The panel leads to About too. */}
-        {(!hasEnds(journey) || width >= size.narrowWindow) && (
-          <MapChip
-            icon="information-outline"
-            label={t('about.title')}
-            onPress={() => navigation.navigate('About')}
-          />
-        )}
+        <AccountChip onPress={() => navigation.navigate('Account')} />
       </Chips>
       <StorageWarning />
     </OverMap>

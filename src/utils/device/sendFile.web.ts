@@ -1,8 +1,8 @@
 const KEEP_MS = 60_000;
 
 /** Downloads the file. */
-export async function sendCsv(fileName: string, text: string): Promise<void> {
-  const href = URL.createObjectURL(new Blob([text], { type: 'text/csv;charset=utf-8' }));
+export async function sendFile(fileName: string, type: string, text: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: `${type};charset=utf-8` }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
 }

@@ -1,0 +1,38 @@
+import type { CallFailure } from '../../types/account';
+import type { HttpFailure, HttpPolicy, HttpReply, HttpRequest } from '../../types/http';
+import type { Outcome } from '../../types/trip';
+import { field } from '../text/json';
+
+export type Send = (request: HttpRequest, policy: HttpPolicy) => Promise<Outcome<HttpReply, HttpFailure>>;
+
+// A reply is about 2 MB, but for an export, and for a batch that lost to larger records.
+const POLICY = { maxLength: 200_000_000, maxValues: 30_000_000, retriedStatuses: [], backOffMs: [] };
+const TIMEOUT_MS = { usual: 20_000, bulk: 90_000 };
+
+/** Codes and tokens travel nowhere else. */
+export const isPrivateWay = (url: string): boolean =>
+  /^(https:\/\/|http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$))/i.test(url);
+
+export interface Call extends Omit<HttpRequest, 'url' | 'query'> {
+  path: string;
+  isBulk?: boolean;
+}
+
+function failureOf({ status, body }: HttpReply): CallFailure {
+  if (status === 401) return field(body, 'reason') === 'deleted' ? 'deleted' : 'expired';
+  return status === 429 ? 'tooMany' : 'serverFailed';
+}
+
+/** The reply of a call that succeeded. It never throws. */
+export const callerOf =
+  (serverUrl: () => string | undefined, send: Send) =>
+  async ({ path, isBulk, ...request }: Call): Promise<Outcome<HttpReply, CallFailure>> => {
+    const url = serverUrl();
+    if (!url || !isPrivateWay(url)) return { failure: 'unreachable' };
+    const timeoutMs = isBulk ? TIMEOUT_MS.bulk : TIMEOUT_MS.usual;
+    const { value: reply, failure } = await send({ ...request, url: url + path }, { ...POLICY, timeoutMs });
+    if (failure) return { failure: failure === 'tooLarge' ? 'serverFailed' : 'unreachable' };
+    return reply.status >= 200 && reply.status < 300 ? { value: reply } : { failure: failureOf(reply) };
+  };
+
+export type CallServer = ReturnType<typeof callerOf>;

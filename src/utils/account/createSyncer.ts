@@ -1,0 +1,109 @@
+import type { SyncFailure, SyncStatus } from '../../types/account';
+import type { Draft } from '../../types/storage';
+import type { Archive } from '../storage/historyShelf';
+import { dropOrphanedLogs } from '../sync/inbox';
+import { pendingCount, readPending } from '../sync/outbox';
+import { runSync } from '../sync/runSync';
+import { createSchedule } from '../sync/schedule';
+import type { Membership } from './createMembership';
+
+export interface SyncListener {
+  onStatus(status: SyncStatus): void;
+  /** Records that another device changed, just after they were stored. */
+  onStored(changed: Draft['changed']): void;
+}
+
+/** The sync loop: after a change, when asked, and again after a failure. */
+export function createSyncer(
+  member: Membership,
+  openArchive: () => Promise<Archive>,
+  listener: SyncListener,
+) {
+  const { device } = member;
+  const schedule = createSchedule(sync);
+  let status: Omit<SyncStatus, 'pending'> = { isSyncing: false };
+  let interruption = new AbortController();
+  let next: Promise<void> | undefined;
+  let [isStarted, knowsPending, mayHaveOrphans] = [false, false, true];
+
+  function report(change?: Partial<SyncStatus>) {
+    status = { ...status, ...change };
+    listener.onStatus({ ...status, pending: pendingCount(device) });
+  }
+
+  async function exchange(userId: string, cancel: AbortSignal): Promise<SyncFailure | undefined> {
+    if (!knowsPending) await Promise.all(device.shelves.map(readPending));
+    knowsPending = true;
+    report({ isSyncing: true });
+    const archive = await openArchive();
+    const failure = await runSync({
+      ...{ device, archive, userId, changeState: member.changeState },
+      async send(body) {
+        const call = { method: 'POST', path: '/sync', body, cancel, isBulk: true } as const;
+        const { value: reply, failure: cause } = await member.call(call);
+        return cause ? { failure: cause } : { value: reply.body };
+      },
+      onStored(changed) {
+        mayHaveOrphans = true;
+        listener.onStored(changed);
+      },
+      onProgress: progress => report({ progress }),
+      async tidy() {
+        if (mayHaveOrphans) await dropOrphanedLogs(device, archive, listener.onStored);
+        mayHaveOrphans = false;
+      },
+    });
+    // The account answers, so a deletion that was asked for did not happen.
+    if (!failure) await member.changeState({ lastSyncAt: Date.now(), deletion: undefined });
+    return failure;
+  }
+
+  async function run(cancel: AbortSignal) {
+    next = undefined;
+    schedule.cancel();
+    const failure = await member
+      .resume()
+      .then(user => (user && !cancel.aborted ? exchange(user.id, cancel) : undefined))
+      .catch((): SyncFailure => 'deviceFailed');
+    const isOver = cancel.aborted || failure === 'expired' || failure === 'deleted';
+    report({ isSyncing: false, progress: undefined, failure: isOver ? undefined : failure });
+    if (!failure) schedule.afterSuccess();
+    else if (isStarted && !isOver) schedule.afterFailure();
+  }
+
+  /** Ends once a sync that began after the call has. It never throws. */
+  function sync(): Promise<void> {
+    return (next ??= member.inTurn(() => run(interruption.signal)));
+  }
+
+  function onPending() {
+    report();
+    if (isStarted) schedule.afterChange();
+  }
+  for (const shelf of device.shelves) shelf.onPending = onPending;
+
+  return {
+    sync,
+    /** Breaks off the sync under way, runs a job in its place, and then syncs if anyone is still signed in. */
+    async inPlaceOfSync<Result>(job: () => Promise<Result>): Promise<Result> {
+      interruption.abort();
+      return member.inTurn(async () => {
+        interruption = new AbortController();
+        try {
+          return await job();
+        } finally {
+          report();
+          if (isStarted) sync();
+        }
+      });
+    },
+    /** Until it is started, it syncs only when asked. */
+    start() {
+      isStarted = true;
+    },
+    stop() {
+      isStarted = false;
+      schedule.cancel();
+    },
+  };
+}

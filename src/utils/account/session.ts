@@ -1,0 +1,66 @@
+import { type JwtPayload, jwtDecode } from 'jwt-decode';
+import type { CallFailure, Tokens, Vault } from '../../types/account';
+import type { HttpReply } from '../../types/http';
+import type { Outcome } from '../../types/trip';
+import { isName, shape } from '../text/checks';
+import { parseJson } from '../text/json';
+import type { Call, CallServer } from './callServer';
+
+const EARLY_MS = 30_000;
+
+const hasBoth = shape({ accessToken: isName, refreshToken: isName });
+
+export const areTokens = (value: unknown): value is Tokens => hasBoth(value);
+
+export function claimsOf(token: string): JwtPayload {
+  try {
+    return jwtDecode(token);
+  } catch {
+    return {};
+  }
+}
+
+export async function tokensIn(vault: Vault): Promise<Tokens | undefined> {
+  const tokens = parseJson((await vault.read()) ?? '');
+  return areTokens(tokens) ? tokens : undefined;
+}
+
+/**
+ * Makes calls as one user. The vault keeps the sign-in's tokens and later ones stay in memory, because iOS
+ * deletes an item before it writes the next, and a kill between the two would sign the driver out.
+ */
+export function createSession(call: CallServer, first: Tokens) {
+  let tokens = first;
+  let refreshing: Promise<CallFailure | undefined> | undefined;
+
+  async function refresh() {
+    const body = { refreshToken: tokens.refreshToken };
+    const { value: reply, failure } = await call({ method: 'POST', path: '/auth/refresh', body });
+    refreshing = undefined;
+    if (failure || !areTokens(reply.body)) return failure ?? 'serverFailed';
+    tokens = reply.body;
+    return undefined;
+  }
+
+  /** Calls in flight share one refresh, and one that comes late takes its result. */
+  const renew = (stale: Tokens) => (stale === tokens ? (refreshing ??= refresh()) : refreshing);
+
+  const send = (request: Call) =>
+    call({ ...request, headers: { Authorization: `Bearer ${tokens.accessToken}` } });
+
+  return {
+    userId: claimsOf(first.accessToken).sub,
+    /** `now` is by the server's clock. The failures `expired` and `deleted` mean that the session is over. */
+    async call(request: Call, now: number): Promise<Outcome<HttpReply, CallFailure>> {
+      const used = tokens;
+      if ((claimsOf(used.accessToken).exp ?? 0) * 1000 > now + EARLY_MS) {
+        const outcome = await send(request);
+        if (outcome.failure !== 'expired') return outcome;
+      }
+      const failure = await renew(used);
+      return failure ? { failure } : send(request);
+    },
+  };
+}
+
+export type Session = ReturnType<typeof createSession>;

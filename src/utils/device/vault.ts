@@ -1,0 +1,29 @@
+import {
+  ACCESSIBLE,
+  STORAGE_TYPE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+import type { Vault } from '../../types/account';
+
+const service = 'trip-cost-tokens';
+
+/** The Keychain on iOS, and a key in the Keystore on Android. Neither asks for a face or finger, nor goes into a backup. */
+export const vault: Vault = {
+  async read() {
+    const found = await getGenericPassword({ service });
+    return found ? found.password : undefined;
+  },
+  async write(secret) {
+    // Android refuses an empty user name.
+    await setGenericPassword('tokens', secret, {
+      service,
+      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+    });
+  },
+  async clear() {
+    await resetGenericPassword({ service });
+  },
+};

@@ -1,0 +1,36 @@
+import { t } from '../i18n/translate';
+import { texts } from '../lists/lists';
+
+interface Build {
+  hasServer: boolean;
+  hasAccounts: boolean;
+  hasRadar: boolean;
+}
+
+/** The privacy page. It says only what is true of this build. */
+export const describePrivacy = ({ hasServer, hasAccounts, hasRadar }: Build) =>
+  [
+    { title: t('privacy.deviceTitle'), paragraphs: [t('privacy.device')] },
+    {
+      title: t('privacy.serverTitle'),
+      paragraphs: texts([
+        hasServer && t('privacy.guest'),
+        hasAccounts && t('privacy.account'),
+        hasAccounts && t('privacy.basis'),
+      ]),
+    },
+    { title: t('privacy.timeTitle'), paragraphs: texts([hasAccounts && t('privacy.time')]) },
+    {
+      title: t('privacy.othersTitle'),
+      paragraphs: texts([
+        t('privacy.noTracking'),
+        hasAccounts && t('privacy.processors'),
+        hasRadar && t('privacy.radar'),
+        t('privacy.sharing'),
+      ]),
+    },
+    {
+      title: t('privacy.rightsTitle'),
+      paragraphs: texts([t('privacy.rights'), (hasServer || hasRadar) && t('privacy.controller')]),
+    },
+  ].filter(({ paragraphs }) => paragraphs.length);

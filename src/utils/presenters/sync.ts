@@ -1,0 +1,33 @@
+import moment from 'moment';
+import type { SyncStatus } from '../../types/account';
+import { formatNumber } from '../i18n/format';
+import { language, t } from '../i18n/translate';
+import { texts } from '../lists/lists';
+
+export const pendingText = (pending: number): string =>
+  t('account.pending', { count: pending, amount: formatNumber(pending) });
+
+function stageOf({ isSyncing, failure, pending }: SyncStatus, lastSyncAt?: number) {
+  if (isSyncing) return 'syncing';
+  if (failure) return 'failed';
+  return pending || !lastSyncAt ? 'waiting' : 'synced';
+}
+
+/** `lastSyncAt` is shown on the device's clock, since it is no time on the road. */
+export function describeSync(status: SyncStatus, lastSyncAt?: number) {
+  const { progress, failure, pending } = status;
+  const stage = stageOf(status, lastSyncAt);
+  return {
+    stage,
+    title: t(`account.stage.${stage}`),
+    details: texts([
+      progress
+        ? t('account.progress', { done: formatNumber(progress.done), total: formatNumber(progress.total) })
+        : pending && pendingText(pending),
+      stage === 'failed' && failure && t(`account.syncFailure.${failure}`),
+      lastSyncAt
+        ? t('account.lastSync', { time: moment(lastSyncAt).locale(language()).format('D MMM YYYY, HH:mm') })
+        : t('account.neverSynced'),
+    ]),
+  } as const;
+}

@@ -1,0 +1,82 @@
+import type { SyncChange } from '../../types/sync';
+import { inBatches } from '../lists/lists';
+import type { Device } from '../storage/createDevice';
+import { KEYS_A_READ } from '../storage/database';
+import { syncKindOf } from '../storage/recordKinds';
+import { type Shelf, keysMarkedIn, markOf } from '../storage/shelf';
+import { utf8Of } from '../text/utf8';
+import { SYNC_LIMITS } from './limits';
+import { changeOf } from './wire';
+
+// Half of what the server takes, so that a slow link sends it in time.
+const BATCH_BYTES = SYNC_LIMITS.requestBytes / 2;
+const KEYS_A_TURN = 100;
+
+/** A pending record, with its stored text at the time. */
+export interface Outgoing {
+  key: string;
+  text: string;
+  change: SyncChange;
+}
+
+export const pendingCount = ({ settings, history }: Device): number =>
+  settings.pending.size + history.pending.size;
+
+export const readPending = (shelf: Shelf): Promise<void> =>
+  shelf.inTurn(async () => {
+    shelf.pending = new Set(keysMarkedIn(await shelf.database.getAllKeys()));
+  });
+
+async function unmark(shelf: Shelf, keys: string[]) {
+  for (const batch of inBatches(keys, KEYS_A_READ)) await shelf.database.removeMany(batch.map(markOf));
+  for (const key of keys) shelf.pending.delete(key);
+}
+
+const readOutgoing = (shelf: Shelf, keys: string[], userId: string) =>
+  shelf.inTurn(async () => {
+    const texts = await shelf.database.getMany(keys);
+    const read = keys.map(key => {
+      const text = texts[key] ?? '';
+      return { key, text, change: changeOf(key, text, userId) };
+    });
+    const gone = read.filter(({ change }) => !change).map(({ key }) => key);
+    await unmark(shelf, gone);
+    return read.filter((record): record is Outgoing => !!record.change);
+  });
+
+/** A log is sent with or after its trip, so the server never has it beside the trip's older tombstone. */
+function inOrder(keys: string[]): string[] {
+  const isLog = (key: string) => syncKindOf(key) === 'log';
+  return [...keys.filter(key => !isLog(key)), ...keys.filter(isLog)];
+}
+
+/** As many pending records as one request carries. */
+export async function nextBatch(
+  device: Device,
+  userId: string,
+  passedOver: Set<string>,
+): Promise<Outgoing[]> {
+  const batch: Outgoing[] = [];
+  let bytes = 0;
+  for (const shelf of device.shelves) {
+    const waiting = inOrder([...shelf.pending].filter(key => !passedOver.has(key)));
+    for (const keys of inBatches(waiting, KEYS_A_TURN)) {
+      for (const record of await readOutgoing(shelf, keys, userId)) {
+        bytes += utf8Of(record.text).length;
+        if (batch.length && (bytes > BATCH_BYTES || batch.length === SYNC_LIMITS.changes)) return batch;
+        batch.push(record);
+      }
+    }
+  }
+  return batch;
+}
+
+/** `agreed` has the text that the server is known to hold. A record edited since then stays pending. */
+export const acknowledge = (shelf: Shelf, agreed: Map<string, string>): Promise<void> =>
+  shelf.inTurn(async () => {
+    const keys = [...agreed.keys()].filter(key => shelf.pending.has(key));
+    if (!keys.length) return;
+    const texts = await shelf.database.getMany(keys);
+    const untouched = keys.filter(key => texts[key] === agreed.get(key));
+    await unmark(shelf, untouched);
+  });

@@ -1,0 +1,9 @@
+/** Runs jobs one after another. Android runs its storage calls side by side, so their order is not kept. */
+export function createQueue() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(job: () => Promise<Result>): Promise<Result> => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}

@@ -1,0 +1,17 @@
+import { MapChip } from '../../components/home/MapChip';
+import { useAccount } from '../../hooks/account/useAccount';
+import { t } from '../../utils/i18n/translate';
+
+/** It stands out only for a driver whom the server has signed out, whose changes no longer sync. */
+export function AccountChip({ onPress }: { onPress(): void }) {
+  const isSignedIn = useAccount(({ state }) => !!state?.user);
+  const hasEnded = useAccount(({ state }) => !!state?.ended);
+  return (
+    <MapChip
+      icon={hasEnded ? 'account-alert' : isSignedIn ? 'account' : 'account-outline'}
+      label={t(hasEnded ? 'account.needsYou' : 'account.title')}
+      isActive={hasEnded}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { Button } from '../../components/base/Button';
+import { ConfirmDialog } from '../../components/base/ConfirmDialog';
+import { ListRow } from '../../components/base/ListRow';
+import { useAccount } from '../../hooks/account/useAccount';
+import type { OwnData, Records } from '../../hooks/account/useOwnData';
+import { formatNumber } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { texts } from '../../utils/lists/lists';
+
+export function SignOutRow({ data }: { data: OwnData }) {
+  const [isAsking, setIsAsking] = useState(false);
+  const pending = useAccount(store => store.status.pending);
+  function signOut(records: Records) {
+    setIsAsking(false);
+    data.signOut(records);
+  }
+  return (
+    <>
+      <ListRow
+        icon="logout"
+        title={t('account.signOut')}
+        disabled={!!data.busy}
+        onPress={() => setIsAsking(true)}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title={t('account.signOutTitle')}
+          text={texts([
+            t('account.signOutText'),
+            pending && t('account.signOutPending', { count: pending, amount: formatNumber(pending) }),
+          ]).join('\n\n')}
+          cancelLabel={t('action.cancel')}
+          confirmLabel={t('account.signOutRemove')}
+          onCancel={() => setIsAsking(false)}
+          onConfirm={() => signOut('remove')}
+        >
+          <Button label={t('account.signOutKeep')} onPress={() => signOut('keep')} />
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { SyncStatus, Vault } from '../src/types/account';
+import type { Book } from '../src/types/history';
+import type { Change } from '../src/types/storage';
+import type { Send } from '../src/utils/account/callServer';
+import { createAccount } from '../src/utils/account/createAccount';
+import { createDevice } from '../src/utils/storage/createDevice';
+import { commitTo, readRecords } from '../src/utils/storage/database';
+import { type Archive, openHistoryShelf } from '../src/utils/storage/historyShelf';
+import { memoryDisk } from './memoryStorage';
+
+/** The app's own storage, account and sync code, with no screens. It syncs when asked, until its account is started. */
+export function simulatedPhone(url: string, send?: Send) {
+  const disk = memoryDisk();
+  const keychain = disk.open('keychain');
+  const vault: Vault = {
+    read: async () => (await keychain.getItem('tokens')) ?? undefined,
+    write: secret => keychain.setItem('tokens', secret),
+    clear: () => keychain.clear(),
+  };
+
+  function boot() {
+    disk.killAfter(Infinity);
+    const device = createDevice(disk.open);
+    const statuses: SyncStatus[] = [];
+    let opening: Promise<Archive> | undefined;
+    const openArchive = () => (opening ??= openHistoryShelf(device.history));
+    const ignore = () => {};
+    const listener = {
+      onState: ignore,
+      onStored: ignore,
+      onReplaced: ignore,
+      onStatus: statuses.push.bind(statuses),
+    };
+    const account = createAccount({ device, vault, serverUrl: () => url, openArchive, listener, send });
+    return {
+      ...{ device, account, statuses, openArchive },
+      change: (...changes: Change[]) => commitTo(device.settings, changes),
+      changeHistory: async (changesTo: (book: Book) => Change[]) => (await openArchive()).commit(changesTo),
+      /** The value of each record that the app would show, by its key. */
+      async shown() {
+        const values: Record<string, unknown> = {};
+        for (const { database } of device.shelves)
+          await readRecords(database, (key, value) => (values[key] = value));
+        return values;
+      },
+    };
+  }
+
+  const phone = {
+    ...boot(),
+    disk,
+    vault,
+    /** Only what is stored is left. */
+    restart() {
+      phone.account.stop();
+      Object.assign(phone, boot());
+    },
+  };
+  return phone;
+}
