@@ -1,59 +1,22 @@
-import AxeBuilder from '@axe-core/playwright';
 import { en } from '../src/utils/i18n/en';
-import { tr } from '../src/utils/i18n/tr';
 import { addStop, expect, panelTop, planTrip, press, test, totalOf } from './app';
 import { storeHalfYear } from './halfYear';
+import { SET_UPS, inspector } from './inspect';
 
-const SET_UPS = [
-  { locale: 'en-GB', colorScheme: 'light', width: 430, height: 932, fontPixels: 16 },
-  { locale: 'tr-TR', colorScheme: 'dark', width: 320, height: 568, fontPixels: 16 },
-  { locale: 'tr-TR', colorScheme: 'light', width: 320, height: 640, fontPixels: 32 },
-  { locale: 'en-GB', colorScheme: 'dark', width: 430, height: 932, fontPixels: 32 },
-];
-
-/** Controls under 44 pt, and controls or text that run off the side of the screen. */
-const layoutFaults = page =>
-  page.evaluate(() =>
-    [...document.querySelectorAll('button, input, [role=radio], [role=switch], [role=tab], [dir=auto]')]
-      .filter(element => element.checkVisibility() && !element.closest('[data-testid=map]'))
-      .filter(element => {
-        const { left, right, width, height } = element.getBoundingClientRect();
-        const isControl = !element.matches('div[dir=auto], h1, h2');
-        return left < -1 || right > innerWidth + 1 || (isControl && Math.min(width, height) < 43.5);
-      })
-      .map(element => element.ariaLabel ?? element.textContent),
-  );
-
-for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
-  const name = `${locale}-${colorScheme}-${width}-${(100 * fontPixels) / 16}`;
-  const words = locale === 'tr-TR' ? tr : en;
+for (const setUp of SET_UPS) {
+  const { name, words, options } = setUp;
 
   test.describe(name, () => {
-    test.use({ locale, colorScheme, viewport: { width, height } });
+    test.use(options);
 
-    async function inspector(page, context, first = 0) {
-      await (
-        await context.newCDPSession(page)
-      ).send('Page.setFontSizes', { fontSizes: { standard: fontPixels } });
-      let count = first;
-      return async function inspect(screen) {
-        await page.waitForTimeout(900);
-        await page.screenshot({
-          path: `build/screens/${name}-${String(++count).padStart(2, '0')}-${screen}.png`,
-        });
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect.soft(serious.map(({ id, nodes }) => `${screen}: ${id} at ${nodes[0].html}`)).toEqual([]);
-        expect.soft(await layoutFaults(page), screen).toEqual([]);
-      };
-    }
-
-    test('every screen fits, and axe finds no serious fault', async ({ page, context }) => {
-      const inspect = await inspector(page, context);
+    test('every screen fits, and axe finds no serious fault', async ({ page }) => {
+      const inspect = await inspector(page, setUp);
       await page.goto('./');
       await inspect('welcome');
+      await press(page, words.account.title);
       await press(page, words.about.title);
       await inspect('about');
+      await press(page, words.action.back);
       await press(page, words.action.back);
       await press(page, new RegExp(`^${words.home.from}:`));
       await inspect('search');
@@ -101,8 +64,8 @@ for (const { locale, colorScheme, width, height, fontPixels } of SET_UPS) {
       await inspect('dialog');
     });
 
-    test("History's screens fit, and axe finds no serious fault", async ({ page, context }) => {
-      const inspect = await inspector(page, context, 50);
+    test("History's screens fit, and axe finds no serious fault", async ({ page }) => {
+      const inspect = await inspector(page, setUp, 50);
       const { history, log } = words;
       await storeHalfYear(page);
       await page.goto('./');

@@ -43,7 +43,7 @@ test('a double tap does not reach the screen beneath, and a stepper counts both'
   await expect(shown(page, /^3$/)).toBeVisible();
   await doubleTap(page, button(page, 'Done'));
   await expect(button(page, 'From: Where from?')).toBeVisible();
-  await press(page, 'About');
+  await press(page, 'Account');
   await doubleTap(page, button(page, 'Back'));
   await expect(button(page, 'From: Where from?')).toBeVisible();
 });

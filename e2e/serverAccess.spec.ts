@@ -1,0 +1,44 @@
+import { EMAIL, askCode, enterCode, test, untilSynced } from './account';
+import { expect, planTrip, press, shown } from './app';
+import { SET_UPS, inspector } from './inspect';
+
+const LONG_EMAIL = `yilmazogullari.${EMAIL}`;
+
+for (const setUp of SET_UPS) {
+  const { name, words, options } = setUp;
+  const { account } = words;
+
+  test.describe(name, () => {
+    test.use(options);
+
+    test('the account’s screens fit, and axe finds no serious fault', async ({ page, mail, api }) => {
+      const inspect = await inspector(page, setUp, 70);
+      await page.goto('./');
+      await planTrip(page, 'Sinop', 'Ardahan');
+      await press(page, account.title);
+      await press(page, account.send);
+      await inspect('guest');
+      await press(page, words.privacy.title);
+      await inspect('privacy');
+      await page.keyboard.press('Escape');
+      await askCode(page, LONG_EMAIL, words);
+      await inspect('code');
+      expect(mail.mails[0].subject).toMatch(options.locale === 'tr-TR' ? /^Giriş/ : /^Your/);
+      await enterCode(page, mail.codeFor(LONG_EMAIL), words);
+      await untilSynced(page, words);
+      await page.route('**/{sync,me}', route => route.abort());
+      await press(page, account.signOut);
+      await inspect('sign-out');
+      await press(page, words.action.cancel);
+      await press(page, account.delete);
+      await press(page, account.deleteConfirm);
+      await expect(shown(page, account.stage.failed)).toBeVisible();
+      await inspect('not-synced');
+
+      await (await api.signIn(LONG_EMAIL)).delete();
+      await page.unrouteAll();
+      await page.reload();
+      await inspect('deleted');
+    });
+  });
+}

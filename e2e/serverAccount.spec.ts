@@ -1,0 +1,221 @@
+import { readFileSync } from 'node:fs';
+import { change } from '../server/testing/drivers';
+import { en } from '../src/utils/i18n/en';
+import { inBatches } from '../src/utils/lists/lists';
+import { sampleRecords } from '../testing/sampleRecords';
+import { EMAIL, askCode, enterCode, signIn, storedText, test, untilSynced } from './account';
+import { expect, planTrip, press, shown, totalOf } from './app';
+
+const routeOn = page => page.getByRole('button', { name: /^Sinop → Ardahan.*₺/ });
+const carOn = page => page.getByRole('button', { name: /^Vehicle: .*Egea/ });
+
+async function saveRouteAndCar(page) {
+  await page.goto('./');
+  await press(page, /^Vehicle/);
+  await press(page, en.garage.empty);
+  await page.getByRole('textbox').fill('egea 2022');
+  await page.getByRole('button', { name: /^Egea/ }).first().click();
+  await press(page, en.vehicle.save);
+  await press(page, 'Back');
+  await planTrip(page, 'Sinop', 'Ardahan');
+  await press(page, en.panel.move.collapsed);
+  await press(page, 'Save route');
+  await expect(page.getByRole('button', { name: 'Saved' })).toBeVisible();
+  await press(page, 'Account');
+}
+
+async function openAccount(page) {
+  await page.goto('./');
+  await press(page, /^Account/);
+}
+
+async function expectEmpty(page) {
+  await press(page, 'Back');
+  await expect(totalOf(page)).toHaveCount(0);
+  await press(page, /^Vehicle/);
+  await expect(shown(page, 'Add your first vehicle')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'History');
+  await expect(shown(page, 'No trips yet')).toBeVisible();
+  await press(page, 'Back');
+  await press(page, /^Account/);
+}
+
+async function deleteMyData(page) {
+  await press(page, 'Delete my data');
+  await press(page, 'Delete everything');
+}
+
+async function exported(page) {
+  const download = page.waitForEvent('download');
+  await press(page, 'Export my data');
+  return JSON.parse(readFileSync(await (await download).path(), 'utf8'));
+}
+
+test('acceptance check 11: a route saved as a guest appears on a second device', async ({
+  page,
+  tablet,
+  mail,
+  server,
+}) => {
+  await saveRouteAndCar(page);
+  await askCode(page, ' Ayse@Example.com');
+  const first = mail.codeFor(EMAIL);
+  await press(page, 'Send a new code');
+  await expect(shown(page, /We sent a new code to ayse@example.com/)).toBeVisible();
+  await enterCode(page, first);
+  await expect(shown(page, en.account.failure.wrongCode)).toBeVisible();
+  await enterCode(page, mail.codeFor(EMAIL).replace(/.../, ' $& '));
+  await untilSynced(page);
+  await expect(shown(page, /^Last synced \d/)).toBeVisible();
+  await press(page, 'Back');
+  await expect(totalOf(page)).toBeVisible();
+
+  await openAccount(tablet);
+  await signIn(tablet, mail);
+  await press(tablet, 'Back');
+  await expect(carOn(tablet)).toBeVisible();
+  await press(tablet, 'History');
+  await press(tablet, 'Saved', 'tab');
+  await routeOn(tablet).click();
+
+  // A change made offline waits, goes on reconnecting, and is on the other device when that is opened.
+  await tablet.context().setOffline(true);
+  await press(tablet, 'Delete trip');
+  await press(tablet, 'Back');
+  await press(tablet, 'Account');
+  await expect(shown(tablet, 'Not synced')).toBeVisible();
+  await expect(shown(tablet, '1 change waiting')).toBeVisible();
+  await tablet.context().setOffline(false);
+  await untilSynced(tablet);
+  await page.reload();
+  await press(page, 'History');
+  await expect(shown(page, 'No trips yet')).toBeVisible();
+  expect(server.output()).not.toMatch(/ayse|Sinop/);
+});
+
+test('acceptance check 12: "Delete my data" signs out, empties the app, and signing in again shows no records', async ({
+  page,
+  tablet,
+  mail,
+  server,
+}) => {
+  await saveRouteAndCar(page);
+  await signIn(page, mail);
+  await openAccount(tablet);
+  await signIn(tablet, mail);
+  const { server: held } = await exported(page);
+  expect([held.account.email, held.records.map(({ kind }) => kind).sort()]).toEqual([
+    EMAIL,
+    ['trip', 'vehicle'],
+  ]);
+
+  await server.stop();
+  await deleteMyData(page);
+  await expect(shown(page, /^Your data could not be deleted. The server can’t be reached/)).toBeVisible();
+  await expect(page.getByRole('heading', { name: EMAIL })).toBeVisible();
+  expect(await storedText(page)).toMatch(/Sinop/);
+  await server.start();
+  await deleteMyData(page);
+  await expect(shown(page, 'Your data has been deleted.')).toBeVisible();
+  await expectEmpty(page);
+  expect(await storedText(page)).toBe('[[],[]]');
+
+  await tablet.reload();
+  await expect(tablet.getByRole('heading', { name: 'Your account was deleted' })).toBeVisible();
+  await press(tablet, 'Remove it from this device');
+  await press(tablet, 'Account');
+  for (const device of [tablet, page]) {
+    await signIn(device, mail);
+    await expectEmpty(device);
+    expect(await storedText(device)).not.toMatch(/Sinop|Egea/);
+  }
+});
+
+test('one account’s records never show under another, in any tab, and come back with their own', async ({
+  page,
+  context,
+  mail,
+  api,
+}) => {
+  await saveRouteAndCar(page);
+  await signIn(page, mail);
+  await press(page, 'Sign out');
+  await press(page, 'Sign out and keep');
+  const otherTab = await context.newPage();
+  await otherTab.goto('./');
+  await expect(carOn(otherTab)).toBeVisible();
+
+  await signIn(page, mail, 'can@example.com');
+  await expectEmpty(page);
+  await expect(otherTab.getByRole('button', { name: new RegExp(en.home.typicalCar) })).toBeVisible();
+  await otherTab.close();
+  expect((await (await api.signIn('can@example.com')).pull()).changes).toEqual([]);
+  await press(page, 'Sign out');
+  await press(page, 'Sign out and remove');
+
+  await page.route('**/sync', route => route.abort());
+  await askCode(page);
+  await enterCode(page, mail.codeFor(EMAIL));
+  await expect(shown(page, 'Not synced')).toBeVisible();
+  await press(page, 'Back');
+  await expect(carOn(page)).toBeVisible();
+  await expect(routeOn(page).or(page.getByRole('button', { name: /^Sinop/ }))).toBeVisible();
+});
+
+test('a first sync of 5,000 trips shows its progress, and a trip can be planned meanwhile', async ({
+  page,
+  mail,
+  api,
+}) => {
+  const other = await api.signIn(EMAIL);
+  const trips = Array.from({ length: 5000 }, (_, number) => ({
+    ...sampleRecords.trip,
+    id: `t${number}`,
+    madeAt: number * 1e8,
+  }));
+  for (const batch of inBatches(trips, 400)) await other.sync(batch.map(trip => change(trip.id, 1, trip)));
+  let [pages, release] = [0, undefined];
+  const released = new Promise(resolve => (release = resolve));
+  await page.route('**/sync', async route => {
+    if (route.request().method() === 'POST' && ++pages === 5) await released;
+    await route.continue();
+  });
+  await openAccount(page);
+  await askCode(page);
+  await enterCode(page, mail.codeFor(EMAIL));
+  await expect(shown(page, '2,000 of 5,000 records')).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '40');
+  await press(page, 'Back');
+  await planTrip(page, 'Sinop', 'Ardahan');
+  await expect(totalOf(page)).toBeVisible();
+  release();
+  await press(page, 'Account');
+  await untilSynced(page);
+  await press(page, 'Back');
+  await press(page, 'History');
+  await press(page, en.history.clear);
+  await expect(shown(page, /5,?00[01] trips/)).toBeVisible();
+});
+
+test('with no server there is no sign-in, and a guest can export and wipe the device', async ({ page }) => {
+  await page.goto('../atlas/');
+  await planTrip(page, 'Sinop', 'Ardahan');
+  await expect(totalOf(page)).toBeVisible();
+  await press(page, 'History');
+  await expect(routeOn(page)).toBeVisible();
+  await press(page, 'Back');
+  await press(page, 'Account');
+  await expect(shown(page, en.account.deviceOnly)).toBeVisible();
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  const { device } = await exported(page);
+  expect(
+    Object.keys(device)
+      .map(key => key.split('/')[0])
+      .sort(),
+  ).toEqual(['open-trip', 'trip']);
+  await deleteMyData(page);
+  await expect(shown(page, 'Your data has been deleted.')).toBeVisible();
+  await expectEmpty(page);
+  expect(await storedText(page)).toBe('[[],[]]');
+});

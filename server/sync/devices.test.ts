@@ -1,0 +1,351 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { callerOf } from '../../src/utils/account/callServer';
+import { createSession } from '../../src/utils/account/session';
+import { requestJson } from '../../src/utils/http/requestJson';
+import { put, remove } from '../../src/utils/storage/changes';
+import { amending, deleting, keeping, logging } from '../../src/utils/storage/historyChanges';
+import { sampleRecords } from '../../testing/sampleRecords';
+import { simulatedPhone } from '../../testing/simulatedPhone';
+import { accountServer } from '../testing/accountServer';
+import { change } from '../testing/drivers';
+import { until } from '../testing/until';
+
+const car = (id, nickname = id) => put(`vehicle/${id}`, { ...sampleRecords.vehicle, id, nickname });
+const trip = (id, more) => ({ ...sampleRecords.trip, id, isSaved: false, ...more });
+const logOf = (id, tripId) => logging(trip(tripId), { ...sampleRecords.log, id, tripId });
+const keysOn = async phone => Object.keys(await phone.shown()).sort();
+const replyOf = (status, body) => ({ value: { status, body, header: () => null } });
+const pause = () => new Promise(resolve => setTimeout(resolve, 50));
+
+test('the app’s account code, on the real server', async t => {
+  const server = await accountServer(t);
+  let users = 0;
+  const newEmail = () => `driver${users++}@example.com`;
+
+  /** `phone.network` stands between it and the server, and `phone.calls` lists what it sent. */
+  function newPhone() {
+    const phone = simulatedPhone(server.url, (request, policy) => {
+      phone.calls.push(request.url.slice(server.url.length));
+      return phone.network(() => requestJson(request, policy), request);
+    });
+    t.after(() => phone.account.stop());
+    return Object.assign(phone, { calls: [], network: deliver => deliver() });
+  }
+  async function signIn(phone, email) {
+    assert.equal(await phone.account.signIn(email, await server.askCode(email)), undefined);
+    await phone.account.sync();
+    return phone;
+  }
+  async function twoPhones() {
+    const email = newEmail();
+    return [await signIn(newPhone(), email), await signIn(newPhone(), email), email];
+  }
+  const syncInTurn = async (...phones) => {
+    for (const { account } of phones) await account.sync();
+  };
+  const heldBy = async email => (await (await server.signIn(email)).pull()).changes;
+
+  await t.test('a guest calls no one, and the open trip never leaves', async () => {
+    const [phone, email] = [newPhone(), newEmail()];
+    const journey = sampleRecords.trip.journey;
+    await phone.change(car('a'), put('open-trip', { journey, skips: [], isAtlasChosen: false }));
+    await phone.account.sync();
+    assert.deepEqual(Object.keys(JSON.parse((await phone.account.exportData()).value).device), [
+      'vehicle/a',
+      'open-trip',
+    ]);
+    assert.deepEqual(phone.calls, []);
+    await signIn(phone, email);
+    assert.deepEqual(
+      (await heldBy(email)).map(({ id }) => id),
+      ['a'],
+    );
+  });
+
+  await t.test('a change syncs by itself, and after a failure is tried again', async () => {
+    const [phone, , email] = await twoPhones();
+    phone.account.start();
+    phone.network = async () => replyOf(503);
+    await phone.change(car('a'));
+    await until(() => phone.statuses.at(-1).failure);
+    assert.deepEqual(phone.statuses.at(-1), {
+      isSyncing: false,
+      pending: 1,
+      progress: undefined,
+      failure: 'serverFailed',
+    });
+    phone.network = deliver => deliver();
+    await until(() => !phone.statuses.at(-1).pending);
+    assert.equal((await heldBy(email)).length, 1);
+  });
+
+  await t.test('an edit made while a sync is out is sent after it', async () => {
+    const [phone, tablet] = await twoPhones();
+    await phone.change(car('a', 'first'));
+    phone.network = async deliver => {
+      phone.network = next => next();
+      return deliver().finally(() => phone.change(car('a', 'second')));
+    };
+    await syncInTurn(phone, tablet);
+    assert.equal((await tablet.shown())['vehicle/a'].nickname, 'second');
+  });
+
+  await t.test(
+    'trimming, or another try of the same trip, never undoes a save on another device',
+    async () => {
+      const [phone, tablet] = await twoPhones();
+      for (const id of ['old', 'retried'])
+        await phone.changeHistory(book => keeping(book, trip(id, { madeAt: id.length })));
+      await syncInTurn(phone, tablet);
+      await pause();
+      await tablet.changeHistory(() => ['old', 'retried'].flatMap(id => amending(id, { isSaved: true })));
+      await pause();
+      await phone.changeHistory(book => keeping(book, trip('retried', { madeAt: 9 })));
+      for (let count = 0; count < 200; count++)
+        await phone.changeHistory(book => keeping(book, trip(`t${count}`)));
+      assert.equal((await keysOn(phone)).length, 200);
+      await syncInTurn(phone, tablet, phone);
+      for (const { shown } of [phone, tablet]) {
+        const { 'trip/old': old, 'trip/retried': retried } = await shown();
+        assert.deepEqual([old.isSaved, retried.isSaved], [true, true]);
+      }
+    },
+  );
+
+  await t.test('a log goes with a trip deleted after it, and brings back one deleted before it', async () => {
+    const [phone, tablet] = await twoPhones();
+    await phone.changeHistory(book => [...keeping(book, trip('a')), ...keeping(book, trip('b'))]);
+    await syncInTurn(phone, tablet);
+    await tablet.changeHistory(() => logOf('early', 'a'));
+    await pause();
+    await phone.changeHistory(book => deleting(book, ['a', 'b']));
+    await pause();
+    await tablet.changeHistory(() => logOf('late', 'b'));
+    await syncInTurn(phone, tablet, phone);
+    for (const each of [phone, tablet]) assert.deepEqual(await keysOn(each), ['log/late', 'trip/b']);
+  });
+
+  await t.test('a later version is kept untouched, and what does not belong is never stored', async () => {
+    const [phone, , email] = await twoPhones();
+    const later = change('a', 1, { wings: 2 }, { kind: 'vehicle', version: 9 });
+    const strays = ['open-trip', 'pending/options', 'trip/x', 'constructor'].map(id =>
+      change(id, 1, 'stray', { kind: 'setting' }),
+    );
+    await (
+      await server.signIn(email)
+    ).sync([later, ...strays, change('x', 1, 'stray'), change('y', 1, trip('stray'))]);
+    await phone.account.sync();
+    assert.doesNotMatch(phone.disk.text(), /stray/);
+    await assert.rejects(phone.change(remove('vehicle/a')), { problem: 'laterVersion' });
+    await phone.account.signOut('keep');
+    await signIn(phone, email);
+    assert.deepEqual((await heldBy(email))[0], later);
+  });
+
+  await t.test('a refused record stays pending and says so, while the rest go', async () => {
+    const [phone, tablet] = await twoPhones();
+    await phone.change(car('x'.repeat(300)), car('b'));
+    await syncInTurn(phone, tablet);
+    assert.deepEqual([phone.statuses.at(-1).pending, phone.statuses.at(-1).failure], [1, 'refused']);
+    assert.deepEqual(await keysOn(tablet), ['vehicle/b']);
+  });
+
+  await t.test('calls in flight share one refresh, and an old token is not sent', async () => {
+    const { tokens } = await server.signIn(newEmail());
+    const paths = [];
+    const call = callerOf(
+      () => server.url,
+      (request, policy) => (paths.push(request.url.slice(server.url.length)), requestJson(request, policy)),
+    );
+    const session = createSession(call, { ...tokens, accessToken: `${tokens.accessToken}x` });
+    const outcomes = await Promise.all([1, 2, 3].map(() => session.call({ path: '/me/export' }, Date.now())));
+    assert.deepEqual(
+      outcomes.map(({ value }) => value.status),
+      [200, 200, 200],
+    );
+    assert.equal(paths.filter(path => path === '/auth/refresh').length, 1);
+    await session.call({ path: '/me/export' }, Date.now() + 15 * 60_000);
+    assert.deepEqual(paths.slice(7), ['/auth/refresh', '/me/export']);
+  });
+
+  await t.test(
+    'no network or a 5xx signs nobody out, and a 401 does after one refresh, with the data kept',
+    async () => {
+      const [phone, tablet, email] = await twoPhones();
+      await phone.change(car('a'));
+      for (const outcome of [
+        { failure: 'unreachable' },
+        replyOf(500),
+        replyOf(429),
+        replyOf(200, 'a sign-in page'),
+      ]) {
+        for (const failing of ['/sync', '/auth/refresh']) {
+          phone.network = async (_, { url }) => (url.endsWith(failing) ? outcome : replyOf(401));
+          await phone.account.sync();
+          assert.equal((await phone.device.readAccount()).user.email, email);
+        }
+      }
+      await server.withTokens(JSON.parse(await phone.vault.read())).signOut();
+      Object.assign(phone, { calls: [], network: deliver => deliver() });
+      await phone.account.sync();
+      const { user, ended } = await phone.device.readAccount();
+      assert.deepEqual([phone.calls, user, ended.reason], [['/sync', '/auth/refresh'], undefined, 'expired']);
+      assert.deepEqual([await keysOn(phone), await phone.vault.read()], [['vehicle/a'], undefined]);
+      await syncInTurn(await signIn(phone, email), tablet);
+      assert.deepEqual(await keysOn(tablet), ['vehicle/a']);
+    },
+  );
+
+  await t.test('no code or token is sent over plain HTTP to another machine', async () => {
+    const send = () => assert.fail('It was sent.');
+    for (const url of [
+      'http://example.com',
+      'http://127.0.0.1.example.com',
+      'http://localhost:1@example.com',
+    ]) {
+      assert.equal(await simulatedPhone(url, send).account.signIn('a@example.com', '123456'), 'unreachable');
+    }
+  });
+
+  await t.test('a kill at any step of a change of account loses nothing and leaks nothing', async () => {
+    const [ayse, can] = [await server.signIn(newEmail()), await server.signIn(newEmail())];
+    const join = (phone, { tokens }) => {
+      phone.network = async () => replyOf(200, tokens);
+      return phone.account.signIn('any@example.com', '123456');
+    };
+    let steps = 0;
+    for (let wasKilled = true; wasKilled; steps++) {
+      const phone = newPhone();
+      for (const [driver, name] of [
+        [can, 'his'],
+        [ayse, 'hers'],
+      ]) {
+        await join(phone, driver);
+        await phone.change(car(name));
+        await phone.changeHistory(book => keeping(book, trip(name)));
+        await phone.account.signOut('keep');
+      }
+      await phone.changeHistory(() => logOf('on-hers', 'hers'));
+      await phone.change(car('guest'));
+      phone.disk.killAfter(steps);
+      await join(phone, can);
+      wasKilled = phone.disk.wasKilled();
+      phone.restart();
+
+      await join(phone, can);
+      assert.deepEqual(await keysOn(phone), ['trip/his', 'vehicle/guest', 'vehicle/his']);
+      assert.deepEqual(
+        (await phone.openArchive()).book.entries.map(({ id }) => id),
+        ['his'],
+      );
+      await join(phone, ayse);
+      assert.deepEqual(await keysOn(phone), ['log/on-hers', 'trip/hers', 'vehicle/hers']);
+    }
+    assert.ok(steps > 30);
+  });
+
+  await t.test('signing out and removing leaves nothing of the account on the device', async () => {
+    const [phone, , email] = await twoPhones();
+    await phone.change(car('Gizli'));
+    await phone.changeHistory(() => logOf('Gizli-log', 'Gizli-trip'));
+    await phone.account.sync();
+    await phone.account.signOut('remove');
+    assert.doesNotMatch(phone.disk.text(), /Gizli|@|Token/);
+    assert.equal((await keysOn(await signIn(phone, email))).length, 3);
+  });
+
+  await t.test('a deletion that fails keeps everything', async () => {
+    const [phone, , email] = await twoPhones();
+    await phone.change(car('a'));
+    for (const [outcome, failure] of [
+      [{ failure: 'timedOut' }, 'unreachable'],
+      [replyOf(500), 'serverFailed'],
+      [replyOf(200), 'serverFailed'],
+    ]) {
+      phone.network = async () => outcome;
+      assert.equal(await phone.account.deleteEverything(), failure);
+    }
+    phone.network = deliver => deliver();
+    await phone.account.sync();
+    assert.deepEqual([await keysOn(phone), (await heldBy(email)).length], [['vehicle/a'], 1]);
+  });
+
+  await t.test(
+    'a deletion whose reply is lost is finished by the next call, after a restart too',
+    async () => {
+      for (const next of ['sync', 'deleteEverything']) {
+        const [phone] = await twoPhones();
+        await phone.change(car('a'));
+        phone.network = deliver => deliver().then(() => ({ failure: 'timedOut' }));
+        assert.equal(await phone.account.deleteEverything(), 'unreachable');
+        assert.deepEqual(await keysOn(phone), ['vehicle/a']);
+        phone.network = deliver => deliver();
+        phone.restart();
+        assert.equal(await phone.account[next](), undefined);
+        assert.equal(phone.disk.text(), '');
+      }
+    },
+  );
+
+  await t.test('a sync in flight brings nothing back after a deletion', async () => {
+    const [phone, tablet] = await twoPhones();
+    await tablet.change(car('a'));
+    await tablet.account.sync();
+    let deletion;
+    phone.network = async deliver => {
+      phone.network = next => next();
+      const outcome = await deliver();
+      deletion = phone.account.deleteEverything();
+      return pause().then(() => outcome);
+    };
+    await phone.account.sync();
+    assert.equal(await deletion, undefined);
+    assert.equal(phone.disk.text(), '');
+  });
+
+  await t.test('a wipe that is killed at any step is finished at the next start', async () => {
+    for (let [steps, wasKilled] = [0, true]; wasKilled; steps++) {
+      const phone = newPhone();
+      await phone.change(car('a'));
+      await phone.changeHistory(book => keeping(book, trip('b')));
+      const whole = phone.disk.text();
+      phone.disk.killAfter(steps);
+      await phone.account.deleteEverything();
+      wasKilled = phone.disk.wasKilled();
+      phone.restart();
+      await phone.account.sync();
+      assert.equal(phone.disk.text(), steps < 2 ? whole : '');
+    }
+  });
+
+  await t.test('another device is told of a deletion, and uploads its copy only if asked', async () => {
+    for (const answer of [undefined, 'remove', 'keep']) {
+      const [phone, tablet, email] = await twoPhones();
+      await tablet.change(car('a'));
+      await phone.account.deleteEverything();
+      await tablet.account.sync();
+      assert.deepEqual(
+        [(await tablet.device.readAccount()).ended.reason, await keysOn(tablet)],
+        ['deleted', ['vehicle/a']],
+      );
+      if (answer) await tablet.account.settleDeleted(answer);
+      await signIn(tablet, email);
+      const count = answer === 'keep' ? 1 : 0;
+      assert.deepEqual([(await keysOn(tablet)).length, (await heldBy(email)).length], [count, count]);
+    }
+  });
+
+  await t.test('an idle sync touches the device’s storage a fixed number of times', async () => {
+    const [phone, tablet] = await twoPhones();
+    await phone.changeHistory(() =>
+      Array.from({ length: 600 }, (_, number) => logOf(`l${number}`, `t${number}`)).flat(),
+    );
+    await syncInTurn(phone, tablet);
+    const shares = tablet.statuses.flatMap(({ progress }) => progress ?? []);
+    assert.deepEqual([shares.length > 1, new Set(shares.map(({ total }) => total))], [true, new Set([1200])]);
+    tablet.disk.killAfter(8);
+    await tablet.account.sync();
+    assert.equal(tablet.disk.wasKilled(), false);
+  });
+});
