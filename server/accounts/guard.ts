@@ -34,7 +34,7 @@ export async function userOf(db: Database, { userId, sessionId }: Caller) {
   const user = await db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'email', 'users.createdAt', 'sync_era', 'sync_count'])
+    .select(['users.id', 'email', 'users.createdAt'])
     .where('sessions.id', '=', sessionId)
     .where('users.id', '=', userId)
     .executeTakeFirst();

@@ -5,11 +5,14 @@ import {
   type DatabaseConnection,
   type Dialect,
   SqliteAdapter,
+  type SqliteDatabase,
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
+  type SqliteStatement,
 } from 'kysely';
 import Sqlite from 'libsql';
+import { PREPARED } from './prepared';
 
 const BUSY_TIMEOUT_MS = 10_000;
 
@@ -27,6 +30,18 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** Prepares each of PREPARED once. Its $1 is ?1 here, since SQLite would number those by their order in the text. */
+function keepingPrepared(database: Sqlite.Database): SqliteDatabase {
+  const kept = new Map<string, SqliteStatement>();
+  function prepare(text: string) {
+    if (!PREPARED.has(text)) return database.prepare(text);
+    const statement = kept.get(text) ?? database.prepare(text.replaceAll('$', '?'));
+    kept.set(text, statement);
+    return statement;
+  }
+  return { prepare, close: () => database.close() };
+}
+
 export function sqliteDialect(dataDir: string): Dialect {
   const file = join(dataDir, 'trip-cost.db');
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
@@ -41,7 +56,7 @@ export function sqliteDialect(dataDir: string): Dialect {
     pragma secure_delete = on;
   `);
   return {
-    createDriver: () => new QueueingDriver({ database }),
+    createDriver: () => new QueueingDriver({ database: keepingPrepared(database) }),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: db => new SqliteIntrospector(db),

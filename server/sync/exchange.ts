@@ -1,19 +1,14 @@
 import type { RefusedChange, SyncReply } from '../../src/types/sync';
 import { uniqueBy } from '../../src/utils/lists/lists';
-import { userOf } from '../accounts/guard';
 import type { Caller } from '../accounts/tokens';
 import type { Database } from '../database/schema';
 import { readChange } from './readChange';
 import { changeText, countRecords, nameOf, readPage } from './records';
+import type { Store } from './store';
 import { type Offer, type Taking, takeChanges } from './takeChanges';
 
 /** An era, which a restored backup ends, and a position in it. */
 export const CURSOR = /^(\d{1,9})\.(\d{1,10})$/;
-
-async function takeNothing(db: Database, caller: Caller): Promise<Taking> {
-  const { sync_era: era, sync_count: count } = await userOf(db, caller);
-  return { era, before: count, after: count, corrections: [], refused: [] };
-}
 
 /** Where a device reads on from. A cursor from beyond the end shows that the database has gone back in time. */
 async function startOf(db: Database, userId: string, cursor: string | undefined, { era, before }: Taking) {
@@ -35,6 +30,7 @@ async function startOf(db: Database, userId: string, cursor: string | undefined,
 /** Takes a device's changes and gives it what it lacks, as the JSON of a SyncReply. */
 export async function exchange(
   db: Database,
+  store: Store,
   caller: Caller,
   changes: unknown[],
   cursor?: string,
@@ -44,9 +40,7 @@ export async function exchange(
     if (value) offers.push({ index, change: value });
     else unfit.push({ index, ...failure });
   });
-  const taking = offers.length
-    ? await db.transaction().execute(transaction => takeChanges(transaction, caller, offers))
-    : await takeNothing(db, caller);
+  const taking = await takeChanges(db, store, caller, offers);
 
   const { userId } = caller;
   const { era, from, isReset } = await startOf(db, userId, cursor, taking);

@@ -1,9 +1,7 @@
-import { sql } from 'kysely';
 import type { RecordName } from '../../src/types/sync';
 import { SYNC_LIMITS } from '../../src/utils/sync/limits';
 import type { Database } from '../database/schema';
 import type { Offered } from './readChange';
-import type { RecordRow } from './tables';
 
 export const nameOf = ({ kind, id }: RecordName): string => `${kind}/${id}`;
 
@@ -19,10 +17,10 @@ export function changeText({ kind, id, version, updated_at, deleted_at, value }:
   return value === null ? head : `${head.slice(0, -1)},"value":${value}}`;
 }
 
-const recordsOf = (db: Database, userId: string) => db.selectFrom('records').where('user_id', '=', userId);
-
 const between = (db: Database, userId: string, after: number, last?: number) =>
-  recordsOf(db, userId)
+  db
+    .selectFrom('records')
+    .where('user_id', '=', userId)
     .where('position', '>', after)
     .$if(last !== undefined, query => query.where('position', '<=', Number(last)));
 
@@ -46,23 +44,3 @@ export async function countRecords(db: Database, userId: string, after = 0, last
     .executeTakeFirstOrThrow();
   return { all: Number(all), deleted: Number(deleted) };
 }
-
-export async function readNamed(db: Database, userId: string, names: RecordName[]) {
-  const ids = names.map(({ id }) => id);
-  const rows = await recordsOf(db, userId).selectAll().where('id', 'in', ids).execute();
-  return new Map(rows.map(row => [nameOf(row), row]));
-}
-
-const REPLACED = Object.fromEntries(
-  ['position', 'version', 'updated_at', 'deleted_at', 'pulled_back', 'value'].map(name => [
-    name,
-    sql.raw(`excluded.${name}`),
-  ]),
-);
-
-export const writeRecords = (db: Database, userId: string, rows: RecordRow[]): Promise<unknown> =>
-  db
-    .insertInto('records')
-    .values(rows.map(row => ({ ...row, user_id: userId })))
-    .onConflict(conflict => conflict.columns(['user_id', 'id', 'kind']).doUpdateSet(REPLACED))
-    .execute();

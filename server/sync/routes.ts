@@ -4,6 +4,7 @@ import { SYNC_LIMITS } from '../../src/utils/sync/limits';
 import type { Database } from '../database/schema';
 import { Refusal } from '../imports/Refusal';
 import { CURSOR, exchange } from './exchange';
+import { storeOf } from './store';
 
 const body = object({
   cursor: string()
@@ -18,7 +19,20 @@ const tooLarge = () =>
     { status: 413 },
   );
 
+/** One user's syncs take turns in a process, where racing would make all but one start again. */
+function turnsByUser() {
+  const last = new Map<string, Promise<unknown>>();
+  return <Result>(userId: string, job: () => Promise<Result>): Promise<Result> => {
+    const result = (last.get(userId) ?? Promise.resolve()).then(job, job);
+    const forget = () => last.get(userId) === result && last.delete(userId);
+    last.set(userId, result);
+    result.then(forget, forget);
+    return result;
+  };
+}
+
 export function syncRoutes(app: FastifyInstance, db: Database): void {
+  const [store, inTurn] = [storeOf(db), turnsByUser()];
   app.post<{ Body: { cursor?: string; changes: unknown[] } }>(
     '/sync',
     {
@@ -35,7 +49,7 @@ export function syncRoutes(app: FastifyInstance, db: Database): void {
     },
     async ({ caller, body: { cursor, changes } }, reply) => {
       if (changes.length > SYNC_LIMITS.changes) throw tooLarge();
-      const text = await exchange(db, caller, changes, cursor);
+      const text = await inTurn(caller.userId, () => exchange(db, store, caller, changes, cursor));
       return reply.type('application/json; charset=utf-8').send(text);
     },
   );

@@ -4,8 +4,8 @@ import { endOfSession } from '../accounts/guard';
 import type { Caller } from '../accounts/tokens';
 import type { Database } from '../database/schema';
 import type { Offered } from './readChange';
-import { countRecords, nameOf, readNamed, writeRecords } from './records';
-import type { RecordRow } from './tables';
+import { countRecords, nameOf } from './records';
+import type { Store } from './store';
 import { type Kept, isSame, winnerOf } from './winner';
 
 /** Tombstones take no part of the user's limit, or deleting would free nothing. This bounds them. */
@@ -28,37 +28,15 @@ export interface Taking {
   refused: RefusedChange[];
 }
 
-/** Locks the user's row until the commit, so positions become visible in order and a reader skips none. */
-async function reservePositions(db: Database, { userId, sessionId }: Caller, count: number) {
-  const user = await db
-    .updateTable('users')
-    .set(({ eb }) => ({ sync_count: eb('sync_count', '+', count) }))
-    .where('id', '=', ({ selectFrom }) => selectFrom('sessions').select('userId').where('id', '=', sessionId))
-    .where('id', '=', userId)
-    .returning(['sync_era', 'sync_count'])
-    .executeTakeFirst();
-  if (!user) throw await endOfSession(db, userId);
-  return { era: user.sync_era, before: user.sync_count - count, after: user.sync_count };
-}
-
 const liveCount = (row?: Kept) => (row && !row.deleted_at ? 1 : 0);
 
-/** To be run in a transaction. */
-export async function takeChanges(db: Database, caller: Caller, offers: Offer[]): Promise<Taking> {
-  const { userId } = caller;
-  const reserved = await reservePositions(db, caller, offers.length);
-  const changes = offers.map(({ change }) => change);
-  const held: Map<string, Kept> = await readNamed(db, userId, changes);
-  // No user has more records than positions, so most need no counting.
-  const mayBeFull =
-    reserved.after > SYNC_LIMITS.records && changes.some(change => !liveCount(held.get(nameOf(change))));
-  const counted = mayBeFull ? await countRecords(db, userId) : { all: 0, deleted: 0 };
-  const used = { rows: counted.all, live: counted.all - counted.deleted };
-
-  const written = new Map<string, RecordRow>();
+/** The rows that the offers lead to, and the answer for the device. `held` and `used` follow each one. */
+function settle(offers: Offer[], held: Map<string, Kept>, used: { rows: number; live: number }) {
+  const written = new Map<string, Kept>();
   const refused: RefusedChange[] = [];
-  const taken = offers.filter(({ index, change }, offset) => {
-    const [name, old] = [nameOf(change), held.get(nameOf(change))];
+  const taken = offers.filter(({ index, change }) => {
+    const name = nameOf(change);
+    const old = held.get(name);
     const winner = winnerOf(change, old, Date.now());
     const growth = liveCount(winner) - liveCount(old);
     if ((growth > 0 && used.live >= SYNC_LIMITS.records) || (!old && used.rows >= MAX_ROWS)) {
@@ -67,15 +45,42 @@ export async function takeChanges(db: Database, caller: Caller, offers: Offer[])
     }
     used.live += growth;
     if (!old) used.rows++;
-    if (winner !== old) written.set(name, { ...winner, position: reserved.before + offset + 1 });
+    if (winner !== old) written.set(name, winner);
     held.set(name, winner);
     return true;
   });
-  if (written.size) await writeRecords(db, userId, [...written.values()]);
-
   const corrections = taken.flatMap(({ change }) => {
     const winner = held.get(nameOf(change));
     return winner && !isSame(winner, change) ? winner : [];
   });
-  return { ...reserved, corrections, refused };
+  return { written: [...written.values()], corrections, refused };
+}
+
+/** Reads, decides and writes. If another process wrote for the user meanwhile, it starts again. */
+export async function takeChanges(
+  db: Database,
+  store: Store,
+  caller: Caller,
+  offers: Offer[],
+): Promise<Taking> {
+  const { userId } = caller;
+  const found = await store.read(
+    caller,
+    offers.map(({ change }) => change.id),
+  );
+  if (!found.length) throw await endOfSession(db, userId);
+  const { sync_era: era, sync_count: before } = found[0];
+  const held = new Map<string, Kept>(found.filter(({ id }) => id).map(row => [nameOf(row), row]));
+
+  // No user has more records than positions, so most need no counting.
+  const mayBeFull =
+    before + offers.length > SYNC_LIMITS.records &&
+    offers.some(({ change }) => !liveCount(held.get(nameOf(change))));
+  const { all, deleted } = mayBeFull ? await countRecords(db, userId) : { all: 0, deleted: 0 };
+  const { written, ...answer } = settle(offers, held, { rows: all, live: all - deleted });
+
+  const rows = written.map((row, offset) => ({ ...row, position: before + offset + 1 }));
+  if (rows.length && !(await store.write(userId, before, rows)))
+    return takeChanges(db, store, caller, offers);
+  return { era, before, after: before + rows.length, ...answer };
 }

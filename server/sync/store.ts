@@ -1,0 +1,77 @@
+import type { Caller } from '../accounts/tokens';
+import { isPostgres } from '../database/columns';
+import { prepared } from '../database/prepared';
+import type { Database } from '../database/schema';
+import { sharedCommits } from '../database/sharedCommits';
+import type { RecordRow } from './tables';
+
+const COLUMNS = [
+  'kind',
+  'id',
+  'position',
+  'version',
+  'updated_at',
+  'deleted_at',
+  'pulled_back',
+  'value',
+] as const;
+
+/** The user's row, once for each record that was found. With none, its record's columns are null. */
+export type StandingRow = { sync_era: number; sync_count: number } & RecordRow;
+
+export interface Store {
+  /** No rows if the session is over. */
+  read(caller: Caller, ids: string[]): Promise<StandingRow[]>;
+  /**
+   * Stores rows and raises the user's count past them in one transaction, so a reader skips none.
+   * False, with nothing stored, unless the count is still `count`.
+   */
+  write(userId: string, count: number, rows: RecordRow[]): Promise<boolean>;
+}
+
+const reading = (isWanted: string) =>
+  prepared<StandingRow>(`select sync_era, sync_count, ${COLUMNS.map(name => `records.${name}`)}
+    from sessions join users on users.id = sessions."userId"
+    left join records on records.user_id = $1 and ${isWanted}
+    where users.id = $1 and sessions.id = $2`);
+
+const RAISE = 'update users set sync_count = $3 where id = $1 and sync_count = $2 returning id';
+
+const upsert = (source: string) => `insert into records (user_id, ${COLUMNS}) ${source}
+  on conflict (user_id, id, kind) do update set ${COLUMNS.slice(2).map(name => `${name} = excluded.${name}`)}`;
+
+const lastPosition = (rows: RecordRow[]) => Math.max(...rows.map(({ position }) => position));
+
+function postgresStore(db: Database): Store {
+  const read = reading('records.id = any($3)');
+  const lists = COLUMNS.map(
+    (name, index) => `$${index + 4}::${/position|version/.test(name) ? 'integer' : 'text'}[]`,
+  );
+  const write = prepared(`with raised as (${RAISE}) ${upsert(`select * from raised, unnest(${lists})`)}`);
+  return {
+    read: async ({ userId, sessionId }, ids) => (await read(db, [userId, sessionId, ids])).rows,
+    async write(userId, count, rows) {
+      const columns = COLUMNS.map(name => rows.map(row => row[name]));
+      return !!(await write(db, [userId, count, lastPosition(rows), ...columns])).numAffectedRows;
+    },
+  };
+}
+
+function sqliteStore(db: Database): Store {
+  const read = reading('records.id in (select value from json_each($3))');
+  const raise = prepared(RAISE);
+  const write = prepared(upsert(`values (?, ${COLUMNS.map(() => '?')})`));
+  const inTransaction = sharedCommits<boolean>(db);
+  return {
+    read: async ({ userId, sessionId }, ids) =>
+      (await read(db, [userId, sessionId, JSON.stringify(ids)])).rows,
+    write: (userId, count, rows) =>
+      inTransaction(async transaction => {
+        if (!(await raise(transaction, [userId, count, lastPosition(rows)])).rows.length) return false;
+        for (const row of rows) await write(transaction, [userId, ...COLUMNS.map(name => row[name])]);
+        return true;
+      }),
+  };
+}
+
+export const storeOf = (db: Database): Store => (isPostgres(db) ? postgresStore(db) : sqliteStore(db));
