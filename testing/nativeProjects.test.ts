@@ -52,3 +52,8 @@ test('Gradle bundles again when a table, a library or any setting that Babel wri
     expect(inputs).toContain(`"${input}"`);
   }
 });
+
+test('an Android release is never signed with the debug key', () => {
+  const [debug, release] = read('android/app/build.gradle').split('buildTypes {')[1].split('release {');
+  expect([debug, release].map(type => type.includes('signingConfigs.debug'))).toEqual([true, false]);
+});
