@@ -34,10 +34,16 @@ for (const setUp of SET_UPS) {
       await press(page, account.deleteConfirm);
       await expect(shown(page, account.stage.failed)).toBeVisible();
       await inspect('not-synced');
+      await press(page, words.action.dismiss);
+      await page.unrouteAll();
+      await press(page, account.syncNow);
+      await untilSynced(page, words);
+      await press(page, words.action.back);
+      await inspect('home');
 
       await (await api.signIn(LONG_EMAIL)).delete();
-      await page.unrouteAll();
       await page.reload();
+      await expect(page.getByRole('heading', { name: account.deletedTitle })).toBeVisible();
       await inspect('deleted');
     });
   });

@@ -38,11 +38,15 @@ test.each([
   expect(read(`android/app/src/main/res/${androidFolder}/strings.xml`)).toContain(`>${appName}<`);
 });
 
-test('the privacy manifest ships, and declares the positions and search text that go to Radar', () => {
+test('the privacy manifest ships, and links to the driver all that an account holds', () => {
   expect(filesInPhase('Resources')).toContain('PrivacyInfo.xcprivacy');
-  for (const kind of ['PreciseLocation', 'CoarseLocation', 'SearchHistory']) {
-    expect(read('ios/TripCost/PrivacyInfo.xcprivacy')).toContain(`NSPrivacyCollectedDataType${kind}`);
-  }
+  const declared = read('ios/TripCost/PrivacyInfo.xcprivacy').matchAll(
+    /DataType(\w+)<\/string>\s*<key>NSPrivacyCollectedDataTypeLinked<\/key>\s*<(\w+)/g,
+  );
+  expect(Object.fromEntries([...declared].map(([, kind, isLinked]) => [kind, isLinked === 'true']))).toEqual({
+    ...{ EmailAddress: true, UserID: true, PreciseLocation: true, CoarseLocation: true },
+    ...{ PurchaseHistory: true, OtherUserContent: true, SearchHistory: false },
+  });
 });
 
 test('Gradle bundles again when a table, a library or any setting that Babel writes in changes', () => {

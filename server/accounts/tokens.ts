@@ -5,11 +5,18 @@ import type { Session } from './auth';
 import type { Keys } from './keys';
 
 const ACCESS_LIFE = '15 minutes';
+const TOKENS_REMEMBERED = 10_000;
 
 /** Whom a token was made for. Its session may have ended since. */
 export interface Caller {
   userId: string;
   sessionId: string;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp?: number;
 }
 
 const importKey = (bytes: Buffer) =>
@@ -20,10 +27,19 @@ export async function createTokens(keys: Keys) {
   const tokenFor = (userId: string, sid: string) =>
     new SignJWT({ sid }).setProtectedHeader({ alg: 'HS256' }).setSubject(userId).setIssuedAt();
   const read = (token: string, key: typeof access) =>
-    jwtVerify<{ sub: string; sid: string }>(token, key, { algorithms: ['HS256'] }).then(
+    jwtVerify<Claims>(token, key, { algorithms: ['HS256'] }).then(
       ({ payload }) => payload,
       () => undefined,
     );
+
+  // A device syncs many times with one token, and its signature costs a sixth of a sync to check.
+  const checked = new Map<string, Claims>();
+  async function check(token: string) {
+    const claims = await read(token, access);
+    if (checked.size >= TOKENS_REMEMBERED) checked.clear();
+    if (claims) checked.set(token, claims);
+    return claims;
+  }
 
   return {
     issue: async ({ id, userId, token }: Session): Promise<Tokens> => ({
@@ -32,8 +48,9 @@ export async function createTokens(keys: Keys) {
       refreshToken: await tokenFor(userId, token).sign(refresh),
     }),
     async readAccess(token: string): Promise<Caller | undefined> {
-      const claims = await read(token, access);
-      return claims && { userId: claims.sub, sessionId: claims.sid };
+      const claims = checked.get(token) ?? (await check(token));
+      const isAlive = claims && Date.now() < Number(claims.exp) * 1000;
+      return isAlive ? { userId: claims.sub, sessionId: claims.sid } : undefined;
     },
     async readRefresh(token: string): Promise<Omit<Session, 'id'> | undefined> {
       const claims = await read(token, refresh);

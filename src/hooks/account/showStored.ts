@@ -54,6 +54,7 @@ export function showReceived(changed: Draft['changed']): void {
 /** Reads everything again. Of a driver who has left, nothing stays on a screen or behind an Undo or a "Try again". */
 export async function showAfresh(hasDriverLeft: boolean): Promise<void> {
   restartOtherTabs();
+  usePreferences.setState({ ownPrices: {} });
   if (hasDriverLeft) {
     startAfresh();
     useGarage.setState({ vehicles: [], defaultId: undefined, pickedId: undefined });

@@ -19,5 +19,5 @@ export function useAttempt<Name extends string>() {
     isBusy.current = false;
     setAttempt(failure ? { failed: name, failure } : { done: name });
   }
-  return { ...attempt, run };
+  return { ...attempt, run, forget: () => setAttempt({}) };
 }

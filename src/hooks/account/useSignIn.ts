@@ -8,7 +8,7 @@ export function useSignIn() {
   const sentTo = useAccount(store => store.codeSentTo);
   const [email, setEmail] = useState(() => sentTo ?? useAccount.getState().state?.ended?.email ?? '');
   const [code, setCode] = useState('');
-  const { run, ...attempt } = useAttempt<'send' | 'resend' | 'signIn' | 'back'>();
+  const { run, forget, ...attempt } = useAttempt<'send' | 'resend' | 'signIn'>();
 
   async function askCode() {
     if (!emailField.isValidSync(email)) return 'badEmail';
@@ -29,10 +29,9 @@ export function useSignIn() {
     send: () => run('send', askCode),
     resend: () => run('resend', askCode),
     signIn: () => run('signIn', signIn),
-    changeAddress: () =>
-      run('back', async () => {
-        useAccount.setState({ codeSentTo: undefined });
-        return undefined;
-      }),
+    changeAddress() {
+      forget();
+      useAccount.setState({ codeSentTo: undefined });
+    },
   };
 }

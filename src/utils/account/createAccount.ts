@@ -74,6 +74,9 @@ export function createAccount({
         if (user && records === 'remove') await removeRecords(user.id);
       }),
 
+    /** For a driver whose session ran out, and who would rather stay a guest. */
+    staySignedOut: (): Result => attempt(() => member.changeState({ ended: undefined })),
+
     /** Settles what becomes of the records of an account that was deleted from another device. */
     settleDeleted: (records: 'keep' | 'remove'): Result =>
       attempt(async () => {

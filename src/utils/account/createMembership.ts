@@ -71,7 +71,7 @@ export function createMembership(
     },
     async join(user: Identity, tokens: Tokens) {
       await vault.write(JSON.stringify(tokens));
-      let hasDriverLeft = false;
+      let hasDriverLeft = true;
       try {
         await device.alone(async () => {
           hasDriverLeft = await claimRecords(device, user.id);

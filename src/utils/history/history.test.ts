@@ -3,7 +3,8 @@ import { calculate, entryOf, logOf } from '../../../testing/sampleHistory';
 import { followLocale } from '../i18n/translate';
 import { searchPlaces } from '../places/searchPlaces';
 import { changeText } from '../presenters/history';
-import { MAX_RECORD_BYTES, parseRecord, recordText } from '../storage/recordFormat';
+import { parseRecord, recordText } from '../storage/recordFormat';
+import { SYNC_LIMITS } from '../sync/limits';
 import { loadTables } from '../tables/loadTables';
 import { TYPICAL_CAR } from '../vehicles/figures';
 import { bookOf } from './book';
@@ -51,7 +52,7 @@ test('a round trip with five stops, over every bridge, is far under the limit of
   const places = ['Edirne', 'Gaziantep', 'Çeşme', 'Tekirdağ', 'Şanlıurfa', 'Kırklareli', 'Bodrum'];
   const calculation = await calculate(places, tables, { journey: { isRoundTrip: true, departure: +JULY } });
   expect(calculation.bill.sections).toHaveLength(7);
-  expect(Buffer.byteLength(recordText(entryOf(calculation, 'a')))).toBeLessThan(MAX_RECORD_BYTES / 2);
+  expect(Buffer.byteLength(recordText(entryOf(calculation, 'a')))).toBeLessThan(SYNC_LIMITS.recordBytes / 2);
 });
 
 test('a night journey of the past is priced at night again', async () => {

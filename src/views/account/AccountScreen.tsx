@@ -1,12 +1,14 @@
+import { useEffect } from 'react';
 import { ScrollView } from 'react-native';
 import { Heading } from '../../components/base/Heading';
+import { IconButton } from '../../components/base/IconButton';
 import { Hairline, Stack } from '../../components/base/layout';
 import { ListRow } from '../../components/base/ListRow';
 import { Progress } from '../../components/base/Progress';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
-import { canSignIn, useAccount } from '../../hooks/account/useAccount';
+import { account, canSignIn, useAccount } from '../../hooks/account/useAccount';
 import { type OwnData, useOwnData } from '../../hooks/account/useOwnData';
 import type { AccountState } from '../../types/account';
 import { t } from '../../utils/i18n/translate';
@@ -17,6 +19,13 @@ import { PrivacyRow } from './PrivacyRow';
 import { SignInForm } from './SignInForm';
 import { SignOutRow } from './SignOutRow';
 import { SyncTile } from './SyncTile';
+
+const Notice = ({ text, onDismiss }: { text: string; onDismiss(): void }) => (
+  <Warning
+    text={text}
+    action={<IconButton icon="close" color="warning" label={t('action.dismiss')} onPress={onDismiss} />}
+  />
+);
 
 function Standing({ state: { user, ended }, data }: { state: AccountState; data: OwnData }) {
   if (user) {
@@ -36,20 +45,25 @@ function Standing({ state: { user, ended }, data }: { state: AccountState; data:
   if (!canSignIn()) return <Text color="quiet">{t('account.deviceOnly')}</Text>;
   return (
     <>
-      {ended && <Warning text={t('account.expired')} />}
+      {ended && <Notice text={t('account.expired')} onDismiss={account.staySignedOut} />}
       <SignInForm />
     </>
   );
 }
 
 /** How the last export, deletion or sign-out went. It stays in view wherever the list is scrolled to. */
-function outcomeOf({ busy, failed, failure, done }: OwnData, isGuest: boolean) {
+function outcomeOf({ busy, failed, failure, done, forget }: OwnData, isGuest: boolean) {
   const deleted = <Text role="status">{t('account.deleted')}</Text>;
   if (busy) return <Progress label={t(`account.busy.${busy}`)} />;
   // A deletion whose reply was lost shows as failed only until the next sync finds that it went through.
   if (failed === 'delete' && failure !== 'deviceFailed' && isGuest) return deleted;
   if (failed && failure)
-    return <Warning text={`${t(`account.failed.${failed}`)} ${t(`account.failure.${failure}`)}`} />;
+    return (
+      <Notice
+        text={`${t(`account.failed.${failed}`)} ${t(`account.failure.${failure}`)}`}
+        onDismiss={forget}
+      />
+    );
   return done === 'delete' && isGuest && deleted;
 }
 
@@ -57,6 +71,10 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const state = useAccount(store => store.state);
   const data = useOwnData();
   const email = state?.user?.email;
+  const hasFailed = useAccount(store => !!store.status.failure);
+  useEffect(() => {
+    account.sync();
+  }, []);
   return (
     <Screen
       title={t('account.title')}
@@ -66,6 +84,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       <ScrollView keyboardShouldPersistTaps="handled">
         <Stack $gap="md" $padX="lg" $padY="md">
           {state && <Standing state={state} data={data} />}
+          {!state && hasFailed && <Warning text={t('account.failure.deviceFailed')} />}
         </Stack>
         <Stack $padY="sm">
           <ListRow
@@ -84,7 +103,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
         <Hairline />
         <Stack $padY="sm">
           {email && <SignOutRow data={data} />}
-          <DeleteRow data={data} email={email} />
+          {/* Its question must say whether an account goes too. */}
+          {state && <DeleteRow data={data} email={email} />}
         </Stack>
       </ScrollView>
     </Screen>

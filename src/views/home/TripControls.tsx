@@ -65,7 +65,7 @@ export function TripControls({ snap, navigation, onHistory, onCover }: Props) {
           onEditStops={() => navigation.navigate('Stops', {})}
         />
       )}
-      <Chips $gap="sm">
+      <Chips $gap={hasEnds(journey) && width < size.narrowWindow ? 'xs' : 'sm'}>
         <MapChip
           shrinks
           icon={vehicleIcon(vehicle)}
