@@ -32,8 +32,10 @@ export function useStartUp(): void {
   const isRestored = useGarage(garage => garage.isLoaded);
   useEffect(() => (isRestored ? keepOpenTrip() : undefined), [isRestored]);
   useEffect(() => {
-    restoreSavedState();
-    const frame = requestAnimationFrame(() => setTimeout(() => fetchTables().then(loadHistory)));
+    const restoring = restoreSavedState();
+    // History comes last of all, so that its length delays nothing else.
+    const loadTheRest = () => Promise.all([restoring, fetchTables()]).then(loadHistory);
+    const frame = requestAnimationFrame(() => setTimeout(loadTheRest));
     return () => cancelAnimationFrame(frame);
   }, []);
 }
