@@ -9,7 +9,6 @@ export const EMAIL = 'ayse@example.com';
 /** Adds a real mail server, the API as another client would call it, and a second device with storage of its own. */
 export const test = base.extend({
   expectsRefusals: true,
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   mail: async ({}, provide) => {
     const mail = await startMailServer();
     await provide(mail);

@@ -50,8 +50,9 @@ function readAccountSettings(env: Environment, host: string) {
   if (!isLoopback(host) && (authSecret ?? '').length < MIN_SECRET_LENGTH) {
     throw new Refusal(`On HOST ${host}, set AUTH_SECRET to at least ${MIN_SECRET_LENGTH} random characters.`);
   }
-  if (!isLoopback(host) && !smtpUrl)
+  if (!isLoopback(host) && !smtpUrl) {
     throw new Refusal(`On HOST ${host}, set SMTP_URL, for the sign-in codes.`);
+  }
   if (smtpUrl && !(/^smtps?:\/\//.test(smtpUrl) && URL.canParse(smtpUrl))) {
     throw new Refusal('SMTP_URL must be an address that starts with smtp:// or smtps://.');
   }

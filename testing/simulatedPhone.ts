@@ -39,8 +39,9 @@ export function simulatedPhone(url: string, send?: Send) {
       /** The value of each record that the app would show, by its key. */
       async shown() {
         const values: Record<string, unknown> = {};
-        for (const { database } of device.shelves)
+        for (const { database } of device.shelves) {
           await readRecords(database, (key, value) => (values[key] = value));
+        }
         return values;
       },
     };

@@ -139,8 +139,9 @@ test('sessions', async t => {
     const renewed = withTokens((await phone.refresh()).body);
     assert.equal((await renewed.sync()).status, 200);
     assert.deepEqual([(await phone.signOut()).status, (await phone.signOut()).status], [204, 204]);
-    for (const driver of [phone, renewed])
+    for (const driver of [phone, renewed]) {
       assert.deepEqual(await statusesOf(driver), Array(5).fill('401 expired'));
+    }
     assert.deepEqual((await tablet.pull()).changes, []);
   });
 
@@ -211,8 +212,9 @@ test('an export has all that is held, and a deletion leaves none of it', async t
     .map(({ id }) => tablet.sync([change(`${id}b`, 3, { place: 'Gizlikoy' })]));
   assert.equal((await phone.delete()).status, 204);
   for (const { status } of await Promise.all(inFlight)) assert.ok(status === 200 || status === 401);
-  for (const driver of [phone, tablet])
+  for (const driver of [phone, tablet]) {
     assert.deepEqual(await statusesOf(driver), Array(5).fill('401 deleted'));
+  }
 
   const after = await server.everyTable();
   const traces = new RegExp(`${account.id}|${email}|Gizlikoy`);

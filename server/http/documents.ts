@@ -25,7 +25,7 @@ export function isCached(request: FastifyRequest, reply: FastifyReply, etag: str
   return request.headers['if-none-match']?.includes(etag.replace('W/', '')) ?? false;
 }
 
-const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+export const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 /** Sets the headers, and gives the body for an async handler to return. That is quicker than returning the reply. */
 export function sendDocument(

@@ -95,15 +95,17 @@ test('the app’s account code, on the real server', async t => {
     'trimming, or another try of the same trip, never undoes a save on another device',
     async () => {
       const [phone, tablet] = await twoPhones();
-      for (const id of ['old', 'retried'])
+      for (const id of ['old', 'retried']) {
         await phone.changeHistory(book => keeping(book, trip(id, { madeAt: id.length })));
+      }
       await syncInTurn(phone, tablet);
       await pause();
       await tablet.changeHistory(() => ['old', 'retried'].flatMap(id => amending(id, { isSaved: true })));
       await pause();
       await phone.changeHistory(book => keeping(book, trip('retried', { madeAt: 9 })));
-      for (let count = 0; count < 200; count++)
+      for (let count = 0; count < 200; count++) {
         await phone.changeHistory(book => keeping(book, trip(`t${count}`)));
+      }
       assert.equal((await keysOn(phone)).length, 200);
       await syncInTurn(phone, tablet, phone);
       for (const { shown } of [phone, tablet]) {
@@ -156,7 +158,10 @@ test('the app’s account code, on the real server', async t => {
     const paths = [];
     const call = callerOf(
       () => server.url,
-      (request, policy) => (paths.push(request.url.slice(server.url.length)), requestJson(request, policy)),
+      (request, policy) => {
+        paths.push(request.url.slice(server.url.length));
+        return requestJson(request, policy);
+      },
     );
     const session = createSession(call, { ...tokens, accessToken: `${tokens.accessToken}x` });
     const outcomes = await Promise.all([1, 2, 3].map(() => session.call({ path: '/me/export' }, Date.now())));

@@ -175,8 +175,9 @@ async function checkInStep(phone, values) {
         .filter(key => /^(trip|log)\//.test(key))
         .sort(),
     );
-    for (const tripId of book.logsOf.keys())
+    for (const tripId of book.logsOf.keys()) {
       assert.ok(book.entryById.has(tripId), `a log of ${tripId} has no trip`);
+    }
   }
 }
 
@@ -220,6 +221,7 @@ function checkNothingLostOrBack(writes, values) {
 test('three devices and two accounts come into step, whatever goes wrong between', async t => {
   const server = await accountServer(t);
   const clocks = playClocks(t);
-  for (let seed = 1; seed <= SEEDS; seed++)
+  for (let seed = 1; seed <= SEEDS; seed++) {
     await t.test(`seed ${seed}`, () => simulate(seed, server, clocks));
+  }
 });

@@ -134,10 +134,17 @@ test('sync', async t => {
   });
 
   await t.test('pages stop at 500 records or 2 MB, and say how many are left', async () => {
-    const { sync, pull } = await newDriver();
-    for (const part of range(2))
+    const { sync, pull, headers } = await newDriver();
+    for (const part of range(2)) {
       await sync(range(20).map(id => change(`big${part}-${id}`, 1, 'x'.repeat(60_000))));
+    }
     for (const part of range(2)) await sync(range(300).map(id => change(`${part}-${id}`, 1, 1)));
+    const { headers: sent } = await fetch(`${server.url}/sync`, {
+      method: 'POST',
+      headers: { ...headers, 'content-type': 'application/json' },
+      body: '{"changes":[]}',
+    });
+    assert.equal(sent.get('content-encoding'), 'gzip');
     const first = (await sync([change('own', 1, 1)])).body;
     const second = (await sync([], first.cursor)).body;
     assert.deepEqual([first.changes.length, first.remaining, second.changes.length], [33, 607, 500]);

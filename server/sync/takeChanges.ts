@@ -80,7 +80,8 @@ export async function takeChanges(
   const { written, ...answer } = settle(offers, held, { rows: all, live: all - deleted });
 
   const rows = written.map((row, offset) => ({ ...row, position: before + offset + 1 }));
-  if (rows.length && !(await store.write(userId, before, rows)))
+  if (rows.length && !(await store.write(userId, before, rows))) {
     return takeChanges(db, store, caller, offers);
+  }
   return { era, before, after: before + rows.length, ...answer };
 }

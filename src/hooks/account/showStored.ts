@@ -44,9 +44,9 @@ export function showReceived(changed: Draft['changed']): void {
     if (kind === 'vehicle') showVehicle(name, after as GarageVehicle | undefined);
     else if (kind === 'default-vehicle') useGarage.setState({ defaultId: after as string | undefined });
     else if (kind === 'options') showOptions(after as TripOptions | undefined);
-    else if (kind === 'hour-value')
+    else if (kind === 'hour-value') {
       usePreferences.setState({ hourValue: Number(after ?? DEFAULT_HOUR_VALUE) });
-    else if (kind === 'price') applyOwnPrice(name as OwnPriceName, after as OwnPrice | undefined);
+    } else if (kind === 'price') applyOwnPrice(name as OwnPriceName, after as OwnPrice | undefined);
     else redrawHistorySoon();
   }
 }

@@ -22,11 +22,13 @@ interface Delivery {
 
 /** A pending edit is left alone: once it is sent, the server answers with the winner. */
 async function draftOf({ database }: Shelf, changes: [string, SyncChange][], { userId, agreed }: Delivery) {
-  const stored = await database.getMany(changes.flatMap(([key]) => [key, markOf(key)]));
+  const keys = changes.map(([key]) => key);
+  const stored = await database.getMany(keys);
+  const marks = await database.getMany(keys.filter(key => stored[key]).map(markOf));
   const draft: Draft = { texts: {}, changed: [] };
   for (const [key, change] of changes) {
     const record = recordOf(key, change, userId);
-    const hasUnsentEdit = stored[markOf(key)] && stored[key] !== agreed.get(key);
+    const hasUnsentEdit = marks[markOf(key)] && stored[key] !== agreed.get(key);
     if (!record || hasUnsentEdit || record.text === stored[key]) continue;
     draft.texts[key] = record.text;
     draft.changed.push({ key, after: record.value });

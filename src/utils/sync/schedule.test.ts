@@ -13,7 +13,10 @@ test('the wait doubles from 2 s to 5 minutes, less up to a quarter', () => {
 test('a burst of changes makes one sync, and a change does not hurry a retry', () => {
   const sync = jest.fn();
   const schedule = createSchedule(sync);
-  const syncsAfter = ms => (jest.advanceTimersByTime(ms), sync.mock.calls.length);
+  function syncsAfter(ms) {
+    jest.advanceTimersByTime(ms);
+    return sync.mock.calls.length;
+  }
   [1, 2, 3].forEach(schedule.afterChange);
   expect(syncsAfter(10 * SETTLE_MS)).toBe(1);
 

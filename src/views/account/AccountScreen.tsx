@@ -57,13 +57,14 @@ function outcomeOf({ busy, failed, failure, done, forget }: OwnData, isGuest: bo
   if (busy) return <Progress label={t(`account.busy.${busy}`)} />;
   // A deletion whose reply was lost shows as failed only until the next sync finds that it went through.
   if (failed === 'delete' && failure !== 'deviceFailed' && isGuest) return deleted;
-  if (failed && failure)
+  if (failed && failure) {
     return (
       <Notice
         text={`${t(`account.failed.${failed}`)} ${t(`account.failure.${failure}`)}`}
         onDismiss={forget}
       />
     );
+  }
   return done === 'delete' && isGuest && deleted;
 }
 
