@@ -35,3 +35,21 @@ export interface CheckpointGrid<Subject> {
   cells: Uint16Array;
   buckets: GridEntry<Subject>[][];
 }
+
+/** Positions sorted into a grid. Those of cell c are `members[first[c]]` to `members[first[c + 1] - 1]`. */
+export interface PointIndex {
+  lngs: Float64Array;
+  lats: Float64Array;
+  bounds: Bounds;
+  cellsPerDegree: number;
+  columns: number;
+  first: Int32Array;
+  members: Int32Array;
+}
+
+/** A line with the metres from its start to each of its points. */
+export interface Track {
+  line: LngLat[];
+  metres: Float64Array;
+  length: number;
+}
