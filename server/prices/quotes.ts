@@ -1,5 +1,5 @@
 import type { SoldFuel } from '../../src/types/fuel';
-import { median } from '../../src/utils/fuel/unitPrice';
+import { median } from '../../src/utils/lists/lists';
 import { toKurus, toLira } from '../../src/utils/money/kurus';
 
 export interface Price {

@@ -1,51 +1,62 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import type { OwnPrice, SoldFuel } from '../../types/fuel';
 import { formatTyped } from '../../utils/i18n/format';
 import { toKurus, toLira } from '../../utils/money/kurus';
 import { quantityField } from '../../utils/text/quantityField';
-import { readNumber } from '../../utils/text/readNumber';
+import { readQuantity } from '../../utils/text/readQuantity';
+import { dayOf } from '../../utils/time/days';
 import { useLeaveGuard } from '../useLeaveGuard';
-import { setOwnPrice, usePreferences } from './usePreferences';
+import { applyOwnPrice, storeOwnPrice, usePreferences } from './usePreferences';
 
 const field = quantityField('price', { mayBeBlank: true });
 const schema = object({ price: field, home: field });
 
 type FieldName = 'price' | 'home';
 
-/** A good price is kept however the screen is left. A bad one holds the driver back. */
+/** A good price is stored as it is typed. A bad one puts the earlier price back, and holds the driver. */
 export function useOwnPriceForm(fuel: SoldFuel) {
   const navigation = useNavigation();
   const { [fuel]: own, home } = usePreferences(({ ownPrices }) => ownPrices);
   const textOf = (price?: OwnPrice) => formatTyped(price && toLira(price.kurus));
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: yupResolver(schema),
     defaultValues: { price: textOf(own), home: textOf(home) },
     mode: 'onTouched',
   });
-  const texts = useWatch({ control });
+  const [typed, setTyped] = useState<Partial<Record<FieldName, { kept?: OwnPrice; isBad: boolean }>>>({});
 
-  // Typing the same price again renews its date, so this follows edits and not the value.
-  const edited = useRef(new Set<FieldName>());
+  function keep(name: FieldName, text: string) {
+    const { value, failure } = readQuantity(text, 'price');
+    const isBad = !!failure && failure !== 'blank';
+    const fresh = value ? { kurus: toKurus(value), date: dayOf(new Date()) } : undefined;
+    const kept = isBad ? { price: own, home }[name] : fresh;
+    setTyped(others => ({ ...others, [name]: { kept, isBad } }));
+    storeOwnPrice(name === 'home' ? name : fuel, kept);
+  }
+
+  // A new price searches for routes again, which is too slow to do at each keystroke.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', () => {
-        for (const name of edited.current) {
-          const kurus = toKurus(readNumber(texts[name] ?? '').value ?? 0);
-          if (field.isValidSync(texts[name])) setOwnPrice(name === 'home' ? name : fuel, kurus);
-        }
+        if (typed.price) applyOwnPrice(fuel, typed.price.kept);
+        if (typed.home) applyOwnPrice('home', typed.home.kept);
       }),
-    [navigation, fuel, texts],
+    [navigation, fuel, typed],
   );
 
   return {
-    own,
-    guard: useLeaveGuard(!schema.isValidSync(texts)),
+    own: typed.price ? typed.price.kept : own,
+    guard: useLeaveGuard(Object.values(typed).some(({ isBad }) => isBad)),
     finish: handleSubmit(() => navigation.goBack()),
     control,
-    markEdited: (name: FieldName) => edited.current.add(name),
+    keep,
+    backToListed() {
+      setValue('price', '', { shouldValidate: true });
+      keep('price', '');
+    },
   };
 }

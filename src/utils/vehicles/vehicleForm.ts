@@ -7,9 +7,10 @@ import { batteryOf } from '../fuel/charging';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { formatTyped } from '../i18n/format';
 import { quantityField } from '../text/quantityField';
-import { readNumber } from '../text/readNumber';
+import { readQuantity } from '../text/readQuantity';
 import { BODIES, TOLL_CLASSES, kindOfClass } from './bodies';
 import { figuresNeededBy, suggestedFigures } from './figures';
+import { suggestedName } from './names';
 
 type FigureName = keyof Figures;
 
@@ -44,7 +45,11 @@ const textsOf = ({ cityL100, highwayL100, kwh100 }: Figures) => ({
   kwh100: formatTyped(kwh100),
 });
 
-export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel): VehicleForm {
+export function initialVehicleForm(
+  saved?: VehicleDetails,
+  car?: CatalogueModel,
+  garage: VehicleDetails[] = [],
+): VehicleForm {
   if (saved) {
     return {
       nickname: saved.nickname,
@@ -57,7 +62,7 @@ export function initialVehicleForm(saved?: VehicleDetails, car?: CatalogueModel)
   }
   if (!car) return { nickname: '', fuelType: 'petrol', batteryKwh: '', ...kindOfClass(1), ...textsOf({}) };
   return {
-    nickname: `${car.make} ${car.model}`,
+    nickname: suggestedName(car, garage),
     fuelType: car.fuelType,
     batteryKwh: '',
     ...kindOfClass(car.tollClass),
@@ -91,9 +96,15 @@ export function withFuel(
 /** For a form that the schema has passed. */
 export function vehicleOfForm(form: VehicleForm, catalogueId?: string): VehicleDetails {
   const { fuelType, tollClass, body } = form;
-  const figure = (name: FigureName) => readNumber(form[name]).value as number;
+  const figure = (name: FigureName) =>
+    readQuantity(form[name], name === 'kwh100' ? 'kwh' : 'litres').value as number;
   const details = { nickname: form.nickname.trim(), tollClass, body, catalogueId };
   return fuelType === 'electric'
-    ? { ...details, fuelType, kwh100: figure('kwh100'), batteryKwh: readNumber(form.batteryKwh).value }
+    ? {
+        ...details,
+        fuelType,
+        kwh100: figure('kwh100'),
+        batteryKwh: readQuantity(form.batteryKwh, 'battery').value,
+      }
     : { ...details, fuelType, cityL100: figure('cityL100'), highwayL100: figure('highwayL100') };
 }

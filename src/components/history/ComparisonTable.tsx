@@ -1,0 +1,96 @@
+import styled from 'styled-components/native';
+import type { ColorRole } from '../../theme/colors';
+import { size } from '../../theme/scales';
+import type { FuelType } from '../../types/fuel';
+import type { ComparedLine, Comparison } from '../../types/spending';
+import { formatMoney } from '../../utils/i18n/format';
+import { t } from '../../utils/i18n/translate';
+import { partLabel } from '../../utils/presenters/history';
+import { boundedText } from '../../utils/presenters/route';
+import { differenceText } from '../../utils/presenters/spending';
+import { Hairline, Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+
+// With large text the two figures drop under the name, and stay side by side.
+const Name = styled.View`
+  flex: 1 1 ${({ theme }) => size.row * 1.2 * theme.textScale}px;
+`;
+
+const Pair = styled(Row)`
+  flex: 2 1 ${({ theme }) => size.row * 3.6 * theme.textScale}px;
+`;
+
+const Cell = styled(Text)`
+  flex: 1;
+`;
+
+const colorOf = ({ difference, isComplete }: ComparedLine): ColorRole =>
+  !difference || !isComplete ? 'quiet' : difference > 0 ? 'danger' : 'good';
+
+function Line({ name, line, isTotal }: { name: string; line: ComparedLine; isTotal?: boolean }) {
+  const { estimate, isComplete, actual } = line;
+  const estimated = isComplete || estimate ? boundedText(estimate, isComplete) : t('cost.unknown');
+  const paid = actual === undefined ? undefined : formatMoney(actual);
+  const difference = differenceText(line);
+  const variant = isTotal ? 'chip' : 'figure';
+  const spoken = [
+    name,
+    `${t('log.estimate')} ${estimated}`,
+    paid && `${t('log.actual')} ${paid}`,
+    difference,
+  ];
+  return (
+    <Stack role="listitem" accessible aria-label={spoken.filter(Boolean).join(', ')}>
+      <Row $wrap $top>
+        <Name>
+          <Text variant="label">{name}</Text>
+        </Name>
+        <Pair $gap="xs" $top>
+          <Cell variant={variant} color="quiet" align="right">
+            {estimated}
+          </Cell>
+          <Cell variant={variant} color={paid ? 'text' : 'quiet'} align="right">
+            {paid ?? '–'}
+          </Cell>
+        </Pair>
+      </Row>
+      {difference && (isTotal || !!line.difference) && (
+        <Text variant={isTotal ? 'heading' : 'captionStrong'} color={colorOf(line)} align="right">
+          {difference}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+/** The estimate beside what was paid, line by line. */
+export function ComparisonTable({ comparison, fuelType }: { comparison: Comparison; fuelType: FuelType }) {
+  const { lines, total, isPartial } = comparison;
+  const notes = [isPartial && t('log.partial'), !total.isComplete && t('log.incomplete')].filter(Boolean);
+  return (
+    <Stack $gap="sm">
+      <Row $wrap aria-hidden>
+        <Name />
+        <Pair $gap="xs">
+          {[t('log.estimate'), t('log.actual')].map(heading => (
+            <Cell key={heading} variant="note" color="quiet" align="right">
+              {heading}
+            </Cell>
+          ))}
+        </Pair>
+      </Row>
+      <Stack $gap="sm" role="list">
+        {lines.map(line => (
+          <Line key={line.part} name={partLabel(line.part, fuelType)} line={line} />
+        ))}
+        <Hairline aria-hidden />
+        <Line name={t('cost.total')} line={total} isTotal />
+      </Stack>
+      {notes.length > 0 && (
+        <Text variant="caption" color="quiet">
+          {notes.join(' ')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
