@@ -1,10 +1,12 @@
 import { Refusal } from './imports/Refusal';
+import { places } from './places';
 import { prices } from './prices';
+import { roadworks } from './roadworks';
 import type { Feed, Kind, Subject } from './subject';
 import { tariffs } from './tariffs';
 import { vehicles } from './vehicles';
 
-export const SUBJECTS: Subject[] = [prices, tariffs, vehicles];
+export const SUBJECTS: Subject[] = [prices, tariffs, vehicles, roadworks, places];
 
 export const KINDS = SUBJECTS.flatMap(subject => subject.kinds);
 

@@ -1,0 +1,81 @@
+import { texts } from '../../src/utils/lists/lists';
+import { Refusal } from '../imports/Refusal';
+import { hasLostMost } from '../imports/jumps';
+import { olderListNote, refuseIfAhead } from '../imports/listDates';
+import { counted } from '../sheets/Skips';
+import type { Change, Plan } from '../subject';
+import { KIND_TITLES, type PlacesList, type RoadsidePlace } from './place';
+import { type PlacesTable, byKind, packReply, placesOf, replyOf, unpackReply } from './table';
+
+const describePlace = ({ name, brand, province, isServiceArea }: RoadsidePlace) =>
+  texts([brand, name, `province ${province}`, isServiceArea && 'service area']).join(', ');
+
+/** By position, since places have no id. Several at one position count as one. */
+function byPosition(places: RoadsidePlace[]): Map<string, string> {
+  const described = new Map<string, string>();
+  for (const place of places) {
+    const where = `${place.position[1]}, ${place.position[0]}`;
+    described.set(where, texts([described.get(where), describePlace(place)]).join('; '));
+  }
+  return described;
+}
+
+function changesBetween(title: string, ...lists: RoadsidePlace[][]): Change[] {
+  const [before, after] = lists.map(byPosition);
+  return [...new Set([...before.keys(), ...after.keys()])]
+    .filter(where => before.get(where) !== after.get(where))
+    .map(where => ({ what: `${title} at ${where}`, before: before.get(where), after: after.get(where) }));
+}
+
+function tallyOf(changes: Change[]): string {
+  const [added, removed] = [changes.filter(({ before }) => !before), changes.filter(({ after }) => !after)];
+  const counts = {
+    new: added.length,
+    changed: changes.length - added.length - removed.length,
+    removed: removed.length,
+  };
+  return Object.entries(counts)
+    .map(([what, count]) => `${count.toLocaleString('en')} ${what}`)
+    .join(', ');
+}
+
+/** Each kind in the list is replaced whole, so a closed station leaves. The other kinds stay. */
+export function applyList(current: PlacesTable, list: PlacesList, today: string): Plan<PlacesTable> {
+  const [next, notes] = [{ ...current }, [...list.notes]];
+  const [summaries, holds]: string[][] = [[], []];
+  let changes: Change[] = [];
+  for (const { kind, date, places } of list.lists) {
+    refuseIfAhead(date, today);
+    const [title, old] = [KIND_TITLES[kind], unpackReply(current[kind])];
+    if (date && old.date && date < old.date) {
+      notes.push(olderListNote(title, date, old.date));
+      continue;
+    }
+    const changed = changesBetween(title, placesOf(old), places);
+    summaries.push(`${title}: ${tallyOf(changed)}; ${places.length.toLocaleString('en')} in all`);
+    if (!changed.length && (!date || date === old.date)) continue;
+
+    if (hasLostMost(old.lng.length, places.length)) {
+      holds.push(
+        `${title}: the list has ${counted(places.length, 'place')}, and replaces one of ${old.lng.length}.`,
+      );
+    }
+    if (!date && old.date) holds.push(`${title}: the list has no date, and replaces that of ${old.date}.`);
+    else if (!date)
+      notes.push(`${title}: the list has no date, so apps cannot tell its age. Give one with --date.`);
+    if (date !== old.date)
+      changed.unshift({ what: `${title}: date`, before: old.date ?? undefined, after: date ?? undefined });
+    changes = changes.concat(changed);
+    next[kind] = packReply(replyOf({ kind, date, places }, today));
+  }
+  return { next, summary: summaries.join('. ') || 'No newer list', changes, holds, notes };
+}
+
+/** Takes back one import's kinds, and leaves those of later imports. */
+export const revertList = (current: PlacesTable, before: PlacesTable, after: PlacesTable): PlacesTable =>
+  byKind(kind => {
+    if (before[kind] === after[kind]) return current[kind];
+    if (current[kind] === after[kind]) return before[kind];
+    const what = KIND_TITLES[kind].toLowerCase();
+    throw new Refusal(`A later import changed the ${what} again. Undo that one first.`, { status: 409 });
+  });

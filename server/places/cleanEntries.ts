@@ -1,0 +1,81 @@
+import outline from '../../data/outline.json';
+import towns from '../../data/places.json';
+import spots from '../../data/spots.json';
+import type { LngLat } from '../../src/types/geo';
+import type { Gazetteer, SpotTable, TownRow } from '../../src/types/places';
+import type { RoadsideKind } from '../../src/types/roadside';
+import { buildGazetteer } from '../../src/utils/places/gazetteer';
+import { isInTurkey, nearestTown } from '../../src/utils/places/locate';
+import { fold } from '../../src/utils/text/fold';
+import { Refusal } from '../imports/Refusal';
+import { type Skips, counted } from '../sheets/Skips';
+import { oneLine } from '../sheets/oneLine';
+import { brandIn, commonSpellings, isOnlyBrand } from './brands';
+import { mergeTwins } from './mergeTwins';
+import { KIND_TITLES, type PlacesList, ROADSIDE_KINDS, type RoadsidePlace, hasBrands } from './place';
+import { SCALE } from './table';
+
+/** A place as a file or a feed gives it. */
+export interface Entry {
+  where: string;
+  kind: RoadsideKind;
+  position: LngLat;
+  name: string;
+  brand: string;
+  cityCode?: string;
+  isServiceArea?: boolean;
+  date?: string;
+}
+
+const MAX_NAME_LENGTH = 200;
+// The O-5's service areas are called Oksijen, or by their kilometre, as in "O37".
+const SERVICE_AREA_NAME =
+  /\b(oksijen|(otoyol|otoban) (hizmet|dinlenme)|hizmet tesisi|service area)\b|^o\d{2,3}\b/;
+
+function placeOf(entry: Entry, gazetteer: Gazetteer): RoadsidePlace | string {
+  const { kind, cityCode, isServiceArea } = entry;
+  const position = entry.position.map(degrees => Math.round(degrees * SCALE) / SCALE) as LngLat;
+  const [name, stated] = [oneLine(entry.name), hasBrands(kind) ? oneLine(entry.brand) : ''];
+  if (Math.max(name.length, stated.length) > MAX_NAME_LENGTH) {
+    return `the name is over ${MAX_NAME_LENGTH} characters`;
+  }
+  if (!isInTurkey(position, gazetteer)) return 'the position is not in Turkey';
+  const brand = brandIn(stated || name, kind) ?? stated;
+  return {
+    position,
+    name: isOnlyBrand(name, brand, kind) ? '' : name,
+    brand,
+    province: Number(cityCode ?? nearestTown(position, gazetteer.towns).cityCode),
+    isServiceArea: isServiceArea ?? SERVICE_AREA_NAME.test(fold(name)),
+  };
+}
+
+/** A list for each kind that the entries hold, as old as its oldest entry. */
+export function cleanEntries(entries: Entry[], skips: Skips): PlacesList {
+  const gazetteer = buildGazetteer(towns.towns as TownRow[], spots as SpotTable, outline.turkey);
+  const merges: string[] = [];
+  const lists = ROADSIDE_KINDS.flatMap(kind => {
+    const listed: RoadsidePlace[] = [];
+    let date: string | null = null;
+    for (const entry of entries.filter(other => other.kind === kind)) {
+      const place = placeOf(entry, gazetteer);
+      if (typeof place === 'string') {
+        skips.add(place, entry.where);
+        continue;
+      }
+      listed.push(place);
+      if (entry.date && (!date || entry.date < date)) date = entry.date;
+    }
+    const spell = commonSpellings(listed.map(({ brand }) => brand));
+    const places = mergeTwins(
+      listed.map(place => ({ ...place, brand: spell(place.brand) })),
+      kind,
+    );
+    const twins = listed.length - places.length;
+    if (twins)
+      merges.push(`${KIND_TITLES[kind]}: merged ${counted(twins, 'row')} with another of the same place.`);
+    return places.length ? [{ kind, date, places }] : [];
+  });
+  if (!lists.length) throw new Refusal('The list has no usable place.', { problems: skips.notes() });
+  return { lists, notes: [...merges, ...skips.notes()] };
+}

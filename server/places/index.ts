@@ -1,0 +1,57 @@
+import { type InferType, object, string } from 'yup';
+import { daysBetween } from '../../src/utils/time/days';
+import { sendDocument } from '../http/documents';
+import { preparePacked } from './packedDocument';
+import { counted } from '../sheets/Skips';
+import type { Kind, Listing, Subject } from '../subject';
+import { applyList, revertList } from './applyList';
+import { overpass } from './overpass';
+import { KIND_TITLES, type PlacesList, ROADSIDE_KINDS } from './place';
+import { exportPlaces, readPlaceSheet } from './sheet';
+import { type PlacesTable, emptyTable, unpackReply } from './table';
+
+const FRESH_DAYS = 365;
+
+const describe = (table: PlacesTable): Listing[] =>
+  ROADSIDE_KINDS.map(kind => unpackReply(table[kind]))
+    .filter(({ loadedOn }) => loadedOn)
+    .map(({ kind, date, lng }) => ({
+      title: KIND_TITLES[kind],
+      dates: date ? [date] : [],
+      detail: counted(lng.length, 'place'),
+    }));
+
+const placesKind: Kind<PlacesTable, PlacesList> = {
+  name: 'places',
+  title: 'Roadside places',
+  hint: 'A sheet with kind, name, lat and lng. It replaces the list of each kind that it holds. Bad rows are skipped.',
+  isBulk: true,
+  read: readPlaceSheet,
+  apply: applyList,
+  export: exportPlaces,
+  describe,
+  isOutdated: (date, today) => daysBetween(date, today) > FRESH_DAYS,
+};
+
+const querystring = object({ kind: string().oneOf(ROADSIDE_KINDS).required() });
+
+export const places: Subject<PlacesTable> = {
+  name: 'places',
+  seed: emptyTable,
+  kinds: [placesKind],
+  feeds: [overpass],
+  revert: revertList,
+  routes(app, { watch }) {
+    const documents = watch(snapshot => {
+      const table = snapshot.parse();
+      return Promise.all(ROADSIDE_KINDS.map(kind => preparePacked(Buffer.from(table[kind], 'base64'))));
+    });
+    const summary = 'Every fuel station, charger, place to eat or car park. © OpenStreetMap contributors';
+    app.get<{ Querystring: InferType<typeof querystring> }>(
+      '/places',
+      { schema: { summary, tags: ['Reference'], querystring } },
+      async (request, reply) =>
+        sendDocument(request, reply, (await documents())[ROADSIDE_KINDS.indexOf(request.query.kind)]),
+    );
+  },
+};

@@ -1,0 +1,76 @@
+import type { Bounds, LngLat } from '../../src/types/geo';
+import { field, listOf, parseJson, textOf } from '../../src/utils/text/json';
+import { Refusal } from '../imports/Refusal';
+import { Skips } from '../sheets/Skips';
+import { decodeText } from '../sheets/decodeText';
+import type { Feed } from '../subject';
+import { type Entry, cleanEntries } from './cleanEntries';
+import { AMENITIES, type PlacesList, kindOfWord } from './place';
+
+// One request for all kinds, since a public server turns down several in a row.
+const QUERY = [
+  '[out:json][timeout:900];area["ISO3166-1"="TR"][admin_level=2]->.turkey;',
+  `nwr[amenity~"^(${Object.values(AMENITIES).flat().join('|')})$"](area.turkey);out center;`,
+  'wr[highway=services](area.turkey);out tags bb;',
+].join('');
+
+const tagOf = (element: unknown, name: string) => textOf(field(field(element, 'tags'), name));
+
+function numbersIn(value: unknown, names: string[]): number[] | undefined {
+  const numbers = names.map(name => field(value, name));
+  return numbers.every(number => typeof number === 'number') ? numbers : undefined;
+}
+
+const serviceAreaOf = (element: unknown) =>
+  tagOf(element, 'highway') === 'services'
+    ? (numbersIn(field(element, 'bounds'), ['minlon', 'minlat', 'maxlon', 'maxlat']) as Bounds | undefined)
+    : undefined;
+
+const holds = ([west, south, east, north]: Bounds, [lng, lat]: LngLat) =>
+  lng >= west && lng <= east && lat >= south && lat <= north;
+
+function entryOf(element: unknown, serviceAreas: Bounds[]): Omit<Entry, 'where'> | string {
+  const kind = kindOfWord(tagOf(element, 'amenity'));
+  const position = numbersIn(field(element, 'center') ?? element, ['lon', 'lat']) as LngLat | undefined;
+  if (!kind) return 'the amenity is of another kind';
+  if (!position) return 'the element has no position';
+  if (['private', 'no'].includes(tagOf(element, 'access'))) return 'the place is closed to the public';
+  return {
+    kind,
+    position,
+    name: tagOf(element, 'name') || tagOf(element, 'brand'),
+    // A charger's network is its operator. A station's operator is its dealer.
+    brand: tagOf(element, 'brand') || (kind === 'charging' ? tagOf(element, 'operator') : ''),
+    isServiceArea: serviceAreas.some(bounds => holds(bounds, position)) || undefined,
+  };
+}
+
+export const overpass: Feed<PlacesList> = {
+  name: 'overpass',
+  title: 'OpenStreetMap',
+  kind: 'places',
+  url: 'https://overpass-api.de/api/interpreter',
+  everyHours: 7 * 24,
+  async pull({ url, download, today }) {
+    const address = `${url}${url.includes('?') ? '&' : '?'}${new URLSearchParams({ data: QUERY })}`;
+    const reply = parseJson(decodeText(await download(address)));
+    // A query that runs out of time or memory is a 200, with a remark and only some of the elements.
+    const remark = textOf(field(reply, 'remark'));
+    if (remark) throw new Refusal(`Overpass did not finish: ${remark.slice(0, 200)}`);
+    const elements = listOf(field(reply, 'elements'));
+    if (!elements.length) throw new Refusal('The reply is not Overpass’s JSON, or has no elements.');
+
+    const serviceAreas = elements.map(serviceAreaOf).filter(bounds => bounds !== undefined);
+    const skips = new Skips();
+    const entries = elements
+      .filter(element => !serviceAreaOf(element))
+      .flatMap((element): Entry[] => {
+        const where = `${textOf(field(element, 'type'))} ${Number(field(element, 'id'))}`;
+        const entry = entryOf(element, serviceAreas);
+        if (typeof entry !== 'string') return [{ ...entry, where, date: today }];
+        skips.add(entry, where);
+        return [];
+      });
+    return cleanEntries(entries, skips);
+  },
+};

@@ -1,0 +1,4 @@
+import { prepareDocument } from '../http/documents';
+import { unpack } from '../reference/packing';
+
+export const preparePacked = (gzipped: Buffer) => prepareDocument(unpack(gzipped));

@@ -1,0 +1,60 @@
+import type { LngLat } from '../../src/types/geo';
+import type { RoadsideKind } from '../../src/types/roadside';
+import { keyOf } from '../sheets/readSheet';
+
+export interface RoadsidePlace {
+  position: LngLat;
+  name: string;
+  brand: string;
+  province: number;
+  isServiceArea: boolean;
+}
+
+/** Every place of one kind. It replaces the list before it. */
+export interface KindList {
+  kind: RoadsideKind;
+  date: string | null;
+  places: RoadsidePlace[];
+}
+
+export interface PlacesList {
+  lists: KindList[];
+  notes: string[];
+}
+
+export const KIND_TITLES: Record<RoadsideKind, string> = {
+  fuel: 'Fuel stations',
+  charging: 'Chargers',
+  food: 'Places to eat',
+  parking: 'Car parks',
+};
+
+export const ROADSIDE_KINDS = Object.keys(KIND_TITLES) as RoadsideKind[];
+
+/** OpenStreetMap's values of `amenity`. */
+export const AMENITIES: Record<RoadsideKind, string[]> = {
+  fuel: ['fuel'],
+  charging: ['charging_station'],
+  food: ['restaurant', 'cafe', 'fast_food', 'food_court'],
+  parking: ['parking'],
+};
+
+const OTHER_WORDS: Record<RoadsideKind, string[]> = {
+  fuel: ['fuel station', 'petrol station', 'akaryakıt', 'akaryakıt istasyonu', 'benzinlik', 'yakıt'],
+  charging: ['charger', 'şarj', 'şarj istasyonu'],
+  food: ['yemek', 'restoran', 'lokanta', 'kafe'],
+  parking: ['car park', 'otopark'],
+};
+
+const KINDS_BY_KEY = new Map(
+  ROADSIDE_KINDS.flatMap(kind =>
+    [kind, ...AMENITIES[kind], ...OTHER_WORDS[kind]].map((word): [string, RoadsideKind] => [
+      keyOf(word),
+      kind,
+    ]),
+  ),
+);
+
+export const kindOfWord = (word: string): RoadsideKind | undefined => KINDS_BY_KEY.get(keyOf(word));
+
+export const hasBrands = (kind: RoadsideKind): boolean => kind === 'fuel' || kind === 'charging';

@@ -1,0 +1,65 @@
+import type { Row } from '../sheets/Row';
+import { Skips, siftInto } from '../sheets/Skips';
+import { listDay } from '../sheets/listDay';
+import { daysIn } from '../sheets/readDay';
+import { readDegrees } from '../sheets/readDegrees';
+import { readFlag } from '../sheets/readFlag';
+import { readProvince } from '../sheets/readProvince';
+import { readSheet } from '../sheets/readSheet';
+import type { Cell, Upload } from '../subject';
+import { type Entry, cleanEntries } from './cleanEntries';
+import { type PlacesList, ROADSIDE_KINDS, kindOfWord } from './place';
+import { type PlacesTable, placesOf, unpackReply } from './table';
+
+const COLUMNS = {
+  kind: ['kind', 'amenity', 'Tür', 'Kategori'],
+  name: ['name', 'Ad', 'Adı', 'İsim'],
+  brand: ['brand', 'Marka'],
+  cityCode: ['cityCode', 'province', 'İl', 'İl kodu', 'Plaka', 'Plaka kodu'],
+  lat: ['lat', 'latitude', 'Enlem'],
+  lng: ['lng', 'lon', 'longitude', 'Boylam'],
+  service_area: ['service_area', 'Hizmet tesisi'],
+  date: ['date', 'Tarih'],
+};
+
+type Column = keyof typeof COLUMNS;
+
+function entryIn(row: Row<Column>): Entry {
+  const degrees = (column: Column) => row.read(column, readDegrees) ?? row.fail(column, 'is empty');
+  return {
+    where: `row ${row.line}`,
+    kind: kindOfWord(row.text('kind')) ?? row.fail('kind', 'is not fuel, charging, food or parking'),
+    position: [degrees('lng'), degrees('lat')],
+    name: row.text('name'),
+    brand: row.text('brand'),
+    cityCode: row.read('cityCode', cell => {
+      const value = readProvince(String(cell));
+      return value ? { value } : { failure: 'is not a province' };
+    }),
+    isServiceArea: row.read('service_area', readFlag),
+    date: row.day('date'),
+  };
+}
+
+export async function readPlaceSheet(upload: Upload): Promise<PlacesList> {
+  const sheet = await readSheet(upload, COLUMNS, ['kind', 'lat', 'lng']);
+  const skips = new Skips();
+  const entries = siftInto(skips, sheet, entryIn);
+  const isTitleDated = sheet.titles.some(title => daysIn(title).length);
+  const usualDay =
+    isTitleDated && entries.some(({ date }) => !date) ? listDay(sheet.titles, upload.date) : undefined;
+  for (const entry of entries) entry.date = upload.date ?? entry.date ?? usualDay;
+  return cleanEntries(entries, skips);
+}
+
+export const exportPlaces = (table: PlacesTable): Cell[][] => [
+  Object.keys(COLUMNS),
+  ...ROADSIDE_KINDS.flatMap(kind => {
+    const reply = unpackReply(table[kind]);
+    return placesOf(reply).map(({ name, brand, province, position: [lng, lat], isServiceArea }) => [
+      ...[kind, name, brand, province, lat, lng],
+      isServiceArea ? 'yes' : 'no',
+      reply.date ?? '',
+    ]);
+  }),
+];

@@ -1,0 +1,105 @@
+import type { RoadNotice } from '../../src/types/roadworks';
+import { Refusal } from '../imports/Refusal';
+import { hasLostMost } from '../imports/jumps';
+import { olderListNote, refuseIfAhead } from '../imports/listDates';
+import { counted } from '../sheets/Skips';
+import type { Change, Plan } from '../subject';
+import { listKeyOf } from './notice';
+import { type NoticeList, type RoadworksTable, byId, isSame, tableOf } from './table';
+import { listTitle, noticeText } from './words';
+
+const MAX_NOTICES = 20_000;
+
+type Notices = Map<string, RoadNotice>;
+
+const changedIds = (before: Notices, after: Notices) =>
+  [...new Set([...before.keys(), ...after.keys()])].filter(id => !isSame(before.get(id), after.get(id)));
+
+const idsIn = (notices: Notices, key: string) => [...notices.keys()].filter(id => listKeyOf(id) === key);
+
+function summaryOf(ids: string[], before: Notices, after: Notices): string {
+  const verbOf = (id: string) => (!before.has(id) ? 'added' : after.has(id) ? 'changed' : 'removed');
+  if (ids.length === 1)
+    return `1 notice ${verbOf(ids[0])}: ${(after.get(ids[0]) ?? before.get(ids[0]))?.title}`;
+  const tally = ['added', 'changed', 'removed'].map(
+    verb => `${ids.filter(id => verbOf(id) === verb).length} ${verb}`,
+  );
+  return `${tally.join(', ')}; ${counted(after.size, 'notice')} in all`;
+}
+
+/** A publisher's whole list replaces its last one, and no other. Any other notice is added or replaced by its id. */
+export function applyList(current: RoadworksTable, list: NoticeList, today: string): Plan<RoadworksTable> {
+  const [before, after, listed] = [byId(current), byId(current), byId(list)];
+  const dates = { ...current.dates };
+  const [notes, holds, outdated]: string[][] = [[], [], []];
+
+  for (const { key, date, isWhole } of list.lists) {
+    refuseIfAhead(date, today);
+    const kept = current.dates[key];
+    if (kept && date < kept) {
+      notes.push(olderListNote(listTitle(key), date, kept));
+      outdated.push(key);
+      continue;
+    }
+    dates[key] = date;
+    if (!isWhole) continue;
+    const [had, has] = [idsIn(before, key), idsIn(listed, key)];
+    for (const id of had) after.delete(id);
+    if (hasLostMost(had.length, has.length)) {
+      holds.push(`${listTitle(key)}: the list has ${counted(has.length, 'notice')}, and had ${had.length}.`);
+    }
+  }
+  for (const [id, notice] of listed) if (!outdated.includes(listKeyOf(id))) after.set(id, notice);
+  // A list that the operator has emptied says nothing of the roads any more.
+  const thinned = new Set(list.removals.filter(id => after.delete(id)).map(listKeyOf));
+  for (const key of thinned) if (!idsIn(after, key).length) delete dates[key];
+  if (after.size > MAX_NOTICES)
+    throw new Refusal(`That would be more than the limit of ${MAX_NOTICES} notices.`);
+
+  const ids = changedIds(before, after);
+  if (ids.some(id => listKeyOf(id) === 'operator') && idsIn(after, 'operator').length) dates.operator = today;
+  const textIn = (notices: Notices, id: string) =>
+    notices.has(id) ? noticeText(notices.get(id) as RoadNotice) : undefined;
+  const changes: Change[] = [
+    ...list.lists
+      .filter(({ key }) => dates[key] !== current.dates[key])
+      .map(({ key }) => ({ what: `${listTitle(key)}: date`, before: current.dates[key], after: dates[key] })),
+    ...ids.map(id => ({ what: id, before: textIn(before, id), after: textIn(after, id) })),
+  ];
+  return {
+    next: tableOf(dates, after.values()),
+    summary: summaryOf(ids, before, after),
+    changes,
+    holds,
+    notes,
+  };
+}
+
+const builtUpon = (what: string) =>
+  new Refusal(`A later change was made to ${what}. Undo that one first.`, { status: 409 });
+
+/** Takes back one change's notices, and leaves those of later changes. */
+export function revertList(
+  current: RoadworksTable,
+  before: RoadworksTable,
+  after: RoadworksTable,
+): RoadworksTable {
+  const [notices, old, made] = [current, before, after].map(byId);
+  for (const id of changedIds(old, made)) {
+    if (!isSame(notices.get(id), made.get(id))) throw builtUpon(`"${(made.get(id) ?? old.get(id))?.title}"`);
+    const notice = old.get(id);
+    if (notice) notices.set(id, notice);
+    else notices.delete(id);
+  }
+
+  const dates = { ...current.dates };
+  for (const key of Object.keys({ ...before.dates, ...after.dates })) {
+    if (key === 'operator' || before.dates[key] === after.dates[key]) continue;
+    const isAsLeft =
+      current.dates[key] === after.dates[key] && isSame(idsIn(byId(current), key), idsIn(made, key));
+    if (!isAsLeft) throw builtUpon(`the list of ${listTitle(key)}`);
+    dates[key] = before.dates[key];
+  }
+  dates.operator = idsIn(notices, 'operator').length ? (dates.operator ?? before.dates.operator) : undefined;
+  return tableOf(dates, notices.values());
+}

@@ -1,0 +1,31 @@
+import type { LngLat } from '../../../src/types/geo';
+import { listOf } from '../../../src/utils/text/json';
+import { dayOf } from '../../../src/utils/time/days';
+import { Refusal } from '../../imports/Refusal';
+import { oneLine } from '../../sheets/oneLine';
+import { MAX_TITLE_LENGTH } from '../notice';
+import { readInstant } from '../readInstant';
+
+export const idOf = (value: unknown): string =>
+  typeof value === 'string' || typeof value === 'number' ? oneLine(String(value)) : '';
+
+/** A height after the two numbers is dropped. */
+export function positionOf(value: unknown): LngLat {
+  const [lng, lat] = listOf(value);
+  return typeof lng === 'number' && typeof lat === 'number' ? [lng, lat] : [NaN, NaN];
+}
+
+/** A publisher's long text is cut, since the operator cannot mend it. */
+export function clipTitle(text: string): string {
+  const title = oneLine(text);
+  return title.length > MAX_TITLE_LENGTH
+    ? `${title.slice(0, MAX_TITLE_LENGTH - 1).replace(/\p{Cs}$/u, '')}…`
+    : title;
+}
+
+/** The day of the latest of a file's own update times. */
+export function updateDay(times: unknown[]): string {
+  const latest = times.reduce<number>((most, time) => Math.max(most, readInstant(time) || 0), 0);
+  if (!latest) throw new Refusal('The file has no date. Give the day on which it was saved, with --date.');
+  return dayOf(latest);
+}

@@ -1,0 +1,80 @@
+import { texts } from '../../../src/utils/lists/lists';
+import { field, listOf, parseJson, textOf } from '../../../src/utils/text/json';
+import { Refusal } from '../../imports/Refusal';
+import { decodeText } from '../../sheets/decodeText';
+import { keyOf } from '../../sheets/readSheet';
+import type { Feed } from '../../subject';
+import { checkDrafts } from '../checkDrafts';
+import { readInstant } from '../readInstant';
+import type { NoticeList } from '../table';
+import { clipTitle, idOf, positionOf, updateDay } from './fields';
+
+const NAMES = {
+  title: 'description',
+  roads: 'road_names',
+  starts: 'start_date',
+  ends: 'end_date',
+  from: 'geometry',
+  to: 'geometry',
+  via: 'geometry',
+};
+
+const MAX_PUBLISHER_LENGTH = 60;
+
+export const isWzdxFeed = (feed: unknown): boolean => field(feed, 'type') === 'FeatureCollection';
+
+const coreOf = (feature: unknown) => field(field(feature, 'properties'), 'core_details');
+
+function draftOf(feature: unknown, key: string) {
+  const [properties, core] = [field(feature, 'properties'), coreOf(feature)];
+  const text = (name: string) => textOf(field(core, name)).trim();
+  const roads = listOf(field(core, 'road_names')).map(textOf);
+  const direction = /bound$|loop$/.test(text('direction')) && text('direction');
+  const road = texts([roads.join(', '), direction]).join(' ');
+  // A LineString or a MultiPoint, which may have only its start.
+  const points = listOf(field(field(feature, 'geometry'), 'coordinates')).map(positionOf);
+  const end = field(properties, 'end_date');
+  return {
+    id: `${key}:${idOf(field(feature, 'id'))}`,
+    title: clipTitle(texts([road, text('description') || text('name')]).join(': ')),
+    closure: field(properties, 'vehicle_impact') === 'all-lanes-closed',
+    roads,
+    starts: readInstant(field(properties, 'start_date')),
+    ends: end ? readInstant(end) : undefined,
+    points: points.length === 1 ? [points[0], points[0]] : points,
+  };
+}
+
+/** A Work Zone Data Exchange feed of version 4. A detour is an open road, and is left out. */
+export function readWzdx(feed: unknown, date?: string): NoticeList {
+  // Until 4.1 the header had the longer name.
+  const info = field(feed, 'feed_info') ?? field(feed, 'road_event_feed_info');
+  const features = field(feed, 'features');
+  if (!isWzdxFeed(feed) || !info || !Array.isArray(features)) {
+    throw new Refusal('This is not a WZDx feed, which is GeoJSON with a "feed_info".');
+  }
+  const key = `wzdx:${keyOf(textOf(field(info, 'publisher'))).slice(0, MAX_PUBLISHER_LENGTH) || 'unnamed'}`;
+  const drafts = features.flatMap((feature, index) =>
+    field(coreOf(feature), 'event_type') === 'detour'
+      ? []
+      : { ...draftOf(feature, key), where: `Feature ${index + 1}` },
+  );
+  return {
+    notices: checkDrafts(drafts, NAMES),
+    lists: [{ key, date: date ?? updateDay([field(info, 'update_date')]), isWhole: true }],
+    removals: [],
+  };
+}
+
+export const wzdx: Feed<NoticeList> = {
+  name: 'wzdx',
+  title: 'A WZDx feed',
+  kind: 'roadworks',
+  url: '',
+  everyHours: 1,
+  async pull({ url, download, today }) {
+    if (!url)
+      throw new Refusal('WZDx is a format with no address of its own. Give one with --url, or in FEEDS.');
+    return readWzdx(parseJson(decodeText(await download(url))), today);
+  },
+};

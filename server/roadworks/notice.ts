@@ -1,0 +1,96 @@
+import type { Bounds, LngLat } from '../../src/types/geo';
+import type { NoticeSource, RoadNotice } from '../../src/types/roadworks';
+import { boundsOf } from '../../src/utils/geo/line';
+import { MS_PER_MINUTE } from '../../src/utils/time/days';
+import { wholeMinute } from '../../src/utils/time/readTime';
+import { oneLine } from '../sheets/oneLine';
+
+/** A notice as a file, a feed or the form gives it. A time or a position that could not be read is NaN. */
+export interface Draft {
+  id: string;
+  title: string;
+  closure: boolean;
+  roads: string[];
+  starts: number;
+  ends?: number;
+  points: LngLat[];
+  /** The points are two corners. */
+  isBox?: boolean;
+}
+
+export type Faults = Partial<Record<'title' | 'roads' | 'starts' | 'ends' | 'from' | 'to' | 'via', string>>;
+
+export const MAX_TITLE_LENGTH = 300;
+const MAX_ROADS_LENGTH = 300;
+const MAX_POINTS = 10_000;
+const DECIMALS = 5;
+const TURKEY: Bounds = [25.5, 35.7, 45, 42.2];
+const WORLD: Bounds = [-180, -90, 180, 90];
+const YEARS = { from: Date.UTC(1900, 0), until: Date.UTC(10_000, 0) - 24 * 60 * MS_PER_MINUTE };
+
+export const SOURCE_TITLES: Record<NoticeSource, string> = {
+  kgm: 'KGM',
+  wzdx: 'WZDx',
+  operator: 'Your own notices',
+};
+
+export const sourceOf = (id: string) => id.split(':')[0] as NoticeSource;
+
+/** Each WZDx publisher has a list of its own, so that one does not replace another's. */
+export const listKeyOf = (id: string): string => id.split(':', sourceOf(id) === 'wzdx' ? 2 : 1).join(':');
+
+export const isNoticeId = (id: string): boolean => /^(kgm|operator|wzdx:[a-z\d]+):\P{C}{1,200}$/u.test(id);
+
+export const pointsOf = ({ line, box }: RoadNotice): LngLat[] =>
+  line ?? [
+    [box[0], box[1]],
+    [box[2], box[3]],
+  ];
+
+/** "650-02" is a section of the D650. A provincial road, such as 08-05, keeps its number. */
+function spellRoad(name: string): string {
+  const state = /^(?:D[-. ]?(\d{1,3})|(\d{3}))(?:[-/]\d\d)?$/i.exec(name);
+  const motorway = /^O[-. ]?(\d{1,2})$/i.exec(name);
+  if (state) return `D${(state[1] ?? state[2]).padStart(3, '0')}`;
+  return motorway ? `O-${Number(motorway[1])}` : name;
+}
+
+const roadsOf = (roads: string[]) => [
+  ...new Set(roads.flatMap(names => names.split(/[,;]/).map(oneLine).filter(Boolean).map(spellRoad))),
+];
+
+/** What is wrong with each field, as the end of a sentence. The form and every reader share these rules. */
+export function faultsOf({ id, title, roads, starts, ends, points }: Draft): Faults {
+  const [west, south, east, north] = sourceOf(id) === 'wzdx' ? WORLD : TURKEY;
+  const isPlaced = ([lng, lat]: LngLat) => lng >= west && lng <= east && lat >= south && lat <= north;
+  const isTime = (time: number) => time >= YEARS.from && time < YEARS.until;
+  const misplaced = `is not a position${sourceOf(id) === 'wzdx' ? '' : ' in Turkey'}`;
+  const faults: Faults = {};
+  if (!oneLine(title)) faults.title = 'is empty';
+  if (oneLine(title).length > MAX_TITLE_LENGTH) faults.title = `is over ${MAX_TITLE_LENGTH} characters`;
+  if (roadsOf(roads).join().length > MAX_ROADS_LENGTH)
+    faults.roads = `is over ${MAX_ROADS_LENGTH} characters`;
+  if (!isTime(starts)) faults.starts = 'is not a date and time';
+  if (ends !== undefined && !isTime(ends)) faults.ends = 'is not a date and time';
+  else if (ends !== undefined && ends < starts) faults.ends = 'is before the start';
+  if (!points.length || !isPlaced(points[0])) faults.from = misplaced;
+  if (points.length < 2 || !isPlaced(points[points.length - 1])) faults.to = misplaced;
+  if (!points.slice(1, -1).every(isPlaced)) faults.via = `has a point that ${misplaced}`;
+  if (points.length > MAX_POINTS) faults.via = `has over ${MAX_POINTS} points`;
+  return faults;
+}
+
+/** For a draft with no faults. Times are kept to the minute, and positions to about a metre. */
+export function noticeOf({ id, title, closure, roads, starts, ends, points, isBox }: Draft): RoadNotice {
+  const timeOf = (time: number) => new Date(wholeMinute(time)).toISOString();
+  const line = points.map(point => point.map(degrees => Number(degrees.toFixed(DECIMALS))) as LngLat);
+  return {
+    id,
+    title: oneLine(title),
+    closure,
+    roads: roadsOf(roads),
+    startsAt: timeOf(starts),
+    ...(ends === undefined ? {} : { endsAt: timeOf(ends) }),
+    ...(isBox ? { box: boundsOf(line) } : { line }),
+  };
+}

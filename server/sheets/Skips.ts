@@ -1,0 +1,41 @@
+import type { Row } from './Row';
+import { type Sheet, siftRows } from './readSheet';
+
+const EXAMPLES = 3;
+
+export const counted = (count: number, noun: string): string =>
+  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Rows that were left out, by cause. */
+export class Skips {
+  private readonly causes = new Map<string, { count: number; examples: string[] }>();
+
+  add(cause: string, where: string): void {
+    const skipped = this.causes.get(cause) ?? { count: 0, examples: [] };
+    if (skipped.count++ < EXAMPLES) skipped.examples.push(where);
+    this.causes.set(cause, skipped);
+  }
+
+  /** A sentence for each cause, the commonest first. */
+  notes(): string[] {
+    return [...this.causes]
+      .sort(([, a], [, b]) => b.count - a.count)
+      .map(([cause, { count, examples }]) => {
+        const where = examples.join(', ') + (count > EXAMPLES ? ', …' : '');
+        return `Skipped ${counted(count, 'row')}: ${cause} (${where}).`;
+      });
+  }
+}
+
+/** Reads every row that it can, and counts the rest among the skips. */
+export function siftInto<Name extends string, Value>(
+  skips: Skips,
+  sheet: Sheet<Name>,
+  read: (row: Row<Name>) => Value,
+): Value[] {
+  const { values, problems } = siftRows(sheet, read);
+  for (const { column, reason, line } of problems) {
+    skips.add(`${column ? `"${column}"` : 'the row'} ${reason}`, `row ${line}`);
+  }
+  return values;
+}
