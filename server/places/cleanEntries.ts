@@ -1,11 +1,12 @@
 import outline from '../../data/outline.json';
-import towns from '../../data/places.json';
-import spots from '../../data/spots.json';
+import townRows from '../../data/places.json';
 import type { LngLat } from '../../src/types/geo';
-import type { Gazetteer, SpotTable, TownRow } from '../../src/types/places';
+import type { Gazetteer, TownRow } from '../../src/types/places';
 import type { RoadsideKind } from '../../src/types/roadside';
+import { metresBetween } from '../../src/utils/geo/distance';
 import { buildGazetteer } from '../../src/utils/places/gazetteer';
-import { isInTurkey, nearestTown } from '../../src/utils/places/locate';
+import { nearestTown, positionOf } from '../../src/utils/places/locate';
+import { isInsideShore, isOnLand } from '../../src/utils/places/shore';
 import { fold } from '../../src/utils/text/fold';
 import { Refusal } from '../imports/Refusal';
 import { type Skips, counted } from '../sheets/Skips';
@@ -32,6 +33,14 @@ const MAX_NAME_LENGTH = 200;
 const SERVICE_AREA_NAME =
   /\b(oksijen|(otoyol|otoban) (hizmet|dinlenme)|hizmet tesisi|service area)\b|^o\d{2,3}\b/;
 
+// The outline lacks small islands, such as Cunda.
+const OFF_TOWN_METRES = 15_000;
+
+const isInOrNearTurkey = (position: LngLat, { shore, towns }: Gazetteer) =>
+  isInsideShore(position, shore) ||
+  metresBetween(position, positionOf(nearestTown(position, towns))) < OFF_TOWN_METRES ||
+  isOnLand(position, shore);
+
 function placeOf(entry: Entry, gazetteer: Gazetteer): RoadsidePlace | string {
   const { kind, cityCode, isServiceArea } = entry;
   const position = entry.position.map(degrees => Math.round(degrees * SCALE) / SCALE) as LngLat;
@@ -39,7 +48,7 @@ function placeOf(entry: Entry, gazetteer: Gazetteer): RoadsidePlace | string {
   if (Math.max(name.length, stated.length) > MAX_NAME_LENGTH) {
     return `the name is over ${MAX_NAME_LENGTH} characters`;
   }
-  if (!isInTurkey(position, gazetteer)) return 'the position is not in Turkey';
+  if (!isInOrNearTurkey(position, gazetteer)) return 'the position is not in Turkey';
   const brand = brandIn(stated || name, kind) ?? stated;
   return {
     position,
@@ -52,7 +61,7 @@ function placeOf(entry: Entry, gazetteer: Gazetteer): RoadsidePlace | string {
 
 /** A list for each kind that the entries hold, as old as its oldest entry. */
 export function cleanEntries(entries: Entry[], skips: Skips): PlacesList {
-  const gazetteer = buildGazetteer(towns.towns as TownRow[], spots as SpotTable, outline.turkey);
+  const gazetteer = buildGazetteer(townRows.towns as TownRow[], { known: [], others: [] }, outline.turkey);
   const merges: string[] = [];
   const lists = ROADSIDE_KINDS.flatMap(kind => {
     const listed: RoadsidePlace[] = [];

@@ -16,7 +16,9 @@ export function checkDrafts(
       return [...new Set(faults.map(([name, fault]) => `${where}: "${names[name]}" ${fault}.`))];
     const [notice, earlier] = [noticeOf(draft), notices.get(draft.id)];
     notices.set(draft.id, notice);
-    return earlier && !isSame(earlier, notice) ? [`${where} has the id of another notice.`] : [];
+    return earlier && !isSame(earlier, notice)
+      ? [`${where} needs an id of its own: an earlier notice has the same.`]
+      : [];
   });
   refuseIfAny(problems, 'The list has faults, so nothing changed.');
   return [...notices.values()];
