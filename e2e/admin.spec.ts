@@ -34,6 +34,35 @@ async function pullShell(server, answer) {
   publisher.close();
 }
 
+const inspectorOf =
+  (page, look) =>
+  async (screen, fullPage = false) => {
+    await page.screenshot({
+      path: `build/screens/admin-${look}-${screen}.png`,
+      fullPage,
+    });
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    expect.soft(serious.map(({ id, nodes }) => `${screen}: ${id} at ${nodes[0].html}`)).toEqual([]);
+    const overflowing = 'html, dialog, .content';
+    expect
+      .soft(
+        await page
+          .locator(overflowing)
+          .evaluateAll(all => all.filter(box => box.scrollWidth > box.clientWidth).length),
+      )
+      .toBe(0);
+  };
+
+const noticesOn = async ({ url }) => (await (await fetch(`${url}/roadworks`)).json()).notices;
+
+/** Clicks the map at a town's dot. */
+async function pickTown(page, name) {
+  await page.getByRole('application').scrollIntoViewIfNeeded();
+  const dot = await page.locator('.town', { hasText: name }).locator('circle').boundingBox();
+  await page.mouse.click(dot.x + dot.width / 2, dot.y + dot.height / 2);
+}
+
 test('only the token opens the page, and only for this tab', async ({ page, server }) => {
   await page.goto(`${server.url}/admin/`);
   await page.getByLabel('Operator token').fill('a guess');
@@ -87,6 +116,45 @@ test('a held feed is reviewed and accepted, and a server that is down is said to
   await expect(page.getByRole('alert').first()).toContainText('The server did not answer');
 });
 
+test('a notice is entered by keyboard, edited, ended and brought back, and its text stays text', async ({
+  page,
+  server,
+}) => {
+  const title = '<img src=x onerror=alert(1)> "Köprü"; onarım';
+  const notices = page.getByRole('region', { name: 'Notices' });
+  await signIn(page, server);
+  await press(page, 'New notice');
+  await page.keyboard.type(title);
+  await page.keyboard.press('Tab');
+  await page.keyboard.type('geyve');
+  await expect(page.getByText('In Geyve, Sakarya')).toBeVisible();
+  for (const key of ['Tab', 'Tab', 'ArrowUp', 'Enter']) await page.keyboard.press(key);
+  await expect(page.getByLabel('End B', { exact: true })).toHaveValue(/^40\.5\d+, 30\.2\d+$/);
+  await page.getByLabel(/^Road/).fill('650-02');
+
+  page.once('dialog', question => question.dismiss());
+  await page.keyboard.press('Escape');
+  await page.keyboard.press('Enter');
+  await expect(notices.getByRole('heading', { name: `${title} Roadworks` })).toBeVisible();
+  const [entered] = await noticesOn(server);
+  expect(entered).toMatchObject({ title, closure: false, roads: ['D650'] });
+  expect(entered.line[1][1]).toBeGreaterThan(entered.line[0][1]);
+
+  await press(page, `Edit ${title}`);
+  await page.getByLabel('Traffic').selectOption('Closed');
+  await press(page, 'Save');
+  await expect(notices.getByRole('heading', { name: `${title} Closed` })).toBeVisible();
+  await press(page, `End ${title}`);
+  await expect(notices.getByText('Ended (1)')).toBeVisible();
+  expect(Date.parse((await noticesOn(server))[0].endsAt)).toBeLessThanOrEqual(Date.now());
+  await expect(page.locator('img')).toHaveCount(0);
+
+  await press(page, 'Undo import 3');
+  await press(page, 'Undo it');
+  await expect(notices.getByRole('heading', { name: `${title} Closed` })).toBeVisible();
+  expect(await noticesOn(server)).toEqual([{ ...entered, closure: true }]);
+});
+
 for (const [colorScheme, width, height] of [
   ['light', 1200, 900],
   ['dark', 1200, 900],
@@ -96,27 +164,36 @@ for (const [colorScheme, width, height] of [
   test.describe(`${colorScheme}, ${width} wide`, () => {
     test.use({ colorScheme, viewport: { width, height } });
 
+    test('a notice’s ends are picked on the map, and axe finds no serious fault', async ({
+      page,
+      server,
+    }) => {
+      const inspect = inspectorOf(page, `${colorScheme}-${width}`);
+      await signIn(page, server);
+      await press(page, 'New notice');
+      await press(page, 'Save');
+      await expect(page.getByLabel('What drivers read')).toBeFocused();
+      await expect(page.getByText('Pick a place in Turkey')).toHaveCount(2);
+      await inspect('notice-faults');
+
+      await page.getByLabel('What drivers read').fill('Üstyapı onarımı, tek şerit');
+      await pickTown(page, 'Ankara');
+      for (let step = 0; step < 4; step++) await press(page, 'Zoom in');
+      await pickTown(page, 'Elmadağ');
+      await expect(page.getByText('In Elmadağ, Ankara')).toBeAttached();
+      await inspect('notice-map');
+      await press(page, 'Save');
+      await expect(page.getByRole('region', { name: 'History' })).toContainText('1 notice added: Üstyapı');
+      await inspect('notices', true);
+      const [{ line }] = await noticesOn(server);
+      expect(line[0]).toEqual([expect.closeTo(32.85, 0.5), expect.closeTo(39.92, 0.5)]);
+    });
+
     test('a tariff’s faults, questions and jumps are settled, and axe finds no serious fault', async ({
       page,
       server,
     }) => {
-      async function inspect(screen, fullPage = false) {
-        await page.screenshot({
-          path: `build/screens/admin-${colorScheme}-${width}-${screen}.png`,
-          fullPage,
-        });
-        const { violations } = await new AxeBuilder({ page }).analyze();
-        const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-        expect.soft(serious.map(({ id, nodes }) => `${screen}: ${id} at ${nodes[0].html}`)).toEqual([]);
-        const overflowing = 'html, dialog, .content';
-        expect
-          .soft(
-            await page
-              .locator(overflowing)
-              .evaluateAll(all => all.filter(box => box.scrollWidth > box.clientWidth).length),
-          )
-          .toBe(0);
-      }
+      const inspect = inspectorOf(page, `${colorScheme}-${width}`);
       await pullShell(server, (_, reply) => reply.writeHead(503).end());
       await page.goto(`${server.url}/admin`);
       await inspect('sign-in');

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { gunzip, gzip } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** A reply that is serialised and compressed once, and sent many times. */
@@ -10,14 +10,20 @@ export interface Document {
   gzipped: Buffer;
 }
 
+const documentOf = (plain: Buffer, gzipped: Buffer): Document => ({
+  etag: `W/"${createHash('sha256').update(plain).digest('base64url').slice(0, 22)}"`,
+  plain,
+  gzipped,
+});
+
 export async function prepareDocument(value: unknown): Promise<Document> {
   const plain = Buffer.from(JSON.stringify(value));
-  return {
-    etag: `W/"${createHash('sha256').update(plain).digest('base64url').slice(0, 22)}"`,
-    plain,
-    gzipped: await promisify(gzip)(plain, { level: 9 }),
-  };
+  return documentOf(plain, await promisify(gzip)(plain, { level: 9 }));
 }
+
+/** For JSON that is stored gzipped. */
+export const preparePacked = async (gzipped: Buffer): Promise<Document> =>
+  documentOf(await promisify(gunzip)(gzipped), gzipped);
 
 /** Sets the ETag, and says whether the caller already has that version. */
 export function isCached(request: FastifyRequest, reply: FastifyReply, etag: string): boolean {

@@ -1,7 +1,6 @@
 import { type InferType, object, string } from 'yup';
 import { daysBetween } from '../../src/utils/time/days';
-import { sendDocument } from '../http/documents';
-import { preparePacked } from './packedDocument';
+import { preparePacked, sendDocument } from '../http/documents';
 import { counted } from '../sheets/Skips';
 import type { Kind, Listing, Subject } from '../subject';
 import { applyList, revertList } from './applyList';
@@ -47,9 +46,10 @@ export const places: Subject<PlacesTable> = {
       return Promise.all(ROADSIDE_KINDS.map(kind => preparePacked(Buffer.from(table[kind], 'base64'))));
     });
     const summary = 'Every fuel station, charger, place to eat or car park. © OpenStreetMap contributors';
+    const replies = { 200: 'A column for each field of the places', 304: 'It has not changed' };
     app.get<{ Querystring: InferType<typeof querystring> }>(
       '/places',
-      { schema: { summary, tags: ['Reference'], querystring } },
+      { schema: { summary, tags: ['Reference'], querystring, replies } },
       async (request, reply) =>
         sendDocument(request, reply, (await documents())[ROADSIDE_KINDS.indexOf(request.query.kind)]),
     );

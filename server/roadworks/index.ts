@@ -68,6 +68,7 @@ export const roadworks: Subject<RoadworksTable> = {
           summary: 'Roadworks and closures, and the day of each source’s list',
           tags: ['Reference'],
           querystring,
+          replies: { 200: '{dates, notices}', 304: 'It has not changed' },
         },
       },
       async (request, reply) => {

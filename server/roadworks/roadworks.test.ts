@@ -167,7 +167,7 @@ test('a sheet is read as people write it, and a last day lasts to its end', asyn
       'Bitiş enlem',
       'Bitiş boylam',
     ],
-    ['Asfalt', 'Hayır', 'D.100', '4.01.2027 8:00', '9 Ocak 2027', '40,700', '31,6', '40,75', '31,7'],
+    ['Asfalt', 'Hayır', 'D.100', '4.01.2027 8:00', '9 Ocak 2027', '40,700', '31,6', '4.075E+01', '31,7'],
   ];
   assert.deepEqual(await tableFrom(rows.map(row => row.join(';')).join('\r\n')), table);
   assert.deepEqual(await tableFrom(await workbookOf(rows)), table);

@@ -6,6 +6,7 @@ import { History } from './History';
 import { SignIn } from './SignIn';
 import { Tables } from './Tables';
 import { api, detailsOf, token } from './api';
+import { Notices } from './notices/Notices';
 
 const REFRESH_MS = 30_000;
 
@@ -28,6 +29,7 @@ function BackOffice({ onSignOut }: { onSignOut: () => void }) {
         {status.data && (
           <>
             <Tables kinds={status.data.kinds} onNews={setNews} />
+            <Notices onNews={setNews} />
             <Feeds feeds={status.data.feeds} onNews={setNews} />
             <History kinds={status.data.kinds} onNews={setNews} />
           </>

@@ -6,11 +6,13 @@ interface Props {
   action?: { label: string; isWaiting: boolean; onSubmit: () => void };
   /** While a change is on its way, closing would hide its result. */
   isLocked?: boolean;
+  /** Closing asks first. */
+  hasTyping?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function Dialog({ title, action, isLocked, onClose, children }: Props) {
+export function Dialog({ title, action, isLocked, hasTyping, onClose, children }: Props) {
   const dialog = useRef<HTMLDialogElement>(null);
   const titleId = useId();
   useEffect(() => {
@@ -18,12 +20,14 @@ export function Dialog({ title, action, isLocked, onClose, children }: Props) {
     dialog.current?.showModal();
     return () => opener?.focus();
   }, []);
+  // eslint-disable-next-line no-alert
+  const mayClose = () => !isLocked && (!hasTyping || confirm('Discard what you have entered?'));
   return (
     <dialog
       ref={dialog}
       aria-labelledby={titleId}
       onClose={onClose}
-      onCancel={event => isLocked && event.preventDefault()}
+      onCancel={event => mayClose() || event.preventDefault()}
     >
       <form
         onSubmit={event => {
@@ -36,7 +40,7 @@ export function Dialog({ title, action, isLocked, onClose, children }: Props) {
           {children}
         </div>
         <div className="actions">
-          <button type="button" disabled={isLocked} onClick={onClose}>
+          <button type="button" disabled={isLocked} onClick={() => mayClose() && onClose()}>
             {action ? 'Cancel' : 'Close'}
           </button>
           {action && (

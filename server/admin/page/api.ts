@@ -1,3 +1,4 @@
+import type { RoadNotice, RoadworksReply } from '../../../src/types/roadworks';
 import { field, parseJson } from '../../../src/utils/text/json';
 import { Refusal } from '../../imports/Refusal';
 import type { ErrorReply, HistoryEntry, ImportReport, Status } from '../../imports/reports';
@@ -14,7 +15,7 @@ export const token = {
 
 async function call(method: string, path: string, query?: Query, body?: Blob): Promise<Response> {
   const headers = { authorization: `Bearer ${token.get()}`, 'content-type': 'application/octet-stream' };
-  const response = await fetch(`operator${path}${queryOf(query)}`, { method, headers, body }).catch(() => {
+  const response = await fetch(`${path}${queryOf(query)}`, { method, headers, body }).catch(() => {
     throw new Refusal('The server did not answer. Check that it is running, and try again.');
   });
   const { ok, status } = response;
@@ -28,16 +29,25 @@ async function call(method: string, path: string, query?: Query, body?: Blob): P
 const json = async <Reply>(...args: Parameters<typeof call>): Promise<Reply> => (await call(...args)).json();
 
 export const api = {
-  status: () => json<Status>('GET', '/status'),
-  history: (query: Query) => json<HistoryEntry[]>('GET', '/imports', query),
-  undo: (id: number) => json<HistoryEntry>('POST', `/imports/${id}/undo`),
+  status: () => json<Status>('GET', 'operator/status'),
+  history: (query: Query) => json<HistoryEntry[]>('GET', 'operator/imports', query),
+  undo: (id: number) => json<HistoryEntry>('POST', `operator/imports/${id}/undo`),
   import: (kind: string, file: Blob, query: Query) =>
-    json<ImportReport>('POST', `/kinds/${kind}/import`, query, file),
-  pull: (feed: string) => json<ImportReport>('POST', `/feeds/${feed}/pull`),
-  held: (feed: string, query: Query) => json<ImportReport>('POST', `/feeds/${feed}/held`, query),
+    json<ImportReport>('POST', `operator/kinds/${kind}/import`, query, file),
+  pull: (feed: string) => json<ImportReport>('POST', `operator/feeds/${feed}/pull`),
+  held: (feed: string, query: Query) => json<ImportReport>('POST', `operator/feeds/${feed}/held`, query),
+  roadworks: () => json<RoadworksReply>('GET', 'roadworks'),
+  /** An edit is an import, so that the history has it. `name` is its source there. */
+  editNotices: (name: string, save: RoadNotice[], remove: string[] = []) =>
+    json<ImportReport>(
+      'POST',
+      'operator/kinds/roadworks/import',
+      { name },
+      new Blob([JSON.stringify({ save, remove })]),
+    ),
 
   async download(kind: string) {
-    const href = URL.createObjectURL(await (await call('GET', `/kinds/${kind}/export`)).blob());
+    const href = URL.createObjectURL(await (await call('GET', `operator/kinds/${kind}/export`)).blob());
     Object.assign(document.createElement('a'), { href, download: `${kind}.csv` }).click();
     URL.revokeObjectURL(href);
   },

@@ -329,6 +329,87 @@ fieldset {
   width: 33%;
 }
 
+/* Notices */
+
+.field {
+  display: grid;
+  gap: 0.25rem;
+  align-content: start;
+}
+.field p,
+.picker p {
+  font-size: 0.875rem;
+}
+.wrong {
+  color: var(--danger);
+}
+input[aria-invalid='true'] {
+  border-color: var(--danger);
+}
+.picker {
+  position: relative;
+  display: grid;
+  gap: 0.25rem;
+}
+.map {
+  height: min(20rem, 45dvh);
+  overflow: hidden;
+  border-radius: 0.5rem;
+  background: var(--mapSea);
+  cursor: crosshair;
+  touch-action: none;
+  user-select: none;
+}
+.map svg {
+  display: block;
+  width: 100%;
+  height: 100%;
+}
+.zoom {
+  position: absolute;
+  top: 0.5rem;
+  right: 0.5rem;
+  display: grid;
+  gap: 0.25rem;
+}
+.zoom button {
+  width: 2.75rem;
+  padding: 0;
+  font-size: 1.25rem;
+}
+.land {
+  fill: var(--mapLand);
+  stroke: var(--mapBorder);
+  vector-effect: non-scaling-stroke;
+}
+.town {
+  fill: var(--quiet);
+  font-size: 12px;
+}
+.town.major {
+  fill: var(--text);
+  font-weight: 600;
+}
+.stretch {
+  stroke: var(--accent);
+  stroke-width: 4;
+}
+.pin circle {
+  fill: var(--accent);
+  stroke: var(--surface);
+  stroke-width: 2;
+}
+.pin text {
+  fill: var(--onStrong);
+  font-size: 14px;
+  font-weight: 600;
+  text-anchor: middle;
+}
+.map:focus-visible .cross {
+  stroke: var(--danger);
+  stroke-width: 2;
+}
+
 @media (max-width: 40rem) {
   h1 {
     font-size: 1.5rem;

@@ -1,8 +1,9 @@
 import type { LngLat } from '../../../src/types/geo';
-import { listOf } from '../../../src/utils/text/json';
+import { listOf, textOf } from '../../../src/utils/text/json';
 import { dayOf } from '../../../src/utils/time/days';
 import { Refusal } from '../../imports/Refusal';
 import { oneLine } from '../../sheets/oneLine';
+import { readDegrees } from '../../sheets/readDegrees';
 import { MAX_TITLE_LENGTH } from '../notice';
 import { readInstant } from '../readInstant';
 
@@ -11,8 +12,10 @@ export const idOf = (value: unknown): string =>
 
 /** A height after the two numbers is dropped. */
 export function positionOf(value: unknown): LngLat {
-  const [lng, lat] = listOf(value);
-  return typeof lng === 'number' && typeof lat === 'number' ? [lng, lat] : [NaN, NaN];
+  const [lng = NaN, lat = NaN] = listOf(value).map(
+    part => readDegrees(typeof part === 'number' ? part : textOf(part)).value,
+  );
+  return [lng, lat];
 }
 
 /** A publisher's long text is cut, since the operator cannot mend it. */

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import type { LngLat } from '../../../../src/types/geo';
+import { metresBetween } from '../../../../src/utils/geo/distance';
+import { nearestTown, positionOf } from '../../../../src/utils/places/locate';
+import { addressOf } from '../../../../src/utils/places/gazetteer';
+import type { Faults } from '../../../roadworks/notice';
+import { Field } from './Field';
+import { PickMap } from './PickMap';
+import { gazetteer } from './gazetteer';
+import { type Form, placeNamed, positionText } from './noticeForm';
+
+const ENDS = ['from', 'to'] as const;
+const LETTERS = { from: 'A', to: 'B' };
+
+type End = (typeof ENDS)[number];
+
+interface Props {
+  form: Form;
+  faults: Faults;
+  onChange: (changed: Partial<Form>) => void;
+}
+
+const otherEnd = (end: End): End => (end === 'from' ? 'to' : 'from');
+
+const positionsIn = (form: Pick<Form, End>) =>
+  ENDS.map(end => placeNamed(form[end])).map(place => place && positionOf(place));
+
+const knownIn = (form: Pick<Form, End>) => positionsIn(form).filter(position => position !== undefined);
+
+function whereabouts(position: LngLat): string {
+  const town = nearestTown(position, gazetteer.towns);
+  const km = Math.round(metresBetween(position, positionOf(town)) / 1000);
+  return `${km ? `${km} km from` : 'In'} ${addressOf(town)}`;
+}
+
+/** A stretch's two ends, picked on the map or typed. */
+export function EndFields({ form, faults, onChange }: Props) {
+  const [next, setNext] = useState<End>('from');
+  const [framed, setFramed] = useState(() => knownIn(form));
+  const positions = positionsIn(form);
+
+  function type(end: End, text: string) {
+    onChange({ [end]: text });
+    if (!placeNamed(text)) return;
+    setFramed(knownIn({ ...form, [end]: text }));
+    setNext(otherEnd(end));
+  }
+
+  function pick(position: LngLat) {
+    onChange({ [next]: positionText(position) });
+    setNext(otherEnd(next));
+  }
+
+  return (
+    <>
+      <div className="fields">
+        {ENDS.map((end, index) => {
+          const position = positions[index];
+          return (
+            <Field
+              key={end}
+              label={`End ${LETTERS[end]}`}
+              hint={position ? whereabouts(position) : 'A town, or latitude and longitude'}
+              error={faults[end] && 'Pick a place in Turkey on the map, or type one.'}
+              value={form[end]}
+              onClick={() => setNext(end)}
+              onText={text => type(end, text)}
+            />
+          );
+        })}
+      </div>
+      <PickMap ends={positions} framed={framed} nextLetter={LETTERS[next]} onPick={pick} />
+    </>
+  );
+}
