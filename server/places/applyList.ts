@@ -10,14 +10,17 @@ import { type PlacesTable, byKind, packReply, placesOf, replyOf, unpackReply } f
 const describePlace = ({ name, brand, province, isServiceArea }: RoadsidePlace) =>
   texts([brand, name, `province ${province}`, isServiceArea && 'service area']).join(', ');
 
-/** By position, since places have no id. Several at one position count as one. */
+/** By position, since places have no id. Several at one position are numbered. */
 function byPosition(places: RoadsidePlace[]): Map<string, string> {
-  const described = new Map<string, string>();
-  for (const place of places) {
-    const where = `${place.position[1]}, ${place.position[0]}`;
-    described.set(where, texts([described.get(where), describePlace(place)]).join('; '));
-  }
-  return described;
+  const counts = new Map<string, number>();
+  return new Map(
+    places.map(place => {
+      const where = `${place.position[1]}, ${place.position[0]}`;
+      const count = (counts.get(where) ?? 0) + 1;
+      counts.set(where, count);
+      return [count > 1 ? `${where} (${count})` : where, describePlace(place)];
+    }),
+  );
 }
 
 function changesBetween(title: string, ...lists: RoadsidePlace[][]): Change[] {

@@ -19,6 +19,9 @@ const CELL_DEGREES = 60 / METRES_PER_DEGREE;
 const CELL_COLUMNS = 1e6;
 const NEIGHBOURS = [-1, 0, 1].flatMap(row => [-1, 0, 1].map(column => row * CELL_COLUMNS + column));
 
+/** The identity of a place with no brand or name, which is like every other. */
+const ANYONE = '';
+
 const cellOf = ({ position }: RoadsidePlace) =>
   Math.floor(position[1] / CELL_DEGREES) * CELL_COLUMNS + Math.floor(position[0] / CELL_DEGREES);
 
@@ -36,23 +39,35 @@ const detailOf = ({ brand, name }: RoadsidePlace) => (brand ? 2 : 0) + (name ? 1
 /** One entry for each place, the one that says most, from south to north. The order of the input does not matter. */
 export function mergeTwins(places: RoadsidePlace[], kind: RoadsideKind): RoadsidePlace[] {
   const { alike, any } = TWIN_METRES[kind];
-  const cells = new Map<number, { place: RoadsidePlace; identity: string }[]>();
+  // Each place is listed under its identity too, so that many names at one position are not all compared.
+  const grids = new Map<string, Map<number, RoadsidePlace[]>>();
   const kept: RoadsidePlace[] = [];
+
+  function findNear(entry: RoadsidePlace, identity: string, metres: number) {
+    const [grid, cell] = [grids.get(identity), cellOf(entry)];
+    for (const step of metres ? NEIGHBOURS : []) {
+      const near = grid
+        ?.get(cell + step)
+        ?.find(({ position }) => metresBetween(entry.position, position) < metres);
+      if (near) return near;
+    }
+    return undefined;
+  }
 
   for (const entry of [...places].sort((a, b) => detailOf(b) - detailOf(a) || southFirst(a, b))) {
     const identity = hasBrands(kind) ? entry.brand : keyOf(entry.name) || entry.name;
-    const cell = cellOf(entry);
-    const twin = NEIGHBOURS.flatMap(step => cells.get(cell + step) ?? []).find(other => {
-      const isAlike = !identity || identity === other.identity;
-      return metresBetween(entry.position, other.place.position) < (isAlike ? alike : any);
-    });
+    const twin = findNear(entry, identity, alike) ?? findNear(entry, ANYONE, any);
     if (twin) {
-      twin.place.isServiceArea ||= entry.isServiceArea;
+      twin.isServiceArea ||= entry.isServiceArea;
       continue;
     }
-    const place = { ...entry };
+    const [place, cell] = [{ ...entry }, cellOf(entry)];
     kept.push(place);
-    cells.get(cell)?.push({ place, identity }) ?? cells.set(cell, [{ place, identity }]);
+    for (const name of new Set([identity, ANYONE])) {
+      const grid = grids.get(name) ?? new Map<number, RoadsidePlace[]>();
+      grids.set(name, grid);
+      grid.get(cell)?.push(place) ?? grid.set(cell, [place]);
+    }
   }
   return kept.sort(southFirst);
 }

@@ -60,7 +60,7 @@ export function EndFields({ form, faults, onChange }: Props) {
             <Field
               key={end}
               label={`End ${LETTERS[end]}`}
-              hint={position ? whereabouts(position) : 'A town, or latitude and longitude'}
+              hint={position ? whereabouts(position) : 'A town, a position or a link to a map'}
               error={faults[end] && 'Pick a place in Turkey on the map, or type one.'}
               value={form[end]}
               onClick={() => setNext(end)}

@@ -144,8 +144,8 @@ export function PickMap({ ends, framed, nextLetter, onPick }: Props) {
         </button>
       </div>
       <p id={hintId} className="quiet">
-        <strong>Click the map to place {nextLetter}.</strong> By keyboard: arrows, + and −, then Enter. Names
-        © OpenStreetMap, GeoNames.
+        <strong>Click the map to place {nextLetter}.</strong> By keyboard: arrows, + and −, then Enter. It
+        shows no roads, so paste a position where you need to be exact. Names © OpenStreetMap, GeoNames.
       </p>
     </div>
   );
