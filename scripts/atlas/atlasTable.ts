@@ -4,12 +4,12 @@ import type { TownRow } from '../../src/types/places';
 import type { Charge } from '../../src/types/routes';
 import type { TollMap } from '../../src/types/tollMap';
 import { sharesOf } from '../../src/utils/routes/roadKinds';
-import { geoNames } from '../geoNames';
 import { type RoadKind, metresOf } from '../roads/roadGraph';
 import { stepsOf } from '../roads/steps';
 import type { ChargedDraft } from './chargedLinks';
 import type { Draft, Stop } from './drafts';
-import { type NamedPlace, placesAlong } from './drawLines';
+import { type NamedPlace, drawLines } from './drawLines';
+import { drawingSources } from './drawingSources';
 import { plazasUsed } from './plazasUsed';
 
 const METRES_STEP = 10;
@@ -59,19 +59,6 @@ export function atlasTable(
   /** A gate is a place for each plaza that it serves, since the plaza decides the ticket. */
   const placeOf = ({ rank, name, kind, position }: Stop, plaza?: string) =>
     rank ?? places.numberOf([plaza ?? name, ...position], `${kind} ${position} ${plaza}`);
-  const ranks = new Map(towns.map(([, , , lng, lat], rank) => [`${lng},${lat}`, rank]));
-  const drawingPlaceOf = ({ name, position }: NamedPlace) =>
-    ranks.get(String(position)) ??
-    places.numberOf([name, ...(position.map(degrees => Number(degrees.toFixed(4))) as LngLat)]);
-  const along = placesAlong([
-    ...towns.map(([name, , , lng, lat]) => ({ name, position: [lng, lat] as LngLat })),
-    ...geoNames,
-    ...[...map.systems.values()].flatMap(({ plazas }) =>
-      plazas.flatMap(({ name, position }) => (position ? [{ name, position }] : [])),
-    ),
-  ]);
-  const drawnThrough = ({ path }: Draft) =>
-    path[0]?.kind === 'ferry' ? [] : along(path).map(drawingPlaceOf);
 
   const linked = [
     ...flat.map(draft => ({ draft, charges: draft.charges, exit: undefined, entry: undefined })),
@@ -80,12 +67,27 @@ export function atlasTable(
       return used ? [{ draft, ...used }] : [];
     }),
   ];
-  const links = linked
-    .map(link => ({
-      ...link,
-      from: placeOf(link.draft.from, link.exit),
-      to: placeOf(link.draft.to, link.entry),
-    }))
+  const numbered = linked.map(link => ({
+    ...link,
+    from: placeOf(link.draft.from, link.exit),
+    to: placeOf(link.draft.to, link.entry),
+  }));
+
+  const own: NamedPlace[] = [
+    ...towns.map(([name, , , lng, lat]): NamedPlace => ({ name, position: [lng, lat] })),
+    ...places.items.map(([name, ...position]) => ({ name, position })),
+  ];
+  const ownNumbers = new Map(own.map(({ position }, number) => [String(position), number]));
+  const drawingPlaceOf = ({ name, position }: NamedPlace) =>
+    ownNumbers.get(String(position)) ??
+    places.numberOf([name, ...(position.map(degrees => Number(degrees.toFixed(4))) as LngLat)]);
+  const onLand = [...linked.map(({ draft }) => draft), ...stretches].filter(
+    ({ path }) => path[0]?.kind !== 'ferry',
+  );
+  const lines = drawLines(onLand, drawingSources(own, towns, map));
+  const drawnThrough = (draft: Draft) => (lines.get(draft) ?? []).map(drawingPlaceOf);
+
+  const links = numbered
     .sort((a, b) => a.from - b.from || a.to - b.to)
     .map(({ draft, from, to, charges }): Link => ({
       from,

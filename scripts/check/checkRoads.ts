@@ -2,6 +2,7 @@ import { parseArgs } from 'node:util';
 import { checkAtlas } from './checkAtlas';
 import { checkCases } from './checkCases';
 import { checkDistricts } from './checkDistricts';
+import { checkLines } from './checkLines';
 import { checkMixes } from './checkMixes';
 import { checkPlaces } from './checkPlaces';
 import { loadReference } from './reference';
@@ -10,6 +11,7 @@ const PARTS = {
   cases: checkCases,
   districts: checkDistricts,
   atlas: checkAtlas,
+  lines: checkLines,
   mixes: checkMixes,
   places: checkPlaces,
 };

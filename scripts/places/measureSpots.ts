@@ -11,7 +11,7 @@ import { geoNames } from '../geoNames';
 import { writeTable } from '../writeTable';
 import { findAirports } from './airports';
 import { borderGateNear } from './borderGates';
-import { type Named, lookUp, mapped, squash } from './sources';
+import { MAPPED_POSITIONS, type Named, lookUp, mapped, squash } from './sources';
 import { ALIASES, BORDER_GATES, WELL_KNOWN } from './wellKnown';
 
 interface Spot extends Omit<Named, 'kind'> {
@@ -20,7 +20,6 @@ interface Spot extends Omit<Named, 'kind'> {
   isMapped?: boolean;
 }
 
-const MAX_MAPPED_POSITIONS = 3000;
 const SAME_PLACE_METRES = 6000;
 /** How far each big city's neighbourhoods are taken from its centre, in km. */
 const CITY_KM = { İstanbul: 38, Ankara: 16, İzmir: 12, Antalya: 10, Bursa: 9, Adana: 6 };
@@ -139,6 +138,6 @@ findAirports().then(airports => {
   console.log(
     `${known.length} known places and ${others.length} others, ${mappedCount} of them at OpenStreetMap's positions`,
   );
-  if (mappedCount > MAX_MAPPED_POSITIONS) throw new Error(`That is over ${MAX_MAPPED_POSITIONS}.`);
+  if (mappedCount > MAPPED_POSITIONS.spots) throw new Error(`That is over ${MAPPED_POSITIONS.spots}.`);
   writeTable('spots.json', { known: known.map(rowOf), others: others.map(rowOf) });
 });

@@ -16,6 +16,9 @@ export interface Named {
   iata?: string;
 }
 
+/** At most 3,000 of OpenStreetMap's named places ship: this many for the search, and this many to draw lines through. */
+export const MAPPED_POSITIONS = { spots: 2400, lines: 600 };
+
 const NEAR_TOWN_METRES = 50_000;
 const BUSINESSES = ['hotel', 'university'];
 
