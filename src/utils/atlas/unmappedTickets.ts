@@ -4,6 +4,7 @@ import type { TollMap } from '../../types/tollMap';
 import type { TollSystem } from '../../types/tolls';
 import { METRES_PER_DEGREE, metresBetween } from '../geo/distance';
 import { boundsOf, nearestOnLine } from '../geo/line';
+import { pointBetween } from '../geo/segment';
 
 // The old road runs this near to the new motorway's plazas, and a shorter ride is not worth its ramps.
 const BESIDE_METRES = 10_000;
@@ -29,7 +30,13 @@ function ticketBeside(line: LngLat[], { id: system, plazas }: TollSystem): Ticke
   const innerAt = (order: typeof beside) =>
     order.filter(({ position }) => !metresBetween(position, order[0].position)).pop();
   const [first, last] = [innerAt(beside), innerAt([...beside].reverse())];
-  if (!first || !last || metresBetween(first.position, last.position) < MIN_RIDE_METRES) return [];
+  if (!first || !last) return [];
+  // A plaza can be near a route and yet lie well beyond the point where the route ends or turns away.
+  const [on, off] = [first, last].map(({ at }) =>
+    pointBetween(part[Math.floor(at)], part[Math.ceil(at)], at % 1),
+  );
+  const ride = Math.min(metresBetween(on, off), metresBetween(first.position, last.position));
+  if (ride < MIN_RIDE_METRES) return [];
   const [entry, exit] = first.at < last.at ? [first.id, last.id] : [last.id, first.id];
   return [{ kind: 'ticket', system, entry, exit, sections: [] }];
 }
