@@ -12,8 +12,9 @@ export function trafficBetween(towns: LngLat[]): Float64Array {
   const shares = new Float64Array(arcs.length);
   for (const start of spreadOut(ends, STARTS)) {
     const tree = growPathTree(start, quickest);
-    for (const end of ends)
+    for (const end of ends) {
       for (const { id } of tree.pathTo(end) ?? []) shares[id] += 1 / STARTS / ends.length;
+    }
   }
   return shares;
 }

@@ -64,10 +64,12 @@ export function applyList(current: PlacesTable, list: PlacesList, today: string)
       );
     }
     if (!date && old.date) holds.push(`${title}: the list has no date, and replaces that of ${old.date}.`);
-    else if (!date)
+    else if (!date) {
       notes.push(`${title}: the list has no date, so apps cannot tell its age. Give one with --date.`);
-    if (date !== old.date)
+    }
+    if (date !== old.date) {
       changed.unshift({ what: `${title}: date`, before: old.date ?? undefined, after: date ?? undefined });
+    }
     changes = changes.concat(changed);
     next[kind] = packReply(replyOf({ kind, date, places }, today));
   }

@@ -81,8 +81,9 @@ export function cleanEntries(entries: Entry[], skips: Skips): PlacesList {
       kind,
     );
     const twins = listed.length - places.length;
-    if (twins)
+    if (twins) {
       merges.push(`${KIND_TITLES[kind]}: merged ${counted(twins, 'row')} with another of the same place.`);
+    }
     return places.length ? [{ kind, date, places }] : [];
   });
   if (!lists.length) throw new Refusal('The list has no usable place.', { problems: skips.notes() });

@@ -39,8 +39,9 @@ test('a brand has one spelling, and is found only in whole words', () => {
   for (const [brand, names] of Object.entries(brands)) {
     for (const name of names) assert.equal(brandIn(name, 'fuel'), brand, name);
   }
-  for (const name of ['Polatlı Petrol', 'Gökova Petrol', 'Topet', ''])
+  for (const name of ['Polatlı Petrol', 'Gökova Petrol', 'Topet', '']) {
     assert.equal(brandIn(name, 'fuel'), undefined);
+  }
   assert.equal(brandIn('ESARJ', 'charging'), 'Eşarj');
   assert.equal(brandIn('Shell Cafe', 'food'), undefined);
 });

@@ -19,8 +19,9 @@ const idsIn = (notices: Notices, key: string) => [...notices.keys()].filter(id =
 
 function summaryOf(ids: string[], before: Notices, after: Notices): string {
   const verbOf = (id: string) => (!before.has(id) ? 'added' : after.has(id) ? 'changed' : 'removed');
-  if (ids.length === 1)
+  if (ids.length === 1) {
     return `1 notice ${verbOf(ids[0])}: ${(after.get(ids[0]) ?? before.get(ids[0]))?.title}`;
+  }
   const tally = ['added', 'changed', 'removed'].map(
     verb => `${ids.filter(id => verbOf(id) === verb).length} ${verb}`,
   );
@@ -53,8 +54,9 @@ export function applyList(current: RoadworksTable, list: NoticeList, today: stri
   // A list that the operator has emptied says nothing of the roads any more.
   const thinned = new Set(list.removals.filter(id => after.delete(id)).map(listKeyOf));
   for (const key of thinned) if (!idsIn(after, key).length) delete dates[key];
-  if (after.size > MAX_NOTICES)
+  if (after.size > MAX_NOTICES) {
     throw new Refusal(`That would be more than the limit of ${MAX_NOTICES} notices.`);
+  }
 
   const ids = changedIds(before, after);
   if (ids.some(id => listKeyOf(id) === 'operator') && idsIn(after, 'operator').length) dates.operator = today;

@@ -12,8 +12,9 @@ export function checkDrafts(
   const problems = drafts.flatMap(({ where, ...draft }) => {
     if (!isNoticeId(draft.id)) return [`${where} has no usable id.`];
     const faults = Object.entries(faultsOf(draft)) as [keyof Faults, string][];
-    if (faults.length)
+    if (faults.length) {
       return [...new Set(faults.map(([name, fault]) => `${where}: "${names[name]}" ${fault}.`))];
+    }
     const [notice, earlier] = [noticeOf(draft), notices.get(draft.id)];
     notices.set(draft.id, notice);
     return earlier && !isSame(earlier, notice)

@@ -68,8 +68,9 @@ export function faultsOf({ id, title, roads, starts, ends, points }: Draft): Fau
   const faults: Faults = {};
   if (!oneLine(title)) faults.title = 'is empty';
   if (oneLine(title).length > MAX_TITLE_LENGTH) faults.title = `is over ${MAX_TITLE_LENGTH} characters`;
-  if (roadsOf(roads).join().length > MAX_ROADS_LENGTH)
+  if (roadsOf(roads).join().length > MAX_ROADS_LENGTH) {
     faults.roads = `is over ${MAX_ROADS_LENGTH} characters`;
+  }
   if (!isTime(starts)) faults.starts = 'is not a date and time';
   if (ends !== undefined && !isTime(ends)) faults.ends = 'is not a date and time';
   else if (ends !== undefined && ends < starts) faults.ends = 'is before the start';

@@ -73,8 +73,9 @@ export const wzdx: Feed<NoticeList> = {
   url: '',
   everyHours: 1,
   async pull({ url, download, today }) {
-    if (!url)
+    if (!url) {
       throw new Refusal('WZDx is a format with no address of its own. Give one with --url, or in FEEDS.');
+    }
     return readWzdx(parseJson(decodeText(await download(url))), today);
   },
 };

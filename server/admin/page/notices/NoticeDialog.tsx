@@ -41,9 +41,9 @@ export function NoticeDialog({ notice, onDone, onClose }: Props) {
 
   function submit() {
     flushSync(() => setIsTried(true));
-    if (Object.keys(faultsOf(draft)).length)
+    if (Object.keys(faultsOf(draft)).length) {
       fields.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
-    else save.mutate(noticeOf(draft));
+    } else save.mutate(noticeOf(draft));
   }
 
   return (

@@ -64,8 +64,9 @@ export function PickMap({ ends, framed, nextLetter, onPick }: Props) {
     const box = map.current;
     function zoomByWheel(event: WheelEvent) {
       event.preventDefault();
-      if (box)
+      if (box) {
         moveTo(zoomed(2 ** (-event.deltaY / WHEEL_PIXELS_TO_DOUBLE), positionAt(pixelOfEvent(event, box))));
+      }
     }
     box?.addEventListener('wheel', zoomByWheel, { passive: false });
     return () => box?.removeEventListener('wheel', zoomByWheel);
