@@ -2,6 +2,7 @@ import places from '../../data/places.json';
 import type { TownRow } from '../../src/types/places';
 import { fold } from '../../src/utils/text/fold';
 import { isInEurope } from '../../src/utils/places/regions';
+import { readProvince } from '../sheets/readProvince';
 import { keyOf } from '../sheets/readSheet';
 
 export const ISTANBUL = '34';
@@ -23,28 +24,14 @@ export const AREA_NAMES = new Map(
     .sort(([a], [b]) => (a < b ? -1 : 1)),
 );
 
-const PROVINCES_BY_KEY = new Map([
-  ...provinces.flatMap(([name, code, , , , ...aliases]) =>
-    [name, code, ...aliases].map((text): [string, string] => [keyOf(text), code]),
-  ),
-  ['kmaras', '46'],
-  ['surfa', '63'],
-  ['gantep', '27'],
-]);
-
 const SIDE = /\b(?:(avrupa|europe|european)|anadolu|asya|asia|asian|anatolian)\b(?: (?:yakasi|side))?/;
-
-const plateKey = (text: string) => (/^\d+$/.test(text) ? String(Number(text)).padStart(2, '0') : keyOf(text));
 
 /** The areas that a name or a plate code stands for. İstanbul with no side is both, and an unknown name is none. */
 export function areasNamed(text: string): string[] {
   const words = fold(text);
   const side = SIDE.exec(words);
-  const name = words.replace(SIDE, '').trim();
-  // "06 Ankara" names it twice.
-  const parts = /^(\d+) (\D+)$|^(\D+) (\d+)$/.exec(name)?.slice(1).filter(Boolean) ?? [name];
-  const [code, ...others] = parts.map(part => PROVINCES_BY_KEY.get(plateKey(part)));
-  if (!code || others.some(other => other !== code)) return [];
+  const code = readProvince(words.replace(SIDE, ''));
+  if (!code) return [];
   if (code !== ISTANBUL) return side ? [] : [code];
   return side ? [side[1] ? EUROPEAN_SIDE : ASIAN_SIDE] : [ASIAN_SIDE, EUROPEAN_SIDE];
 }

@@ -2,9 +2,9 @@ import type { TestCycle } from '../../src/types/catalogue';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import { fuelOfWord, searchKey } from '../../src/utils/vehicles/catalogueWords';
 import type { Row } from '../sheets/Row';
-import { type Sheet, keyOf, readSheet, siftRows } from '../sheets/readSheet';
+import { Skips, siftInto } from '../sheets/Skips';
+import { keyOf, readSheet } from '../sheets/readSheet';
 import type { Cell, Upload } from '../subject';
-import { Skips } from './cleaning/Skips';
 import { type Candidate, cleanList, refuseIfEmpty } from './cleaning/cleanList';
 import { remembering } from './cleaning/remembering';
 import { squeeze } from './cleaning/words';
@@ -33,19 +33,6 @@ type Column = keyof typeof COLUMNS;
 const CYCLES: TestCycle[] = ['WLTP', 'NEDC', 'WMTC', 'EPA', 'unstated'];
 const YES = ['x', 'yes', 'evet', '1', 'true'];
 const NO = ['', 'no', 'hayir', '0', 'false'];
-
-/** Reads every row that it can, and counts the rest among the skips. */
-export function siftInto<Name extends string, Value>(
-  skips: Skips,
-  sheet: Sheet<Name>,
-  read: (row: Row<Name>) => Value,
-): Value[] {
-  const { values, problems } = siftRows(sheet, read);
-  for (const { column, reason, line } of problems) {
-    skips.add(`${column ? `"${column}"` : 'the row'} ${reason}`, `row ${line}`);
-  }
-  return values;
-}
 
 function rowReader() {
   const fuelOf = remembering((text: string) => fuelOfWord(searchKey(text)) ?? false);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { Skips } from './Skips';
+import { Skips } from '../../sheets/Skips';
 import { cleanList } from './cleanList';
 
 const CAR = {

@@ -4,7 +4,7 @@ import { searchKey } from '../../../src/utils/vehicles/catalogueWords';
 import { Refusal } from '../../imports/Refusal';
 import { COMMON_CARS } from '../table';
 import { type Entry, type Vehicle, type VehicleList, publisherOf } from '../vehicle';
-import { type Skips, counted } from './Skips';
+import { type Skips, counted } from '../../sheets/Skips';
 import { doubtOf, impossibilityOf } from './figures';
 import { remembering } from './remembering';
 import { entryTidier } from './tidyEntry';

@@ -5,7 +5,7 @@ import { Refusal } from '../../imports/Refusal';
 import { MAX_ROWS } from '../../imports/limits';
 import { decodeText } from '../../sheets/decodeText';
 import type { Feed, Pull } from '../../subject';
-import { Skips } from '../cleaning/Skips';
+import { Skips } from '../../sheets/Skips';
 import { type Candidate, cleanList, refuseIfEmpty } from '../cleaning/cleanList';
 import { squeeze } from '../cleaning/words';
 import { tollClassOfWheelbase } from '../tollClass';

@@ -3,9 +3,8 @@ import { maxBytesOf } from '../../imports/limits';
 import type { Row } from '../../sheets/Row';
 import { readSheet } from '../../sheets/readSheet';
 import type { Feed } from '../../subject';
-import { Skips } from '../cleaning/Skips';
+import { Skips, siftInto } from '../../sheets/Skips';
 import { type Candidate, cleanList, refuseIfEmpty } from '../cleaning/cleanList';
-import { siftInto } from '../sheet';
 import type { VehicleList } from '../vehicle';
 
 const SOURCE = 'epa';
