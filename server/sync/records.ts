@@ -2,6 +2,7 @@ import type { RecordName } from '../../src/types/sync';
 import { SYNC_LIMITS } from '../../src/utils/sync/limits';
 import type { Database } from '../database/schema';
 import type { Offered } from './readChange';
+import { IN_ORDER } from './tables';
 
 export const nameOf = ({ kind, id }: RecordName): string => `${kind}/${id}`;
 
@@ -21,6 +22,7 @@ const between = (db: Database, userId: string, after: number, last?: number) =>
   db
     .selectFrom('records')
     .where('user_id', '=', userId)
+    .where(IN_ORDER)
     .where('position', '>', after)
     .$if(last !== undefined, query => query.where('position', '<=', Number(last)));
 

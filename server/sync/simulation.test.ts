@@ -52,7 +52,8 @@ async function simulate(seed, server, clocks) {
       const outcome = await deliver(request);
       if (fault >= 0) delivered.push({ ...request, cancel: undefined });
       if (fault === 2) await deliver(request);
-      if (fault === 3 && !phone.isDoomed) await changeSomething(phone);
+      if ((fault === 3 || fault === 6) && !phone.isDoomed)
+        await changeSomething(phone, request.body.changes.map(keyOf));
       return fault === 4 || fault === 5 ? { failure: 'timedOut' } : outcome;
     }
     const phone = Object.assign(simulatedPhone(server.url, send), { clockError, isDoomed: false });
@@ -60,15 +61,12 @@ async function simulate(seed, server, clocks) {
   }
   const phones = [0, DAY, -DAY].map(phoneWith);
 
-  async function changeSomething(phone) {
+  /** It takes one of the `likely` keys where it can. */
+  async function changeSomething(phone, likely = []) {
     clocks.passed += STEP_MS;
     const shown = await phone.shown();
-    const some = kind =>
-      pick(
-        Object.keys(shown)
-          .filter(key => key.startsWith(`${kind}/`))
-          .map(key => shown[key]),
-      );
+    const ofKind = (kind, keys) => keys.filter(key => key.startsWith(`${kind}/`) && shown[key]);
+    const some = kind => shown[pick(ofKind(kind, likely)) ?? pick(ofKind(kind, Object.keys(shown)))];
     const [vehicle, trip, log, id] = [some('vehicle'), some('trip'), some('log'), `r${serial++}`];
     const touched = key => edit(key, value => ({ ...value, touch: id }));
     const inGarage = (...changes) => ['settings', () => phone.change(...changes)];
@@ -134,7 +132,8 @@ async function simulate(seed, server, clocks) {
       const { user } = await phone.device.readAccount();
       if (chance < (user ? 0.03 : 0.3)) return signIn(phone, user ? pick(emails) : emails[0]);
       if (chance < 0.6) return changeSomething(phone);
-      if (chance < 0.65) return phone.restart();
+      if (chance < 0.63) return (phone.clockError = pick([0, DAY, -DAY]));
+      if (chance < 0.66) return phone.restart();
       return chance < 0.72 ? killDuringSync(phone) : phone.account.sync();
     });
   }

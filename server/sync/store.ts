@@ -29,11 +29,14 @@ export interface Store {
   write(userId: string, count: number, rows: RecordRow[]): Promise<boolean>;
 }
 
-const reading = (isWanted: string) =>
-  prepared<StandingRow>(`select sync_era, sync_count, ${COLUMNS.map(name => `records.${name}`)}
-    from sessions join users on users.id = sessions."userId"
-    left join records on records.user_id = $1 and ${isWanted}
+/** `wanted` gives the user's ($1) records whose ids are in a JSON list ($3). */
+function reading(db: Database, wanted: string): Store['read'] {
+  const read = prepared<StandingRow>(`select sync_era, sync_count, ${COLUMNS.map(name => `records.${name}`)}
+    from sessions join users on users.id = sessions."userId" left join ${wanted}
     where users.id = $1 and sessions.id = $2`);
+  return async ({ userId, sessionId }, ids) =>
+    (await read(db, [userId, sessionId, JSON.stringify(ids)])).rows;
+}
 
 const RAISE = 'update users set sync_count = $3 where id = $1 and sync_count = $2 returning id';
 
@@ -43,13 +46,18 @@ const upsert = (source: string) => `insert into records (user_id, ${COLUMNS}) ${
 const lastPosition = (rows: RecordRow[]) => Math.max(...rows.map(({ position }) => position));
 
 function postgresStore(db: Database): Store {
-  const read = reading('records.id = any($3)');
+  // "offset 0" makes it look up each id. Left free, it may read a whole account, since most are small.
+  const read = reading(
+    db,
+    `(select found.* from json_array_elements_text($3) as wanted(id),
+      lateral (select * from records where user_id = $1 and id = wanted.id offset 0) as found) as records on true`,
+  );
   const lists = COLUMNS.map(
     (name, index) => `$${index + 4}::${/position|version/.test(name) ? 'integer' : 'text'}[]`,
   );
   const write = prepared(`with raised as (${RAISE}) ${upsert(`select * from raised, unnest(${lists})`)}`);
   return {
-    read: async ({ userId, sessionId }, ids) => (await read(db, [userId, sessionId, ids])).rows,
+    read,
     async write(userId, count, rows) {
       const columns = COLUMNS.map(name => rows.map(row => row[name]));
       return !!(await write(db, [userId, count, lastPosition(rows), ...columns])).numAffectedRows;
@@ -58,13 +66,12 @@ function postgresStore(db: Database): Store {
 }
 
 function sqliteStore(db: Database): Store {
-  const read = reading('records.id in (select value from json_each($3))');
+  const read = reading(db, 'records on user_id = $1 and records.id in (select value from json_each($3))');
   const raise = prepared(RAISE);
   const write = prepared(upsert(`values (?, ${COLUMNS.map(() => '?')})`));
   const inTransaction = sharedCommits<boolean>(db);
   return {
-    read: async ({ userId, sessionId }, ids) =>
-      (await read(db, [userId, sessionId, JSON.stringify(ids)])).rows,
+    read,
     write: (userId, count, rows) =>
       inTransaction(async transaction => {
         if (!(await raise(transaction, [userId, count, lastPosition(rows)])).rows.length) return false;

@@ -1,4 +1,4 @@
-import type { ColumnDefinitionBuilder, Kysely } from 'kysely';
+import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
 import type { SyncKind } from '../../src/types/storage';
 
 export interface RecordRow {
@@ -18,6 +18,12 @@ export interface RecordRow {
 export interface SyncTables {
   records: RecordRow & { user_id: string };
 }
+
+/**
+ * True of every row. Only a query that says it may use the index of positions, which PostgreSQL would
+ * otherwise sometimes take to find one id, and read all of a user's records.
+ */
+export const IN_ORDER = sql<boolean>`version >= 0`;
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
@@ -41,5 +47,10 @@ export async function createSyncTables(db: Kysely<unknown>): Promise<void> {
     .addColumn('value', 'text')
     .addPrimaryKeyConstraint('records_key', ['user_id', 'id', 'kind'])
     .execute();
-  await db.schema.createIndex('records_in_order').on('records').columns(['user_id', 'position']).execute();
+  await db.schema
+    .createIndex('records_in_order')
+    .on('records')
+    .columns(['user_id', 'position'])
+    .where(IN_ORDER)
+    .execute();
 }
