@@ -35,7 +35,10 @@ test('a table is compressed, open to any origin, and sent again only once it has
       'access-control-request-headers': 'if-none-match',
     },
   });
-  assert.deepEqual([preflight.statusCode, preflight.headers['access-control-allow-headers']], [204, 'authorization, *']);
+  assert.deepEqual(
+    [preflight.statusCode, preflight.headers['access-control-allow-headers']],
+    [204, 'authorization, *'],
+  );
 
   const again = async () => [
     (await get({ 'if-none-match': first.headers.etag })).statusCode,

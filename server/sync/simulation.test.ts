@@ -52,8 +52,9 @@ async function simulate(seed, server, clocks) {
       const outcome = await deliver(request);
       if (fault >= 0) delivered.push({ ...request, cancel: undefined });
       if (fault === 2) await deliver(request);
-      if ((fault === 3 || fault === 6) && !phone.isDoomed)
+      if ((fault === 3 || fault === 6) && !phone.isDoomed) {
         await changeSomething(phone, request.body.changes.map(keyOf));
+      }
       return fault === 4 || fault === 5 ? { failure: 'timedOut' } : outcome;
     }
     const phone = Object.assign(simulatedPhone(server.url, send), { clockError, isDoomed: false });
