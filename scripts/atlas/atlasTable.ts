@@ -2,6 +2,7 @@ import type { AtlasTable, Link, Stretch } from '../../src/types/atlas';
 import type { LngLat } from '../../src/types/geo';
 import type { TownRow } from '../../src/types/places';
 import type { Charge } from '../../src/types/routes';
+import { toRuns } from '../../src/utils/lists/lists';
 import type { TollMap } from '../../src/types/tollMap';
 import { sharesOf } from '../../src/utils/routes/roadKinds';
 import { type RoadKind, metresOf } from '../roads/roadGraph';
@@ -131,7 +132,7 @@ export function atlasTable(
     spots: placesOfKind('spot'),
     chargeLists: chargeLists.items,
     stretches: stretchRows,
-    from: column('from'),
+    fromRuns: toRuns(column('from')),
     to: column('to'),
     metres: column('metres'),
     seconds: column('seconds'),
@@ -139,6 +140,6 @@ export function atlasTable(
     motorwayPercent: column('motorwayPercent'),
     trunkPercent: column('trunkPercent'),
     drawnThrough: column('drawnThrough'),
-    charges: column('charges'),
+    chargeRuns: toRuns(column('charges')),
   };
 }

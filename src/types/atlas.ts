@@ -28,7 +28,10 @@ export interface Stretch extends Pick<Link, 'metres' | 'seconds' | 'drawnThrough
   onward: [stretch: number, metres: number, seconds: number][];
 }
 
-export interface AtlasTable extends LinkColumns {
+export interface AtlasTable extends Omit<LinkColumns, 'from' | 'charges'> {
+  /** Two columns that mostly repeat, as runs: a value, then its count. */
+  fromRuns: number[];
+  chargeRuns: number[];
   /** Motorway gates, crossings, ferry terminals, signposts, and the places that lines are drawn through. */
   places: [name: string, lng: number, lat: number][];
   /** Places on a free through road, where a waypoint holds another router to that road. */

@@ -1,6 +1,7 @@
 import type { Atlas, AtlasTable, LinkColumns, LinkIndex } from '../../types/atlas';
 import type { LngLat } from '../../types/geo';
 import type { TollMap } from '../../types/tollMap';
+import { expandRuns } from '../lists/lists';
 import { usesFerry } from '../tolls/sharesRoad';
 import { addTicketLinks } from './ticketLinks';
 
@@ -19,16 +20,24 @@ function indexLinks(near: number[], far: number[], isEnd: Uint8Array): LinkIndex
   return { first, place, link, isEnd };
 }
 
-export function buildAtlas(
-  { places, signposts, spots, chargeLists: measuredLists, stretches, ...measured }: AtlasTable,
-  townPositions: LngLat[],
-  map: TollMap,
-): Atlas {
+export function buildAtlas(table: AtlasTable, townPositions: LngLat[], map: TollMap): Atlas {
+  const {
+    places,
+    signposts,
+    spots,
+    chargeLists: measuredLists,
+    stretches,
+    fromRuns,
+    chargeRuns,
+    ...measured
+  } = table;
   const positions = townPositions.concat(places.map((row): LngLat => [row[1], row[2]]));
   const chargeLists = [...measuredLists];
-  const links = Object.fromEntries(
-    Object.entries(measured).map(([field, column]) => [field, [...column]]),
-  ) as LinkColumns;
+  const links = {
+    ...Object.fromEntries(Object.entries(measured).map(([field, column]) => [field, [...column]])),
+    from: expandRuns(fromRuns),
+    charges: expandRuns(chargeRuns),
+  } as LinkColumns;
   addTicketLinks(links, chargeLists, stretches, map.sections);
 
   const isEnd = new Uint8Array(positions.length);
@@ -43,7 +52,7 @@ export function buildAtlas(
     chargeLists,
     chargedLinks,
     ferryLinks: chargedLinks.filter(
-      link => link < measured.from.length && usesFerry(chargeLists[links.charges[link]]),
+      link => link < measured.to.length && usesFerry(chargeLists[links.charges[link]]),
     ),
     leaving: indexLinks(links.from, links.to, isEnd),
     arriving: indexLinks(links.to, links.from, isEnd),

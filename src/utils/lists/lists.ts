@@ -47,3 +47,21 @@ export const inBatches = <Item>(items: Item[], size: number): Item[][] =>
   Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
     items.slice(index * size, (index + 1) * size),
   );
+
+/** Each value, followed by how many times in a row it stands. */
+export function toRuns(values: number[]): number[] {
+  const runs: number[] = [];
+  for (const value of values) {
+    if (runs[runs.length - 2] === value) runs[runs.length - 1]++;
+    else runs.push(value, 1);
+  }
+  return runs;
+}
+
+export function expandRuns(runs: number[]): number[] {
+  const values: number[] = [];
+  for (let run = 0; run < runs.length; run += 2) {
+    for (let left = runs[run + 1]; left > 0; left--) values.push(runs[run]);
+  }
+  return values;
+}
