@@ -89,6 +89,23 @@ test('limits each caller’s requests, and believes only a trusted proxy about w
   }
 });
 
+test('counts the addresses of one IPv6 network as one caller, and tells a page when to come back', async t => {
+  const { app } = await testServer(t, { RATE_LIMIT: '1' });
+  const get = (remoteAddress, url = '/health') => app.inject({ url, remoteAddress });
+  const replies = [
+    await get('2001:db8::1'),
+    await get('2001:db8::2'),
+    await get('2001:db8:1::1'),
+    await get('2001:db8::3', '/admin'),
+  ];
+  assert.deepEqual(
+    replies.map(({ statusCode }) => statusCode),
+    [200, 429, 200, 429],
+  );
+  assert.equal(replies[1].headers['access-control-allow-origin'], '*');
+  assert.ok(Number(replies[1].headers['retry-after']) > 0);
+});
+
 test('generates a token that only its owner can read, and keeps it', async t => {
   const server = await testServer(t, { OPERATOR_TOKEN: '' });
   const file = join(server.env.DATA_DIR, 'operator-token');

@@ -6,19 +6,13 @@ import { addMissingFeeds, scheduleFeeds } from './feeds/schedule';
 import { allowAnyOrigin } from './http/cors';
 import { answerErrors } from './http/errors';
 import { describeRoutes } from './http/openApi';
+import { requestLimiter } from './http/requestLimiter';
 import { validateWithYup } from './http/validation';
 import { operatorRoutes } from './operator/routes';
 import { liveTables } from './reference/liveTables';
 import { seedMissingTables } from './reference/snapshots';
 import type { Settings } from './settings';
 import { SUBJECTS, feedNamed } from './subjects';
-
-/** Only a refused request is told its count. */
-const NO_COUNTERS = {
-  'x-ratelimit-limit': false,
-  'x-ratelimit-remaining': false,
-  'x-ratelimit-reset': false,
-};
 
 /** The whole server, migrated and seeded, but not yet listening. */
 export async function buildApp(settings: Settings): Promise<FastifyInstance> {
@@ -36,27 +30,29 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
 
   app.setValidatorCompiler(validateWithYup);
   answerErrors(app);
-  await app.register(rateLimit, {
-    max: settings.rateLimit,
-    timeWindow: 60_000,
-    addHeadersOnExceeding: NO_COUNTERS,
-  });
+  const limitRequests = requestLimiter(settings.rateLimit);
+  await app.register(rateLimit, { global: false });
   await describeRoutes(app);
 
   const tables = liveTables(app, db, SUBJECTS);
   const office = { db, tables, settings, stopping: stopper.signal };
   await app.register(async open => {
     allowAnyOrigin(open);
+    open.addHook('onRequest', limitRequests);
     open.get('/health', { schema: { summary: 'Whether the server and its database answer' } }, async () => {
       await db.selectFrom('reference_tables').select('name').limit(1).execute();
       return { status: 'ok' };
     });
+    open.get('/openapi.json', { schema: { summary: 'This description' } }, async () => app.swagger());
     for (const subject of SUBJECTS) {
       await open.register(async scope => subject.routes(scope, { db, watch: tables[subject.name].watch }));
     }
   });
-  await app.register(scope => operatorRoutes(scope, office), { prefix: '/operator' });
-  await app.register(adminRoutes);
+  await app.register(async closed => {
+    closed.addHook('onRequest', limitRequests);
+    await closed.register(scope => operatorRoutes(scope, office), { prefix: '/operator' });
+    await closed.register(adminRoutes);
+  });
   scheduleFeeds(app, office);
   return app;
 }

@@ -48,5 +48,4 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
     },
     transform: ({ schema = {}, url }) => ({ url, schema: describe(schema) }),
   });
-  app.get('/openapi.json', { schema: { summary: 'This description' } }, async () => app.swagger());
 }
