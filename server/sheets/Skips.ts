@@ -1,3 +1,6 @@
+import type { Row } from './Row';
+import { type Sheet, siftRows } from './readSheet';
+
 const EXAMPLES = 3;
 
 export const counted = (count: number, noun: string): string =>
@@ -22,4 +25,17 @@ export class Skips {
         return `Skipped ${counted(count, 'row')}: ${cause} (${where}).`;
       });
   }
+}
+
+/** Reads every row that it can, and counts the rest among the skips. */
+export function siftInto<Name extends string, Value>(
+  skips: Skips,
+  sheet: Sheet<Name>,
+  read: (row: Row<Name>) => Value,
+): Value[] {
+  const { values, problems } = siftRows(sheet, read);
+  for (const { column, reason, line } of problems) {
+    skips.add(`${column ? `"${column}"` : 'the row'} ${reason}`, `row ${line}`);
+  }
+  return values;
 }
