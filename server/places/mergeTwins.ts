@@ -1,0 +1,73 @@
+import type { RoadsideKind } from '../../src/types/roadside';
+import { METRES_PER_DEGREE, metresBetween } from '../../src/utils/geo/distance';
+import { keyOf } from '../sheets/readSheet';
+import { type RoadsidePlace, hasBrands } from './place';
+
+/**
+ * Two entries are one place within `alike` metres if their brands or names do not differ, and within `any` even if they do.
+ * Stations that face each other across a divided road are from about 50 m apart, and both must stay.
+ */
+const TWIN_METRES: Record<RoadsideKind, { alike: number; any: number }> = {
+  fuel: { alike: 40, any: 15 },
+  charging: { alike: 40, any: 0 },
+  food: { alike: 15, any: 0 },
+  parking: { alike: 15, any: 0 },
+};
+
+// Wider than any of those distances, east to west too.
+const CELL_DEGREES = 60 / METRES_PER_DEGREE;
+const CELL_COLUMNS = 1e6;
+const NEIGHBOURS = [-1, 0, 1].flatMap(row => [-1, 0, 1].map(column => row * CELL_COLUMNS + column));
+
+/** The identity of a place with no brand or name, which is like every other. */
+const ANYONE = '';
+
+const cellOf = ({ position }: RoadsidePlace) =>
+  Math.floor(position[1] / CELL_DEGREES) * CELL_COLUMNS + Math.floor(position[0] / CELL_DEGREES);
+
+const compareText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
+
+const southFirst = (a: RoadsidePlace, b: RoadsidePlace) =>
+  a.position[1] - b.position[1] ||
+  a.position[0] - b.position[0] ||
+  compareText(a.brand, b.brand) ||
+  compareText(a.name, b.name) ||
+  a.province - b.province;
+
+const detailOf = ({ brand, name }: RoadsidePlace) => (brand ? 2 : 0) + (name ? 1 : 0);
+
+/** One entry for each place, the one that says most, from south to north. The order of the input does not matter. */
+export function mergeTwins(places: RoadsidePlace[], kind: RoadsideKind): RoadsidePlace[] {
+  const { alike, any } = TWIN_METRES[kind];
+  // Each place is listed under its identity too, so that many names at one position are not all compared.
+  const grids = new Map<string, Map<number, RoadsidePlace[]>>();
+  const kept: RoadsidePlace[] = [];
+
+  function findNear(entry: RoadsidePlace, identity: string, metres: number) {
+    const [grid, cell] = [grids.get(identity), cellOf(entry)];
+    for (const step of metres ? NEIGHBOURS : []) {
+      const near = grid
+        ?.get(cell + step)
+        ?.find(({ position }) => metresBetween(entry.position, position) < metres);
+      if (near) return near;
+    }
+    return undefined;
+  }
+
+  for (const entry of [...places].sort((a, b) => detailOf(b) - detailOf(a) || southFirst(a, b))) {
+    const identity = hasBrands(kind) ? entry.brand : keyOf(entry.name) || entry.name;
+    const twin = findNear(entry, identity, alike) ?? findNear(entry, ANYONE, any);
+    if (twin) {
+      twin.isServiceArea ||= entry.isServiceArea;
+      continue;
+    }
+    const [place, cell] = [{ ...entry }, cellOf(entry)];
+    kept.push(place);
+    for (const name of new Set([identity, ANYONE])) {
+      const grid = grids.get(name) ?? new Map<number, RoadsidePlace[]>();
+      grids.set(name, grid);
+      grid.get(cell)?.push(place) ?? grid.set(cell, [place]);
+    }
+  }
+  return kept.sort(southFirst);
+}
