@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { useDeletion } from '../src/hooks/history/useDeletion';
 import { useHistory } from '../src/hooks/history/useHistory';
@@ -7,10 +8,14 @@ import { useStorageNotice } from '../src/hooks/saved/useStorageNotice';
 import { usePlanning } from '../src/hooks/trip/usePlanner';
 import { useTrip } from '../src/hooks/trip/useTrip';
 import { useTablesStore } from '../src/hooks/useTables';
+import { historyStorage } from '../src/utils/storage/archive';
 import { App } from '../src/views/App';
 
 // A first run also compiles each screen that it opens.
 configure({ asyncUtilTimeout: 20_000 });
+
+// A slow test lets its trip settle into History, and recent trips would take the examples' place in the next.
+beforeEach(() => historyStorage.clear());
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));
