@@ -1,5 +1,6 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { accountRoutes } from './accounts/routes';
 import { adminRoutes } from './admin/routes';
 import { openDatabase } from './database/openDatabase';
 import { addMissingFeeds, scheduleFeeds } from './feeds/schedule';
@@ -44,6 +45,7 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
       return { status: 'ok' };
     });
     open.get('/openapi.json', { schema: { summary: 'This description' } }, async () => app.swagger());
+    await open.register(scope => accountRoutes(scope, db, settings));
     for (const subject of SUBJECTS) {
       await open.register(async scope => subject.routes(scope, { db, watch: tables[subject.name].watch }));
     }

@@ -1,5 +1,6 @@
 /* eslint-env jest */
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
+import { useAccount } from '../src/hooks/account/useAccount';
 import { useDeletion } from '../src/hooks/history/useDeletion';
 import { useHistory } from '../src/hooks/history/useHistory';
 import { useGarage } from '../src/hooks/saved/useGarage';
@@ -32,6 +33,7 @@ export async function renderApp({ onFirstScreen } = {}) {
     useTablesStore,
     useHistory,
     useDeletion,
+    useAccount,
   ]) {
     store.setState(store.getInitialState(), true);
   }

@@ -1,0 +1,62 @@
+import { subtle } from 'node:crypto';
+import { SignJWT, jwtVerify } from 'jose';
+import type { Tokens } from '../../src/types/account';
+import type { Session } from './auth';
+import type { Keys } from './keys';
+
+const ACCESS_LIFE = '15 minutes';
+const TOKENS_REMEMBERED = 10_000;
+
+/** Whom a token was made for. Its session may have ended since. */
+export interface Caller {
+  userId: string;
+  sessionId: string;
+}
+
+interface Claims {
+  sub: string;
+  sid: string;
+  exp?: number;
+}
+
+const importKey = (bytes: Buffer) =>
+  subtle.importKey('raw', bytes, { name: 'HMAC', hash: 'SHA-256' }, false, ['sign', 'verify']);
+
+export async function createTokens(keys: Keys) {
+  const [access, refresh] = await Promise.all([keys.access, keys.refresh].map(importKey));
+  const tokenFor = (userId: string, sid: string) =>
+    new SignJWT({ sid }).setProtectedHeader({ alg: 'HS256' }).setSubject(userId).setIssuedAt();
+  const read = (token: string, key: typeof access) =>
+    jwtVerify<Claims>(token, key, { algorithms: ['HS256'] }).then(
+      ({ payload }) => payload,
+      () => undefined,
+    );
+
+  // A device syncs many times with one token, and its signature costs a sixth of a sync to check.
+  const checked = new Map<string, Claims>();
+  async function check(token: string) {
+    const claims = await read(token, access);
+    if (checked.size >= TOKENS_REMEMBERED) checked.clear();
+    if (claims) checked.set(token, claims);
+    return claims;
+  }
+
+  return {
+    issue: async ({ id, userId, token }: Session): Promise<Tokens> => ({
+      accessToken: await tokenFor(userId, id).setExpirationTime(ACCESS_LIFE).sign(access),
+      // It lasts as long as its session. It names the user, so that a deleted account needs no row to be known by.
+      refreshToken: await tokenFor(userId, token).sign(refresh),
+    }),
+    async readAccess(token: string): Promise<Caller | undefined> {
+      const claims = checked.get(token) ?? (await check(token));
+      const isAlive = claims && Date.now() < Number(claims.exp) * 1000;
+      return isAlive ? { userId: claims.sub, sessionId: claims.sid } : undefined;
+    },
+    async readRefresh(token: string): Promise<Omit<Session, 'id'> | undefined> {
+      const claims = await read(token, refresh);
+      return claims && { userId: claims.sub, token: claims.sid };
+    },
+  };
+}
+
+export type TokenService = Awaited<ReturnType<typeof createTokens>>;

@@ -1,0 +1,64 @@
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
+import type { FastifyError, FastifyInstance } from 'fastify';
+import { array, object, string } from 'yup';
+import { SYNC_LIMITS } from '../../src/utils/sync/limits';
+import type { Database } from '../database/schema';
+import { TAKES_GZIP } from '../http/documents';
+import { Refusal } from '../imports/Refusal';
+import { CURSOR, exchange } from './exchange';
+import { storeOf } from './store';
+
+const WORTH_PACKING = 8000;
+
+const body = object({
+  cursor: string()
+    .nullable()
+    .matches(CURSOR, { message: 'cursor is not one of ours', excludeEmptyString: true }),
+  changes: array().strict().required(),
+});
+
+const tooLarge = () =>
+  new Refusal(
+    `A request may hold at most ${SYNC_LIMITS.changes} changes and ${SYNC_LIMITS.requestBytes / 1e6} MB.`,
+    { status: 413 },
+  );
+
+/** One user's syncs take turns in a process, where racing would make all but one start again. */
+function turnsByUser() {
+  const last = new Map<string, Promise<unknown>>();
+  return <Result>(userId: string, job: () => Promise<Result>): Promise<Result> => {
+    const result = (last.get(userId) ?? Promise.resolve()).then(job, job);
+    const forget = () => last.get(userId) === result && last.delete(userId);
+    last.set(userId, result);
+    result.then(forget, forget);
+    return result;
+  };
+}
+
+export function syncRoutes(app: FastifyInstance, db: Database): void {
+  const [store, inTurn] = [storeOf(db), turnsByUser()];
+  app.post<{ Body: { cursor?: string; changes: unknown[] } }>(
+    '/sync',
+    {
+      bodyLimit: SYNC_LIMITS.requestBytes,
+      schema: {
+        summary: 'Takes the device’s changes, and gives those since its cursor',
+        tags: ['Accounts'],
+        security: [{ driver: [] }],
+        body,
+      },
+      errorHandler(error: FastifyError) {
+        throw error.statusCode === 413 ? tooLarge() : error;
+      },
+    },
+    async ({ caller, headers, body: { cursor, changes } }, reply) => {
+      if (changes.length > SYNC_LIMITS.changes) throw tooLarge();
+      const text = await inTurn(caller.userId, () => exchange(db, store, caller, changes, cursor));
+      reply.type('application/json; charset=utf-8');
+      if (text.length < WORTH_PACKING || !TAKES_GZIP.test(headers['accept-encoding'] ?? '')) return text;
+      reply.header('content-encoding', 'gzip');
+      return promisify(gzip)(text, { level: 3 });
+    },
+  );
+}
