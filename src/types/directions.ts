@@ -6,13 +6,15 @@ export interface Direction {
   line?: ChargeLine;
   /** The biggest few on this part, in travel order. */
   towns: Town[];
+  /** The numbers of the leg's wayside stops that are on this part. */
+  calls: number[];
 }
 
 export type NavigatorApp = 'google' | 'yandex' | 'apple';
 
 /** One part of a drive, in words. */
 export interface DirectionRow {
-  kind: ChargeLine['kind'] | 'road' | 'start' | 'end';
+  kind: ChargeLine['kind'] | 'road' | 'call' | 'start' | 'end';
   title: string;
   details: string[];
 }

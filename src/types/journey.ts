@@ -9,6 +9,8 @@ export interface Stop {
   id: number;
   place: Place;
   stayMinutes: number;
+  /** It was found beside the route, and is called at in passing for as long as a route passes it. */
+  wayside?: 'serviceArea' | 'openRoad';
 }
 
 /** Where and when a driver goes. */
@@ -27,7 +29,10 @@ export interface Journey {
 export type JourneyDraft = Omit<Journey, 'from' | 'to'> & Partial<Pick<Journey, 'from' | 'to'>>;
 
 /** A leg starts after a stay, or else at a time of its own if it has one. */
-export type Leaving = { stayMinutes: number } | { stayMinutes?: undefined; notBefore?: Instant };
+export type Leaving = ({ stayMinutes: number } | { stayMinutes?: undefined; notBefore?: Instant }) & {
+  /** The minutes spent at each of its calls. */
+  pauses?: number[];
+};
 
 export interface LegTimes {
   leaves: Instant;
@@ -41,6 +46,8 @@ export interface Stage {
   leaving: Leaving;
   /** The stop that it ends at. */
   stop?: Stop;
+  /** The wayside stops on it, which end neither it nor a motorway ticket. */
+  calls?: Stop[];
   isWayBack?: boolean;
 }
 

@@ -5,6 +5,7 @@ export type Screens = {
   Home: undefined;
   PlaceSearch: { slot: PlaceSlot };
   Stops: { isAdding?: boolean };
+  Along: undefined;
   Times: undefined;
   TripOptions: undefined;
   VehiclePicker: { tab?: 'garage' | 'catalogue' };

@@ -1,3 +1,4 @@
+import type { RoadworksNews } from './along';
 import type { Kurus, Pricing, RouteCost, WorthTaking } from './estimate';
 import type { OwnPrices } from './fuel';
 import type { Instant, Journey, Stage, Stop } from './journey';
@@ -53,6 +54,8 @@ export interface LegRoutes {
 export interface Leg extends LegRequest, LegRoutes, Stage {
   /** Equal for two legs that a router would answer alike. */
   key: string;
+  /** All that the router found. `routes` has those that pass the leg's calls. */
+  directRoutes: RouteFacts[];
 }
 
 /** Every route worth weighing for a trip, priced. */
@@ -73,6 +76,8 @@ export interface Plan extends Pick<LegRoutes, 'mayLack'> {
   isPast: boolean;
   /** The router went over a crossing that is closed to the vehicle, and so may have missed its best way. */
   metBarredCrossing: boolean;
+  /** Missing in a build with no server. */
+  roadworks?: RoadworksNews;
 }
 
 /** Why a journey has no plan, with the stop or else the leg that is to blame, where one is. */
@@ -95,3 +100,13 @@ export interface TollWorth {
 
 /** Null where there is no way round the toll, and missing where the atlas cannot tell. */
 export type Worth = TollWorth | null | undefined;
+
+/** What one more stop does to a journey. */
+export interface Detour {
+  /** With the stop. */
+  plan: Plan;
+  before: RouteCost;
+  after: RouteCost;
+  /** The motorway whose ticket becomes two. */
+  splitRoad?: string;
+}

@@ -43,6 +43,21 @@ export interface PlacedPassage {
 /** Where a car goes faster than a truck may. */
 export type FastRoads = Record<'motorway' | 'other', { km: number; minutes: number }>;
 
+/** A part of a route whose road the router names. It ends at this share of the route's length. */
+export interface NamedStretch {
+  until: number;
+  name: string;
+}
+
+/** Where a route passes a wayside stop. */
+export interface Call {
+  position: LngLat;
+  /** Metres along the line. */
+  at: number;
+  /** The share of the time that has passed there. */
+  reached: number;
+}
+
 export interface FoundRoute {
   /** With `seaKm` included. */
   km: number;
@@ -56,6 +71,8 @@ export interface FoundRoute {
   /** The share of the time that has passed at each charge: at a ticket's exit, and at a ferry's boarding. */
   chargesReached: number[];
   line: LngLat[];
+  /** One for each of the router's steps. The atlas has none. */
+  streets?: NamedStretch[];
   /** The atlas's links, for a route of the atlas. */
   path?: Path;
   /** Of `km`, the way to and from the atlas, which is estimated from the straight line. */
@@ -71,6 +88,10 @@ export interface RouteFacts extends FoundRoute {
   id: string;
   /** In travel order. */
   towns: Town[];
+  /** One for each wayside stop of the leg. */
+  calls?: Call[];
+  /** The same route without its calls. */
+  direct?: RouteFacts;
 }
 
 export type RouteSource = 'atlas' | 'radar';

@@ -12,6 +12,7 @@ import { Text } from '../base/Text';
 const LOOKS: Record<DirectionRow['kind'], { icon: IconName; color: ColorRole }> = {
   ...COST_LOOKS,
   road: { icon: 'road-variant', color: 'outline' },
+  call: { icon: 'map-marker-check', color: 'text' },
   start: { icon: 'circle-double', color: 'text' },
   end: { icon: 'map-marker', color: 'accent' },
 };

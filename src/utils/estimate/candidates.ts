@@ -11,7 +11,7 @@ import { legPricing } from './pricing';
 const SAME_PRICE = { kurus: toKurus(10), share: 0.005 };
 const SAME_MINUTES = 1;
 
-const byTime = (a: RouteCost, b: RouteCost) => a.minutes - b.minutes || a.total - b.total;
+export const byTime = (a: RouteCost, b: RouteCost) => a.minutes - b.minutes || a.total - b.total;
 
 const hasSameCharges = (a: RouteCost, b: RouteCost): boolean =>
   a.lines.length === b.lines.length && a.lines.every(({ id }, index) => id === b.lines[index].id);

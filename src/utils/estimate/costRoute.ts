@@ -1,5 +1,4 @@
 import type { ChargeLine, Kurus, LegCost, Pricing, RouteCost } from '../../types/estimate';
-import type { LegTimes } from '../../types/journey';
 import type { RouteFacts } from '../../types/routes';
 import { fuelCost } from '../fuel/fuelCost';
 import { fuelQuantity } from '../fuel/fuelQuantity';
@@ -10,13 +9,22 @@ import { dayOf, minutesAfter, yearOf } from '../time/days';
 import { timetable } from '../time/timetable';
 import { extraMinutes } from '../vehicles/speedLimits';
 
+type Timed = Required<Pick<LegCost, 'facts' | 'minutes' | 'times'>>;
+
 export const sumOfLines = (lines: ChargeLine[]): Kurus => sumBy(lines, line => line.amount ?? 0);
 
 export const minutesOf = (facts: RouteFacts, { vehicle }: Pricing): number =>
   facts.minutes + extraMinutes(facts.fastRoads, vehicle.body);
 
-function costLeg(facts: RouteFacts, minutes: number, times: LegTimes | undefined, pricing: Pricing): LegCost {
-  const passed = times && facts.chargesReached.map(share => minutesAfter(times.leaves, share * minutes));
+/** When a share of a leg has been driven, with the pauses at its calls before that. */
+export function timeAt(share: number, { facts, minutes, times }: Timed, pauses: number[] = []) {
+  const paused = pauses.filter((_, call) => (facts.calls?.[call]?.reached ?? 1) < share);
+  return minutesAfter(times.leaves, share * minutes + sumBy(paused, Number));
+}
+
+function costLeg(leg: Pick<LegCost, 'facts' | 'minutes' | 'times'>, pricing: Pricing, pauses?: number[]) {
+  const { facts, minutes, times } = leg;
+  const passed = times && facts.chargesReached.map(share => timeAt(share, { ...leg, times }, pauses));
   return {
     ...{ facts, minutes, times },
     fuelQuantity: fuelQuantity(facts, pricing.vehicle, pricing.options),
@@ -59,9 +67,11 @@ export function costRoute(legs: RouteFacts[], pricing: Pricing, priced: LegCost[
   const minutes = legs.map(facts => minutesOf(facts, pricing));
   return joinLegs(
     timetable(pricing.schedule, minutes).map((times, leg) =>
-      priced[leg]?.facts === legs[leg] && priced[leg].times?.leaves === times?.leaves
+      priced[leg]?.facts === legs[leg] &&
+      priced[leg].times?.leaves === times?.leaves &&
+      priced[leg].times?.arrives === times?.arrives
         ? priced[leg]
-        : costLeg(legs[leg], minutes[leg], times, pricing),
+        : costLeg({ facts: legs[leg], minutes: minutes[leg], times }, pricing, pricing.schedule[leg]?.pauses),
     ),
     pricing,
   );

@@ -1,6 +1,7 @@
 import type { Offer, OfferedRoute, RouteCost, RouteTag } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
 import type { RouteFacts } from '../../types/routes';
+import { callAt } from '../along/callAt';
 import { leastBy } from '../lists/lists';
 import { isAllowed } from '../routes/isAllowed';
 import { isSameWay } from './candidates';
@@ -20,11 +21,14 @@ function tradeAgainst(first: RouteCost, route: RouteCost): OfferedRoute['trade']
 }
 
 /** The driver's pick at today's vehicle and options, even if no search would now find it, unless it is closed to them. */
-function repriced(pick: RouteFacts[], { candidates, legs, pricing }: Plan): RouteCost | undefined {
+function repriced(pick: RouteFacts[], plan: Plan): RouteCost | undefined {
+  const { candidates, legs, pricing, geometry } = plan;
   if (pick.length !== legs.length || !pick.every((facts, leg) => isAllowed(facts, legs[leg]))) {
     return undefined;
   }
-  const route = costRoute(pick, pricing);
+  const calling = pick.flatMap((facts, leg) => callAt(facts, legs[leg].calls, geometry) ?? []);
+  if (calling.length < pick.length) return undefined;
+  const route = costRoute(calling, pricing);
   return (
     candidates.find(({ id }) => id === route.id) ??
     candidates.find(other => isSameWay(other, route)) ??

@@ -62,7 +62,7 @@ export function newerFuelPrices(other: FuelPriceTable, preferred: FuelPriceTable
 /** The published price where the trip starts, or the national average if there is none. */
 export function listedPrice(
   fuel: SoldFuel,
-  origin: Place | undefined,
+  origin: Pick<Place, 'cityCode' | 'lng' | 'lat'> | undefined,
   { pumps, chargers }: FuelPriceTable,
   provinceNames: Map<string, string>,
 ): UnitPrice {

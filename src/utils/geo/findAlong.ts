@@ -8,6 +8,8 @@ import { pointBefore } from './track';
 export const GAP_ERROR_METRES = 25;
 // The index is asked once for each piece of this length.
 const PIECE_METRES = 8000;
+// A degree of longitude is longer than this share of one of latitude up to 45° north, and Turkey ends at 42°.
+const LEAST_SQUEEZE = 0.7;
 
 /**
  * The indexed points within `reach` metres of a line, in travel order, each by its number and at its
@@ -70,8 +72,18 @@ export function findAlong(index: PointIndex, track: Track, reach: number): Hit<n
     if (points.length) narrow(points, a, b, from, to, first, last);
   }
 
+  /** The line goes at least this far from a point of it before any indexed point is within reach. */
+  function clearWay(point: LngLat): number {
+    const { bounds } = index;
+    const east = max(bounds[0] - point[0], point[0] - bounds[2]) * LEAST_SQUEEZE;
+    return max(east, bounds[1] - point[1], point[1] - bounds[3]) * METRES_PER_DEGREE - reach;
+  }
+
   const end = line.length - 1;
   for (let first = 0, last = 0; first < end || !first; first = last || 1) {
+    const clear = clearWay(line[first]);
+    last = clear > PIECE_METRES ? pointBefore(track, metres[first] + clear) : first;
+    if (last > first) continue;
     last = min(end, max(first + 1, pointBefore(track, metres[first] + PIECE_METRES)));
     const [a, b, from, length] = [line[first], line[last], metres[first], metres[last] - metres[first]];
     const parts = Math.ceil(length / PIECE_METRES);

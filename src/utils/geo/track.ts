@@ -58,10 +58,3 @@ export function positionAt(track: Track, at: number): LngLat {
     (at - metres[index]) / (metres[index + 1] - metres[index]),
   );
 }
-
-/** The part of the line between two distances from its start. */
-export const lineBetween = (track: Track, from: number, to: number): LngLat[] => [
-  positionAt(track, from),
-  ...track.line.slice(pointBefore(track, from) + 1, pointBefore(track, to) + 1),
-  positionAt(track, to),
-];

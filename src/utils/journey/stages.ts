@@ -1,4 +1,4 @@
-import type { Journey, JourneyDraft, Leaving, Stage, Stop } from '../../types/journey';
+import type { Journey, JourneyDraft, Stage, Stop } from '../../types/journey';
 import type { Place } from '../../types/places';
 import { areTooClose } from '../places/checkPlace';
 import { positionOf } from '../places/locate';
@@ -35,16 +35,18 @@ export function stagesOf(journey: Journey): Stage[] {
   const { from, to, departure, returnTime } = journey;
   const repeated = repeatedStops(journey);
   const stops = journey.stops.filter(stop => !repeated.includes(stop));
-  const leavings: Leaving[] = [
-    { notBefore: departure },
-    ...stops.map(({ stayMinutes }) => ({ stayMinutes })),
-  ];
-  const outward = leavings.map((leaving, index): Stage => ({
-    from: stops[index - 1]?.place ?? from,
-    to: stops[index]?.place ?? to,
-    leaving,
-    stop: stops[index],
-  }));
+  const outward: Stage[] = [{ from, to, leaving: { notBefore: departure } }];
+  for (const stop of stops) {
+    const stage = outward[outward.length - 1];
+    const { place, stayMinutes, wayside } = stop;
+    if (wayside) {
+      stage.calls = [...(stage.calls ?? []), stop];
+      stage.leaving.pauses = stage.calls.map(call => call.stayMinutes);
+    } else {
+      Object.assign(stage, { to: place, stop });
+      outward.push({ from: place, to, leaving: { stayMinutes } });
+    }
+  }
   const wayBack = { from: to, to: from, leaving: { notBefore: returnTime }, isWayBack: true };
   return hasWayBack(journey) ? [...outward, wayBack] : outward;
 }

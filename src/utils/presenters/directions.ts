@@ -1,21 +1,27 @@
 import type { Direction, DirectionRow } from '../../types/directions';
 import type { RouteCost } from '../../types/estimate';
+import type { Stop } from '../../types/journey';
 import type { Plan } from '../../types/plan';
 import { formatTime } from '../i18n/format';
 import { t } from '../i18n/translate';
+import { texts } from '../lists/lists';
 import { directionsOf } from '../trip/directions';
 import { amountText, chargeTitle } from './bill';
 
-function rowsOf({ line, towns }: Direction): DirectionRow[] {
+function rowsOf({ line, towns, calls }: Direction, stops: Stop[] = []): DirectionRow[] {
+  const made = calls.map((call): DirectionRow => {
+    const { label, detail } = stops[call].place;
+    return { kind: 'call', title: t('detour.call', { name: label }), details: texts([detail]) };
+  });
   const names = towns.map(({ label }) => label).join(', ');
   const beside = (key: 'through' | 'past') => (names ? [t(`directions.${key}`, { towns: names })] : []);
-  if (!line) return [{ kind: 'road', title: t('directions.freeRoads'), details: beside('through') }];
+  if (!line) return [{ kind: 'road', title: t('directions.freeRoads'), details: beside('through') }, ...made];
 
   const { kind, name: road, ends, charge } = line;
   const paid = [amountText(line)];
   if (charge.kind !== 'ticket') {
     const action = kind === 'highway' ? 'pass' : kind;
-    return [{ kind, title: t(`directions.${action}`, { name: chargeTitle(line) }), details: paid }];
+    return [{ kind, title: t(`directions.${action}`, { name: chargeTitle(line) }), details: paid }, ...made];
   }
   const [entry, exit] = [ends?.from, ends?.to];
   return [
@@ -24,6 +30,7 @@ function rowsOf({ line, towns }: Direction): DirectionRow[] {
       title: entry ? t('directions.join', { road, plaza: entry }) : t('directions.follow', { road }),
       details: beside('past'),
     },
+    ...made,
     {
       kind,
       title: exit ? t('directions.leave', { road, plaza: exit }) : t('directions.leaveSomewhere', { road }),
@@ -34,11 +41,11 @@ function rowsOf({ line, towns }: Direction): DirectionRow[] {
 
 /** One leg as steps, from its start to its end. */
 export function directionRows({ legs, pricing }: Plan, route: RouteCost, index: number): DirectionRow[] {
-  const [{ from, to }, leg] = [legs[index], route.legs[index]];
+  const [{ from, to, calls }, leg] = [legs[index], route.legs[index]];
   const { times } = leg;
   return [
     { kind: 'start', title: from.label, details: times ? [formatTime(times.leaves)] : [] },
-    ...directionsOf(leg, pricing.map).flatMap(rowsOf),
+    ...directionsOf(leg, pricing.map).flatMap(direction => rowsOf(direction, calls)),
     { kind: 'end', title: to.label, details: times ? [formatTime(times.arrives)] : [] },
   ];
 }

@@ -3,6 +3,7 @@ import type { BetterOrder, BetterTime, JourneyDraft, LegTimes, Stop } from '../.
 import type { Place } from '../../types/places';
 import type { Fault, Plan } from '../../types/plan';
 import type { ShownFailure } from '../../types/trip';
+import { timeAt } from '../estimate/costRoute';
 import { hgsBalance, perKm, perMonth, perPerson } from '../estimate/shares';
 import { chargingStops } from '../fuel/charging';
 import { formatDuration, formatMoney, formatNumber, formatTime, formatTimeAfter } from '../i18n/format';
@@ -14,7 +15,7 @@ import { DAY_MINUTES } from '../time/days';
 import { boundedText } from './route';
 
 export const stopName = ({ stops }: JourneyDraft, stop: Stop): string =>
-  t('stops.named', { number: stops.indexOf(stop) + 1, name: stop.place.label });
+  t('stops.named', { number: stops.findIndex(({ id }) => id === stop.id) + 1, name: stop.place.label });
 
 export const stopsText = (stops: Stop[]): string =>
   stops.length ? t('stops.listed', { names: stops.map(({ place }) => place.label).join(', ') }) : '';
@@ -26,11 +27,23 @@ export const stayText = (minutes: number): string =>
       ? t('journey.days', { days: minutes / DAY_MINUTES })
       : formatDuration(minutes);
 
-export const arrivalText = ({ label }: Place, { arrives }: LegTimes): string =>
+export const arrivalText = ({ label }: Place, { arrives }: Pick<LegTimes, 'arrives'>): string =>
   t('journey.arrivesAt', { name: label, time: formatTime(arrives) });
 
+/** When the route reaches a wayside stop, on a leg that has a time. */
+export function callArrivalText({ legs }: Plan, route: RouteCost, { id, place }: Stop): string | undefined {
+  const index = legs.findIndex(({ calls }) => calls?.some(call => call.id === id));
+  if (index < 0) return undefined;
+  const [{ calls = [], leaving }, { facts, minutes, times }] = [legs[index], route.legs[index]];
+  const made = facts.calls?.[calls.findIndex(call => call.id === id)];
+  const arrives = made && times && timeAt(made.reached, { facts, minutes, times }, leaving.pauses);
+  return arrives ? arrivalText(place, { arrives }) : undefined;
+}
+
 export const placesText = ({ legs }: Plan, nameOf: (place: Place) => string): string =>
-  [legs[0].from, ...legs.map(({ to }) => to)].map(nameOf).join(' → ');
+  [legs[0].from, ...legs.flatMap(({ calls = [], to }) => [...calls.map(({ place }) => place), to])]
+    .map(nameOf)
+    .join(' → ');
 
 export const timesText = ({ leaves, arrives }: LegTimes): string =>
   `${formatTime(leaves)} → ${formatTimeAfter(arrives, leaves)}`;

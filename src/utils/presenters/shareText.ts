@@ -6,6 +6,7 @@ import { billSections, hasLegHeadings } from './billSections';
 import { placesText, totalShares } from './journey';
 import { plainNotices, routeWarnings } from './notices';
 import { sharedName } from './place';
+import { roadworksLines } from './roadworks';
 import { lengthText, totalText } from './route';
 import { routeName } from './routeNames';
 
@@ -33,6 +34,7 @@ export function shareText(plan: Plan, { routes, chosen }: Offer, vehicleName: st
     '',
     [`${t('cost.total')}: ${totalText(chosen)}`, ...totalShares(plan, chosen)].join(' · '),
     '',
+    ...roadworksLines(plan, chosen),
     ...routeWarnings(chosen),
     ...plainNotices(plan, [chosen]),
     t('disclaimer'),

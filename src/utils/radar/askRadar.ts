@@ -10,6 +10,7 @@ const ENDPOINTS = {
   // Three routes of 200,000 points and 2,000 steps come to 10 million characters and 126,000 values.
   directions: { path: '/v1/route/directions', list: 'routes', maxLength: 20_000_000, maxValues: 400_000 },
   autocomplete: { path: '/v1/search/autocomplete', list: 'addresses', maxLength: 500_000, maxValues: 20_000 },
+  places: { path: '/v1/search/places', list: 'places', maxLength: 1_000_000, maxValues: 50_000 },
 };
 
 const FAILURE_BY_CAUSE: Record<HttpFailure, RadarFailure> = {

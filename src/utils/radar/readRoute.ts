@@ -66,5 +66,11 @@ export function readRoute(route: unknown, map: TollMap): FoundRoute | undefined 
 
   const { seaShare, ...found } = findCharges(line, steps, map);
   const paid = field(route, 'toll') === true && !found.charges.length ? UNMATCHED : found;
-  return { km: metres / 1000, seaKm: (seaShare * metres) / 1000, minutes, ...sharesOf(steps), ...paid, line };
+  let driven = 0;
+  const streets = steps.map(step => ({
+    until: (driven += step.metres) / bySteps.metres,
+    name: step.streetName ?? '',
+  }));
+  const [km, seaKm] = [metres / 1000, (seaShare * metres) / 1000];
+  return { km, seaKm, minutes, ...sharesOf(steps), ...paid, line, streets };
 }

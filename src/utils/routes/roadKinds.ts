@@ -15,10 +15,13 @@ const MIN_JAM_METRES = 500;
 
 const kmhOf = (step: Step) => (step.minutes > 0 ? step.metres / 1000 / (step.minutes / 60) : 0);
 
+export const namesMotorway = (name: string): boolean =>
+  MOTORWAY_NAME.test(name) && !SIDE_ROAD_NAME.test(name);
+
 function kindOf(step: Step): keyof typeof JAM_KMH {
   const name = step.streetName ?? '';
   if (STATE_ROAD_NAME.test(name)) return 'stateRoad';
-  if (MOTORWAY_NAME.test(name) && !SIDE_ROAD_NAME.test(name)) return 'motorway';
+  if (namesMotorway(name)) return 'motorway';
   // An E-road number, or no name, says nothing: only a motorway is this fast.
   return kmhOf(step) >= MOTORWAY_KMH ? 'motorway' : 'street';
 }

@@ -35,22 +35,28 @@ export function directionsOf({ facts, lines }: LegCost, map: TollMap): Direction
   const [start, end] = [line[0], line[line.length - 1]];
   const towns = facts.towns.map(town => ({ town, at: nearestOnLine(positionOf(town), line).at }));
 
+  const calls = (facts.calls ?? []).map(({ position }) => nearestOnLine(position, line).at);
+  let called = 0;
+
   let reached = { at: 0, point: start };
-  /** Moves on to a point, and gives the towns passed. */
-  function driveTo(point = reached.point): { towns: Town[]; metres: number } {
+  /** Moves on to a point, and gives the towns and calls passed. */
+  function driveTo(point = reached.point): Direction & { metres: number } {
     const from = reached;
     reached = { at: Math.max(from.at, nearestOnLine(point, line).at), point };
     const passed = towns.filter(({ at }) => at > from.at && at <= reached.at).map(({ town }) => town);
-    return { towns: biggestFew(passed), metres: metresBetween(from.point, point) };
+    const due = [...calls.keys()].slice(called).filter(call => calls[call] <= reached.at || point === end);
+    called += due.length;
+    return { towns: biggestFew(passed), calls: due, metres: metresBetween(from.point, point) };
   }
   function freeRoadsTo(point?: LngLat): Direction[] {
-    const { towns: passed, metres } = driveTo(point);
-    return metres > MIN_FREE_METRES || !lines.length ? [{ towns: passed }] : [];
+    const { metres, ...passed } = driveTo(point);
+    return metres > MIN_FREE_METRES || passed.calls.length || !lines.length ? [passed] : [];
   }
 
   const paid = lines.flatMap((charged): Direction[] => {
     const [entry, exit] = endsOf(charged, map);
-    return [...freeRoadsTo(entry), { line: charged, towns: driveTo(exit).towns }];
+    const [before, { towns: past, calls: made }] = [freeRoadsTo(entry), driveTo(exit)];
+    return [...before, { line: charged, towns: past, calls: made }];
   });
   return [...paid, ...freeRoadsTo(end)];
 }

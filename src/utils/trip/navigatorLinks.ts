@@ -6,7 +6,7 @@ import type { RouteFacts } from '../../types/routes';
 import type { Geometry } from '../../types/tables';
 import { steerPath } from '../atlas/steerPath';
 import { metresBetween } from '../geo/distance';
-import { pointAlong, thinLine } from '../geo/line';
+import { nearestOnLine, pointAlong, thinLine } from '../geo/line';
 import { spreadOut } from '../lists/lists';
 import { positionOf } from '../places/locate';
 
@@ -27,9 +27,23 @@ function samplesOf({ line, km, seaKm, charges }: RouteFacts): LngLat[] {
   );
 }
 
+const holdsOf = (facts: RouteFacts, geometry: Geometry): LngLat[] =>
+  facts.path ? steerPath(facts.path, geometry) : (facts.waypoints ?? samplesOf(facts));
+
+/** At most `count` points in travel order, with every call among them. */
+function withCalls(holds: LngLat[], { calls = [], line }: RouteFacts, count: number): LngLat[] {
+  const kept = spreadOut(holds, count - calls.length);
+  if (!calls.length) return kept;
+  const coarse = thinLine(line);
+  return [...kept, ...calls.map(({ position }) => position)]
+    .map(point => ({ point, at: nearestOnLine(point, coarse).at }))
+    .sort((a, b) => a.at - b.at)
+    .map(({ point }) => point);
+}
+
 /** The points that hold another router to a route. */
 export const waypointsOf = (facts: RouteFacts, geometry: Geometry): LngLat[] =>
-  facts.path ? steerPath(facts.path, geometry) : (facts.waypoints ?? samplesOf(facts));
+  withCalls(holdsOf(facts, geometry), facts, Infinity);
 
 const textOf = ([lng, lat]: LngLat) => `${Number(lat.toFixed(5))},${Number(lng.toFixed(5))}`;
 
@@ -60,9 +74,10 @@ function urlOf(app: NavigatorApp, points: string[], avoidFerries: boolean): stri
 /** A link to one leg in each app. A whole journey would leave too few waypoints to hold it to its roads. */
 export function navigatorLinks(plan: Plan, route: RouteCost, leg: number): Record<NavigatorApp, string> {
   const { from, to } = plan.legs[leg];
-  const holds = waypointsOf(route.legs[leg].facts, plan.geometry);
+  const { facts } = route.legs[leg];
+  const holds = holdsOf(facts, plan.geometry);
   const linkFor = (app: NavigatorApp) => {
-    const points = [positionOf(from), ...spreadOut(holds, MAX_WAYPOINTS[app]), positionOf(to)];
+    const points = [positionOf(from), ...withCalls(holds, facts, MAX_WAYPOINTS[app]), positionOf(to)];
     return urlOf(app, points.map(textOf), plan.pricing.options.avoidFerries);
   };
   return { google: linkFor('google'), yandex: linkFor('yandex'), apple: linkFor('apple') };

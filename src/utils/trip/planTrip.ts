@@ -1,15 +1,17 @@
-import type { Stage } from '../../types/journey';
+import type { Stage, Stop } from '../../types/journey';
 import type { Leg, LegRequest, LegRoutes, Plan, Planning, TripRequest } from '../../types/plan';
 import type { RadarSettings } from '../../types/radar';
 import type { Tables } from '../../types/tables';
 import type { Outcome, TripFailure } from '../../types/trip';
+import { routesCallingAt, strayStop } from '../along/callAt';
 import { findAtlasRoutes } from '../atlas/findAtlasRoutes';
 import { candidatesOf } from '../estimate/candidates';
 import { worthTaking } from '../estimate/hourValue';
 import { isFuelPriceStale, pricingOf } from '../estimate/pricing';
-import { hasPassed } from '../journey/edits';
+import { hasPassed, withOwnLeg } from '../journey/edits';
 import { checkJourney, faultOf } from '../journey/faults';
 import { endsKey, stagesOf } from '../journey/stages';
+import { areTooClose } from '../places/checkPlace';
 import { findRadarRoutes } from '../radar/findRadarRoutes';
 import { keyOf, legRequests } from './legRequests';
 import { mixesToAsk } from './mixesToAsk';
@@ -19,7 +21,7 @@ export interface Means {
   /** Without it, routes come from the atlas. */
   radar?: RadarSettings;
   /** The last plan. Whatever still holds of it is not searched or asked for again. */
-  previous?: Plan;
+  previous?: Pick<Plan, 'legs'>;
   cancel?: AbortSignal;
   /** Called with the plan so far, each time that Radar brings routes. */
   onProgress?(plan: Plan): void;
@@ -31,17 +33,25 @@ export interface Means {
 const RADAR_LEGS_AT_ONCE = 2;
 const CANCELLED = { failure: 'unavailable' } as const;
 
+/** A wayside stop that no route passes gets a leg of its own, and the plan's journey then says so. */
 async function plan(request: TripRequest, tables: Tables, means: Means): Promise<Planning> {
   const { journey, skips, hourValue, time } = request;
   const { radar, previous, cancel, onProgress, pause } = means;
   const { geometry } = tables;
   const stages = stagesOf(journey);
+  const planWithLegFor = (stop: Stop) =>
+    plan({ ...request, journey: { ...journey, stops: withOwnLeg(journey.stops, stop) } }, tables, {
+      ...means,
+      previous: legs.length ? { legs } : previous,
+    });
+  const legs: Leg[] = [];
+  const loopCall = stages.find(({ from, to, calls }) => calls && areTooClose(from, to))?.calls?.[0];
+  if (loopCall) return planWithLegFor(loopCall);
   const fault = checkJourney(journey, stages, geometry.gazetteer);
   if (fault) return fault;
   const pricing = pricingOf(request, tables);
   const requests = legRequests(stages, skips, pricing);
 
-  const legs: Leg[] = [];
   function planOf(isSearching: boolean): Plan {
     const { candidates, metBarredCrossing } = candidatesOf(
       legs.map(leg => leg.routes),
@@ -63,26 +73,27 @@ async function plan(request: TripRequest, tables: Tables, means: Means): Promise
 
   async function routeLeg(leg: LegRequest & Stage, index: number): Promise<TripFailure | undefined> {
     const key = keyOf(leg, !!radar);
-    const keep = ({ routes, mayLack, answers }: LegRoutes) => {
-      legs[index] = { ...leg, key, routes, mayLack, answers };
+    const keep = ({ routes: directRoutes, mayLack, answers }: LegRoutes) => {
+      const routes = routesCallingAt(directRoutes, leg.calls, geometry);
+      legs[index] = { ...leg, key, routes, directRoutes, mayLack, answers };
     };
     const earlier = previous?.legs.filter(other => endsKey(other) === endsKey(leg)) ?? [];
     const same = earlier.find(other => other.key === key && other.pricing.prices === pricing.prices);
 
     let found: Outcome<LegRoutes, TripFailure>;
-    if (same && !same.mayLack) found = { value: same };
+    if (same && !same.mayLack) found = { value: { ...same, routes: same.directRoutes } };
     else if (!radar) {
       found = await inTurn(() => (cancel?.aborted ? CANCELLED : findAtlasRoutes(leg, geometry)));
     } else {
       found = await inTurn(() =>
         findRadarRoutes(radar, leg, geometry, {
           cancel,
-          shown: same?.routes,
+          shown: same?.directRoutes,
           answers: earlier.find(other => other.answers)?.answers,
           mixesFor: (routes, count) => mixesToAsk(leg, routes, hourValue, count, geometry),
           onProgress(sofar) {
             keep(sofar);
-            if (requests.every((_, other) => legs[other])) onProgress?.(planOf(true));
+            if (requests.every((_, other) => legs[other]?.routes.length)) onProgress?.(planOf(true));
           },
         }),
       );
@@ -91,7 +102,10 @@ async function plan(request: TripRequest, tables: Tables, means: Means): Promise
     return found.failure;
   }
 
-  return faultOf(stages, await Promise.all(requests.map(routeLeg))) ?? { value: planOf(false) };
+  const failed = faultOf(stages, await Promise.all(requests.map(routeLeg)));
+  if (failed) return failed;
+  const stray = legs.map(leg => strayStop(leg.directRoutes, leg.calls, geometry)).find(Boolean);
+  return stray ? planWithLegFor(stray) : { value: planOf(false) };
 }
 
 /** Routes and prices a trip, for the screens and the terminal alike. It never throws: a failure is an answer. */

@@ -3,6 +3,7 @@ import type { RouteCost } from '../../types/estimate';
 import type { Leg, Plan, Worth } from '../../types/plan';
 import type { Charge } from '../../types/routes';
 import type { Geometry } from '../../types/tables';
+import { callAt } from '../along/callAt';
 import { chargesOn } from '../atlas/buildAtlas';
 import { factsOfPath, weightsFor } from '../atlas/findAtlasRoutes';
 import { joinAtlas } from '../atlas/joinAtlas';
@@ -54,7 +55,9 @@ export function tollWorths(plan: Plan, route: RouteCost, index: number, hourValu
       weights: closeLinks(weights, geometry.atlas, charges => usesAny(charges, [charge])),
     });
     if (!path) return null;
-    const without = tripWith(factsOfPath(path, ends, geometry));
+    const round = callAt(factsOfPath(path, ends, geometry), facts.path && leg.calls, geometry);
+    if (!round) return undefined;
+    const without = tripWith(round);
     const other = costRoute(without, pricing, route.legs);
     return {
       minutesSaved: Math.round(other.minutes) - Math.round(baseCost.minutes),

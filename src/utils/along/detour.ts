@@ -1,0 +1,54 @@
+import type { PassedPlace } from '../../types/along';
+import type { RouteCost } from '../../types/estimate';
+import type { Stop } from '../../types/journey';
+import type { Place } from '../../types/places';
+import type { Detour, Plan } from '../../types/plan';
+import { bestAt, burdenOf } from '../estimate/hourValue';
+import { withStopAt } from '../journey/edits';
+import { MAX_STOPS, repeatedStops } from '../journey/stages';
+import { leastBy } from '../lists/lists';
+
+/** Radar drives to any door. The atlas would go by way of a town's centre, so there the stop is called at in passing. */
+const waysideOf = ({ access }: PassedPlace, { source }: Plan): Stop['wayside'] =>
+  access === 'serviceArea' || (access === 'openRoad' && source === 'atlas') ? access : undefined;
+
+/** The journey's stops, with one more where the route passes it. */
+export function stopsWith(passed: PassedPlace, place: Place, plan: Plan, route: RouteCost): Stop[] {
+  const { stops } = plan.journey;
+  const { calls = [], stop: end } = plan.legs[passed.leg];
+  const next =
+    calls.find((_, call) => (route.legs[passed.leg].facts.calls?.[call].at ?? 0) > passed.at) ?? end;
+  const index = next ? stops.findIndex(({ id }) => id === next.id) : stops.length;
+  const wayside = waysideOf(passed, plan);
+  return withStopAt(stops, index, { place, stayMinutes: 0, ...(wayside && { wayside }) });
+}
+
+/** Why a place cannot become a stop, if there is a reason. */
+export function whyNoStop(
+  passed: PassedPlace,
+  stops: Stop[],
+  { journey, legs }: Plan,
+): 'wayBack' | 'full' | 'repeated' | undefined {
+  if (legs[passed.leg].isWayBack) return 'wayBack';
+  if (journey.stops.length >= MAX_STOPS) return 'full';
+  return repeatedStops({ ...journey, stops }).length > repeatedStops(journey).length ? 'repeated' : undefined;
+}
+
+const ticketsOn = ({ legs }: RouteCost) =>
+  legs.flatMap(({ facts }) =>
+    facts.charges.flatMap(charge => (charge.kind === 'ticket' ? charge.system : [])),
+  );
+
+/** `before` against the new plan's recommended route or, where the driver had picked it, the one most like it. */
+export function detourOf(before: RouteCost, isPicked: boolean, plan: Plan, hourValue: number): Detour {
+  const distanceTo = ({ total, minutes }: RouteCost) =>
+    burdenOf(
+      { total: Math.abs(total - before.total), minutes: Math.abs(minutes - before.minutes) },
+      hourValue,
+    );
+  const after = (isPicked && leastBy(plan.candidates, distanceTo)) || bestAt(plan.worthTaking, hourValue);
+  const [had, has] = [ticketsOn(before), ticketsOn(after)];
+  const count = (tickets: string[], system: string) => tickets.filter(other => other === system).length;
+  const split = had.find(system => count(has, system) > count(had, system));
+  return { plan, before, after, splitRoad: split && plan.geometry.tollMap.systems.get(split)?.road };
+}

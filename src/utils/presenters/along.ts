@@ -1,0 +1,107 @@
+import type { CheapestProvince, ListSource, PassedPlace, PlaceRow } from '../../types/along';
+import type { UnitPrice } from '../../types/fuel';
+import type { Place } from '../../types/places';
+import type { Plan } from '../../types/plan';
+import { MAX_CIRCLES } from '../along/searchCircles';
+import { priceAt } from '../along/stations';
+import { formatDate, formatDistance, formatNumber } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { texts } from '../lists/lists';
+import { toLira } from '../money/kurus';
+import { nearestTown } from '../places/locate';
+import { fold } from '../text/fold';
+import { unitPriceText } from './bill';
+
+// Nearer than this, a place is on the road.
+const NOTED_GAP_METRES = 200;
+
+export const spotText = (km: number): string => t('along.spot', { km: formatNumber(km) });
+
+export const stretchText = ([from, to]: [number, number]): string =>
+  Math.round(from) === Math.round(to)
+    ? spotText(from)
+    : t('along.stretch', { from: formatNumber(from), to: formatNumber(to) });
+
+/** A station is known by its brand, and any other place by its name. */
+export const placeTitle = ({ kind, name, brand }: PassedPlace): string =>
+  (kind === 'fuel' || kind === 'charging' ? brand || name : name || brand) || t(`along.one.${kind}`);
+
+export const provinceOf = ({ cityCode }: PassedPlace, { geometry }: Plan) =>
+  geometry.gazetteer.provinceNames.get(cityCode) ?? '';
+
+/** Nothing where the nearest town is the province's own. */
+function nearText(place: PassedPlace, plan: Plan): string | false {
+  const towns = plan.geometry.gazetteer.towns.filter(({ cityCode }) => cityCode === place.cityCode);
+  const town = towns.length > 0 && nearestTown(place.position, towns).label;
+  return !!town && town !== provinceOf(place, plan) && t('along.nearTown', { town });
+}
+
+export function placeRow(place: PassedPlace, plan: Plan): PlaceRow {
+  const [title, price] = [placeTitle(place), priceAt(place, plan)];
+  // An atlas line may be further from the road than the place is.
+  const isOff = plan.source === 'radar' && place.gap >= NOTED_GAP_METRES;
+  const details = texts([
+    fold(place.name) !== fold(title) && place.name,
+    nearText(place, plan),
+    provinceOf(place, plan),
+    place.access === 'serviceArea'
+      ? t('along.serviceArea')
+      : isOff && t('along.offRoute', { km: formatDistance(place.gap / 1000) }),
+    plan.legs[place.leg].isWayBack && t('along.wayBack'),
+  ]).join(' · ');
+  const label = texts([
+    title,
+    t('along.fromStart', { km: formatDistance(place.km) }),
+    details,
+    price && unitPriceText(price, plan.pricing.vehicle.fuelType),
+  ]).join(', ');
+  const figure = price && `${formatNumber(toLira(price.kurus), 2)}\u00a0₺`;
+  return { km: formatNumber(place.km), title, details, price: figure, label };
+}
+
+export function placeOf(passed: PassedPlace, plan: Plan): Place {
+  const { position, cityCode } = passed;
+  const detail = provinceOf(passed, plan);
+  return { label: placeTitle(passed), lng: position[0], lat: position[1], cityCode, detail };
+}
+
+const areaText = ({ province = '', side }: UnitPrice) =>
+  side ? t(`along.side.${side}`, { province }) : province;
+
+export function cheapestTexts({ price, km, saving, dearest }: CheapestProvince, { pricing }: Plan): string[] {
+  const { fuelType } = pricing.vehicle;
+  return [
+    t('along.cheapest', { province: areaText(price), price: unitPriceText(price, fuelType) }),
+    t('along.cheapestDetail', {
+      stretch: stretchText(km),
+      saving: unitPriceText({ kurus: saving }, fuelType),
+      dearest: areaText(dearest),
+    }),
+  ];
+}
+
+export const gapTexts = ([from, to]: [number, number]): string[] => [
+  t('along.gap', { km: formatDistance(to - from) }),
+  stretchText([from, to]),
+];
+
+export function sourceTexts(source: ListSource): string[] {
+  if (source.from === 'server') {
+    return [source.date ? t('along.osm', { date: formatDate(source.date) }) : t('along.osmUndated')];
+  }
+  const stretches = source.stretches.map(stretchText).join(', ');
+  return texts([
+    t('along.radar', { stretches, number: MAX_CIRCLES }),
+    source.isCutShort && t('along.radarCut'),
+  ]);
+}
+
+/** What a list's prices and positions leave open. */
+export function listNotes(places: PassedPlace[], plan: Plan): string[] {
+  const [date] = places.flatMap(place => priceAt(place, plan)?.date ?? []).sort();
+  return texts([
+    date && t('along.prices', { date: formatDate(date) }),
+    date && plan.pricing.vehicle.fuelType === 'lpg' && t('along.lpg'),
+    plan.source === 'atlas' && t('along.coarse'),
+  ]);
+}

@@ -1,0 +1,24 @@
+import type { Detour } from '../../types/plan';
+import { formatDuration, formatSignedMoney, signOf } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { subtotalText, totalText } from './route';
+
+/** "+45 ₺ · +8 min". An unknown charge on either route leaves the money open. */
+export function detourCostText({ before, after }: Detour): string {
+  const [money, minutes] = [
+    after.total - before.total,
+    Math.round(after.minutes) - Math.round(before.minutes),
+  ];
+  const isKnown = before.isComplete && after.isComplete;
+  const cost = !isKnown ? t('detour.unknown') : money ? formatSignedMoney(money) : t('detour.free');
+  const time = signOf(minutes) + formatDuration(Math.abs(minutes));
+  return minutes ? t('detour.cost', { money: cost, time }) : cost;
+}
+
+export const detourTotalText = ({ after }: Detour): string => t('detour.total', { amount: totalText(after) });
+
+export function detourTollText({ before, after, splitRoad }: Detour): string | undefined {
+  const tolls = { before: subtotalText(before, 'tolls'), after: subtotalText(after, 'tolls') };
+  if (splitRoad) return t('detour.split', { road: splitRoad, ...tolls });
+  return tolls.before === tolls.after ? undefined : t('detour.tolls', tolls);
+}

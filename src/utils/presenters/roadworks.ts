@@ -1,0 +1,69 @@
+import type { NoticeRow, PassedNotice } from '../../types/along';
+import type { RouteCost } from '../../types/estimate';
+import type { Plan } from '../../types/plan';
+import { closesRoute, coverageOf, noticesOn } from '../along/roadworks';
+import { formatDate, formatTime } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { leastBy, texts, uniqueBy } from '../lists/lists';
+import { fold } from '../text/fold';
+import { spotText } from './along';
+
+const kindOf = ({ notice }: PassedNotice) => (notice.closure ? 'closure' : 'works');
+
+const headingOf = (passed: PassedNotice) =>
+  t(`roadworks.${passed.isUnsure ? 'unsure' : passed.meeting}.${kindOf(passed)}`);
+
+export const markText = (passed: PassedNotice): string =>
+  t(`roadworks.mark.${kindOf(passed)}`) + (passed.isUnsure ? '?' : '');
+
+/** Each notice once, where it is first met. */
+export const distinctNotices = (plan: Plan, route: RouteCost): PassedNotice[] =>
+  uniqueBy(noticesOn(route, plan), ({ notice }) => notice.id);
+
+export const noticeRows = (plan: Plan, route: RouteCost): NoticeRow[] =>
+  distinctNotices(plan, route).map(passed => {
+    const { id, title, roads, closure, startsAt, endsAt } = passed.notice;
+    const starts = Date.parse(startsAt);
+    const details = texts([
+      roads.filter(road => !fold(title).includes(fold(road))).join(', '),
+      spotText(passed.km),
+      plan.legs[passed.leg].isWayBack && t('along.wayBack'),
+      starts > (plan.roadworks?.now ?? 0) && t('roadworks.from', { time: formatTime(starts) }),
+      endsAt && t('roadworks.until', { time: formatTime(Date.parse(endsAt)) }),
+    ]);
+    return { key: id, isClosure: closure, heading: headingOf(passed), title, details: details.join(' · ') };
+  });
+
+/** The gravest of a route's notices, with the number of the others. */
+export function noticeChip(plan: Plan, route: RouteCost): { label: string; isClosure: boolean } | undefined {
+  const passed = distinctNotices(plan, route);
+  const gravest = leastBy(passed, one => (closesRoute(one) ? 0 : one.notice.closure ? 1 : 2));
+  if (!gravest) return undefined;
+  const more = passed.length > 1 && `+${passed.length - 1}`;
+  const label = texts([headingOf(gravest), gravest.notice.roads[0], more]).join(' · ');
+  return { label, isClosure: gravest.notice.closure };
+}
+
+/** How far the notices can be trusted. Nothing in a build with no server. */
+export function coverageText({ roadworks }: Plan, hasNotices: boolean): string | undefined {
+  if (!roadworks) return undefined;
+  const { state, date } = coverageOf(roadworks);
+  const key = state === 'fresh' && !hasNotices ? 'noneFresh' : state;
+  return t(`roadworks.${key}`, { date: date && formatDate(date) });
+}
+
+/** A few words for the badge under the total, so that no chip never reads as no roadworks. */
+export function coverageCaution({ roadworks }: Plan): string | undefined {
+  const state = roadworks && coverageOf(roadworks).state;
+  if (!state || state === 'fresh' || state === 'asking') return undefined;
+  return t(`roadworks.caution.${state === 'old' ? 'old' : 'unknown'}`);
+}
+
+/** For plain text: a line for each notice. */
+export const noticeLines = (plan: Plan, route: RouteCost): string[] =>
+  noticeRows(plan, route).map(({ heading, title, details }) => `${heading}: ${title} (${details})`);
+
+export function roadworksLines(plan: Plan, route: RouteCost): string[] {
+  const lines = noticeLines(plan, route);
+  return texts([...lines, coverageText(plan, lines.length > 0)]);
+}
