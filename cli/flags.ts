@@ -22,7 +22,7 @@ export interface Flags {
 const VALUE_FLAGS = [
   ...['class', 'body', 'fuel', 'city', 'highway', 'kwh', 'battery'],
   ...['price', 'home-price', 'passengers', 'hour-value'],
-  ...['via', 'stay', 'depart', 'return', 'per-week'],
+  ...['via', 'stay', 'depart', 'return', 'per-week', 'along'],
 ];
 const SWITCHES = ['ac', 'roof-box', 'avoid-ferries', 'round-trip', 'json'];
 const NEGATIVE_NUMBER = /^-[\d.,]/;

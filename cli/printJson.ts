@@ -1,3 +1,4 @@
+import type { PassedPlace } from '../src/types/along';
 import type { ChargeLine, Kurus, LegCost, Offer, OfferedRoute } from '../src/types/estimate';
 import type { Instant } from '../src/types/journey';
 import type { Place } from '../src/types/places';
@@ -11,11 +12,14 @@ import { encodeLine } from '../src/utils/geo/polyline';
 import { hasWayBack } from '../src/utils/journey/stages';
 import { sumBy } from '../src/utils/lists/lists';
 import { toLira } from '../src/utils/money/kurus';
+import { placeTitle } from '../src/utils/presenters/along';
 import { chargeRow } from '../src/utils/presenters/bill';
 import { plainNotices, routeWarnings } from '../src/utils/presenters/notices';
+import { distinctNotices, roadworksLines } from '../src/utils/presenters/roadworks';
 import { routeNames } from '../src/utils/presenters/routeNames';
 import { clockOf } from '../src/utils/time/days';
 import { waypointsOf } from '../src/utils/trip/navigatorLinks';
+import type { Extras, FoundAlong } from './askAlong';
 
 const POLYLINE_PRECISION = 5;
 
@@ -78,7 +82,21 @@ function driveJson(legs: LegCost[], fuel: Kurus) {
   };
 }
 
-function routeJson(route: OfferedRoute, name: string, plan: Plan) {
+const passedJson = (place: PassedPlace) => ({
+  name: place.name || placeTitle(place),
+  brand: place.brand || null,
+  km: rounded(place.km, 1),
+  lat: place.position[1],
+  lng: place.position[0],
+});
+
+/** Null where the server's list could not be had, which is not the same as none. */
+const roadworksJson = (plan: Plan, route: OfferedRoute) =>
+  plan.roadworks?.table
+    ? distinctNotices(plan, route).map(({ notice: { id, title, closure } }) => ({ id, title, closure }))
+    : null;
+
+function routeJson(route: OfferedRoute, name: string, plan: Plan, along?: FoundAlong) {
   const { journey, pricing, geometry } = plan;
   const fuel = fuelParts(route, pricing);
   const legs = route.legs.map((leg, index) => ({
@@ -100,12 +118,14 @@ function routeJson(route: OfferedRoute, name: string, plan: Plan) {
     hgsBalance: toLira(hgsBalance(route)),
     chargingStops: chargingStops(route.fuelQuantity, pricing.vehicle) ?? null,
     tags: route.tags,
-    warnings: [...routeWarnings(route), ...plainNotices(plan, [route])],
+    warnings: [...roadworksLines(plan, route), ...routeWarnings(route), ...plainNotices(plan, [route])],
+    roadworks: plan.roadworks && roadworksJson(plan, route),
+    places: along?.places.map(passedJson),
     legs,
   };
 }
 
-export function printJson(plan: Plan, { routes }: Offer, tips: string[]): string {
+export function printJson(plan: Plan, { routes }: Offer, { tips, along }: Extras): string {
   const { journey, legs } = plan;
   const names = routeNames(routes);
   return JSON.stringify(
@@ -114,7 +134,7 @@ export function printJson(plan: Plan, { routes }: Offer, tips: string[]): string
       to: placeJson(journey.to),
       stops: legs.flatMap(({ stop }) => (stop ? placeJson(stop.place) : [])),
       isRoundTrip: hasWayBack(journey),
-      routes: routes.map((route, index) => routeJson(route, names[index], plan)),
+      routes: routes.map((route, index) => routeJson(route, names[index], plan, along?.[index])),
       tips,
     },
     null,

@@ -1,18 +1,22 @@
 import type { Offer, OfferedRoute } from '../src/types/estimate';
 import type { Plan } from '../src/types/plan';
+import { cheapestProvince, longestGap, stationKindOf } from '../src/utils/along/stations';
 import { formatDistance, formatDuration, formatMoney } from '../src/utils/i18n/format';
 import { t } from '../src/utils/i18n/translate';
 import { texts } from '../src/utils/lists/lists';
+import { cheapestTexts, gapTexts, listNotes, placeRow, sourceTexts } from '../src/utils/presenters/along';
 import { fuelLabel } from '../src/utils/presenters/bill';
 import { billSections } from '../src/utils/presenters/billSections';
 import { directionRows } from '../src/utils/presenters/directions';
 import { hgsText, placesText, totalShares } from '../src/utils/presenters/journey';
 import { plainNotices, routeWarnings } from '../src/utils/presenters/notices';
 import { placeText } from '../src/utils/presenters/place';
+import { coverageText, noticeLines } from '../src/utils/presenters/roadworks';
 import { subtotalText, totalText, tradeText } from '../src/utils/presenters/route';
 import { routeName } from '../src/utils/presenters/routeNames';
 import { hourValueText, worthText } from '../src/utils/presenters/worth';
 import { tollWorths } from '../src/utils/trip/tollWorth';
+import type { Extras, FoundAlong } from './askAlong';
 
 /** The first and last columns are words, and those between are figures. */
 function alignColumns(rows: string[][]): string[] {
@@ -22,7 +26,33 @@ function alignColumns(rows: string[][]): string[] {
   return rows.map(row => row.map(pad).join('  ').trimEnd());
 }
 
-export function printTable(plan: Plan, { routes, chosen }: Offer, tips: string[], hourValue: number): string {
+function placeLines({ kind, places, source }: FoundAlong, plan: Plan, route: OfferedRoute): string[] {
+  if (!source) return [];
+  const rows = places.map(place => {
+    const { title, details, price = '' } = placeRow(place, plan);
+    return [`  ${title}`, formatDistance(place.km), price, details];
+  });
+  const cheapest = cheapestProvince(places, plan);
+  const hasGaps = source.from === 'server' && kind === stationKindOf(plan.pricing.vehicle.fuelType);
+  const findings = [
+    cheapest && cheapestTexts(cheapest, plan),
+    hasGaps && gapTexts(longestGap(places, route.km)),
+  ];
+  return [
+    '',
+    `${t(`along.many.${kind}`)}: ${t('along.count', { number: places.length })}`,
+    ...(rows.length ? alignColumns(rows) : []),
+    ...findings.flatMap(lines => (lines ? `  ${lines.join(' · ')}` : [])),
+    ...[...listNotes(places, plan), ...sourceTexts(source)].map(note => `  ${note}`),
+  ];
+}
+
+export function printTable(
+  plan: Plan,
+  { routes, chosen }: Offer,
+  { tips, along }: Extras,
+  hourValue: number,
+): string {
   const comparison = alignColumns([
     [
       t('cost.route'),
@@ -66,7 +96,7 @@ export function printTable(plan: Plan, { routes, chosen }: Offer, tips: string[]
       texts([`${routeName(route, routes)}${advice || ''}`, tradeText(route)]).join(': '),
       ...alignColumns(rows),
       `  ${texts([...totalShares(plan, route), hgsText(route)]).join(' · ')}`,
-      ...routeWarnings(route).map(warning => `  ! ${warning}`),
+      ...[...noticeLines(plan, route), ...routeWarnings(route)].map(warning => `  ! ${warning}`),
     ];
   }
   const directions = chosen.legs
@@ -82,8 +112,15 @@ export function printTable(plan: Plan, { routes, chosen }: Offer, tips: string[]
     '',
     t('directions.title'),
     ...directions,
+    ...(along ? placeLines(along[routes.indexOf(chosen)], plan, chosen) : []),
     ...routes.filter(route => route !== chosen).flatMap(breakdownOf),
     '',
+    ...texts([
+      coverageText(
+        plan,
+        routes.some(route => noticeLines(plan, route).length),
+      ),
+    ]),
     ...plainNotices(plan, routes),
     t('disclaimer'),
   ].join('\n');

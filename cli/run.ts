@@ -1,4 +1,4 @@
-import type { RadarSettings } from '../src/types/radar';
+import { withRoadworks } from '../src/utils/along/roadworks';
 import { offerRoutes } from '../src/utils/estimate/offerRoutes';
 import { betterTimes } from '../src/utils/journey/betterTimes';
 import { texts } from '../src/utils/lists/lists';
@@ -6,6 +6,7 @@ import { betterOrderText, betterTimeText, faultText } from '../src/utils/present
 import { loadTables } from '../src/utils/tables/loadTables';
 import { betterOrder } from '../src/utils/trip/betterOrder';
 import { planTrip } from '../src/utils/trip/planTrip';
+import { type Services, askAlong, currentRoadworks, readKind } from './askAlong';
 import { currentPrices } from './currentPrices';
 import { findPlace } from './findPlace';
 import { Refusal, splitArguments } from './flags';
@@ -13,11 +14,6 @@ import { printJson } from './printJson';
 import { printTable } from './printTable';
 import { readRequest } from './readRequest';
 import { USAGE } from './usage';
-
-export interface Services {
-  radar?: RadarSettings;
-  serverUrl?: string;
-}
 
 /** What the command prints. It throws a Refusal for bad input or no route, and tells of any guess or fallback. */
 export async function run(
@@ -28,20 +24,23 @@ export async function run(
 ): Promise<string> {
   if (args.includes('--help') || args.includes('-h')) return USAGE;
   const flags = splitArguments(args);
+  const kind = readKind(flags.get('along'));
   const tables = loadTables();
   const request = await readRequest(flags, now, name =>
     findPlace(name, tables.geometry.gazetteer, radar, tell),
   );
+  const roadworks = serverUrl ? currentRoadworks(serverUrl, now) : undefined;
   if (serverUrl) tables.prices = await currentPrices(tables.prices, serverUrl, tell);
   const planning = await planTrip(request, tables, { radar });
   if (planning.failure) throw new Refusal(faultText(planning, planning.failure, request.journey));
 
-  const plan = planning.value;
+  const plan = withRoadworks(planning.value, await roadworks);
   const offer = offerRoutes(plan, request.hourValue);
   const order = await betterOrder(request, tables, { previous: plan });
   const tips = texts([
     order && betterOrderText(order),
     ...betterTimes(plan, offer.chosen, Number(now)).map(betterTimeText),
   ]);
-  return (flags.get('json') ? printJson : printTable)(plan, offer, tips, request.hourValue);
+  const along = kind && (await askAlong(kind, plan, offer.routes, { radar, serverUrl }, tell));
+  return (flags.get('json') ? printJson : printTable)(plan, offer, { tips, along }, request.hourValue);
 }

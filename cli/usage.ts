@@ -1,3 +1,4 @@
+import { ROADSIDE_KINDS } from '../src/utils/along/sources';
 import { DEFAULT_HOUR_VALUE } from '../src/utils/estimate/hourValue';
 import { FUEL_TYPES } from '../src/utils/fuel/unitPrice';
 import { MAX_STOPS } from '../src/utils/journey/stages';
@@ -13,6 +14,7 @@ a typical petrol car of class 1 with one person in it.
   --round-trip             and straight back from TO
   --depart T, --return T   Turkey's time, such as 2027-02-01T02:00
   --per-week N             times a week, for a monthly figure
+  --along KIND             list ${ROADSIDE_KINDS.join(', ')} within 2 km
 
   --class N                toll class, 1 to 6
   --body B                 ${BODIES.join(', ')}
@@ -28,4 +30,4 @@ a typical petrol car of class 1 with one person in it.
   --json                   print {from, to, stops, routes}
 
 Set RADAR_KEY for door-to-door routes from Radar, and TRIP_COST_URL for a
-server's current prices.`;
+server's current prices, places and roadworks.`;
