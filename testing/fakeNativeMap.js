@@ -47,6 +47,7 @@ export const mapModules = {
   MLRNLogModule: { onLog: () => ({ remove() {} }) },
   MLRNCameraModule: { setStop: async (_tag, stop) => nativeMapView().stops.push(stop) },
   MLRNMapViewModule: {
+    getZoom: onView(() => 6),
     getBounds: onView(view => view.bounds),
     queryRenderedFeaturesWithBounds: onView((view, box, layerIds) => view.featuresIn(box, layerIds)),
   },

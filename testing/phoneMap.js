@@ -14,13 +14,12 @@ function pixelOf([lng, lat]) {
   return [((lng - west) / (east - west)) * width, ((north - lat) / (north - south)) * height];
 }
 
-function routesIn([[left, top], [right, bottom]], layerIds) {
+function featuresIn([[left, top], [right, bottom]], layerIds) {
   if (!nativeViews('MLRNLayer').some(({ props }) => layerIds.includes(props.id))) return [];
-  return phoneMap
-    .drawnRoutes()
-    .filter(({ geometry }) =>
-      geometry.coordinates.map(pixelOf).some(([x, y]) => x >= left && x <= right && y >= top && y <= bottom),
-    );
+  const isInBox = ([x, y]) => x >= left && x <= right && y >= top && y <= bottom;
+  return layerIds.includes('place-pins')
+    ? phoneMap.drawnPlaces().filter(({ geometry }) => isInBox(pixelOf(geometry.coordinates)))
+    : phoneMap.drawnRoutes().filter(({ geometry }) => geometry.coordinates.map(pixelOf).some(isInBox));
 }
 
 /** Plays the phone's part for the map on screen. */
@@ -34,7 +33,7 @@ export const phoneMap = {
 
   async loadStyle() {
     this.layOut();
-    Object.assign(nativeMapView(), { isStyleLoaded: true, featuresIn: routesIn });
+    Object.assign(nativeMapView(), { isStyleLoaded: true, featuresIn });
     await send('onDidFinishLoadingStyle');
   },
 
@@ -59,6 +58,12 @@ export const phoneMap = {
   drawnRoutes() {
     const { isStyleLoaded, hasLostLayers } = nativeMapView();
     return isStyleLoaded && !hasLostLayers ? JSON.parse(this.routesText()).features : [];
+  },
+
+  placesSource: () => nativeViews('MLRNGeoJSONSource')[1].props,
+
+  drawnPlaces() {
+    return JSON.parse(this.placesSource().data).features;
   },
 
   markers: () => nativeViews(Marker).map(({ props }) => props),

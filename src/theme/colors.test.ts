@@ -8,12 +8,13 @@ function luminance(hex) {
 }
 
 const INKS_ON = {
-  surface: ['text', 'quiet', 'accent', 'good', 'warning', 'danger'],
-  sunken: ['text', 'quiet', 'accent', 'good', 'warning'],
-  accentSoft: ['accent'],
+  surface: ['text', 'quiet', 'accent', 'good', 'warning', 'danger', 'tolls'],
+  sunken: ['danger', 'text', 'quiet', 'accent', 'good', 'warning'],
+  accentSoft: ['accent', 'text', 'quiet', 'good'],
   goodSoft: ['good'],
-  warningSoft: ['warning', 'accent'],
-  onStrong: ['accent', 'danger', 'fuel', 'tolls', 'ferries', 'text'],
+  warningSoft: ['warning', 'accent', 'quiet'],
+  dangerSoft: ['danger', 'quiet'],
+  onStrong: ['accent', 'warning', 'danger', 'fuel', 'tolls', 'ferries', 'text'],
   mapLand: ['quiet'],
 };
 

@@ -1,9 +1,20 @@
-import type { LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
+import type {
+  CircleLayerSpecification,
+  LineLayerSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-react-native';
 import type { Outline } from '../types/map';
 import type { Colors } from './colors';
-import { mapLine } from './scales';
+import { mapDot, mapLine, opacity, size } from './scales';
 
 export const ROUTES_SOURCE = 'routes';
+
+export const PLACES_SOURCE = 'places';
+
+/** Clusters end before the built-in map's closest zoom, so that every place can be reached. */
+export const PLACE_CLUSTERS = { cluster: true, clusterRadius: mapDot.clusterReach, clusterMaxZoom: 9 };
+
+const LARGE_CLUSTER = 60;
 
 /** A map that needs no network: land, sea and Turkey's outline. */
 export function builtInMapStyle(colors: Colors, outline: Outline): StyleSpecification {
@@ -43,5 +54,32 @@ export function routeLayers(colors: Colors, chosenId = ''): LineLayerSpecificati
     layer('other-routes', '!=', colors.mapOtherRoute, mapLine.other),
     layer('chosen-route-casing', '==', colors.surface, mapLine.casing),
     layer('chosen-route', '==', colors.accent, mapLine.chosen),
+  ];
+}
+
+/** A cluster shows its size by its radius and halo, since a phone's map cannot draw a number without fetching glyphs. */
+export function placeLayers(colors: Colors): CircleLayerSpecification[] {
+  type Paint = NonNullable<CircleLayerSpecification['paint']>;
+  const layer = (id: string, isCluster: boolean, paint: Paint): CircleLayerSpecification => ({
+    id,
+    type: 'circle',
+    source: PLACES_SOURCE,
+    filter: isCluster ? ['has', 'point_count'] : ['!', ['has', 'point_count']],
+    paint: { 'circle-color': colors.fuel, ...paint },
+  });
+  const radiusPlus = (more: number): Paint['circle-radius'] => [
+    'interpolate',
+    ['linear'],
+    ['get', 'point_count'],
+    2,
+    mapDot.cluster + more,
+    LARGE_CLUSTER,
+    mapDot.largeCluster + more,
+  ];
+  const edge = { 'circle-stroke-color': colors.surface, 'circle-stroke-width': size.border };
+  return [
+    layer('place-halos', true, { 'circle-radius': radiusPlus(mapDot.halo), 'circle-opacity': opacity.halo }),
+    layer('place-clusters', true, { 'circle-radius': radiusPlus(-size.border), ...edge }),
+    layer('place-pins', false, { 'circle-radius': mapDot.place - size.hairline, ...edge }),
   ];
 }

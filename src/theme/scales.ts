@@ -31,7 +31,10 @@ export const size = {
 
 export const mapLine = { chosen: 5, casing: 9, other: 4, border: 1 } as const;
 
-export const opacity = { pressed: 0.55, disabled: 0.4 } as const;
+/** Radii. A cluster grows with the number of places in it. */
+export const mapDot = { place: 6, cluster: 8, largeCluster: 13, clusterReach: 28, halo: 4 } as const;
+
+export const opacity = { pressed: 0.55, disabled: 0.4, halo: 0.3 } as const;
 
 export const motion = { panelMs: 240, rowMs: 140, cameraMs: 450, doubleTapMs: 350 } as const;
 

@@ -5,6 +5,7 @@ import type { Screens } from '../types/navigation';
 import { t } from '../utils/i18n/translate';
 import { AboutScreen } from './AboutScreen';
 import { AccountScreen } from './account/AccountScreen';
+import { AlongScreen } from './along/AlongScreen';
 import { DirectionsScreen } from './DirectionsScreen';
 import { EntryScreen } from './history/EntryScreen';
 import { HistoryScreen } from './history/HistoryScreen';
@@ -28,6 +29,7 @@ export function Navigator() {
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="PlaceSearch" component={PlaceSearchScreen} options={{ animation: 'fade' }} />
         <Stack.Screen name="Stops" component={StopsScreen} />
+        <Stack.Screen name="Along" component={AlongScreen} />
         <Stack.Screen name="Times" component={TimesScreen} />
         <Stack.Screen name="Directions" component={DirectionsScreen} />
         <Stack.Screen name="TripOptions" component={TripOptionsScreen} />

@@ -11,23 +11,25 @@ import {
 } from '@maplibre/maplibre-react-native';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { ROUTES_SOURCE } from '../../theme/mapLayers';
+import { PLACES_SOURCE, PLACE_CLUSTERS, ROUTES_SOURCE } from '../../theme/mapLayers';
 import { motion } from '../../theme/scales';
 import type { Bounds } from '../../types/geo';
 import { t } from '../../utils/i18n/translate';
+import { answerTap } from './answerTap';
 import { MIN_ZOOM, type MapCanvasProps } from './canvasProps';
-import { routesNearTap } from './routesNearTap';
 
-interface Props extends Omit<MapCanvasProps, 'mapStyle' | 'routes'> {
+interface Props extends Omit<MapCanvasProps, 'mapStyle' | 'routes' | 'places'> {
   /** A URL or JSON, which must never change. */
   styleText: string;
   routesText: string;
+  placesText: string;
 }
 
 // MapLibre rejects a question to a map that has just been replaced.
 const ignoreGoneMap = () => {};
 
-export function FixedStyleMap({ styleText, routesText, layers, markers, frame, maxZoom, ...on }: Props) {
+export function FixedStyleMap(props: Props) {
+  const { styleText, routesText, placesText, layers, placeLayers, markers, frame, maxZoom, ...on } = props;
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const lastTouch = useRef<PixelPoint>(undefined);
@@ -57,11 +59,21 @@ export function FixedStyleMap({ styleText, routesText, layers, markers, frame, m
   /** A marker takes a tap whatever its pointerEvents. Its press bubbles here, on iOS with the marker's point and not the finger's. */
   function reportPress(press: PressEvent) {
     const point = ('id' in press && lastTouch.current) || press.point;
-    const routeLayers = { layers: layers.map(({ id }) => id) };
-    routesNearTap(point, box => map.current?.queryRenderedFeatures(box, routeLayers) ?? []).then(
-      on.onRoutesPress,
-      ignoreGoneMap,
-    );
+    answerTap(point, {
+      ...props,
+      featuresIn: (box, ids) => map.current?.queryRenderedFeatures(box, { layers: ids }) ?? [],
+      comeCloser: (center, step) =>
+        map.current?.getZoom().then(
+          zoom =>
+            camera.current?.easeTo({
+              center,
+              zoom: zoom + step,
+              padding: frame.padding,
+              duration: motion.cameraMs,
+            }),
+          ignoreGoneMap,
+        ),
+    }).catch(ignoreGoneMap);
   }
 
   return (
@@ -85,6 +97,11 @@ export function FixedStyleMap({ styleText, routesText, layers, markers, frame, m
       <Camera ref={camera} initialViewState={firstFrame} minZoom={MIN_ZOOM} maxZoom={maxZoom} />
       <GeoJSONSource id={ROUTES_SOURCE} data={routesText}>
         {layers.map(layer => (
+          <Layer key={layer.id} {...layer} />
+        ))}
+      </GeoJSONSource>
+      <GeoJSONSource id={PLACES_SOURCE} data={placesText} {...PLACE_CLUSTERS}>
+        {placeLayers.map(layer => (
           <Layer key={layer.id} {...layer} />
         ))}
       </GeoJSONSource>

@@ -6,11 +6,14 @@ import { FixedStyleMap } from './FixedStyleMap';
  * Each style gets a map of its own: on Android, a change of style before the first has loaded drops
  * the route layers for good. MapLibre serialises objects on every render, so it is handed text.
  */
-export function MapCanvas({ mapStyle, routes, ...props }: MapCanvasProps) {
+export function MapCanvas({ mapStyle, routes, places, ...props }: MapCanvasProps) {
   const styleText = useMemo(
     () => (typeof mapStyle === 'object' ? JSON.stringify(mapStyle) : mapStyle),
     [mapStyle],
   );
   const routesText = useMemo(() => JSON.stringify(routes), [routes]);
-  return styleText ? <FixedStyleMap key={styleText} {...{ styleText, routesText }} {...props} /> : null;
+  const placesText = useMemo(() => JSON.stringify(places), [places]);
+  return styleText ? (
+    <FixedStyleMap key={styleText} {...{ styleText, routesText, placesText }} {...props} />
+  ) : null;
 }

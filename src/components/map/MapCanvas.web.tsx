@@ -1,11 +1,12 @@
+import type { FeatureCollection } from 'geojson';
 import { type GeoJSONSource, Map as MapLibre, Marker, type StyleSpecification } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { ROUTES_SOURCE } from '../../theme/mapLayers';
+import { PLACES_SOURCE, PLACE_CLUSTERS, ROUTES_SOURCE } from '../../theme/mapLayers';
 import { motion } from '../../theme/scales';
 import { t } from '../../utils/i18n/translate';
+import { answerTap } from './answerTap';
 import { MIN_ZOOM, type MapCanvasProps, type MapMarker, TURKEY } from './canvasProps';
-import { routesNearTap } from './routesNearTap';
 
 const FILL = { position: 'absolute', inset: 0, isolation: 'isolate' } as const;
 
@@ -26,7 +27,14 @@ function PlacedMarker({ map, marker }: { map: MapLibre; marker: MapMarker }) {
   return createPortal(element, content);
 }
 
-export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, ...on }: MapCanvasProps) {
+function putData(map: MapLibre, id: string, data: FeatureCollection, options = {}): void {
+  const source = map.getSource<GeoJSONSource>(id);
+  if (source) source.setData(data);
+  else map.addSource(id, { type: 'geojson', data, ...options });
+}
+
+export function MapCanvas(props: MapCanvasProps) {
+  const { mapStyle, routes, layers, places, placeLayers, markers, frame, maxZoom, ...on } = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre>();
   // A new style starts empty, so each load counts as a reason to draw again.
@@ -40,9 +48,18 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
     on.onViewport({ bounds: [west, south, east, north], width, height });
   });
   const reportPress = useEffectEvent((created: MapLibre, x: number, y: number) =>
-    routesNearTap([x, y], box =>
-      created.queryRenderedFeatures(box).filter(({ source }) => source === ROUTES_SOURCE),
-    ).then(on.onRoutesPress),
+    answerTap([x, y], {
+      ...props,
+      featuresIn: (box, ids) =>
+        created.queryRenderedFeatures(box).filter(({ layer }) => ids.includes(layer.id)),
+      comeCloser: (center, step) =>
+        created.easeTo({
+          center,
+          zoom: created.getZoom() + step,
+          offset: [0, (frame.padding.top - frame.padding.bottom) / 2],
+          duration: motion.cameraMs,
+        }),
+    }),
   );
   const reportDrawn = useEffectEvent(on.onDrawn);
   const reportFailure = useEffectEvent(on.onStyleFail);
@@ -102,19 +119,20 @@ export function MapCanvas({ mapStyle, routes, layers, markers, frame, maxZoom, .
   }, [map, mapStyle]);
 
   useEffect(() => {
-    if (!map || !isStyleReady.current) return;
-    const source = map.getSource<GeoJSONSource>(ROUTES_SOURCE);
-    if (source) source.setData(routes);
-    else map.addSource(ROUTES_SOURCE, { type: 'geojson', data: routes });
+    if (map && isStyleReady.current) putData(map, ROUTES_SOURCE, routes);
   }, [map, routes, styleLoads]);
 
   useEffect(() => {
+    if (map && isStyleReady.current) putData(map, PLACES_SOURCE, places, PLACE_CLUSTERS);
+  }, [map, places, styleLoads]);
+
+  useEffect(() => {
     if (!map || !isStyleReady.current) return;
-    for (const layer of layers as StyleSpecification['layers']) {
+    for (const layer of [...layers, ...placeLayers] as StyleSpecification['layers']) {
       if (!map.getLayer(layer.id)) map.addLayer(layer);
       else if (layer.type === 'line') map.setFilter(layer.id, layer.filter);
     }
-  }, [map, layers, styleLoads]);
+  }, [map, layers, placeLayers, styleLoads]);
 
   useEffect(() => {
     map

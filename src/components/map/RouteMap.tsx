@@ -1,6 +1,7 @@
 import { memo, useMemo, useState } from 'react';
 import { useTheme } from 'styled-components/native';
-import { builtInMapStyle, routeLayers } from '../../theme/mapLayers';
+import { builtInMapStyle, placeLayers, routeLayers } from '../../theme/mapLayers';
+import type { PassedNotice, PassedPlace } from '../../types/along';
 import type { ChargeLine } from '../../types/estimate';
 import type { LngLat } from '../../types/geo';
 import type { Stop } from '../../types/journey';
@@ -24,15 +25,35 @@ interface Props {
   routes: { id: string; line: LngLat[] }[];
   chosenId?: string;
   charges?: ChargeLine[];
+  notices?: PassedNotice[];
+  places?: PassedPlace[];
+  selected?: PassedPlace;
   frame: Frame;
   onChoose(id: string): void;
+  onPlacePress?(key: string): void;
+  onRest(viewport: Viewport): void;
   onDrawn(): void;
   onStyleFail(): void;
 }
 
+/** A place that is passed on the way out and back has one dot. */
+function dotsOf(places: PassedPlace[] = []): MapCanvasProps['places'] {
+  const seen = new Set<number>();
+  return {
+    type: 'FeatureCollection',
+    features: places
+      .filter(({ row }) => seen.size < seen.add(row).size)
+      .map(({ key, position }) => ({
+        type: 'Feature',
+        properties: { key },
+        geometry: { type: 'Point', coordinates: position },
+      })),
+  };
+}
+
 export const RouteMap = memo((props: Props) => {
   const { styleUrl, outline, towns, from, to, stops, routes, chosenId, charges, frame } = props;
-  const { onChoose, onDrawn, onStyleFail } = props;
+  const { notices, places, selected, onChoose, onPlacePress, onRest, onDrawn, onStyleFail } = props;
   const { colors } = useTheme();
   const [viewport, setViewport] = useState<Viewport>();
 
@@ -52,23 +73,38 @@ export const RouteMap = memo((props: Props) => {
     }),
     [routes],
   );
+  const dotLayers = useMemo(() => placeLayers(colors), [colors]);
+  const dots = useMemo(() => dotsOf(places), [places]);
   const markers = useMemo(() => {
     const ends = [from, to].filter(place => place !== undefined);
     const line = routes.find(({ id }) => id === chosenId)?.line ?? [];
     return viewport
       ? markersFor(
-          { ends, stops: stops ?? [], line, charges: charges ?? [], towns: (!styleUrl && towns) || [] },
+          {
+            ends,
+            notices,
+            selected,
+            stops: stops ?? [],
+            line,
+            charges: charges ?? [],
+            towns: (!styleUrl && towns) || [],
+          },
           viewport,
         )
       : [];
-  }, [from, to, stops, routes, chosenId, charges, styleUrl, towns, viewport]);
+  }, [from, to, stops, routes, chosenId, charges, notices, selected, styleUrl, towns, viewport]);
 
   return (
     <MapCanvas
-      {...{ mapStyle, layers, markers, frame, onDrawn, onStyleFail }}
+      {...{ mapStyle, layers, markers, frame, onPlacePress, onDrawn, onStyleFail }}
+      places={dots}
+      placeLayers={dotLayers}
       routes={lines}
       maxZoom={styleUrl ? MAX_ZOOM.live : MAX_ZOOM.builtIn}
-      onViewport={setViewport}
+      onViewport={rested => {
+        setViewport(rested);
+        onRest(rested);
+      }}
       onRoutesPress={ids => ids.length > 0 && !ids.includes(chosenId ?? '') && onChoose(ids[0])}
     />
   );

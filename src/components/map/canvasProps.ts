@@ -1,5 +1,10 @@
-import type { Anchor, LineLayerSpecification, StyleSpecification } from '@maplibre/maplibre-react-native';
-import type { FeatureCollection, LineString } from 'geojson';
+import type {
+  Anchor,
+  CircleLayerSpecification,
+  LineLayerSpecification,
+  StyleSpecification,
+} from '@maplibre/maplibre-react-native';
+import type { FeatureCollection, LineString, Point } from 'geojson';
 import type { ReactElement } from 'react';
 import type { Bounds, LngLat } from '../../types/geo';
 import type { Frame, Viewport } from '../../types/map';
@@ -19,11 +24,15 @@ export interface MapCanvasProps {
   mapStyle?: string | StyleSpecification;
   routes: FeatureCollection<LineString, { id: string }>;
   layers: LineLayerSpecification[];
+  places: FeatureCollection<Point, { key: string }>;
+  placeLayers: CircleLayerSpecification[];
   markers: MapMarker[];
   frame: Frame;
   maxZoom: number;
   /** The routes under a tap. */
   onRoutesPress(ids: string[]): void;
+  /** A tap on a cluster is the canvas's own: it comes closer. */
+  onPlacePress?(key: string): void;
   onViewport(viewport: Viewport): void;
   /** The style and every tile in view have come. */
   onDrawn(): void;

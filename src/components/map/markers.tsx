@@ -1,17 +1,21 @@
 import type { Anchor } from '@maplibre/maplibre-react-native';
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { size, space, typeScale } from '../../theme/scales';
+import type { PassedNotice, PassedPlace } from '../../types/along';
 import type { ChargeLine } from '../../types/estimate';
 import type { LngLat } from '../../types/geo';
 import type { Stop } from '../../types/journey';
 import type { Viewport } from '../../types/map';
 import type { Place, Town } from '../../types/places';
 import { formatMoney } from '../../utils/i18n/format';
+import { placeTitle } from '../../utils/presenters/along';
+import { markText } from '../../utils/presenters/roadworks';
+import { PLACE_LOOKS, noticeLook } from '../along/placeLooks';
 import { COST_LOOKS } from '../base/costLooks';
 import { StopNumber } from '../stops/StopNumber';
 import type { MapMarker } from './canvasProps';
 import { labelSpace } from './labelSpace';
-import { Pin, PinLabel, TownLabel } from './pins';
+import { IconPin, Pin, PinLabel, TownLabel } from './pins';
 
 // Only the biggest in view compete for room, or a village would be named where its city did not fit.
 const TOWN_CANDIDATES = 36;
@@ -35,6 +39,8 @@ interface Subjects {
   ends: Place[];
   stops: Stop[];
   charges: ChargeLine[];
+  notices?: PassedNotice[];
+  selected?: PassedPlace;
   towns: Town[];
   /** The chosen route, which labels keep clear of. */
   line: LngLat[];
@@ -52,20 +58,21 @@ const extentOf = ({ text, icon }: Label): [number, number] => [
   LABEL_HEIGHT,
 ];
 
-/** The trip's ends and stops, then its charges from the dearest, then towns from the biggest, each where there is room. */
-export function markersFor({ ends, stops, charges, towns, line }: Subjects, viewport: Viewport): MapMarker[] {
+/** The trip's ends and stops, a selected place and roadworks, then its charges from the dearest, then towns from the biggest, each where there is room. */
+export function markersFor(subjects: Subjects, viewport: Viewport): MapMarker[] {
+  const { ends, stops, charges, notices = [], selected, towns, line } = subjects;
   const { shows, claim, reserve, pixelsBetween } = labelSpace(viewport, line);
   const [pins, labels, townLabels]: Omit<MapMarker, 'level'>[][] = [[], [], []];
 
-  function addPin(key: string, position: LngLat, label: Label, anchor?: Anchor, number?: number) {
-    const element = number ? <StopNumber number={number} /> : <Pin $color={label.color} />;
+  function addPin(key: string, position: LngLat, label: Label, anchor?: Anchor, largePin?: ReactElement) {
+    const element = largePin ?? <Pin $color={label.color} />;
     pins.push({ key, position, anchor: 'center', element });
     if (anchor) {
       labels.push({
         key: `${key}-label`,
         position,
         anchor,
-        element: <PinLabel {...label} clearsNumber={!!number} />,
+        element: <PinLabel {...label} clearsNumber={!!largePin} />,
       });
     }
   }
@@ -89,8 +96,34 @@ export function markersFor({ ends, stops, charges, towns, line }: Subjects, view
 
   stops.forEach(({ id, place: { label: name, lng, lat } }, index) => {
     const [position, label]: [LngLat, Label] = [[lng, lat], placeLabel(name)];
-    addPin(`stop-${id}`, position, label, claim(position, extentOf(label), AROUND), index + 1);
+    addPin(
+      `stop-${id}`,
+      position,
+      label,
+      claim(position, extentOf(label), AROUND),
+      <StopNumber number={index + 1} />,
+    );
   });
+
+  if (selected) {
+    const { icon, color } = PLACE_LOOKS[selected.kind];
+    const [{ position }, label] = [selected, { ...placeLabel(placeTitle(selected)), color }];
+    const anchor = claim(position, extentOf(label), AROUND) ?? 'bottom';
+    addPin('selected', position, label, anchor, <IconPin icon={icon} color={color} />);
+  }
+
+  for (const passed of notices) {
+    const { position, notice } = passed;
+    const { icon, color } = noticeLook(notice.closure);
+    const label = { text: markText(passed), color };
+    addPin(
+      notice.id,
+      position,
+      label,
+      claim(position, extentOf(label), AROUND),
+      <IconPin icon={icon} color={color} />,
+    );
+  }
 
   const dearestFirst = [...charges].sort(
     (a, b) => (b.amount ?? Number.MAX_VALUE) - (a.amount ?? Number.MAX_VALUE),
@@ -111,7 +144,9 @@ export function markersFor({ ends, stops, charges, towns, line }: Subjects, view
       townLabels.push({ key: `town-${rank}`, position, anchor, element: <TownLabel name={label} /> });
     }
   }
-  return [townLabels, pins, labels].flatMap((markers, level) =>
-    markers.map(marker => ({ ...marker, level })),
+  // The mark of a notice lies under the trip's own pins, so that it never covers an end.
+  const isMark = ({ key }: { key: string }) => notices.some(({ notice }) => notice.id === key);
+  return [[...townLabels, ...pins.filter(isMark)], pins.filter(pin => !isMark(pin)), labels].flatMap(
+    (markers, level) => markers.map(marker => ({ ...marker, level })),
   );
 }

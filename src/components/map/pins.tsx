@@ -20,11 +20,21 @@ const Pill = styled(Pin)`
   padding: 0 ${space.xs + space.hair}px;
 `;
 
+const Disc = styled(Pin)`
+  padding: ${space.hair + size.hairline}px;
+`;
+
+export const IconPin = ({ icon, color }: { icon: IconName; color: ColorRole }) => (
+  <Disc $color={color}>
+    <Icon name={icon} color="onStrong" scale="sm" />
+  </Disc>
+);
+
 interface LabelProps {
   text: string;
   color: ColorRole;
   icon?: IconName;
-  /** Its pin is a stop's number, which is larger. */
+  /** Its pin is a stop's number or an icon, which is larger. */
   clearsNumber?: boolean;
 }
 

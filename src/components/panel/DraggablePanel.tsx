@@ -73,6 +73,9 @@ interface Props {
   /** How much of the map the panel covers where it rests, short of covering it all. */
   onCover(height: number): void;
   onClose(): void;
+  closeLabel: string;
+  /** The body is a list that scrolls by itself. */
+  isList?: boolean;
   /** The body goes back to its top when this changes. */
   readingKey: string;
   credit: ReactNode;
@@ -82,7 +85,19 @@ interface Props {
 
 /** A drag moves one shared value on the UI thread. React hears only of the snap point where it ends. */
 export function DraggablePanel(props: Props) {
-  const { snap, canMove, onSnap, onCover, onClose, readingKey, credit, header, children } = props;
+  const {
+    snap,
+    canMove,
+    onSnap,
+    onCover,
+    onClose,
+    closeLabel,
+    isList,
+    readingKey,
+    credit,
+    header,
+    children,
+  } = props;
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
   const [measured, setMeasured] = useState<number>();
@@ -132,7 +147,10 @@ export function DraggablePanel(props: Props) {
 
   const lifted = useAnimatedStyle(() => ({ transform: [{ translateY: -height.get() }] }));
   // What is below the screen's edge must not take the focus of a keyboard or screen reader.
-  const shownWhenOpen = useAnimatedStyle(() => ({ display: height.get() > collapsed + 1 ? 'flex' : 'none' }));
+  // A list that has no size freezes a browser's tab, so a collapsed panel leaves it out instead.
+  const shownWhenOpen = useAnimatedStyle(() => ({
+    display: isList || height.get() > collapsed + 1 ? 'flex' : 'none',
+  }));
 
   return (
     <Animated.View style={[styles.frame, { height: full }, lifted]}>
@@ -152,7 +170,7 @@ export function DraggablePanel(props: Props) {
                   <Grabber />
                 </Handle>
                 {header}
-                <Close aria-label={t('home.clear')} onPress={onClose}>
+                <Close aria-label={closeLabel} onPress={onClose}>
                   <Icon name="close" />
                 </Close>
               </>
@@ -169,12 +187,13 @@ export function DraggablePanel(props: Props) {
         <Animated.View style={[styles.fill, shownWhenOpen]}>
           {canMove && <Hairline />}
           <PanelScroll
-            key={`${snap === 'full' ? 'routes' : 'breakdown'} ${readingKey}`}
+            key={`${isList ? 'list' : snap === 'full' ? 'routes' : 'breakdown'} ${readingKey}`}
             drag={drag}
+            isList={isList}
             hiddenBelow={full - Math.max(resting, half)}
             paddingBottom={insets.bottom}
           >
-            {children}
+            {!(isList && snap === 'collapsed') && children}
           </PanelScroll>
         </Animated.View>
       </Sheet>

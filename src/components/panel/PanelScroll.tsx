@@ -1,7 +1,17 @@
-import { type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import {
+  type ReactNode,
+  type Ref,
+  createContext,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
+  type PanGesture,
   type PanGestureConfig,
   ScrollView,
   usePanGesture,
@@ -16,16 +26,45 @@ const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 export type PanelDrag = Pick<PanGestureConfig, 'onActivate' | 'onUpdate' | 'onDeactivate'>;
 
+interface Pull {
+  gesture?: PanGesture;
+  onTop(isAtTop: boolean): void;
+}
+
+const PullContext = createContext<Pull>({ onTop() {} });
+
+/** What scrolls in the panel's body. A list that recycles its rows takes it as its own scroll view. */
+export function PanelScroller({ ref, onScroll, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  const { gesture, onTop } = useContext(PullContext);
+  const scroller = useRef<ScrollView>(null);
+  useImperativeHandle(ref, () => scroller.current as ScrollView, []);
+  useEffect(() => pullKeepsTouch(scroller.current), []);
+  return (
+    <ScrollView
+      {...props}
+      ref={scroller}
+      requireToFail={gesture}
+      scrollEventThrottle={1}
+      onScroll={event => {
+        onTop(event.nativeEvent.contentOffset.y < 1);
+        onScroll?.(event);
+      }}
+    />
+  );
+}
+
 interface Props {
   drag: PanelDrag;
   /** How much of it lies below the screen's edge. */
   hiddenBelow: number;
   paddingBottom: number;
+  /** The children bring their own `PanelScroller`. */
+  isList?: boolean;
   children: ReactNode;
 }
 
 /** The panel's body. At its top a pull down drags the panel, and any other move is left to the scroll or the slider. */
-export function PanelScroll({ drag, hiddenBelow, paddingBottom, children }: Props) {
+export function PanelScroll({ drag, hiddenBelow, paddingBottom, isList, children }: Props) {
   const [isAtTop, setIsAtTop] = useState(true);
   const pull = usePanGesture({
     onActivate: drag.onActivate,
@@ -39,17 +78,17 @@ export function PanelScroll({ drag, hiddenBelow, paddingBottom, children }: Prop
 
   return (
     <GestureDetector gesture={pull}>
-      <View collapsable={false} style={styles.fill}>
-        <ScrollView
-          ref={pullKeepsTouch}
-          requireToFail={pull}
-          style={{ marginBottom: hiddenBelow }}
-          contentContainerStyle={{ paddingBottom }}
-          scrollEventThrottle={1}
-          onScroll={({ nativeEvent }) => setIsAtTop(nativeEvent.contentOffset.y < 1)}
-        >
-          {children}
-        </ScrollView>
+      <View
+        collapsable={false}
+        style={[styles.fill, { marginBottom: hiddenBelow + (isList ? paddingBottom : 0) }]}
+      >
+        <PullContext value={{ gesture: pull, onTop: setIsAtTop }}>
+          {isList ? (
+            children
+          ) : (
+            <PanelScroller contentContainerStyle={{ paddingBottom }}>{children}</PanelScroller>
+          )}
+        </PullContext>
       </View>
     </GestureDetector>
   );

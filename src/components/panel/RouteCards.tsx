@@ -3,9 +3,11 @@ import { space } from '../../theme/scales';
 import type { Plan } from '../../types/plan';
 import { monthlyText } from '../../utils/presenters/journey';
 import { routeWarnings } from '../../utils/presenters/notices';
+import { noticeRows } from '../../utils/presenters/roadworks';
 import { lengthText, totalText, tradeText } from '../../utils/presenters/route';
 import { routeNames } from '../../utils/presenters/routeNames';
 import { t } from '../../utils/i18n/translate';
+import { RoadworkChip } from '../along/RoadworkLines';
 import { Choice } from '../base/Choice';
 import { Heading } from '../base/Heading';
 import { Row, Stack } from '../base/layout';
@@ -49,6 +51,9 @@ export function RouteCards({ routes, chosen, onChoose, plan }: RouteChoiceProps 
             )}
             {route.trade && <Text variant="label">{tradeText(route)}</Text>}
             <CostBar route={route} fuelType={plan.pricing.vehicle.fuelType} scale={dearest} />
+            {noticeRows(plan, route).map(({ key, heading, title, isClosure }) => (
+              <RoadworkChip key={key} label={`${heading}: ${title}`} isClosure={isClosure} />
+            ))}
             {routeWarnings(route).map(warning => (
               <Text key={warning} variant="caption" color="warning">
                 {warning}

@@ -1,11 +1,16 @@
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
 import type { OfferedRoute } from '../../types/estimate';
+import type { Plan } from '../../types/plan';
+import { noticeChip } from '../../utils/presenters/roadworks';
 import { totalText } from '../../utils/presenters/route';
 import { routeNames } from '../../utils/presenters/routeNames';
 import { formatDuration, formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
+import { noticeLook } from '../along/placeLooks';
 import { Choice } from '../base/Choice';
+import { Icon } from '../base/Icon';
+import { Row } from '../base/layout';
 import { Text } from '../base/Text';
 import { shownTags } from './RouteTags';
 
@@ -33,10 +38,11 @@ interface Props extends RouteChoiceProps {
   /** Only each route's total and time. */
   isBrief: boolean;
   isNarrow: boolean;
+  plan: Plan;
 }
 
 /** The routes side by side, small enough for the collapsed panel. */
-export function RouteStrip({ routes, chosen, onChoose, isBrief, isNarrow }: Props) {
+export function RouteStrip({ routes, chosen, onChoose, isBrief, isNarrow, plan }: Props) {
   const names = routeNames(routes);
   const prices = routes.map(({ isComplete, total }) => `${isComplete ? '' : '≥ '}${formatMoney(total)}`);
   const isTight = isNarrow && prices.some(price => price.length > NARROW_PRICE_LETTERS);
@@ -44,20 +50,33 @@ export function RouteStrip({ routes, chosen, onChoose, isBrief, isNarrow }: Prop
     <Strip role="radiogroup" aria-label={t('panel.routes')}>
       {routes.map((route, index) => {
         const [tags, time] = [shownTags(route.tags), formatDuration(route.minutes)];
+        const notice = noticeChip(plan, route);
+        const look = notice && noticeLook(notice.isClosure);
         return (
           <Tile
             key={route.id}
             role="radio"
             aria-checked={route === chosen}
-            aria-label={[...tags.map(({ label }) => label), names[index], totalText(route), time].join(', ')}
+            aria-label={[
+              ...tags.map(({ label }) => label),
+              names[index],
+              totalText(route),
+              time,
+              notice?.label,
+            ]
+              .filter(Boolean)
+              .join(', ')}
             $isNarrow={isNarrow}
             $isChosen={route === chosen}
             onPress={() => onChoose(route)}
           >
             <Text variant={isTight ? 'captionStrong' : 'label'}>{prices[index]}</Text>
-            <Text variant={isNarrow ? 'axis' : 'caption'} color="quiet">
-              {time}
-            </Text>
+            <Row $gap="hair" $spread>
+              <Text variant={isNarrow ? 'axis' : 'caption'} color="quiet">
+                {time}
+              </Text>
+              {look && <Icon name={look.icon} color={look.color} scale="sm" />}
+            </Row>
             {!isBrief &&
               tags.map(({ label, tone }) => (
                 <Text key={label} variant="tag" color={tone} numberOfLines={1}>

@@ -11,7 +11,7 @@ import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
 import { CostBar } from './CostBar';
 
-const Padded = styled(Stack)`
+export const HeaderGround = styled(Stack)`
   padding: ${space.xl}px ${space.lg}px ${space.md}px;
 `;
 
@@ -38,7 +38,7 @@ interface Props {
 
 export function Summary({ route, name, fuelType, facts, cautions, costBar, children }: Props) {
   return (
-    <Padded $gap="sm">
+    <HeaderGround $gap="sm">
       <Stack $gap="xs" aria-live="polite">
         <Headline $wrap>
           <Text variant="total" role="heading" aria-level={1}>
@@ -70,6 +70,6 @@ export function Summary({ route, name, fuelType, facts, cautions, costBar, child
         </Text>
         {cautions.length > 0 && <Badge label={cautions.join(' · ')} tone="warning" />}
       </Headline>
-    </Padded>
+    </HeaderGround>
   );
 }

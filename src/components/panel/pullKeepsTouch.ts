@@ -1,2 +1,2 @@
 /** On a phone the scroll waits for the pull by itself. */
-export const pullKeepsTouch = undefined;
+export function pullKeepsTouch(_scroller: unknown): void {}

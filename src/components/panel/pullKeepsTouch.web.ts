@@ -1,5 +1,6 @@
-/** A ref for a scroller. A browser takes a finger that moves down for a scroll, even with nothing above. */
-export function pullKeepsTouch(scroller: HTMLElement | null): void {
+/** A browser takes a finger that moves down for a scroll, even with nothing above. */
+export function pullKeepsTouch(view: unknown): void {
+  const scroller = view as HTMLElement | null;
   let start: Touch | undefined;
   let isPull: boolean | undefined;
 

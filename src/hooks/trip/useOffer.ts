@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import type { Offer } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
 import { offerRoutes } from '../../utils/estimate/offerRoutes';
+import { useWithRoadworks } from '../along/useRoadworks';
 import { usePreferences } from '../saved/usePreferences';
 import { usePlanning } from './usePlanner';
 import { useTrip } from './useTrip';
@@ -12,7 +13,7 @@ export interface PlannedOffer extends Offer {
 
 /** The routes on offer for the open trip, at the driver's value of an hour. */
 export function useOffer(): PlannedOffer | undefined {
-  const plan = usePlanning(({ planning }) => planning?.value);
+  const plan = useWithRoadworks(usePlanning(({ planning }) => planning?.value));
   const pick = useTrip(trip => trip.pick);
   const hourValue = usePreferences(preferences => preferences.hourValue);
   return useMemo(() => plan && { plan, ...offerRoutes(plan, hourValue, pick) }, [plan, hourValue, pick]);

@@ -9,7 +9,7 @@ import { planTrip } from '../../utils/trip/planTrip';
 import { useGarage } from '../saved/useGarage';
 import { useRetryOnReconnect } from '../useConnection';
 import { useTables } from '../useTables';
-import { clearTrip, takeUpAwaitedPick, useTrip } from './useTrip';
+import { changeJourney, clearTrip, takeUpAwaitedPick, useTrip } from './useTrip';
 import { useTripRequest } from './useTripRequest';
 
 interface Planner {
@@ -65,13 +65,17 @@ export function usePlanner(): void {
 
     const radar = isAtlasChosen ? undefined : radarSettings();
     const waiting = setTimeout(clear, radar ? 0 : ATLAS_WAIT_MS);
+    const asked = request();
     function show(planning: Planning) {
       clearTimeout(waiting);
       if (controller.signal.aborted) return;
       if (planning.value) takeUpAwaitedPick(planning.value);
       usePlanning.setState(({ previous }) => ({ planning, previous: planning.value ?? previous }));
+      // The plan gave a wayside stop a leg of its own, and the toll switches go by the journey's legs.
+      const stops = planning.value?.journey.stops;
+      if (stops && stops !== asked.journey.stops) changeJourney({ stops });
     }
-    planTrip(request(), tables, {
+    planTrip(asked, tables, {
       radar,
       previous: usePlanning.getState().previous,
       cancel: controller.signal,

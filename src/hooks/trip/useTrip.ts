@@ -5,7 +5,7 @@ import type { JourneyDraft } from '../../types/journey';
 import type { Plan, SkippedToll } from '../../types/plan';
 import type { RouteFacts } from '../../types/routes';
 import { factsOf } from '../../utils/estimate/costRoute';
-import { legsMoved } from '../../utils/journey/edits';
+import { legsMoved, movedSkips } from '../../utils/journey/edits';
 import { NO_JOURNEY } from '../../utils/journey/stages';
 
 interface Skipped extends SkippedToll {
@@ -41,8 +41,8 @@ export const changeJourney = (change: Partial<JourneyDraft>): void =>
     const journey = { ...before, ...change };
     const moves = legsMoved(before, journey);
     if (!moves) return { journey };
-    const kept = skips.map(skip => ({ ...skip, leg: moves[skip.leg] ?? -1, pickBefore: undefined }));
-    return { journey, ...NO_PICK, skips: kept.filter(({ leg }) => leg >= 0) };
+    const kept = movedSkips(skips, moves).map(skip => ({ ...skip, pickBefore: undefined }));
+    return { journey, ...NO_PICK, skips: kept };
   });
 
 /** With no route, goes back to the recommended one. */

@@ -2,6 +2,8 @@ import { useDeferredValue, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { MapCredit } from '../../components/map/MapCredit';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
+import { useCurrentRoadworks } from '../../hooks/along/useRoadworks';
+import { useStationsPanel } from '../../hooks/along/useStationsPanel';
 import { useKeepOnceSettled } from '../../hooks/history/useKeeping';
 import { useFreshRoute } from '../../hooks/trip/useFreshRoute';
 import { type PlannedOffer, useOffer } from '../../hooks/trip/useOffer';
@@ -13,6 +15,8 @@ import type { PanelSnap } from '../../types/map';
 import { t } from '../../utils/i18n/translate';
 import { lengthText, totalText } from '../../utils/presenters/route';
 import { routeName } from '../../utils/presenters/routeNames';
+import { StationsBody } from '../along/StationsBody';
+import { StationsHeader } from '../along/StationsHeader';
 import type { ScreenProps } from '../screenProps';
 import { PanelBody } from './PanelBody';
 import { PanelHeader } from './PanelHeader';
@@ -31,6 +35,7 @@ const headlineOf = ({ chosen, routes }: PlannedOffer) =>
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   usePlanner();
+  useCurrentRoadworks();
   const failure = useFault()?.failure;
   const offer = useOffer();
   const { readingKey, pickAfresh } = useFreshRoute(offer);
@@ -40,6 +45,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const [coveredAbove, setCoveredAbove] = useState(0);
   const [coveredBelow, setCoveredBelow] = useState(0);
   if (!offer && snap !== 'collapsed') setSnap('collapsed');
+  const { stations, ...list } = useStationsPanel(offer, setSnap);
   useAnnouncement(offer ? headlineOf(offer) : failure && t(`failure.${failure}`));
 
   const keepNow = useKeepOnceSettled(offer);
@@ -49,7 +55,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   }
 
   const onCompare = () => setSnap('full');
-  const body = offer && <PanelBody {...{ offer, navigation, onCompare }} showsCards={snap === 'full'} />;
+  const body = offer && !stations && (
+    <PanelBody {...{ offer, navigation, onCompare }} onStations={list.open} showsCards={snap === 'full'} />
+  );
   // A collapsed panel hides its body, so there the total is drawn first and the body follows.
   const laterBody = useDeferredValue(body);
   const laterKey = useDeferredValue(readingKey);
@@ -57,7 +65,8 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   return (
     <Ground role="main">
       <TripMap
-        {...{ baseMap, offer, coveredAbove, coveredBelow }}
+        {...{ baseMap, offer, stations, coveredAbove, coveredBelow }}
+        onStation={list.select}
         isOutsideTurkey={failure === 'outsideTurkey'}
         onChoose={pickAfresh}
       />
@@ -68,17 +77,22 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         onSnap={setSnap}
         onCover={setCoveredBelow}
         readingKey={laterKey}
-        onClose={clearTrip}
+        onClose={stations ? list.goBack : clearTrip}
+        closeLabel={t(!stations ? 'home.clear' : stations.selected ? 'along.unselect' : 'along.close')}
+        isList={!!stations}
         credit={<MapCredit usesRadar={!!baseMap.styleUrl || hasRadarRoutes} logoUrl={baseMap.logoUrl} />}
         header={
-          offer ? (
+          offer && stations ? (
+            <StationsHeader {...{ offer, stations }} onAdded={list.close} />
+          ) : offer ? (
             <PanelHeader {...{ offer, snap, onCompare }} onChoose={pickAfresh} />
           ) : (
             <TripStatus navigation={navigation} />
           )
         }
       >
-        {offer && snap === 'collapsed' ? laterBody : body}
+        {offer && stations && <StationsBody {...{ offer, stations }} onSelect={list.select} />}
+        {!stations && (offer && snap === 'collapsed' ? laterBody : body)}
       </DraggablePanel>
     </Ground>
   );

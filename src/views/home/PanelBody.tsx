@@ -1,3 +1,5 @@
+import { PLACE_LOOKS } from '../../components/along/placeLooks';
+import { RoadworkLines } from '../../components/along/RoadworkLines';
 import { Button } from '../../components/base/Button';
 import { Heading } from '../../components/base/Heading';
 import { Stack } from '../../components/base/layout';
@@ -10,8 +12,11 @@ import type { PlannedOffer } from '../../hooks/trip/useOffer';
 import { planAgain } from '../../hooks/trip/usePlanner';
 import { chooseAtlas, pickRoute, useTrip } from '../../hooks/trip/useTrip';
 import { useShare } from '../../hooks/useShare';
+import { stationKindOf } from '../../utils/along/stations';
 import { t } from '../../utils/i18n/translate';
+import { texts } from '../../utils/lists/lists';
 import { isPartial, planNotices, planWarnings, routeWarnings } from '../../utils/presenters/notices';
+import { coverageText, noticeRows } from '../../utils/presenters/roadworks';
 import { shareText } from '../../utils/presenters/shareText';
 import { TimeTips } from '../journey/TimeTips';
 import type { ScreenProps } from '../screenProps';
@@ -25,13 +30,17 @@ interface Props {
   showsCards: boolean;
   navigation: ScreenProps<'Home'>['navigation'];
   onCompare(): void;
+  onStations(): void;
 }
 
-export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
+export function PanelBody({ offer, showsCards, navigation, onCompare, onStations }: Props) {
   const { plan, routes, chosen } = offer;
   const isAtlasChosen = useTrip(trip => trip.isAtlasChosen);
   const { share, status } = useShare(shareText(plan, offer, useVehicleInUse().name));
   const warnings = [...(showsCards ? [] : routeWarnings(chosen)), ...planWarnings(plan, [chosen])];
+  const notices = noticeRows(plan, chosen);
+  const coverage = coverageText(plan, notices.length > 0);
+  const stationKind = stationKindOf(plan.pricing.vehicle.fuelType);
 
   return (
     <Stack $gap="lg" $padX="lg" $padY="lg">
@@ -48,6 +57,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
           <Heading>{t('panel.breakdown')}</Heading>
         </>
       )}
+      {notices.length > 0 && <RoadworkLines rows={notices} coverage={coverage} />}
       {warnings.map(warning => (
         <Warning key={warning} text={warning} />
       ))}
@@ -59,6 +69,12 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
           icon="directions"
           label={t('directions.title')}
           onPress={() => navigation.navigate('Directions')}
+        />
+        <Button
+          look="secondary"
+          icon={PLACE_LOOKS[stationKind].icon}
+          label={t(`along.many.${stationKind}`)}
+          onPress={onStations}
         />
         <KeepActions offer={offer} onLog={entryId => navigation.navigate('Log', { entryId })} />
         {!showsCards && routes.length > 1 && (
@@ -84,7 +100,7 @@ export function PanelBody({ offer, showsCards, navigation, onCompare }: Props) {
         />
         {isAtlasChosen && <RadarRetry />}
       </Stack>
-      <Notices notices={planNotices(plan, [chosen])} />
+      <Notices notices={texts([!notices.length && coverage, ...planNotices(plan, [chosen])])} />
       <Button look="plain" label={t('about.sourcesTitle')} onPress={() => navigation.navigate('About')} />
     </Stack>
   );

@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { RoadworkChip } from '../../components/along/RoadworkLines';
 import { Button } from '../../components/base/Button';
 import { Progress } from '../../components/base/Progress';
 import { RouteStrip } from '../../components/panel/RouteStrip';
@@ -11,8 +12,10 @@ import type { RouteCost } from '../../types/estimate';
 import type { PanelSnap } from '../../types/map';
 import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
+import { texts } from '../../utils/lists/lists';
 import { headlineFacts } from '../../utils/presenters/journey';
 import { cautionsOf } from '../../utils/presenters/notices';
+import { coverageCaution, noticeChip } from '../../utils/presenters/roadworks';
 import { routeName } from '../../utils/presenters/routeNames';
 import { StorageWarning } from '../StorageWarning';
 import { ChangeSinceKept } from './ChangeSinceKept';
@@ -39,6 +42,8 @@ export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
   const offersRoutes =
     !isSearching && routes.length > 1 && (isCramped ? snap === 'collapsed' : snap !== 'full');
   const costBar = isCramped || snap === 'full' ? 'bare' : 'withLegend';
+  // An open panel starts with the notices in full.
+  const notice = isCramped && snap !== 'collapsed' ? undefined : noticeChip(plan, chosen);
   const cheaper = routes.find(({ tags, total }) => tags.includes('cheapest') && total < chosen.total);
 
   return (
@@ -47,16 +52,17 @@ export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
       name={routeName(chosen, routes)}
       fuelType={plan.pricing.vehicle.fuelType}
       facts={headlineFacts(plan, chosen).slice(0, isCramped ? CRAMPED_FACTS : undefined)}
-      cautions={cautionsOf(chosen, plan)}
+      cautions={texts([coverageCaution(plan), ...cautionsOf(chosen, plan)])}
       costBar={isCramped && offersRoutes ? 'none' : costBar}
     >
+      {notice && <RoadworkChip {...notice} />}
       <ChangeSinceKept offer={offer} />
       {snap === 'full' && <StorageWarning />}
       {isSearching && <Progress label={t('home.loadingMore')} />}
       {offersRoutes &&
         (fitsStrip ? (
           <RouteStrip
-            {...{ routes, chosen, onChoose }}
+            {...{ routes, chosen, onChoose, plan }}
             isBrief={isCramped}
             isNarrow={width / textScale < size.narrowWindow}
           />

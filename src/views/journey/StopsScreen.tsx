@@ -18,7 +18,7 @@ import type { PlaceSlot, Stop } from '../../types/journey';
 import type { TripEnd } from '../../types/trip';
 import { t } from '../../utils/i18n/translate';
 import { withStopAt } from '../../utils/journey/edits';
-import { MAX_STOPS, repeatedStops } from '../../utils/journey/stages';
+import { MAX_STOPS, hasEnds, repeatedStops } from '../../utils/journey/stages';
 import { moved, texts } from '../../utils/lists/lists';
 import { betterOrderText, stopsText } from '../../utils/presenters/journey';
 import { detailOf } from '../../utils/presenters/place';
@@ -39,7 +39,11 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
 
   const repeated = repeatedStops(journey);
   const problemOf = (stop: Stop) =>
-    repeated.includes(stop) ? t('stops.repeated') : fault?.stop === stop ? t(`failure.${fault.failure}`) : '';
+    repeated.includes(stop)
+      ? t('stops.repeated')
+      : fault?.stop?.id === stop.id
+        ? t(`failure.${fault.failure}`)
+        : '';
   const search = (slot: PlaceSlot) => navigation.navigate('PlaceSearch', { slot });
   const move = (from: number, to: number) => setStops(moved(stops, from, to));
 
@@ -114,6 +118,14 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
             label={t('stops.add')}
             onPress={() => (isFull ? setHasAskedForMore(true) : search('newStop'))}
           />
+          {hasEnds(journey) && (
+            <Button
+              look="secondary"
+              icon="magnify"
+              label={t('along.search')}
+              onPress={() => (isFull ? setHasAskedForMore(true) : navigation.navigate('Along'))}
+            />
+          )}
           {stops.length > 1 && (
             <Text variant="caption" color="quiet" align="center">
               {t('stops.dragHint')}

@@ -10,10 +10,10 @@ import { TimeRow } from '../../components/journey/TimeRow';
 import { useOffer } from '../../hooks/trip/useOffer';
 import { setStops, useJourney } from '../../hooks/trip/usePlaces';
 import { changeJourney } from '../../hooks/trip/useTrip';
-import type { Stage } from '../../types/journey';
+import type { Stage, Stop } from '../../types/journey';
 import { t } from '../../utils/i18n/translate';
 import { hasWayBack } from '../../utils/journey/stages';
-import { arrivalText } from '../../utils/presenters/journey';
+import { arrivalText, callArrivalText } from '../../utils/presenters/journey';
 import { lateReturnText } from '../../utils/presenters/journeyNotices';
 import { MAX_TIMES_A_WEEK } from '../../utils/text/readQuantity';
 import { DAY_MINUTES, minutesAfter, nextWholeHour } from '../../utils/time/days';
@@ -35,6 +35,10 @@ export function TimesScreen({ navigation }: ScreenProps<'Times'>) {
     const [leg, times] = [offer?.plan.legs.find(isWanted), timesOf(isWanted)];
     return leg && times && <Text color="quiet">{arrivalText(leg.to, times)}</Text>;
   }
+  function arrivalAt(stop: Stop) {
+    const text = offer && callArrivalText(offer.plan, offer.chosen, stop);
+    return text ? <Text color="quiet">{text}</Text> : arrival(leg => leg.stop?.id === stop.id);
+  }
 
   return (
     <Screen
@@ -54,7 +58,7 @@ export function TimesScreen({ navigation }: ScreenProps<'Times'>) {
           {!!departure &&
             stops.map(stop => (
               <Stack key={stop.id} $gap="sm">
-                {arrival(leg => leg.stop?.id === stop.id)}
+                {arrivalAt(stop)}
                 <StayControl
                   stop={stop}
                   onChange={stayMinutes =>

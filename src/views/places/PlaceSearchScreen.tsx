@@ -1,4 +1,5 @@
 import { useCallback, useState } from 'react';
+import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/forms/SearchField';
 import { useHasRadar } from '../../hooks/useHasRadar';
@@ -41,6 +42,14 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
         onChangeText={setText}
         onSubmitEditing={() => text.trim() && first && choose(first)}
       />
+      {slot === 'newStop' && from && to && !text && (
+        <ListRow
+          icon="map-search-outline"
+          color="accent"
+          title={t('along.search')}
+          onPress={() => navigation.replace('Along')}
+        />
+      )}
       <PlaceList results={results} onChoose={choose} />
     </Screen>
   );

@@ -1,0 +1,27 @@
+import type { ColorRole } from '../../theme/colors';
+import { Icon, type IconName } from '../base/Icon';
+import { Row, Stack } from '../base/layout';
+import { Text } from '../base/Text';
+
+interface Props {
+  icon: IconName;
+  color: ColorRole;
+  /** A headline, and then its details. */
+  lines: string[];
+}
+
+export const Finding = ({ icon, color, lines: [headline, ...details] }: Props) => (
+  <Row $gap="sm" $top>
+    <Icon name={icon} color={color} />
+    <Stack $fill>
+      <Text variant="label" color={color}>
+        {headline}
+      </Text>
+      {details.map((detail, index) => (
+        <Text key={index} variant="caption" color="quiet">
+          {detail}
+        </Text>
+      ))}
+    </Stack>
+  </Row>
+);

@@ -1,0 +1,60 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { PassedPlace } from '../../types/along';
+import type { Stop } from '../../types/journey';
+import type { Detour } from '../../types/plan';
+import type { Outcome, TripFailure } from '../../types/trip';
+import { detourOf, stopsWith, whyNoStop } from '../../utils/along/detour';
+import { legsMoved, movedSkips } from '../../utils/journey/edits';
+import { placeOf } from '../../utils/presenters/along';
+import { radarSettings } from '../../utils/radar/settings';
+import { nextTick } from '../../utils/time/nextTick';
+import { planTrip } from '../../utils/trip/planTrip';
+import { withRoadworks } from '../../utils/along/roadworks';
+import type { PlannedOffer } from '../trip/useOffer';
+import { setStops } from '../trip/usePlaces';
+import { usePlanning } from '../trip/usePlanner';
+import { pickRoute, useTrip } from '../trip/useTrip';
+import { useTripRequest } from '../trip/useTripRequest';
+import { useTables } from '../useTables';
+
+/** Plans the open trip with one more stop, and leaves the trip alone until `add`. */
+export function useDetour(offer: PlannedOffer, passed: PassedPlace) {
+  const { plan, chosen } = offer;
+  const [tables, request] = [useTables(), useTripRequest()];
+  const isPicked = useTrip(({ pick }) => !!pick);
+  const stops = useMemo(() => stopsWith(passed, placeOf(passed, plan), plan, chosen), [passed, plan, chosen]);
+  const refusal = whyNoStop(passed, stops, plan);
+  const [answer, setAnswer] = useState<Outcome<Detour, TripFailure> & { stops: Stop[] }>();
+
+  useEffect(() => {
+    if (!tables || !request || refusal) return undefined;
+    const controller = new AbortController();
+    const { journey: before, skips, ...terms } = request();
+    const journey = { ...before, stops };
+    planTrip({ ...terms, journey, skips: movedSkips(skips, legsMoved(before, journey)) }, tables, {
+      radar: plan.source === 'radar' ? radarSettings() : undefined,
+      previous: plan,
+      cancel: controller.signal,
+      pause: nextTick,
+    }).then(({ value, failure }) => {
+      if (controller.signal.aborted) return;
+      if (!value) return setAnswer({ stops, failure });
+      setAnswer({
+        stops,
+        value: detourOf(chosen, isPicked, withRoadworks(value, plan.roadworks), terms.hourValue),
+      });
+    });
+    return () => controller.abort();
+  }, [tables, request, refusal, stops, plan, chosen, isPicked]);
+
+  const { value: detour, failure } =
+    answer?.stops === stops ? answer : { value: undefined, failure: undefined };
+
+  function add(): void {
+    // The planner takes up the legs that the detour's plan has, and asks for none again.
+    if (detour) usePlanning.setState({ previous: detour.plan });
+    setStops(stops);
+    if (detour && isPicked) pickRoute(detour.after);
+  }
+  return { detour, failure, refusal, add };
+}

@@ -1,0 +1,2 @@
+/** A browser's back button leaves the page. */
+export function useBackPress(_onBack?: () => void): void {}

@@ -1,0 +1,94 @@
+import { useMemo, useState } from 'react';
+import { ChipFilter } from '../../components/along/ChipFilter';
+import { Stack } from '../../components/base/layout';
+import { Screen } from '../../components/base/Screen';
+import { Text } from '../../components/base/Text';
+import { Segments } from '../../components/forms/Segments';
+import { useRoadside } from '../../hooks/along/useRoadside';
+import { useVehicleInUse } from '../../hooks/saved/useVehicleInUse';
+import { useOffer } from '../../hooks/trip/useOffer';
+import type { RoadsideKind } from '../../types/roadside';
+import { groupsOf, stationKindOf } from '../../utils/along/stations';
+import { t } from '../../utils/i18n/translate';
+import { placeTitle, provinceOf } from '../../utils/presenters/along';
+import { JourneyFooter } from '../journey/JourneyFooter';
+import type { ScreenProps } from '../screenProps';
+import { DetourCard } from './DetourCard';
+import { RoadsideList } from './RoadsideList';
+
+export function AlongScreen({ navigation }: ScreenProps<'Along'>) {
+  const offer = useOffer();
+  const kinds: RoadsideKind[] = [stationKindOf(useVehicleInUse().vehicle.fuelType), 'food', 'parking'];
+  const [kind, setKind] = useState(kinds[0]);
+  const [wanted, setWanted] = useState<string>();
+  const [key, setKey] = useState<string>();
+  const roadside = useRoadside(kind, offer);
+  const plan = offer?.plan;
+
+  const { outward, provinces } = useMemo(() => {
+    const found = roadside.places.filter(({ leg }) => !plan?.legs[leg].isWayBack);
+    return { outward: found, provinces: plan ? groupsOf(found, place => provinceOf(place, plan)) : [] };
+  }, [roadside.places, plan]);
+  const province = provinces.find(({ name }) => name === wanted)?.name;
+  const places = useMemo(
+    () => (plan && province ? outward.filter(place => provinceOf(place, plan) === province) : outward),
+    [outward, province, plan],
+  );
+  const selected = places.find(place => place.key === key);
+
+  // A city at either end has hundreds, which would bury those on the way.
+  const header =
+    provinces.length > 1 ? (
+      <Stack $padY="xs">
+        <ChipFilter
+          label={t('along.provinces')}
+          groups={provinces}
+          total={outward.length}
+          chosen={province}
+          onChoose={setWanted}
+        />
+      </Stack>
+    ) : undefined;
+
+  const footer = !offer ? (
+    <JourneyFooter onDone={navigation.goBack} />
+  ) : selected ? (
+    <>
+      <Text variant="chip" numberOfLines={1}>
+        {placeTitle(selected)}
+      </Text>
+      <DetourCard key={key} offer={offer} place={selected} onAdded={navigation.goBack} />
+    </>
+  ) : (
+    places.length > 0 && (
+      <Text variant="note" color="quiet" align="center">
+        {t('detour.pick')}
+      </Text>
+    )
+  );
+
+  return (
+    <Screen title={t('along.search')} onBack={navigation.goBack} footer={footer}>
+      <Stack $padX="lg" $padY="sm">
+        <Segments
+          kind="radio"
+          label={t('along.kinds')}
+          choices={kinds.map(value => ({ value, label: t(`along.kind.${value}`) }))}
+          value={kind}
+          onChange={value => {
+            setKind(value);
+            setKey(undefined);
+          }}
+        />
+      </Stack>
+      {offer && (
+        <RoadsideList
+          key={kind}
+          {...{ roadside, places, selected, header }}
+          plan={offer.plan}
+          onSelect={setKey}
+        />
+      )}
+    </Screen>
+  );
+}
