@@ -1,0 +1,118 @@
+import { refusal, startFakeRadar } from '../testing/fakeRadar';
+import { beside, boxOn, closuresFile, placesFile } from '../testing/roadside';
+import {
+  MOTORWAY,
+  TODAY,
+  liraOf,
+  openStations,
+  placesDrawn,
+  radarWith,
+  rowsOf,
+  searchAlong,
+  stationsOn,
+} from './along';
+import { askMap, cardsOf, expect, liraIn, planTrip, press, shown, totalOf } from './app';
+import { PORTS } from './browser';
+import { test } from './server';
+
+let radar;
+const askedFor = name => radar.asked.filter(({ path }) => path.endsWith(name));
+
+test.use({ expectsRefusals: true });
+test.beforeEach(async () => {
+  radar = await startFakeRadar(PORTS.radar);
+  radar.answer = radarWith(stationsOn(MOTORWAY, 100));
+});
+test.afterEach(() => radar.close());
+
+async function start(page) {
+  await page.goto('./');
+  await planTrip(page, 'Kadıköy', 'Ankara');
+  await expect(page.getByRole('radio', { name: /^Recommended/ })).toBeVisible();
+}
+
+test('with no table, Radar is asked for the stretch in view, eight requests at a time', async ({
+  page,
+  server,
+}) => {
+  await start(page);
+  await openStations(page);
+  await expect(
+    shown(page, /^Radar searched km 0–1\d\d\. Each search makes at most 8 requests/),
+  ).toBeVisible();
+  expect(askedFor('/places')).toHaveLength(8);
+  await expect(rowsOf(page).first()).toHaveAccessibleName(/^Opet, .*İstanbul · 0\.\d km off the route/);
+  await expect(shown(page, /^Longest stretch/)).toBeHidden();
+  await expect.poll(() => placesDrawn(page)).toBeGreaterThan(25);
+
+  await askMap(page, ({ map }) => map.jumpTo({ center: [32.8, 39.95], zoom: 10 }) && 0);
+  await press(page, 'Search more of the stretch in view');
+  await expect(shown(page, /^Radar searched km 0–1\d\d, km [34]\d\d–4\d\d\./)).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Search more/ })).toBeHidden();
+  expect(askedFor('/places').length).toBeLessThan(13);
+
+  const asked = askedFor('/places').length;
+  await server.import('places', placesFile('fuel', stationsOn(MOTORWAY, 12)));
+  await page.reload();
+  await openStations(page);
+  await expect(shown(page, '12 within 2 km of the route')).toBeVisible();
+  expect(askedFor('/places')).toHaveLength(asked);
+});
+
+test('a key that may not search for places says so, and the total stands', async ({ page }) => {
+  const usual = radar.answer;
+  radar.answer = asked => (asked.path.endsWith('/places') ? refusal(402) : usual(asked));
+  await start(page);
+  await openStations(page);
+  await expect(shown(page, /does not allow a search for places/)).toBeVisible();
+  radar.answer = usual;
+  await press(page, 'Try again');
+  await expect(rowsOf(page).first()).toBeVisible();
+  await press(page, 'Back to the total');
+  await expect(totalOf(page)).toBeVisible();
+});
+
+test("on Radar's line, a service area asks for nothing, and another stop is routed once", async ({
+  page,
+  server,
+}) => {
+  const stations = [
+    { position: beside(MOTORWAY, 0.4, 60), brand: 'Opet' },
+    { position: beside(MOTORWAY, 0.6, 1200), brand: 'Shell' },
+  ];
+  await server.import('places', placesFile('fuel', stations));
+  await start(page);
+  const [direct, asked] = [await liraOf(page), askedFor('/directions').length];
+  await searchAlong(page);
+  await rowsOf(page).filter({ hasText: 'Service area' }).click();
+  await expect(shown(page, /^Trip total/)).toHaveText(new RegExp(direct.toLocaleString('en-GB')));
+  expect(askedFor('/directions')).toHaveLength(asked);
+
+  await rowsOf(page).filter({ hasText: 'Shell' }).click();
+  await expect(shown(page, /^Tolls go from/)).toBeVisible();
+  const [promised, routed] = [
+    liraIn(await shown(page, /^Trip total/).innerText()),
+    askedFor('/directions').length,
+  ];
+  await press(page, 'Add as a stop');
+  await expect.poll(() => liraOf(page)).toBe(promised);
+  expect(askedFor('/directions')).toHaveLength(routed);
+});
+
+test("Radar's route is known to be closed only on the notice's own road", async ({ page, server }) => {
+  const sideRoad = { road: '54-52', name: 'Yan yol', box: boxOn(MOTORWAY, 0.3, 0.31) };
+  await server.import('roadworks', closuresFile(TODAY, [sideRoad]));
+  await start(page);
+  await expect(cardsOf(page).first()).toHaveAccessibleName(/^Recommended(?!.*closed)/);
+
+  await server.import(
+    'roadworks',
+    closuresFile(TODAY, [sideRoad, { ...sideRoad, road: 'O-4', name: 'Viyadük' }]),
+  );
+  await page.reload();
+  await expect(cardsOf(page).first()).toHaveAccessibleName(/^Fastest.*Road closed · O-4$/);
+  await expect(cardsOf(page).last()).toBeChecked();
+  await cardsOf(page).first().click();
+  await expect(shown(page, 'Road closed · O-4')).toBeVisible();
+  await expect(page.getByTestId('map').getByText('Closed', { exact: true })).toBeVisible();
+});
