@@ -2,7 +2,13 @@ import { execSync } from 'node:child_process';
 
 const FIRST_PORT = Number(process.env.E2E_PORT ?? 4731);
 
-export const PORTS = { app: FIRST_PORT, radar: FIRST_PORT + 1, server: FIRST_PORT + 2 };
+export const PORTS = {
+  app: FIRST_PORT,
+  radar: FIRST_PORT + 1,
+  server: FIRST_PORT + 2,
+  fullRadar: FIRST_PORT + 3,
+  fullServer: FIRST_PORT + 4,
+};
 
 export const urlOf = (port: number): string => `http://127.0.0.1:${port}`;
 

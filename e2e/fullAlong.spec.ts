@@ -20,7 +20,7 @@ const askedFor = name => radar.asked.filter(({ path }) => path.endsWith(name));
 
 test.use({ expectsRefusals: true });
 test.beforeEach(async () => {
-  radar = await startFakeRadar(PORTS.radar);
+  radar = await startFakeRadar(PORTS.fullRadar);
   radar.answer = radarWith(stationsOn(MOTORWAY, 100));
 });
 test.afterEach(() => radar.close());
