@@ -52,15 +52,21 @@ function postgresStore(db: Database): Store {
     `(select found.* from json_array_elements_text($3) as wanted(id),
       lateral (select * from records where user_id = $1 and id = wanted.id offset 0) as found) as records on true`,
   );
-  const lists = COLUMNS.map(
-    (name, index) => `$${index + 4}::${/position|version/.test(name) ? 'integer' : 'text'}[]`,
+  const slots = COLUMNS.map(
+    (name, index) => `$${index + 4}::${/position|version/.test(name) ? 'integer' : 'text'}`,
   );
-  const write = prepared(`with raised as (${RAISE}) ${upsert(`select * from raised, unnest(${lists})`)}`);
+  const writing = (source: string) =>
+    prepared(`with raised as (${RAISE}) ${upsert(`select * from raised, ${source}`)}`);
+  // Most syncs bring one record, whose JSON then need not be escaped into an array and out again.
+  const writeOne = writing(`(values (${slots})) as one`);
+  const writeMany = writing(`unnest(${slots.map(slot => `${slot}[]`)})`);
   return {
     read,
     async write(userId, count, rows) {
-      const columns = COLUMNS.map(name => rows.map(row => row[name]));
-      return !!(await write(db, [userId, count, lastPosition(rows), ...columns])).numAffectedRows;
+      const isOne = rows.length === 1;
+      const columns = COLUMNS.map(name => (isOne ? rows[0][name] : rows.map(row => row[name])));
+      const values = [userId, count, lastPosition(rows), ...columns];
+      return !!(await (isOne ? writeOne : writeMany)(db, values)).numAffectedRows;
     },
   };
 }
