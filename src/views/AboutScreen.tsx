@@ -8,6 +8,7 @@ import { useTables } from '../hooks/useTables';
 import { describeSources } from '../utils/presenters/sources';
 import { t } from '../utils/i18n/translate';
 import { PrivacyRow } from './account/PrivacyRow';
+import { serverUrl } from '../utils/reference/serverUrl';
 import type { ScreenProps } from './screenProps';
 
 export function AboutScreen({ navigation }: ScreenProps<'About'>) {
@@ -24,7 +25,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>) {
           <Stack $gap="md">
             <Heading>{t('about.sourcesTitle')}</Heading>
             {tables &&
-              describeSources(tables).map(({ name, text }) => (
+              describeSources(tables, !!serverUrl()).map(({ name, text }) => (
                 <Stack key={name}>
                   <Text variant="label">{name}</Text>
                   <Text variant="caption" color="quiet">

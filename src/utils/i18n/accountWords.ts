@@ -97,7 +97,7 @@ export const accountEn = {
     processors:
       'Our mail provider sees your address and the code. The server’s operator and its host can read what it keeps. Both providers may be outside Turkey.',
     radar:
-      'Radar, in the United States, gets your IP address, place searches, the positions of a trip’s places and the part of the map that you look at. It keeps call records for a year by default.',
+      'Radar, in the United States, gets your IP address, place searches, the positions of a trip’s places, points of its route when you search along it, and the part of the map that you look at. It keeps call records for a year by default.',
     sharing: 'A trip goes to another app only when you share it or open it there.',
     rightsTitle: 'Your rights',
     rights:
@@ -212,7 +212,7 @@ export const accountTr: typeof accountEn = {
     processors:
       'E-posta sağlayıcımız adresinizi ve kodu görür. Sunucuyu işleten ve barındıran, saklananları okuyabilir. Her iki sağlayıcı da yurt dışında olabilir.',
     radar:
-      'ABD’deki Radar; IP adresinizi, yer aramalarınızı, yolculuktaki yerlerin konumlarını ve haritanın baktığınız bölümünü alır. Çağrı kayıtlarını varsayılan olarak bir yıl saklar.',
+      'ABD’deki Radar; IP adresinizi, yer aramalarınızı, yolculuktaki yerlerin konumlarını, yol üzerinde arama yaptığınızda rotadan noktaları ve haritanın baktığınız bölümünü alır. Çağrı kayıtlarını varsayılan olarak bir yıl saklar.',
     sharing: 'Bir yolculuk başka bir uygulamaya yalnızca siz paylaşırsanız ya da orada açarsanız gider.',
     rightsTitle: 'Haklarınız',
     rights:

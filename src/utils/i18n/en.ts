@@ -601,6 +601,14 @@ export const en = {
         name: 'Cars',
         text: 'UK VCA (Open Government Licence), ADEME (Licence Ouverte), makers and the press; models of {{dates}}',
       },
+      catalogue: {
+        name: 'Full catalogue',
+        text: 'UK VCA, ADEME, US EPA, Open EV Data and CarQuery, as far as the server has them',
+      },
+      roadside: {
+        name: 'Along the route',
+        text: 'Stations, food and parking © OpenStreetMap contributors (ODbL); roadworks from KGM and the server’s operator',
+      },
       map: { name: 'Built-in map', text: 'Natural Earth (public domain), through world-atlas (ISC)' },
     },
   },

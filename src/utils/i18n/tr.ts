@@ -613,6 +613,14 @@ export const tr: typeof en = {
         name: 'Araçlar',
         text: 'UK VCA (Open Government Licence), ADEME (Licence Ouverte), üreticiler ve basın; {{dates}} modelleri',
       },
+      catalogue: {
+        name: 'Tüm katalog',
+        text: 'Sunucuda bulunduğu ölçüde UK VCA, ADEME, US EPA, Open EV Data ve CarQuery',
+      },
+      roadside: {
+        name: 'Yol üzerinde',
+        text: 'İstasyon, yemek ve otoparklar © OpenStreetMap katkıcıları (ODbL); yol çalışmaları KGM’den ve sunucunun işletmecisinden',
+      },
       map: { name: 'Yerleşik harita', text: 'Natural Earth (kamu malı), world-atlas (ISC) aracılığıyla' },
     },
   },

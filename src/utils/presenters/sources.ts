@@ -5,6 +5,7 @@ import { formatDate } from '../i18n/format';
 import { t } from '../i18n/translate';
 
 const SOURCES = ['tolls', 'ferries', 'fuel', 'charging', 'roads', 'places', 'cars', 'map'] as const;
+const SERVED_SOURCES = ['catalogue', 'roadside'] as const;
 
 function spanOf(values: string[], format: (value: string) => string = formatDate): string {
   const sorted = [...values].sort();
@@ -12,7 +13,10 @@ function spanOf(values: string[], format: (value: string) => string = formatDate
 }
 
 /** Each publisher, with dates read from the tables so that they follow an update. */
-export function describeSources({ prices, catalogue }: Tables): { name: string; text: string }[] {
+export function describeSources(
+  { prices, catalogue }: Tables,
+  hasServer: boolean,
+): { name: string; text: string }[] {
   const { pumps, chargers } = prices.fuel;
   const datesOf = (...tables: Editions<{ validFrom?: string }>[]) =>
     spanOf(
@@ -29,7 +33,7 @@ export function describeSources({ prices, catalogue }: Tables): { name: string; 
     ),
   };
   const facts = { publisher: pumps.publisher, operators: Object.keys(chargers.byOperator).length };
-  return SOURCES.map(source => ({
+  return [...SOURCES, ...(hasServer ? SERVED_SOURCES : [])].map(source => ({
     name: t(`about.source.${source}.name`),
     text: t(`about.source.${source}.text`, { ...facts, dates: dates[source] }),
   }));
