@@ -1,4 +1,15 @@
-import { askMap, cardsOf, choosePlace, expect, panelOf, panelTop, press, test, totalOf } from './app';
+import {
+  askMap,
+  cardsOf,
+  choosePlace,
+  expect,
+  panelOf,
+  panelTop,
+  press,
+  routesDrawn,
+  test,
+  totalOf,
+} from './app';
 
 /** How far the panel's body is scrolled, after scrolling it to `offset` if one is given. */
 const scrollOf = (page, offset?) =>
@@ -51,6 +62,8 @@ test.use({ hasTouch: true });
 test.beforeEach(async ({ page }) => {
   await page.goto('./');
   await press(page, 'Beşiktaş → Bodrum');
+  // Until then the panel may still be at the welcome's height.
+  await expect.poll(() => routesDrawn(page, 'chosen-route')).toBe(1);
 });
 
 for (const [pointer, drag] of Object.entries(DRAGS)) {

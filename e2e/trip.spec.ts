@@ -74,8 +74,8 @@ test('the panel follows the finger with no React render, and also moves by tap',
   });
   await page.reload();
   await press(page, 'Beşiktaş → Bodrum');
-  const start = await panelTop(page);
   await page.waitForTimeout(2000);
+  const start = await panelTop(page);
   await expect.poll(() => askMap(page, ({ map }) => map.isMoving())).toBe(false);
 
   await page.mouse.move(195, start + 70);
