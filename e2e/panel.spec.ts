@@ -99,7 +99,12 @@ test('a finger scrolls the body both ways, and pulls the panel only from the top
   expect(await scrollOf(page)).toBeLessThan(scrolled - 200);
   expect(await panelTop(page)).toBe(full);
 
-  await scrollTo(page, 0);
+  await expect(async () => {
+    // The last drag's glide may still be moving it.
+    await scrollTo(page, 0);
+    await panelTop(page);
+    expect(await scrollOf(page)).toBe(0);
+  }).toPass();
   await DRAGS.finger(page, [30, 300], [0, 300]);
   expect(await panelTop(page)).toBeGreaterThan(full);
 });

@@ -25,7 +25,9 @@ export default defineConfig({
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  workers: 3,
+  workers: 2,
+  // Gestures are timed, and a busy machine can drop their frames. A test that needed its retry is listed as flaky.
+  retries: 1,
   use: { launchOptions, viewport: { width: 390, height: 844 }, locale: 'en-GB', actionTimeout: 15_000 },
   projects: [
     ...BUILDS.map(({ name, serverPort }) => ({

@@ -13,6 +13,7 @@ import {
   shown,
   test,
   totalOf,
+  untilStored,
 } from './app';
 
 test.beforeEach(({ page }) => page.goto('./'));
@@ -74,7 +75,9 @@ test('the panel follows the finger with no React render, and also moves by tap',
   });
   await page.reload();
   await press(page, 'Beşiktaş → Bodrum');
-  await page.waitForTimeout(2000);
+  // History keeps the trip a moment later, which renders.
+  await untilStored(page, /"madeAt"/);
+  await page.waitForTimeout(1000);
   const start = await panelTop(page);
   await expect.poll(() => askMap(page, ({ map }) => map.isMoving())).toBe(false);
 
