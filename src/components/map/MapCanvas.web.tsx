@@ -128,8 +128,9 @@ export function MapCanvas(props: MapCanvasProps) {
 
   useEffect(() => {
     // A render can come between a style's load and its count, when a source may still be missing.
-    if (!map || !isStyleReady.current || ![ROUTES_SOURCE, PLACES_SOURCE].every(id => map.getSource(id)))
+    if (!map || !isStyleReady.current || ![ROUTES_SOURCE, PLACES_SOURCE].every(id => map.getSource(id))) {
       return;
+    }
     for (const layer of [...layers, ...placeLayers] as StyleSpecification['layers']) {
       if (!map.getLayer(layer.id)) map.addLayer(layer);
       else if (layer.type === 'line') map.setFilter(layer.id, layer.filter);
