@@ -5,6 +5,7 @@ import {
   type Check,
   allOf,
   between,
+  isDayText,
   isFlag,
   isName,
   isText,
@@ -14,14 +15,12 @@ import {
   shape,
 } from '../text/checks';
 import { field } from '../text/json';
-import { isDay } from '../time/days';
 import { UNITS_A_DEGREE } from './placesAlong';
 
 export const ROADSIDE_KINDS: RoadsideKind[] = ['fuel', 'charging', 'food', 'parking'];
 
 const PROVINCES = 81;
 
-const isDayText: Check = value => typeof value === 'string' && isDay(value);
 const isDayOrNull: Check = value => value === null || isDayText(value);
 const isInstant: Check = value => typeof value === 'string' && Number.isFinite(Date.parse(value));
 
