@@ -5,7 +5,7 @@ import { lineThrough, sectionsFrom } from '../testing/gateRoute';
 import { motorwayRoute, radarRoute } from '../testing/radarReplies';
 import { beside, radarPlaces } from '../testing/roadside';
 import { offerFor } from '../testing/tripRequest';
-import { askMap, expect, liraIn, press, totalOf } from './app';
+import { askMap, expect, press } from './app';
 
 export const TODAY = dayOf(new Date());
 
@@ -51,8 +51,6 @@ export const stationsOn = (line, count) =>
     position: beside(line, (index + 0.5) / count, index % 2 ? 400 : -400),
     brand: ['Opet', 'Shell', 'Petrol Ofisi'][index % 4],
   }));
-
-export const liraOf = async page => liraIn(await totalOf(page).innerText());
 
 export const rowsOf = page => page.getByRole('button', { name: /from the start|Başlangıçtan/ });
 

@@ -38,6 +38,8 @@ export const cardsOf = page =>
 
 export const liraIn = text => Number(/([\d,.]+)\s₺/.exec(text)[1].replace(/[,.]/g, ''));
 
+export const liraOf = async page => liraIn(await totalOf(page).innerText());
+
 async function searchAndChoose(page, name) {
   await page.getByRole('textbox').fill(name);
   await page

@@ -3,7 +3,6 @@ import { beside, boxOn, closuresFile, placesFile } from '../testing/roadside';
 import {
   MOTORWAY,
   TODAY,
-  liraOf,
   openStations,
   placesDrawn,
   radarWith,
@@ -11,7 +10,7 @@ import {
   searchAlong,
   stationsOn,
 } from './along';
-import { askMap, cardsOf, expect, liraIn, planTrip, press, shown, totalOf } from './app';
+import { askMap, cardsOf, expect, liraIn, liraOf, planTrip, press, shown, totalOf } from './app';
 import { PORTS } from './browser';
 import { test } from './server';
 

@@ -3,7 +3,7 @@ import {
   addStop,
   choosePlace,
   expect,
-  liraIn,
+  liraOf,
   panelOf,
   planTrip,
   press,
@@ -20,7 +20,6 @@ test.beforeEach(({ page }) => page.goto('.'));
 const stopRows = page => page.getByRole('button', { name: /^Stop \d, / });
 const stopNames = async page =>
   (await stopRows(page).evaluateAll(rows => rows.map(row => row.ariaLabel))).map(name => name.split(', ')[1]);
-const liraOf = async page => liraIn(await totalOf(page).innerText());
 
 async function setTime(page, name, time) {
   await press(page, new RegExp(`^${name}`));

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { dayOf } from '../src/utils/time/days';
-import { expect, liraIn, panelOf, planTrip, press, shown, totalOf } from './app';
+import { expect, liraOf, panelOf, planTrip, press, shown } from './app';
 import { PORTS } from './browser';
 import { TOKEN, test } from './server';
 
@@ -9,8 +9,6 @@ test.use({ expectsRefusals: true });
 
 const TODAY = dayOf(new Date());
 const STALE = 'Prices may be outdated';
-
-const liraOf = async page => liraIn(await totalOf(page).innerText());
 
 async function reconnect(context) {
   await context.setOffline(true);

@@ -2,17 +2,16 @@ import {
   cardsOf,
   expect,
   liraIn,
+  liraOf,
   panelOf,
   panelTop,
   planTrip,
   press,
   shown,
   test,
-  totalOf,
   untilStored,
 } from './app';
 
-const liraOf = async page => liraIn(await totalOf(page).innerText());
 const dotsOf = page => page.getByRole('radiogroup', { name: 'Every route worth taking' }).getByRole('radio');
 const sliderOf = page => page.getByRole('slider', { name: 'What an hour is worth to you' });
 
@@ -32,6 +31,8 @@ test('a trip opens on the recommended route, with both of its tags, and its doub
   await expect(page.getByRole('radio', { checked: true })).toHaveText(/Recommended.*Cheapest/);
   await expect(panelOf(page)).toContainText('Toll-free');
   await press(page, /^Fastest/, 'radio');
+  await expect(shown(page, /^Prices may be outdated · \+2$/)).toBeInViewport();
+  await press(page, 'Show the breakdown');
   await expect(shown(page, /Prices may be outdated · 2026 tolls · No traffic/)).toBeInViewport();
 });
 

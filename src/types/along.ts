@@ -86,6 +86,11 @@ export interface RoadworksNews {
   now: Instant;
 }
 
+export interface NoticeChip {
+  label: string;
+  isClosure: boolean;
+}
+
 /** A notice on a route, in words. */
 export interface NoticeRow {
   key: string;

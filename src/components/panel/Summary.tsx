@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { space } from '../../theme/scales';
 import type { RouteCost } from '../../types/estimate';
@@ -30,13 +30,13 @@ interface Props {
   fuelType: FuelType;
   /** Such as each person's share. */
   facts: string[];
-  cautions: string[];
+  warning?: ReactElement;
   /** The panel's body repeats it, so it gives way where there is little room. */
   costBar: 'withLegend' | 'bare' | 'none';
   children?: ReactNode;
 }
 
-export function Summary({ route, name, fuelType, facts, cautions, costBar, children }: Props) {
+export function Summary({ route, name, fuelType, facts, warning, costBar, children }: Props) {
   return (
     <HeaderGround $gap="sm">
       <Stack $gap="xs" aria-live="polite">
@@ -68,7 +68,7 @@ export function Summary({ route, name, fuelType, facts, cautions, costBar, child
         <Text variant="note" color="quiet">
           {t('disclaimer')}
         </Text>
-        {cautions.length > 0 && <Badge label={cautions.join(' · ')} tone="warning" />}
+        {warning}
       </Headline>
     </HeaderGround>
   );

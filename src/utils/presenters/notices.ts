@@ -1,3 +1,4 @@
+import type { NoticeChip } from '../../types/along';
 import type { OfferedRoute, RouteCost } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
 import { formatDistance, formatMoney } from '../i18n/format';
@@ -7,6 +8,7 @@ import { sumBy, texts, uniqueBy } from '../lists/lists';
 import { priceCharges } from '../pricing/priceCharges';
 import { chargingNotices, journeyWarnings, timeNotices } from './journeyNotices';
 import { roadEndNotices } from './roadEnds';
+import { coverageCaution, distinctNotices, noticeChip, withOthers } from './roadworks';
 
 const unmappedOf = ({ legs }: RouteCost) => legs.flatMap(({ facts }) => facts.unmapped ?? []);
 
@@ -86,6 +88,15 @@ export function cautionsOf(route: OfferedRoute, plan: Plan): string[] {
     km && t('panel.caution.approximate', { km }),
     plan.arePricesStale && t('price.stale'),
     !!route.oldTariffYear && t('panel.caution.oldTariff', { year: route.oldTariffYear }),
+    coverageCaution(plan),
     !jammedPercent([route]) && t('panel.caution.noTraffic'),
   ]);
+}
+
+/** The one warning of a collapsed panel: the gravest, with the number of the others. */
+export function leadWarning(route: OfferedRoute, plan: Plan): { notice?: NoticeChip; caution?: string } {
+  const cautions = cautionsOf(route, plan);
+  const others = cautions.length + distinctNotices(plan, route).length - 1;
+  const notice = route.isBarred ? undefined : noticeChip(plan, route, others);
+  return notice ? { notice } : { caution: cautions[0] && withOthers(cautions[0], others) };
 }

@@ -1,4 +1,4 @@
-import type { NoticeRow, PassedNotice } from '../../types/along';
+import type { NoticeChip, NoticeRow, PassedNotice } from '../../types/along';
 import type { RouteCost } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
 import { closesRoute, coverageOf, noticesOn } from '../along/roadworks';
@@ -34,14 +34,16 @@ export const noticeRows = (plan: Plan, route: RouteCost): NoticeRow[] =>
     return { key: id, isClosure: closure, heading: headingOf(passed), title, details: details.join(' · ') };
   });
 
+export const withOthers = (label: string, others: number): string =>
+  others > 0 ? `${label} · +${others}` : label;
+
 /** The gravest of a route's notices, with the number of the others. */
-export function noticeChip(plan: Plan, route: RouteCost): { label: string; isClosure: boolean } | undefined {
+export function noticeChip(plan: Plan, route: RouteCost, others?: number): NoticeChip | undefined {
   const passed = distinctNotices(plan, route);
   const gravest = leastBy(passed, one => (closesRoute(one) ? 0 : one.notice.closure ? 1 : 2));
   if (!gravest) return undefined;
-  const more = passed.length > 1 && `+${passed.length - 1}`;
-  const label = texts([headingOf(gravest), gravest.notice.roads[0], more]).join(' · ');
-  return { label, isClosure: gravest.notice.closure };
+  const label = texts([headingOf(gravest), gravest.notice.roads[0]]).join(' · ');
+  return { label: withOthers(label, others ?? passed.length - 1), isClosure: gravest.notice.closure };
 }
 
 /** How far the notices can be trusted. Nothing in a build with no server. */

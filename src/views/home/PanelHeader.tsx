@@ -1,6 +1,8 @@
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { RoadworkChip } from '../../components/along/RoadworkLines';
+import { Badge } from '../../components/base/Badge';
 import { Button } from '../../components/base/Button';
 import { Progress } from '../../components/base/Progress';
 import { RouteStrip } from '../../components/panel/RouteStrip';
@@ -12,10 +14,8 @@ import type { RouteCost } from '../../types/estimate';
 import type { PanelSnap } from '../../types/map';
 import { formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
-import { texts } from '../../utils/lists/lists';
 import { headlineFacts } from '../../utils/presenters/journey';
-import { cautionsOf } from '../../utils/presenters/notices';
-import { coverageCaution, noticeChip } from '../../utils/presenters/roadworks';
+import { cautionsOf, leadWarning } from '../../utils/presenters/notices';
 import { routeName } from '../../utils/presenters/routeNames';
 import { StorageWarning } from '../StorageWarning';
 import { ChangeSinceKept } from './ChangeSinceKept';
@@ -31,7 +31,7 @@ interface Props {
 }
 
 /** The total, and as much of the choice of routes as the screen has room for. */
-export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
+export const PanelHeader = memo(({ offer, snap, onChoose, onCompare }: Props) => {
   const { plan, routes, chosen } = offer;
   const { width, height } = useWindowDimensions();
   const { textScale } = useTheme();
@@ -42,8 +42,11 @@ export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
   const offersRoutes =
     !isSearching && routes.length > 1 && (isCramped ? snap === 'collapsed' : snap !== 'full');
   const costBar = isCramped || snap === 'full' ? 'bare' : 'withLegend';
-  // An open panel starts with the notices in full.
-  const notice = isCramped && snap !== 'collapsed' ? undefined : noticeChip(plan, chosen);
+  // An open panel names every doubt, and its body starts with the notices in full.
+  const { notice, caution } =
+    snap === 'collapsed'
+      ? leadWarning(chosen, plan)
+      : { notice: undefined, caution: cautionsOf(chosen, plan).join(' · ') };
   const cheaper = routes.find(({ tags, total }) => tags.includes('cheapest') && total < chosen.total);
 
   return (
@@ -52,10 +55,11 @@ export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
       name={routeName(chosen, routes)}
       fuelType={plan.pricing.vehicle.fuelType}
       facts={headlineFacts(plan, chosen).slice(0, isCramped ? CRAMPED_FACTS : undefined)}
-      cautions={texts([coverageCaution(plan), ...cautionsOf(chosen, plan)])}
+      warning={
+        notice ? <RoadworkChip {...notice} /> : caution ? <Badge label={caution} tone="warning" /> : undefined
+      }
       costBar={isCramped && offersRoutes ? 'none' : costBar}
     >
-      {notice && <RoadworkChip {...notice} />}
       <ChangeSinceKept offer={offer} />
       {snap === 'full' && <StorageWarning />}
       {isSearching && <Progress label={t('home.loadingMore')} />}
@@ -78,4 +82,4 @@ export function PanelHeader({ offer, snap, onChoose, onCompare }: Props) {
         ))}
     </Summary>
   );
-}
+});

@@ -1,0 +1,23 @@
+import { partOf, roadworksReply } from '../../../testing/roadside';
+import { TEST_TIME, offerFor } from '../../../testing/tripRequest';
+import { withRoadworks } from '../along/roadworks';
+import { loadTables } from '../tables/loadTables';
+import { leadWarning } from './notices';
+
+test('a collapsed panel has one warning: the gravest, with the number of the others', async () => {
+  const { plan, chosen } = await offerFor(loadTables(), ['Ankara', 'Konya']);
+  const closure = { line: partOf(chosen.legs[0].facts.line, 0.5, 0.52) };
+  const closed = withRoadworks(plan, { table: roadworksReply([closure]), now: Number(TEST_TIME) });
+
+  expect(leadWarning(chosen, { ...plan, arePricesStale: false })).toEqual({ caution: 'No traffic' });
+  expect(leadWarning(chosen, plan)).toEqual({ caution: 'Prices may be outdated · +1' });
+  expect(leadWarning({ ...chosen, isComplete: false }, plan)).toEqual({
+    caution: 'A charge is unknown · +2',
+  });
+  expect(leadWarning(chosen, closed)).toEqual({
+    notice: { label: 'A closure may be on this route · +2', isClosure: true },
+  });
+  expect(leadWarning({ ...chosen, isBarred: true }, closed)).toEqual({
+    caution: expect.stringMatching(/· \+3$/),
+  });
+});
