@@ -4,7 +4,7 @@ import { type Plugin, defineConfig } from 'vite';
 
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 const HAS_WORKLETS =
-  /\/src\/components\/.*\.tsx$|node_modules\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/;
+  /\/src\/components\/.*\.tsx?$|node_modules\/react-native-(reanimated|worklets|gesture-handler)\/.*\.js$/;
 
 /** Without the Worklets plugin nothing fails: the panel just stays where it is. */
 const worklets = (): Plugin => ({

@@ -4,7 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { TapGuard } from '../components/base/TapGuard';
-import { startAfresh } from '../hooks/trip/usePlanner';
+import { useCurrentRoadworks } from '../hooks/along/useRoadworks';
+import { startAfresh, usePlanner } from '../hooks/trip/usePlanner';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { useStartUp } from '../hooks/useStartUp';
 import { useCurrentPrices } from '../hooks/useTables';
@@ -16,16 +17,24 @@ import { Navigator } from './Navigator';
 
 followLocale(deviceLocale());
 
+/** Work that goes on behind every screen. It draws nothing, so what it watches redraws nothing. */
+function Upkeep() {
+  usePlanner();
+  useCurrentPrices();
+  useCurrentRoadworks();
+  return null;
+}
+
 export function App() {
   const theme = useAppTheme();
   useStartUp();
-  useCurrentPrices();
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ThemeProvider theme={theme}>
           <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
           <ErrorBoundary FallbackComponent={CrashScreen} onReset={startAfresh}>
+            <Upkeep />
             <TapGuard>
               <Navigator />
               <DeletedElsewhereDialog />

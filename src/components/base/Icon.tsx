@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { ColorRole } from '../../theme/colors';
 import { size } from '../../theme/scales';
@@ -15,8 +16,6 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({ name, color = 'quiet', scale = 'md' }: Props) {
-  return (
-    <MaterialDesignIcons name={name} size={size.icon[scale]} color={useTheme().colors[color]} aria-hidden />
-  );
-}
+export const Icon = memo(({ name, color = 'quiet', scale = 'md' }: Props) => (
+  <MaterialDesignIcons name={name} size={size.icon[scale]} color={useTheme().colors[color]} aria-hidden />
+));

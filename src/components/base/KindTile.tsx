@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import styled from 'styled-components/native';
 import type { ColorRole } from '../../theme/colors';
 import { radius, size } from '../../theme/scales';
@@ -12,8 +13,8 @@ const Disc = styled.View<{ $color: ColorRole }>`
   background-color: ${({ theme, $color }) => theme.colors[$color]};
 `;
 
-export const KindTile = ({ icon, color }: { icon: IconName; color: ColorRole }) => (
+export const KindTile = memo(({ icon, color }: { icon: IconName; color: ColorRole }) => (
   <Disc $color={color}>
     <Icon name={icon} color="onStrong" />
   </Disc>
-);
+));

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { TextProps } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorRole } from '../../theme/colors';
@@ -33,7 +34,7 @@ interface Props extends TextProps {
   align?: Align;
 }
 
-export const Text = ({ variant = 'text', color = 'text', align = 'auto', ...props }: Props) => (
+export const Text = memo(({ variant = 'text', color = 'text', align = 'auto', ...props }: Props) => (
   <Styled
     $variant={variant}
     $color={color}
@@ -41,4 +42,4 @@ export const Text = ({ variant = 'text', color = 'text', align = 'auto', ...prop
     maxFontSizeMultiplier={typeScale[variant].maxScale}
     {...props}
   />
-);
+));

@@ -16,7 +16,7 @@ const Pill = styled(Touchable)<{ $shrinks: boolean }>`
 `;
 
 interface Props {
-  icon: IconName;
+  icon?: IconName;
   /** For a screen reader, and alone when there is no room for `text`. */
   label: string;
   text?: string;
@@ -27,7 +27,7 @@ interface Props {
 
 export const MapChip = ({ icon, label, text, isActive, shrinks = false, onPress }: Props) => (
   <Pill aria-label={label} $shrinks={shrinks} onPress={onPress}>
-    <Icon name={icon} color={isActive ? 'accent' : 'text'} />
+    {icon && <Icon name={icon} color={isActive ? 'accent' : 'text'} />}
     {!!text && (
       <Text variant="chip" color={isActive ? 'accent' : 'text'} numberOfLines={1}>
         {text}

@@ -72,10 +72,15 @@ export function markersFor(subjects: Subjects, viewport: Viewport): MapMarker[] 
         key: `${key}-label`,
         position,
         anchor,
-        element: <PinLabel {...label} clearsNumber={!!largePin} />,
+        element: <PinLabel {...label} hasLargePin={!!largePin} />,
       });
     }
   }
+
+  /** For a name that matters more than the line under it. */
+  const claimAnyway = (position: LngLat, label: Label, anchors: Anchor[]) =>
+    claim(position, extentOf(label), anchors) ??
+    claim(position, extentOf(label), anchors, { mayHideLine: true });
 
   const hasRoomForPin = (position: LngLat) =>
     pins.every(
@@ -88,10 +93,7 @@ export function markersFor(subjects: Subjects, viewport: Viewport): MapMarker[] 
     if (index && name === ends[0].label && !hasRoomForPin(position)) return;
     // First on the side away from the other end, where the route is not.
     const anchors: Anchor[] = [lat >= (ends[1 - index]?.lat ?? lat) ? 'bottom' : 'top', ...AROUND];
-    const anchor =
-      claim(position, extentOf(label), anchors) ??
-      claim(position, extentOf(label), anchors, { mayHideLine: true });
-    addPin(`end-${index}`, position, label, anchor);
+    addPin(`end-${index}`, position, label, claimAnyway(position, label, anchors));
   });
 
   stops.forEach(({ id, place: { label: name, lng, lat } }, index) => {
@@ -108,7 +110,7 @@ export function markersFor(subjects: Subjects, viewport: Viewport): MapMarker[] 
   if (selected) {
     const { icon, color } = PLACE_LOOKS[selected.kind];
     const [{ position }, label] = [selected, { ...placeLabel(placeTitle(selected)), color }];
-    const anchor = claim(position, extentOf(label), AROUND) ?? 'bottom';
+    const anchor = claimAnyway(position, label, AROUND);
     addPin('selected', position, label, anchor, <IconPin icon={icon} color={color} />);
   }
 

@@ -34,13 +34,13 @@ interface LabelProps {
   text: string;
   color: ColorRole;
   icon?: IconName;
-  /** Its pin is a stop's number or an icon, which is larger. */
-  clearsNumber?: boolean;
+  /** A stop's number or an icon. */
+  hasLargePin?: boolean;
 }
 
 /** Its padding keeps it clear of its pin, on whichever side it stands. */
-export const PinLabel = ({ text, color, icon, clearsNumber }: LabelProps) => (
-  <Stack $padX={clearsNumber ? 'md' : 'sm'} $padY={clearsNumber ? 'md' : 'sm'}>
+export const PinLabel = ({ text, color, icon, hasLargePin }: LabelProps) => (
+  <Stack $padX={hasLargePin ? 'md' : 'sm'} $padY={hasLargePin ? 'md' : 'sm'}>
     <Pill $color={color}>
       {icon && <Icon name={icon} color="onStrong" scale="sm" />}
       <Text variant="map" color="onStrong" numberOfLines={1}>

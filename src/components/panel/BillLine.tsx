@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import styled from 'styled-components/native';
 import { size, space } from '../../theme/scales';
 import type { BillRow } from '../../types/estimate';
@@ -23,6 +24,25 @@ export interface TollSwitch {
   worth?: string;
   /** Missing where there is no way round. */
   onToggle?(): void;
+}
+
+/** It flips at once, and the new routes follow. */
+function Switch({ toll, label }: { toll: TollSwitch; label: string }) {
+  const [flipped, setFlipped] = useState<TollSwitch>();
+  const isOn = flipped === toll ? !toll.isOn : toll.isOn;
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={isOn}
+      aria-label={label}
+      onPress={() => {
+        setFlipped(toll);
+        toll.onToggle?.();
+      }}
+    >
+      <SwitchTrack isOn={isOn} />
+    </Touchable>
+  );
 }
 
 export function BillLine({ row, toll }: { row: BillRow; toll?: TollSwitch }) {
@@ -61,16 +81,7 @@ export function BillLine({ row, toll }: { row: BillRow; toll?: TollSwitch }) {
         </Row>
         <Row $gap="sm" $top>
           {notes}
-          {toll?.onToggle && (
-            <Touchable
-              role="switch"
-              aria-checked={toll.isOn}
-              aria-label={t('worth.use', { name: row.title })}
-              onPress={toll.onToggle}
-            >
-              <SwitchTrack isOn={toll.isOn} />
-            </Touchable>
-          )}
+          {toll?.onToggle && <Switch toll={toll} label={t('worth.use', { name: row.title })} />}
         </Row>
       </Stack>
     </Row>

@@ -1,25 +1,21 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
-import { motion, radius, size, space } from '../../theme/scales';
+import { radius, size, space } from '../../theme/scales';
 import type { PanelSnap } from '../../types/map';
 import { t } from '../../utils/i18n/translate';
 import { Icon } from '../base/Icon';
 import { Column, Hairline, floating } from '../base/layout';
 import { Touchable } from '../base/Touchable';
 import { dragEatsClick } from '../base/dragEatsClick';
-import { type PanelDrag, PanelScroll } from './PanelScroll';
+import { SNAPS, usePanelDrag } from './usePanelDrag';
+import { PanelScroll } from './PanelScroll';
 
-const SNAPS: PanelSnap[] = ['collapsed', 'half', 'full'];
 const FIXED_SHARE_OF_WINDOW = 0.55;
 const HALF_SHARE_OF_WINDOW = 0.64;
-// A flick carries on for this long when the nearest snap point is chosen.
-const FLICK_SECONDS = 0.15;
-const GLIDE = { duration: motion.panelMs, easing: Easing.out(Easing.cubic) };
 
 const Sheet = styled(Column)`
   ${floating}
@@ -83,7 +79,6 @@ interface Props {
   children: ReactNode;
 }
 
-/** A drag moves one shared value on the UI thread. React hears only of the snap point where it ends. */
 export function DraggablePanel(props: Props) {
   const {
     snap,
@@ -108,42 +103,13 @@ export function DraggablePanel(props: Props) {
   const full = windowHeight - insets.top - space.sm;
   const collapsed = (headerHeight ?? size.row * 4) + insets.bottom;
   const half = Math.max(windowHeight * HALF_SHARE_OF_WINDOW, (collapsed + full) / 2);
-  const heights = [collapsed, half, full];
-  const resting = heights[SNAPS.indexOf(snap)];
+  const resting = { collapsed, half, full }[snap];
   const covered = Math.min(resting, half);
 
-  const height = useSharedValue(resting);
-  const heightAtGrab = useSharedValue(0);
-  useEffect(() => height.set(withTiming(resting, GLIDE)), [height, resting]);
+  const { height, drag, pan } = usePanelDrag({ collapsed, half, full }, snap, onSnap, canMove);
   useEffect(() => {
     if (headerHeight) onCover(covered);
   }, [covered, headerHeight, onCover]);
-
-  const drag: PanelDrag = {
-    onActivate: () => {
-      'worklet';
-      heightAtGrab.set(height.get());
-    },
-    onUpdate: ({ translationY }) => {
-      'worklet';
-      height.set(Math.min(full, Math.max(collapsed, heightAtGrab.get() - translationY)));
-    },
-    onDeactivate: ({ velocityY }) => {
-      'worklet';
-      const gaps = heights.map(option => Math.abs(option - (height.get() - velocityY * FLICK_SECONDS)));
-      const nearest = gaps.indexOf(Math.min(...gaps));
-      height.set(withTiming(heights[nearest], GLIDE));
-      scheduleOnRN(onSnap, SNAPS[nearest]);
-    },
-  };
-  // Named one by one, since the Worklets plugin refuses a spread here.
-  const pan = usePanGesture({
-    onActivate: drag.onActivate,
-    onUpdate: drag.onUpdate,
-    onDeactivate: drag.onDeactivate,
-    enabled: canMove,
-    activeOffsetY: [-space.sm, space.sm],
-  });
 
   const lifted = useAnimatedStyle(() => ({ transform: [{ translateY: -height.get() }] }));
   // What is below the screen's edge must not take the focus of a keyboard or screen reader.
@@ -187,7 +153,8 @@ export function DraggablePanel(props: Props) {
         <Animated.View style={[styles.fill, shownWhenOpen]}>
           {canMove && <Hairline />}
           <PanelScroll
-            key={`${isList ? 'list' : snap === 'full' ? 'routes' : 'breakdown'} ${readingKey}`}
+            key={isList ? 'list' : 'page'}
+            readingKey={readingKey}
             drag={drag}
             isList={isList}
             hiddenBelow={full - Math.max(resting, half)}

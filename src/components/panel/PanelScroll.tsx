@@ -5,6 +5,8 @@ import {
   useContext,
   useEffect,
   useImperativeHandle,
+  useLayoutEffect,
+  useMemo,
   useRef,
   useState,
 } from 'react';
@@ -17,14 +19,13 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import { space } from '../../theme/scales';
+import type { PanelDrag } from './usePanelDrag';
 import { pullKeepsTouch } from './pullKeepsTouch';
 
 // Under the 8 dp at which Android's scroll view takes a touch for itself.
 const PULL_START = 6;
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });
-
-export type PanelDrag = Pick<PanGestureConfig, 'onActivate' | 'onUpdate' | 'onDeactivate'>;
 
 interface Pull {
   gesture?: PanGesture;
@@ -60,33 +61,47 @@ interface Props {
   paddingBottom: number;
   /** The children bring their own `PanelScroller`. */
   isList?: boolean;
+  /** A page goes back to its top when this changes. */
+  readingKey: string;
   children: ReactNode;
 }
 
 /** The panel's body. At its top a pull down drags the panel, and any other move is left to the scroll or the slider. */
-export function PanelScroll({ drag, hiddenBelow, paddingBottom, isList, children }: Props) {
+export function PanelScroll({ drag, hiddenBelow, paddingBottom, isList, readingKey, children }: Props) {
   const [isAtTop, setIsAtTop] = useState(true);
-  const pull = usePanGesture({
-    onActivate: drag.onActivate,
-    onUpdate: drag.onUpdate,
-    onDeactivate: drag.onDeactivate,
-    enabled: isAtTop,
-    activeOffsetY: PULL_START,
-    failOffsetY: -PULL_START,
-    failOffsetX: [-space.sm, space.sm],
-  });
+  const config = useMemo(
+    (): PanGestureConfig => ({
+      ...drag,
+      enabled: isAtTop,
+      activeOffsetY: PULL_START,
+      failOffsetY: -PULL_START,
+      failOffsetX: [-space.sm, space.sm],
+    }),
+    [drag, isAtTop],
+  );
+  const gesture = usePanGesture(config);
+  const pull = useMemo(() => ({ gesture, onTop: setIsAtTop }), [gesture]);
+
+  const page = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    if (!page.current) return;
+    page.current.scrollTo({ y: 0, animated: false });
+    setIsAtTop(true);
+  }, [readingKey]);
 
   return (
-    <GestureDetector gesture={pull}>
+    <GestureDetector gesture={gesture}>
       <View
         collapsable={false}
         style={[styles.fill, { marginBottom: hiddenBelow + (isList ? paddingBottom : 0) }]}
       >
-        <PullContext value={{ gesture: pull, onTop: setIsAtTop }}>
+        <PullContext value={pull}>
           {isList ? (
             children
           ) : (
-            <PanelScroller contentContainerStyle={{ paddingBottom }}>{children}</PanelScroller>
+            <PanelScroller ref={page} contentContainerStyle={{ paddingBottom }}>
+              {children}
+            </PanelScroller>
           )}
         </PullContext>
       </View>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { PanelSnap } from '../../types/map';
 import type { PlannedOffer } from '../trip/useOffer';
 import { useBackPress } from '../useBackPress';
@@ -10,16 +10,20 @@ export function useStationsPanel(offer: PlannedOffer | undefined, setSnap: (snap
   if (!offer && isOpen) setIsOpen(false);
   const stations = useStations(isOpen ? offer : undefined);
 
-  function show(opens: boolean) {
-    setIsOpen(opens);
-    setSnap(opens ? 'half' : 'collapsed');
+  const open = useCallback(() => {
+    setIsOpen(true);
+    setSnap('half');
+  }, [setSnap]);
+  function close() {
+    setIsOpen(false);
+    setSnap('collapsed');
   }
   /** A station is shown on the map, so the panel makes room for it. */
   function select(key?: string) {
     stations?.select(key);
     setSnap(key ? 'collapsed' : 'half');
   }
-  const goBack = () => (stations?.selected ? select() : show(false));
+  const goBack = () => (stations?.selected ? select() : close());
   useBackPress(stations && goBack);
-  return { stations, select, goBack, open: () => show(true), close: () => show(false) };
+  return { stations, select, goBack, open, close };
 }

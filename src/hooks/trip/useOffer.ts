@@ -5,16 +5,21 @@ import { offerRoutes } from '../../utils/estimate/offerRoutes';
 import { useWithRoadworks } from '../along/useRoadworks';
 import { usePreferences } from '../saved/usePreferences';
 import { usePlanning } from './usePlanner';
-import { useTrip } from './useTrip';
+import { type Skipped, useTrip } from './useTrip';
 
 export interface PlannedOffer extends Offer {
   plan: Plan;
+  skips: Skipped[];
 }
 
 /** The routes on offer for the open trip, at the driver's value of an hour. */
 export function useOffer(): PlannedOffer | undefined {
   const plan = useWithRoadworks(usePlanning(({ planning }) => planning?.value));
+  const skips = usePlanning(planner => planner.skips);
   const pick = useTrip(trip => trip.pick);
   const hourValue = usePreferences(preferences => preferences.hourValue);
-  return useMemo(() => plan && { plan, ...offerRoutes(plan, hourValue, pick) }, [plan, hourValue, pick]);
+  return useMemo(
+    () => plan && { plan, skips, ...offerRoutes(plan, hourValue, pick) },
+    [plan, skips, hourValue, pick],
+  );
 }

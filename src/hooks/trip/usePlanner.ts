@@ -9,7 +9,7 @@ import { planTrip } from '../../utils/trip/planTrip';
 import { useGarage } from '../saved/useGarage';
 import { useRetryOnReconnect } from '../useConnection';
 import { useTables } from '../useTables';
-import { changeJourney, clearTrip, takeUpAwaitedPick, useTrip } from './useTrip';
+import { type Skipped, changeJourney, clearTrip, takeUpAwaitedPick, useTrip } from './useTrip';
 import { useTripRequest } from './useTripRequest';
 
 interface Planner {
@@ -17,10 +17,12 @@ interface Planner {
   planning?: Planning;
   /** The last plan made. It outlasts a failure, so that a retry asks only for what is missing. */
   previous?: Plan;
+  /** The toll switches that `planning` was made for. */
+  skips: Skipped[];
   attempts: number;
 }
 
-export const usePlanning = create<Planner>(() => ({ attempts: 0 }));
+export const usePlanning = create<Planner>(() => ({ skips: [], attempts: 0 }));
 
 export const useFault = (): Fault | undefined =>
   usePlanning(({ planning }) => (planning?.failure ? planning : undefined));
@@ -66,23 +68,28 @@ export function usePlanner(): void {
     const radar = isAtlasChosen ? undefined : radarSettings();
     const waiting = setTimeout(clear, radar ? 0 : ATLAS_WAIT_MS);
     const asked = request();
+    const { skips } = useTrip.getState();
     function show(planning: Planning) {
       clearTimeout(waiting);
       if (controller.signal.aborted) return;
       if (planning.value) takeUpAwaitedPick(planning.value);
-      usePlanning.setState(({ previous }) => ({ planning, previous: planning.value ?? previous }));
+      usePlanning.setState(({ previous }) => ({ planning, skips, previous: planning.value ?? previous }));
       // The plan gave a wayside stop a leg of its own, and the toll switches go by the journey's legs.
       const stops = planning.value?.journey.stops;
       if (stops && stops !== asked.journey.stops) changeJourney({ stops });
     }
-    planTrip(asked, tables, {
-      radar,
-      previous: usePlanning.getState().previous,
-      cancel: controller.signal,
-      pause: nextTick,
-      onProgress: value => show({ value }),
-    }).then(show);
+    // The tap that asked for it is drawn first.
+    const starting = setTimeout(() =>
+      planTrip(asked, tables, {
+        radar,
+        previous: usePlanning.getState().previous,
+        cancel: controller.signal,
+        pause: nextTick,
+        onProgress: value => show({ value }),
+      }).then(show),
+    );
     return () => {
+      clearTimeout(starting);
       clearTimeout(waiting);
       controller.abort();
     };

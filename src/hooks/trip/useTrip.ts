@@ -8,7 +8,7 @@ import { factsOf } from '../../utils/estimate/costRoute';
 import { legsMoved, movedSkips } from '../../utils/journey/edits';
 import { NO_JOURNEY } from '../../utils/journey/stages';
 
-interface Skipped extends SkippedToll {
+export interface Skipped extends SkippedToll {
   /** The pick that it replaced, which comes back when the toll does. */
   pickBefore?: RouteFacts[];
 }

@@ -1,13 +1,13 @@
-import { useDeferredValue, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import { MapCredit } from '../../components/map/MapCredit';
 import { DraggablePanel } from '../../components/panel/DraggablePanel';
-import { useCurrentRoadworks } from '../../hooks/along/useRoadworks';
 import { useStationsPanel } from '../../hooks/along/useStationsPanel';
 import { useKeepOnceSettled } from '../../hooks/history/useKeeping';
 import { useFreshRoute } from '../../hooks/trip/useFreshRoute';
 import { type PlannedOffer, useOffer } from '../../hooks/trip/useOffer';
-import { useFault, usePlanner } from '../../hooks/trip/usePlanner';
+import { useFault } from '../../hooks/trip/usePlanner';
 import { clearTrip } from '../../hooks/trip/useTrip';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBaseMap } from '../../hooks/useBaseMap';
@@ -34,10 +34,11 @@ const headlineOf = ({ chosen, routes }: PlannedOffer) =>
   [totalText(chosen), lengthText(chosen), routeName(chosen, routes)].join(', ');
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
-  usePlanner();
-  useCurrentRoadworks();
   const failure = useFault()?.failure;
-  const offer = useOffer();
+  const newestOffer = useOffer();
+  // Behind another screen there is no hurry, and that screen's taps come first.
+  const laterOffer = useDeferredValue(newestOffer);
+  const offer = useIsFocused() ? newestOffer : laterOffer;
   const { readingKey, pickAfresh } = useFreshRoute(offer);
   const hasRadarRoutes = offer?.plan.source === 'radar';
   const baseMap = useBaseMap(useTheme().isDark, hasRadarRoutes);
@@ -49,18 +50,17 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   useAnnouncement(offer ? headlineOf(offer) : failure && t(`failure.${failure}`));
 
   const keepNow = useKeepOnceSettled(offer);
-  function onHistory() {
+  const onHistory = useCallback(() => {
     keepNow();
     navigation.navigate('History');
-  }
+  }, [keepNow, navigation]);
+  const onCompare = useCallback(() => setSnap('full'), []);
 
-  const onCompare = () => setSnap('full');
-  const body = offer && !stations && (
-    <PanelBody {...{ offer, navigation, onCompare }} onStations={list.open} showsCards={snap === 'full'} />
+  // The total is drawn first, and the panel's long body follows.
+  const showsCards = snap === 'full';
+  const body = useDeferredValue(
+    useMemo(() => ({ offer, showsCards, readingKey }), [offer, showsCards, readingKey]),
   );
-  // A collapsed panel hides its body, so there the total is drawn first and the body follows.
-  const laterBody = useDeferredValue(body);
-  const laterKey = useDeferredValue(readingKey);
 
   return (
     <Ground role="main">
@@ -76,7 +76,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         canMove={!!offer}
         onSnap={setSnap}
         onCover={setCoveredBelow}
-        readingKey={laterKey}
+        readingKey={`${body.readingKey} ${body.showsCards}`}
         onClose={stations ? list.goBack : clearTrip}
         closeLabel={t(!stations ? 'home.clear' : stations.selected ? 'along.unselect' : 'along.close')}
         isList={!!stations}
@@ -92,7 +92,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         }
       >
         {offer && stations && <StationsBody {...{ offer, stations }} onSelect={list.select} />}
-        {!stations && (offer && snap === 'collapsed' ? laterBody : body)}
+        {offer && body.offer && !stations && (
+          <PanelBody
+            offer={body.offer}
+            showsCards={body.showsCards}
+            {...{ navigation, onCompare }}
+            onStations={list.open}
+          />
+        )}
       </DraggablePanel>
     </Ground>
   );

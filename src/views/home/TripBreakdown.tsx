@@ -1,7 +1,7 @@
 import { Breakdown, type BreakdownLine } from '../../components/panel/Breakdown';
 import type { PlannedOffer } from '../../hooks/trip/useOffer';
 import { useTollWorths } from '../../hooks/trip/useTollWorths';
-import { restoreToll, skipToll, useTrip } from '../../hooks/trip/useTrip';
+import { restoreToll, skipToll } from '../../hooks/trip/useTrip';
 import type { BillRow } from '../../types/estimate';
 import { t } from '../../utils/i18n/translate';
 import { skippedRow } from '../../utils/presenters/bill';
@@ -12,11 +12,10 @@ import { worthText } from '../../utils/presenters/worth';
 /** The chosen route's bill, with a switch on each toll. A toll that is switched off keeps its line. */
 export function TripBreakdown({ offer }: { offer: PlannedOffer }) {
   const { plan, chosen } = offer;
-  const allSkips = useTrip(trip => trip.skips);
   const worths = useTollWorths(offer);
 
   function switchedLines(rows: BillRow[], leg: number): BreakdownLine[] {
-    const skips = allSkips.filter(skip => skip.leg === leg).sort((a, b) => a.row - b.row);
+    const skips = offer.skips.filter(skip => skip.leg === leg).sort((a, b) => a.row - b.row);
     const lines = chosen.legs[leg].lines.map(({ charge }, index): BreakdownLine => {
       const worth = worths[leg]?.[index];
       const row = index + skips.filter(skip => skip.row <= index).length;

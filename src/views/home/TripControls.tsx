@@ -1,4 +1,5 @@
-import { useWindowDimensions } from 'react-native';
+import { memo } from 'react';
+import { View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
 import { Column, Row } from '../../components/base/layout';
@@ -25,6 +26,9 @@ const Chips = styled(Row)`
   pointer-events: box-none;
 `;
 
+// Cheaper to bring back than what was taken out.
+const HIDDEN = { display: 'none' } as const;
+
 interface Props {
   snap: PanelSnap;
   navigation: ScreenProps<'Home'>['navigation'];
@@ -33,13 +37,14 @@ interface Props {
 }
 
 /** What floats at the top of the map. It gives way as the panel rises: first the card, then the chips. */
-export function TripControls({ snap, navigation, onHistory, onCover }: Props) {
+export const TripControls = memo(({ snap, navigation, onHistory, onCover }: Props) => {
   const journey = useJourney();
   const { options, ownPrices } = usePreferences();
   const { vehicle, name } = useVehicleInUse();
   const paddingTop = useSafeAreaInsets().top + space.sm;
   const width = useWindowDimensions().width / useTheme().textScale;
-  if (snap === 'full') return null;
+  // With five chips in a narrow row, the vehicle's name says more than its icon.
+  const isTight = hasEnds(journey) && width < size.narrowWindow;
 
   const { passengers, ac, roofBox, avoidFerries } = options;
   const changed = [passengers > 1, ac, roofBox, avoidFerries, ownPrices[soldFuelOf(vehicle.fuelType)]].filter(
@@ -49,10 +54,10 @@ export function TripControls({ snap, navigation, onHistory, onCover }: Props) {
     <OverMap
       $gap="sm"
       $padX="md"
-      style={{ paddingTop }}
+      style={[{ paddingTop }, snap === 'full' && HIDDEN]}
       onLayout={({ nativeEvent: { layout } }) => layout.height && onCover(layout.height)}
     >
-      {snap === 'collapsed' && (
+      <View style={snap !== 'collapsed' && HIDDEN}>
         <TripCard
           journey={journey}
           onSwap={swapEnds}
@@ -64,11 +69,11 @@ export function TripControls({ snap, navigation, onHistory, onCover }: Props) {
           }
           onEditStops={() => navigation.navigate('Stops', {})}
         />
-      )}
-      <Chips $gap={hasEnds(journey) && width < size.narrowWindow ? 'xs' : 'sm'}>
+      </View>
+      <Chips $gap={isTight ? 'xs' : 'sm'}>
         <MapChip
           shrinks
-          icon={vehicleIcon(vehicle)}
+          icon={isTight ? undefined : vehicleIcon(vehicle)}
           text={name}
           label={t('home.vehicle', { name })}
           onPress={() => navigation.navigate('VehiclePicker', {})}
@@ -93,7 +98,7 @@ export function TripControls({ snap, navigation, onHistory, onCover }: Props) {
         <MapChip icon="history" label={t('history.title')} onPress={onHistory} />
         <AccountChip onPress={() => navigation.navigate('Account')} />
       </Chips>
-      <StorageWarning />
+      {snap !== 'full' && <StorageWarning />}
     </OverMap>
   );
-}
+});

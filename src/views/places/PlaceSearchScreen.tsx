@@ -1,9 +1,9 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/forms/SearchField';
 import { useHasRadar } from '../../hooks/useHasRadar';
-import { usePlaceSearch } from '../../hooks/trip/usePlaceSearch';
+import { type PlaceResults, usePlaceSearch } from '../../hooks/trip/usePlaceSearch';
 import { fillSlot, useJourney } from '../../hooks/trip/usePlaces';
 import type { Place } from '../../types/places';
 import { t } from '../../utils/i18n/translate';
@@ -16,6 +16,8 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
   const hasRadar = useHasRadar();
   const [text, setText] = useState('');
   const results = usePlaceSearch(text, slot === 'from' ? to : from);
+  // The field answers first, and its list follows.
+  const listed = useDeferredValue<PlaceResults | null>(results, null);
 
   const choose = useCallback(
     (place: Place) => {
@@ -50,7 +52,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
           onPress={() => navigation.replace('Along')}
         />
       )}
-      <PlaceList results={results} onChoose={choose} />
+      {listed && <PlaceList results={listed} onChoose={choose} />}
     </Screen>
   );
 }

@@ -1,0 +1,78 @@
+import styled from 'styled-components/native';
+import { PLACE_LOOKS } from '../../components/along/placeLooks';
+import { Button } from '../../components/base/Button';
+import { Icon, type IconName } from '../../components/base/Icon';
+import { Stack } from '../../components/base/layout';
+import { ListRow } from '../../components/base/ListRow';
+import { Text } from '../../components/base/Text';
+import { Tile } from '../../components/base/Tile';
+import { useVehicleInUse } from '../../hooks/saved/useVehicleInUse';
+import type { PlannedOffer } from '../../hooks/trip/useOffer';
+import { useTrip } from '../../hooks/trip/useTrip';
+import { useShare } from '../../hooks/useShare';
+import { stationKindOf } from '../../utils/along/stations';
+import { t } from '../../utils/i18n/translate';
+import { shareText } from '../../utils/presenters/shareText';
+import type { ScreenProps } from '../screenProps';
+import { KeepActions } from './KeepActions';
+import { RadarRetry } from './RadarRetry';
+
+const Links = styled(Tile)`
+  padding: 0;
+`;
+
+const Link = (props: { icon: IconName; title: string; onPress(): void }) => (
+  <ListRow {...props} iconColor="accent" trailing={<Icon name="chevron-right" />} />
+);
+
+interface Props {
+  offer: PlannedOffer;
+  navigation: ScreenProps<'Home'>['navigation'];
+  /** Missing where the routes are already shown, or there is only one. */
+  onCompare?(): void;
+  onStations(): void;
+}
+
+/** What can be done with the trip, and then where else it leads. */
+export function TripActions({ offer, navigation, onCompare, onStations }: Props) {
+  const isAtlasChosen = useTrip(trip => trip.isAtlasChosen);
+  const { share, status } = useShare(shareText(offer.plan, offer, useVehicleInUse().name));
+  const stationKind = stationKindOf(offer.plan.pricing.vehicle.fuelType);
+  return (
+    <>
+      <Stack $gap="sm">
+        <Button
+          icon="directions"
+          label={t('directions.title')}
+          onPress={() => navigation.navigate('Directions')}
+        />
+        <KeepActions offer={offer} onLog={entryId => navigation.navigate('Log', { entryId })} />
+        <Button look="secondary" icon="share-variant-outline" label={t('panel.share')} onPress={share} />
+        {(status === 'copied' || status === 'failed') && (
+          <Text variant="caption" color={status === 'copied' ? 'good' : 'danger'} align="center" role="alert">
+            {t(status === 'copied' ? 'panel.copied' : 'panel.shareFailed')}
+          </Text>
+        )}
+        {isAtlasChosen && <RadarRetry />}
+      </Stack>
+      <Links>
+        <Link
+          icon={PLACE_LOOKS[stationKind].icon}
+          title={t(`along.many.${stationKind}`)}
+          onPress={onStations}
+        />
+        {onCompare && <Link icon="call-split" title={t('panel.compare')} onPress={onCompare} />}
+        <Link
+          icon="calendar-clock-outline"
+          title={t('journey.title')}
+          onPress={() => navigation.navigate('Times')}
+        />
+        <Link
+          icon="pencil-outline"
+          title={t('price.setOwn')}
+          onPress={() => navigation.navigate('TripOptions')}
+        />
+      </Links>
+    </>
+  );
+}
