@@ -153,8 +153,8 @@ export function DraggablePanel(props: Props) {
         <Animated.View style={[styles.fill, shownWhenOpen]}>
           {canMove && <Hairline />}
           <PanelScroll
-            key={isList ? 'list' : 'page'}
-            readingKey={readingKey}
+            key={`${isList} ${readingKey}`}
+            snap={snap}
             drag={drag}
             isList={isList}
             hiddenBelow={full - Math.max(resting, half)}

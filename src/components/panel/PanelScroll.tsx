@@ -19,6 +19,7 @@ import {
   usePanGesture,
 } from 'react-native-gesture-handler';
 import { space } from '../../theme/scales';
+import type { PanelSnap } from '../../types/map';
 import type { PanelDrag } from './usePanelDrag';
 import { pullKeepsTouch } from './pullKeepsTouch';
 
@@ -61,13 +62,13 @@ interface Props {
   paddingBottom: number;
   /** The children bring their own `PanelScroller`. */
   isList?: boolean;
-  /** A page goes back to its top when this changes. */
-  readingKey: string;
+  /** At each new height a page is read from its top. */
+  snap: PanelSnap;
   children: ReactNode;
 }
 
 /** The panel's body. At its top a pull down drags the panel, and any other move is left to the scroll or the slider. */
-export function PanelScroll({ drag, hiddenBelow, paddingBottom, isList, readingKey, children }: Props) {
+export function PanelScroll({ drag, hiddenBelow, paddingBottom, isList, snap, children }: Props) {
   const [isAtTop, setIsAtTop] = useState(true);
   const config = useMemo(
     (): PanGestureConfig => ({
@@ -87,7 +88,7 @@ export function PanelScroll({ drag, hiddenBelow, paddingBottom, isList, readingK
     if (!page.current) return;
     page.current.scrollTo({ y: 0, animated: false });
     setIsAtTop(true);
-  }, [readingKey]);
+  }, [snap]);
 
   return (
     <GestureDetector gesture={gesture}>

@@ -76,7 +76,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         canMove={!!offer}
         onSnap={setSnap}
         onCover={setCoveredBelow}
-        readingKey={`${body.readingKey} ${body.showsCards}`}
+        readingKey={body.readingKey}
         onClose={stations ? list.goBack : clearTrip}
         closeLabel={t(!stations ? 'home.clear' : stations.selected ? 'along.unselect' : 'along.close')}
         isList={!!stations}

@@ -11,6 +11,7 @@ import { Warning } from '../../components/base/Warning';
 import { useCurrentPlace } from '../../hooks/trip/useCurrentPlace';
 import type { PlaceResults } from '../../hooks/trip/usePlaceSearch';
 import type { ListedPlace, Place } from '../../types/places';
+import { placeKey } from '../../utils/history/keeping';
 import { t } from '../../utils/i18n/translate';
 import { detailOf } from '../../utils/presenters/place';
 import { SEARCH_LIST } from '../searchList';
@@ -102,7 +103,8 @@ export const PlaceList = memo(
           typeof item === 'string' ? (
             <ListHeading>{item}</ListHeading>
           ) : (
-            <PlaceRow place={item} onChoose={onChoose} />
+            // A row that is replaced under a finger must not choose its successor.
+            <PlaceRow key={`${item.label} ${placeKey(item)}`} place={item} onChoose={onChoose} />
           )
         }
         ListHeaderComponent={query ? null : <CurrentLocation onChoose={onChoose} />}
