@@ -23,7 +23,9 @@ test('with no server and no key, it says why there are no places, and nothing of
     ['Places need TRIP_COST_URL or RADAR_KEY.'],
   ]);
   expect((await estimate({}, '--json')).route.places).toBeUndefined();
-  await expect(estimate({}, '--along', 'tea')).rejects.toThrow('give one of fuel, charging, food, parking');
+  await expect(estimate({}, '--along', 'tea')).rejects.toThrow(
+    '--along must be one of fuel, charging, food, parking',
+  );
 });
 
 test("a server's places and closures are listed for each route", async () => {

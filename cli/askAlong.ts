@@ -6,14 +6,13 @@ import type { RadarSettings } from '../src/types/radar';
 import type { RoadsideKind } from '../src/types/roadside';
 import { placesAlong } from '../src/utils/along/placesAlong';
 import { circlesAlong, stretchesOf } from '../src/utils/along/searchCircles';
-import { ROADSIDE_KINDS, ROADWORKS_SOURCE, roadsideSource } from '../src/utils/along/sources';
+import { ROADWORKS_SOURCE, roadsideSource } from '../src/utils/along/sources';
 import { stationKindOf } from '../src/utils/along/stations';
 import { t } from '../src/utils/i18n/translate';
 import { sourceTexts } from '../src/utils/presenters/along';
 import { listOfFound, radarLists, radarProblem, searchCircles } from '../src/utils/radar/searchRoadside';
 import { askServer } from '../src/utils/reference/askServer';
 import { SERVER_TIMEOUT_MS } from './currentPrices';
-import { type Flag, Refusal } from './flags';
 
 export interface Services {
   radar?: RadarSettings;
@@ -27,14 +26,14 @@ export interface FoundAlong {
   source?: ListSource;
 }
 
+/** What is printed beside the routes. `along` has a list for each, if one was asked for. */
+export interface Extras {
+  tips: string[];
+  along?: FoundAlong[];
+}
+
 // The driver asked for this table, and it is the largest.
 const PLACES_TIMEOUT_MS = 10_000;
-
-export function readKind(flag: Flag | undefined): RoadsideKind | undefined {
-  const kind = ROADSIDE_KINDS.find(name => name === flag?.text.toLowerCase());
-  if (flag && !kind) throw new Refusal(`--along "${flag.text}": give one of ${ROADSIDE_KINDS.join(', ')}.`);
-  return kind;
-}
 
 const kindFor = (asked: RoadsideKind, fuelType: FuelType) =>
   asked === 'fuel' ? stationKindOf(fuelType) : asked;
@@ -83,10 +82,4 @@ export async function askAlong(
     lists.push({ kind, places, source: searched.length ? source : undefined });
   }
   return lists;
-}
-
-/** What is printed beside the routes. `along` has a list for each, if one was asked for. */
-export interface Extras {
-  tips: string[];
-  along?: FoundAlong[];
 }

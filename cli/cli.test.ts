@@ -1,6 +1,7 @@
 import { execFile } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import { resolve } from 'node:path';
+import fc from 'fast-check';
 import { cutReply } from '../testing/brokenReplies';
 import { refusal, routesAnswer, startFakeRadar } from '../testing/fakeRadar';
 import { KNOWN, sumOf } from '../testing/knownTrips';
@@ -130,6 +131,11 @@ test.each([
   ['Ankara Konya --hour-value -1', /--hour-value "-1".*0 to 100,000/],
   ['Ankara Konya --price -5', /--price "-5"/],
   ['Ankara Konya --price 1e3', /Enter a number/],
+  ['Ankara Konya --price 1.320', /thousands or decimals/],
+  ['Ankara Konya --price 1,320', /thousands or decimals/],
+  ['Ankara Konya --passengers 1.000', /thousands or decimals/],
+  ['Ankara Konya --fuel= --city 6 --highway 5', /--fuel must be/],
+  ['Ankara Konya -j', /no option -j/],
   ['Ankara Konya --price --ac', /--price needs a value/],
   ['Ankara Konya --fuel coal', /--fuel must be/],
   ['Ankara Konya --fuel diesel', /--city and --highway/],
@@ -149,6 +155,45 @@ test.each([
   const error = await estimate(line).catch(caught => caught);
   expect(error).toBeInstanceOf(Refusal);
   expect(error.message).toMatch(message);
+});
+
+test.each([
+  ['--price 7,1', [/^Check --price: 7.10\s₺ is far from the listed/]],
+  ['--price 710', [/^Check --price: 710\s₺/]],
+  ['--kwh 18 --battery 50 --home-price 259', [/^Check --home-price: 259\s₺/]],
+  ['--kwh 18 --price 2,59', []],
+  ['--price 45', []],
+])('%s is told of only if it is far from the listed price', async (flags, notes) => {
+  const told = [];
+  await run(`Ankara Konya ${flags}`.split(' '), {}, NOW, note => told.push(note));
+  expect(told).toEqual(notes.map(note => expect.stringMatching(note)));
+});
+
+test('any arguments give routes with sound figures, or one line that says why not', async () => {
+  const number = fc.constantFrom(
+    ...'0 0,01 1 2 6 5,5 39.99 720 999,99 100.000 -1 1e3 x'.split(' '),
+    '',
+    'a\nb',
+  );
+  const place = fc.constantFrom('Bolu', 'Gebze', 'Bozcaada', '34', '40.2,29.1', 'Adalar', '-1,2', '', 'a\nb');
+  const time = fc.constantFrom('2017-01-01T00:00', '2099-12-31T23:59', '1.2.2027 02:00', '2027-02-30T02:00');
+  const flag = (names, value) =>
+    fc.tuple(fc.constantFrom(...names.split(' ').map(name => `--${name}`)), value);
+  const flags = fc.oneof(
+    flag('class city highway kwh battery price home-price passengers hour-value stay per-week', number),
+    flag('via', place),
+    flag('depart return', time),
+    flag('fuel body along', fc.constantFrom('petrol', 'ELECTRIC', 'truck', 'food', '')),
+    fc.tuple(fc.constantFrom('--ac', '--roof-box', '--avoid-ferries', '--round-trip', '--json')),
+    fc.tuple(fc.string()),
+  );
+  await fc.assert(
+    fc.asyncProperty(place, fc.array(flags, { maxLength: 4 }), async (to, more) => {
+      const printed = await run(['Bursa', to, ...more.flat()], {}, NOW, () => {}).catch(error => error);
+      if (printed instanceof Refusal) expect(printed.message).toMatch(/^.+$/);
+      else expect(printed).not.toMatch(/NaN|undefined|Infinity|Invalid|"(total|distanceKm|fuelCost)": null/);
+    }),
+  );
 });
 
 test('the command prints a table from any folder, and one line when it fails', async () => {

@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import type { Quantity } from '../src/types/input';
 import { t } from '../src/utils/i18n/translate';
+import { fold } from '../src/utils/text/fold';
 import { readQuantity } from '../src/utils/text/readQuantity';
 
 /** A fault in what was asked for, with the sentence to print. */
@@ -34,10 +35,11 @@ export function splitArguments(args: string[]): Flags {
   const { tokens, positionals } = parseArgs({ args: shielded, options, strict: false, tokens: true });
   const all = tokens.flatMap(token => {
     if (token.kind !== 'option') return [];
-    const { name, value } = token;
+    const { name, rawName, value } = token;
     if (VALUE_FLAGS.includes(name)) {
       if (value === undefined || value.startsWith('--')) throw new Refusal(`--${name} needs a value.`);
-    } else if (!SWITCHES.includes(name)) throw new Refusal(`There is no option --${name}; see --help.`);
+    } else if (!SWITCHES.includes(name))
+      throw new Refusal(`There is no option ${rawName.replace(/\s/g, ' ')}; see --help.`);
     else if (value !== undefined) throw new Refusal(`--${name} takes no value.`);
     return { name, text: value?.trim() ?? '' };
   });
@@ -45,9 +47,21 @@ export function splitArguments(args: string[]): Flags {
   return { positionals: positionals.map(text => text.trim()), all, get: name => lasts.get(name) };
 }
 
+export const refusalOf = ({ name, text }: Flag, advice: string): Refusal =>
+  new Refusal(`--${name} ${JSON.stringify(text)}: ${advice}`);
+
+export function choiceOf<Choice extends string>(
+  flag: Flag | undefined,
+  choices: Choice[],
+): Choice | undefined {
+  const choice = flag && choices.find(name => name === fold(flag.text));
+  if (flag && !choice) throw new Refusal(`--${flag.name} must be one of ${choices.join(', ')}.`);
+  return choice;
+}
+
 export function numberOf(flag: Flag | undefined, quantity: Quantity): number | undefined {
   if (!flag) return undefined;
-  const { value, failure } = readQuantity(flag.text, quantity);
-  if (failure) throw new Refusal(`--${flag.name} "${flag.text}": ${t(`input.${failure}`)}`);
+  const { value, failure } = readQuantity(flag.text, quantity, { knowsLanguage: false });
+  if (failure) throw refusalOf(flag, t(`input.${failure}`));
   return value;
 }

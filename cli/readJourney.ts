@@ -3,11 +3,11 @@ import type { Place } from '../src/types/places';
 import { t } from '../src/utils/i18n/translate';
 import { MAX_STOPS } from '../src/utils/journey/stages';
 import { readTime } from '../src/utils/time/readTime';
-import { type Flag, type Flags, Refusal, numberOf } from './flags';
+import { type Flag, type Flags, Refusal, numberOf, refusalOf } from './flags';
 
 function timeOf(flag?: Flag) {
   const time = flag && readTime(flag.text);
-  if (flag && !time) throw new Refusal(`--${flag.name} "${flag.text}": ${t('input.time')}`);
+  if (flag && !time) throw refusalOf(flag, t('input.time'));
   return time;
 }
 

@@ -1,17 +1,14 @@
-import type { FuelType } from '../src/types/fuel';
-import type { Body, TollClass, VehicleKind } from '../src/types/tolls';
+import type { TollClass, VehicleKind } from '../src/types/tolls';
 import type { Consumption, Vehicle } from '../src/types/vehicles';
 import { FUEL_TYPES } from '../src/utils/fuel/unitPrice';
-import { fold } from '../src/utils/text/fold';
 import { BODIES, CLASSES_OF, kindOfBody, kindOfClass } from '../src/utils/vehicles/bodies';
 import { TYPICAL_CAR } from '../src/utils/vehicles/figures';
-import { type Flags, Refusal, numberOf } from './flags';
+import { type Flags, Refusal, choiceOf, numberOf } from './flags';
 
 function readConsumption({ get }: Flags): Consumption {
   const [cityL100, highwayL100] = [numberOf(get('city'), 'litres'), numberOf(get('highway'), 'litres')];
   const [kwh100, batteryKwh] = [numberOf(get('kwh'), 'kwh'), numberOf(get('battery'), 'battery')];
-  const fuelType = fold(get('fuel')?.text || (kwh100 || batteryKwh ? 'electric' : 'petrol')) as FuelType;
-  if (!FUEL_TYPES.includes(fuelType)) throw new Refusal(`--fuel must be one of ${FUEL_TYPES.join(', ')}.`);
+  const fuelType = choiceOf(get('fuel'), FUEL_TYPES) ?? (kwh100 || batteryKwh ? 'electric' : 'petrol');
   if (fuelType === 'electric') {
     if (!kwh100 || cityL100 || highwayL100) {
       throw new Refusal('An electric vehicle needs --kwh, and no --city or --highway.');
@@ -28,10 +25,8 @@ function readConsumption({ get }: Flags): Consumption {
 
 function readKind({ get }: Flags): VehicleKind {
   const tollClass = numberOf(get('class'), 'tollClass') as TollClass | undefined;
-  const given = get('body');
-  if (!given) return kindOfClass(tollClass ?? 1);
-  const body = fold(given.text) as Body;
-  if (!BODIES.includes(body)) throw new Refusal(`--body must be one of ${BODIES.join(', ')}.`);
+  const body = choiceOf(get('body'), BODIES);
+  if (!body) return kindOfClass(tollClass ?? 1);
   if (tollClass && !CLASSES_OF[body].includes(tollClass)) {
     throw new Refusal(`--body ${body} needs --class ${[...CLASSES_OF[body]].sort().join(' or ')}.`);
   }

@@ -1,4 +1,5 @@
 import { withRoadworks } from '../src/utils/along/roadworks';
+import { ROADSIDE_KINDS } from '../src/utils/along/sources';
 import { offerRoutes } from '../src/utils/estimate/offerRoutes';
 import { betterTimes } from '../src/utils/journey/betterTimes';
 import { texts } from '../src/utils/lists/lists';
@@ -6,10 +7,11 @@ import { betterOrderText, betterTimeText, faultText } from '../src/utils/present
 import { loadTables } from '../src/utils/tables/loadTables';
 import { betterOrder } from '../src/utils/trip/betterOrder';
 import { planTrip } from '../src/utils/trip/planTrip';
-import { type Services, askAlong, currentRoadworks, readKind } from './askAlong';
+import { type Services, askAlong, currentRoadworks } from './askAlong';
 import { currentPrices } from './currentPrices';
 import { findPlace } from './findPlace';
-import { Refusal, splitArguments } from './flags';
+import { Refusal, choiceOf, splitArguments } from './flags';
+import { oddPrices } from './oddPrices';
 import { printJson } from './printJson';
 import { printTable } from './printTable';
 import { readRequest } from './readRequest';
@@ -24,7 +26,7 @@ export async function run(
 ): Promise<string> {
   if (args.includes('--help') || args.includes('-h')) return USAGE;
   const flags = splitArguments(args);
-  const kind = readKind(flags.get('along'));
+  const kind = choiceOf(flags.get('along'), ROADSIDE_KINDS);
   const tables = loadTables();
   const request = await readRequest(flags, now, name =>
     findPlace(name, tables.geometry.gazetteer, radar, tell),
@@ -35,6 +37,7 @@ export async function run(
   if (planning.failure) throw new Refusal(faultText(planning, planning.failure, request.journey));
 
   const plan = withRoadworks(planning.value, await roadworks);
+  oddPrices(plan).forEach(note => tell(note));
   const offer = offerRoutes(plan, request.hourValue);
   const order = await betterOrder(request, tables, { previous: plan });
   const tips = texts([

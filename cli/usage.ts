@@ -6,8 +6,8 @@ import { BODIES } from '../src/utils/vehicles/bodies';
 
 export const USAGE = `Usage: trip-cost FROM TO [options]
 
-FROM and TO are place names, plate codes or lat,lng. With no options it prices
-a typical petrol car of class 1 with one person in it.
+FROM and TO are place names, plate codes, lat,lng or map links. With no options
+it prices a typical petrol car of class 1 with one person in it.
 
   --via PLACE              a stop; up to ${MAX_STOPS}, in order
   --stay HOURS             the time spent at the stop before it
@@ -27,7 +27,7 @@ a typical petrol car of class 1 with one person in it.
   --passengers N           1 to 9, with the driver
   --hour-value N           what an hour is worth, in lira (${DEFAULT_HOUR_VALUE})
   --ac, --roof-box, --avoid-ferries
-  --json                   print {from, to, stops, routes}
+  --json                   print the routes as JSON
 
 Set RADAR_KEY for door-to-door routes from Radar, and TRIP_COST_URL for a
 server's current prices, places and roadworks.`;

@@ -30,11 +30,16 @@ export const IS_IN_RANGE: Record<Quantity, (value: number) => boolean> = {
   hourValue: value => value >= 0 && value <= MAX_HOUR_VALUE,
 };
 
-export function readQuantity(text: string, quantity: Quantity): Outcome<number, InputProblem> {
+/** Where the typist's language is not known, as in a terminal, neither mark is trusted before three digits. */
+export function readQuantity(
+  text: string,
+  quantity: Quantity,
+  { knowsLanguage = true } = {},
+): Outcome<number, InputProblem> {
   // Nobody pays, or values an hour, to a thousandth of a lira, so there "1.000" is a thousand.
   const read = readNumber(text, {
     isLarge: quantity === 'hourValue' || quantity === 'amount',
-    decimalMark: decimalMark(),
+    decimalMark: knowsLanguage ? decimalMark() : undefined,
   });
   return read.failure || IS_IN_RANGE[quantity](read.value) ? read : { failure: quantity };
 }
