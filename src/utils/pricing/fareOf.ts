@@ -5,7 +5,7 @@ import type { TollClass } from '../../types/tolls';
 import { toKurus } from '../money/kurus';
 import { isTollFree, isWithinHours } from './discounts';
 import { inForce } from './editions';
-import { ticketFare } from './ticketFare';
+import { fresherTariff, listedOn, ticketFare } from './ticketFare';
 
 const unknown = (unknownReason: UnknownReason): Fare => ({ amount: null, unknownReason, notes: [] });
 
@@ -55,17 +55,22 @@ function ferryFare({ line: id, isFromB }: FerryCharge, tolling: Tolling): Fare {
 
 function motorwayFare({ system, entry, exit }: TicketCharge, tolling: Tolling, crossed: string[]): Fare {
   if (!entry || !exit) return unknown('untraced');
-  const tariff = inForce(tolling.prices.tariffs, system, tolling.day);
-  if (!tariff) return unknown('notInTables');
-  const fare = ticketFare(tariff, entry, exit, tolling.vehicle.tollClass);
+  const { prices, vehicle, day } = tolling;
+  const latest = inForce(prices.tariffs, system, day);
+  if (!latest) return unknown('notInTables');
+  const fresher =
+    latest.carried && fresherTariff(latest, prices.tariffs[system] ?? [], [entry, exit], vehicle.tollClass);
+  const tariff = fresher ?? latest;
+  const fare = ticketFare(tariff, entry, exit, vehicle.tollClass);
   if (fare === null) return unknown('noPair');
 
   const bridge = tolling.map.systems.get(system)?.bridge;
   const holdsBridge =
     bridge && bridge.farSide.includes(entry) !== bridge.farSide.includes(exit) && crossed.includes(bridge.id);
-  const bridgeAmount = holdsBridge ? (crossingFare(bridge.id, tolling).amount ?? 0) : 0;
-  const validFrom = tariff.carried?.[entry]?.[exit] ?? tariff.validFrom;
-  return { amount: Math.max(0, fare - bridgeAmount), validFrom, notes: [] };
+  // An earlier edition holds the bridge at the toll of its own day.
+  const then = fresher ? { ...tolling, day: fresher.validFrom } : tolling;
+  const bridgeAmount = holdsBridge ? (crossingFare(bridge.id, then).amount ?? 0) : 0;
+  return { amount: Math.max(0, fare - bridgeAmount), validFrom: listedOn(tariff, entry, exit), notes: [] };
 }
 
 /** `crossed` are the crossings that are charged by themselves, and so are taken out of a ticket that holds one. */

@@ -1,10 +1,11 @@
 import type { Kurus } from '../../types/estimate';
 import type { Tariff } from '../../types/prices';
 import type { TollClass } from '../../types/tolls';
+import { remembered } from '../lists/remembered';
 import { toKurus } from '../money/kurus';
 
 // A search prices every ticket there is, so each row is split only once.
-const splitRows = new WeakMap<string[], string[][]>();
+const cellsOf = remembered((rows: string[]) => rows.map(row => row.trim().split(/ +/)));
 
 export function ticketFare(
   { plazas, fares }: Tariff,
@@ -12,9 +13,24 @@ export function ticketFare(
   exit: string,
   tollClass: TollClass,
 ): Kurus | null {
-  const rows = fares[tollClass];
-  let cells = splitRows.get(rows);
-  if (!cells) splitRows.set(rows, (cells = rows.map(row => row.trim().split(/ +/))));
-  const cell = cells[plazas.indexOf(entry)]?.[plazas.indexOf(exit)];
+  const cell = cellsOf(fares[tollClass])[plazas.indexOf(entry)]?.[plazas.indexOf(exit)];
   return cell === undefined || cell === '-' ? null : toKurus(Number(cell));
+}
+
+export const listedOn = ({ carried, validFrom }: Tariff, entry: string, exit: string): string =>
+  carried?.[entry]?.[exit] ?? validFrom;
+
+/** Where a server's tariff carries a ticket over, a shipped one may have listed it since. */
+export function fresherTariff(
+  tariff: Tariff,
+  editions: Tariff[],
+  [entry, exit]: string[],
+  tollClass: TollClass,
+): Tariff | undefined {
+  return editions.find(
+    other =>
+      other.validFrom <= tariff.validFrom &&
+      listedOn(other, entry, exit) > listedOn(tariff, entry, exit) &&
+      ticketFare(other, entry, exit, tollClass) !== null,
+  );
 }

@@ -1,22 +1,27 @@
 import type { FuelPriceTable } from '../../types/fuel';
-import type { Editions, Holidays, Prices } from '../../types/prices';
+import type { Editions, Holidays, Prices, Tariff } from '../../types/prices';
 import type { TollPrices } from '../../types/reference';
 import { newerFuelPrices } from '../fuel/unitPrice';
 import { uniqueBy } from '../lists/lists';
 
-const startOf = ({ validFrom = '' }: { validFrom?: string }) => validFrom;
+type Dated = Partial<Pick<Tariff, 'validFrom' | 'carried'>>;
+
+const startOf = ({ validFrom = '' }: Dated) => validFrom;
+
+// The shipped tariff of the same day may list what the server's only carries over, so both are kept.
+const keyOf = (edition: Dated) => (edition.carried ? edition : startOf(edition));
 
 /** Every edition of both, the server's on a tie. An id that this build cannot place is left out. */
-const joined = <Edition extends { validFrom?: string }>(
+const joined = <Edition extends Dated>(
   shipped: Editions<Edition>,
   served: Editions<Edition>,
 ): Editions<Edition> =>
   Object.fromEntries(
     Object.entries(shipped).map(([id, editions = []]) => [
       id,
-      uniqueBy([...(served[id] ?? []), ...editions], startOf).sort((a, b) =>
-        startOf(a) < startOf(b) ? -1 : 1,
-      ),
+      uniqueBy([...(served[id] ?? []), ...editions], keyOf)
+        .reverse()
+        .sort((a, b) => Number(startOf(a) > startOf(b)) - Number(startOf(a) < startOf(b))),
     ]),
   );
 

@@ -33,7 +33,7 @@ const eachValue =
     Object.values(value).every(check);
 
 const isClock = matching(/^([01]\d|2[0-3]):[0-5]\d$/);
-const isDayOrMonth: Check = value => isDayText(value) || isDayText(`${value}-01`);
+const isDayOrMonth: Check = value => isDayText(value) || (isName(value) && isDayText(`${value}-01`));
 const isTime: Check = value =>
   isName(value) && isDayText(String(value).split('T')[0]) && isClock(String(value).slice(11));
 

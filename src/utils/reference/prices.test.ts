@@ -31,6 +31,45 @@ test('what the server lacks stays as shipped, and what the app cannot place is i
   expect(copyOf(newerPrices(tables.prices, served))).toEqual(copyOf(tables.prices));
 });
 
+describe("a ticket that the server's tariff only carries over", () => {
+  const [, bridgeToll, shippedTicket] = KNOWN.kadikoyToIzmir;
+  const linesAt = async served =>
+    (await fastest(newerPrices(tables.prices, served), 'Bursa', 'Kadıköy')).lines;
+
+  /** The ticket that holds Osmangazi, where the server asks 1,900 ₺ for it. */
+  async function ticketWith({ validFrom, listedOn, bridge }) {
+    const { system, entry, exit } = (await linesAt(tolls))[0].charge;
+    const [shipped] = tolls.tariffs[system];
+    const tariff = {
+      ...shipped,
+      validFrom,
+      fares: { ...shipped.fares, 1: shipped.fares[1].map(row => row.replace(/[\d.]+/g, '1900')) },
+      carried: { [entry]: { [exit]: listedOn } },
+    };
+    const crossings = { osmangazi: [{ validFrom, fares: { 1: bridge } }] };
+    const [ticket] = await linesAt({ ...tolls, crossings, tariffs: { [system]: [tariff] } });
+    return [ticket.amount / 100, ticket.validFrom];
+  }
+
+  test('gives way to a shipped price that was listed since, even on the same day', async () => {
+    const [{ validFrom }] = tolls.crossings.osmangazi;
+    const [listedOn, shipped] = ['2025-01-01', [shippedTicket, validFrom]];
+    expect(await ticketWith({ validFrom: '2027-01-01', listedOn, bridge: 1300 })).toEqual(shipped);
+    expect(await ticketWith({ validFrom, listedOn, bridge: bridgeToll })).toEqual(shipped);
+  });
+
+  test('holds, with its date, where it is newer than the shipped one', async () => {
+    const listedOn = '2026-12-31';
+    expect(await ticketWith({ validFrom: '2027-01-01', listedOn, bridge: 1300 })).toEqual([600, listedOn]);
+  });
+});
+
+test('a date that is not text is refused, and does not throw', () => {
+  for (const validFrom of [['2027-01'], { toString: 1 }]) {
+    expect(TOLL_SOURCE.isTable(withAvrasya({ validFrom, fares: { 1: 300 } }))).toBe(false);
+  }
+});
+
 test.each([
   ['dated ahead', { date: '2099-01-01' }],
   ['in kuruş', { byProvince: { '06': { petrol: 7120 } } }],
