@@ -129,7 +129,12 @@ describe('search', () => {
     '41°00′29.5″K 28°58′42.2″D',
     'N41 00.492 E28 58.703',
     '41.0082° N, 28.9784° E',
+    '41.0082K,28.9784D',
+    '28.9784 E, 41.0082 N',
+    '41 00 29,28 58 42',
+    "41° 0' 29,5'' K; 28° 58' 42,2'' D",
     '(41.0082, 28.9784)',
+    'https://www.google.com/maps/place/B/@41.1,28.8,11z/data=!4m9!1m2!3d39.92!4d32.85!3m2!3d41.0082!4d28.9784',
     'geo:41.0082,28.9784?z=12',
     'geo:0,0?q=41.0082,28.9784(Meydan)',
     'https://www.google.com/maps/@41.0082,28.9784,15z',
@@ -140,29 +145,46 @@ describe('search', () => {
     expect(find(text)).toMatchObject([{ lat: expect.closeTo(41.0082, 3), lng: expect.closeTo(28.9784, 3) }]);
   });
 
-  test('decimal degrees mean the same in every form, however few their decimals', () => {
-    const degrees = (min, max) =>
-      fc
-        .tuple(fc.integer({ min, max }), fc.integer({ min: 1, max: 9999 }))
-        .map(parts => Number(parts.join('.')));
+  test('a position means the same in every form, however few its decimals', () => {
+    const angle = (min, max) =>
+      fc.tuple(fc.integer({ min, max }), fc.nat(59), fc.nat(59), fc.stringMatching(/^\d{0,6}$/));
+    const form = fc.record({
+      count: fc.integer({ min: 1, max: 3 }),
+      mark: fc.constantFrom('.', ','),
+      units: fc.constantFrom(['°', "'", '"'], ['º ', '′ ', '″'], [' ', ' ', '']),
+      points: fc.constantFrom(['#', '#'], ['#N', '#E'], ['# k', '# d'], ['N#', 'E#']),
+      between: fc.constantFrom(' ', ',', ', ', ';'),
+    });
     fc.assert(
-      fc.property(degrees(36, 41), degrees(26, 44), (lat, lng) => {
-        for (const text of [
-          `${lat},${lng}`,
-          `${lat}N ${lng}E`,
-          `${lat}° N, ${lng}° E`,
-          `${lat}°, ${lng}°`,
-          `geo:${lat},${lng}`,
-        ]) {
-          expect(find(text)).toMatchObject([{ lat, lng }]);
-        }
-      }),
+      fc.property(
+        angle(36, 41),
+        angle(26, 44),
+        form,
+        (north, east, { count, mark, units, points, between }) => {
+          const [lat, lng] = [north, east].map((parts, axis) => {
+            const texts = parts
+              .slice(0, count)
+              .map((part, at) => (at === count - 1 && parts[3] ? `${part}.${parts[3]}` : `${part}`));
+            const text = texts.map((part, at) => part.replace('.', mark) + units[at]).join('');
+            const degrees = texts.reduce((sum, part, at) => sum + part / 60 ** at, 0);
+            return { text: points[axis].replace('#', text.trim()), degrees: expect.closeTo(degrees, 5) };
+          });
+          fc.pre(mark !== between || !north[3] === !east[3]);
+          expect(find(lat.text + between + lng.text)).toMatchObject([{ lat: lat.degrees, lng: lng.degrees }]);
+        },
+      ),
+      { numRuns: 1000 },
     );
   });
 
   test.each([
     ['410.08, 28.97', 'badPosition'],
     ['41, 400', 'badPosition'],
+    ['38,27,30', 'badPosition'],
+    [`41°75'N 28°58'E`, 'badPosition'],
+    ['41.5N 28.5N', 'badPosition'],
+    ['https://www.google.com/maps/dir/Ankara/Bodrum/@38.5,30.1,7z', 'linkWithoutPosition'],
+    ['https://www.google.com/maps/search/otel/@38.5,30.1,7z', 'linkWithoutPosition'],
     ['https://maps.app.goo.gl/abc123', 'linkWithoutPosition'],
     ['https://yandex.com.tr/harita/?ll=28.9784,41.0082', 'linkWithoutPosition'],
   ])('%s is refused as %s', (text, problem) => {
