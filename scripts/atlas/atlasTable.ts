@@ -136,9 +136,7 @@ export function atlasTable(
     to: column('to'),
     metres: column('metres'),
     seconds: column('seconds'),
-    openRoadPercent: column('openRoadPercent'),
-    motorwayPercent: column('motorwayPercent'),
-    trunkPercent: column('trunkPercent'),
+    percents: links.map(link => 1e6 * link.openRoadPercent + 1e3 * link.motorwayPercent + link.trunkPercent),
     drawnThrough: column('drawnThrough'),
     chargeRuns: toRuns(column('charges')),
   };

@@ -1,5 +1,5 @@
 import type { LngLat } from './geo';
-import type { Charge } from './routes';
+import type { Charge, Path } from './routes';
 
 /** A drive in one direction. Places are numbered: first the towns, as in places.json, then the atlas's own. */
 export interface Link {
@@ -28,10 +28,12 @@ export interface Stretch extends Pick<Link, 'metres' | 'seconds' | 'drawnThrough
   onward: [stretch: number, metres: number, seconds: number][];
 }
 
-export interface AtlasTable extends Omit<LinkColumns, 'from' | 'charges'> {
+export interface AtlasTable extends Pick<LinkColumns, 'to' | 'metres' | 'seconds' | 'drawnThrough'> {
   /** Two columns that mostly repeat, as runs: a value, then its count. */
   fromRuns: number[];
   chargeRuns: number[];
+  /** Open road, motorway and trunk, three digits each: 83_000_030. A number takes as much bytecode whatever its size. */
+  percents: number[];
   /** Motorway gates, crossings, ferry terminals, signposts, and the places that lines are drawn through. */
   places: [name: string, lng: number, lat: number][];
   /** Places on a free through road, where a waypoint holds another router to that road. */
@@ -83,4 +85,21 @@ export interface Approach {
 export interface Ends {
   start: Approach;
   end: Approach;
+}
+
+/** A `rate` is the kuruş that a second counts for, on top of the weights' cost. */
+export interface PathFinder {
+  quickest: Path;
+  cheapest: Path;
+  /** `weights` may be heavier than the finder's own, and never lighter. */
+  best(rate: number, more?: { limit?: number; weights?: Weights }): Path | undefined;
+  /** The best path through each of these links at the usual rate, where it costs at most `detour` more than the best of all. */
+  through(links: number[], detour: number): Path[];
+}
+
+/** What is set up to look for one leg's paths, which is most of the work of finding any. */
+export interface Search {
+  ends: Ends;
+  weights: Weights;
+  finder: PathFinder;
 }

@@ -1,4 +1,5 @@
 import type { RoadworksNews } from './along';
+import type { Search } from './atlas';
 import type { Kurus, Pricing, RouteCost, WorthTaking } from './estimate';
 import type { OwnPrices } from './fuel';
 import type { Instant, Journey, Stage, Stop } from './journey';
@@ -49,6 +50,8 @@ export interface LegRoutes {
   mayLack?: 'fastest' | 'cheaper';
   /** Radar's routes by what it was asked, so that nothing is asked twice. */
   answers?: Map<string, RouteFacts[]>;
+  /** The atlas's, kept for weighing each toll. */
+  search?: Search;
 }
 
 export interface Leg extends LegRequest, LegRoutes, Stage {

@@ -20,24 +20,23 @@ function indexLinks(near: number[], far: number[], isEnd: Uint8Array): LinkIndex
   return { first, place, link, isEnd };
 }
 
+/** Copies, since the tickets are added to them. */
+const columnsOf = (table: AtlasTable): LinkColumns => ({
+  from: expandRuns(table.fromRuns),
+  to: table.to.slice(),
+  metres: table.metres.slice(),
+  seconds: table.seconds.slice(),
+  openRoadPercent: table.percents.map(percents => (percents / 1e6) | 0),
+  motorwayPercent: table.percents.map(percents => ((percents / 1e3) | 0) % 1e3),
+  trunkPercent: table.percents.map(percents => percents % 1e3),
+  drawnThrough: table.drawnThrough.slice(),
+  charges: expandRuns(table.chargeRuns),
+});
+
 export function buildAtlas(table: AtlasTable, townPositions: LngLat[], map: TollMap): Atlas {
-  const {
-    places,
-    signposts,
-    spots,
-    chargeLists: measuredLists,
-    stretches,
-    fromRuns,
-    chargeRuns,
-    ...measured
-  } = table;
+  const { places, signposts, spots, stretches } = table;
   const positions = townPositions.concat(places.map((row): LngLat => [row[1], row[2]]));
-  const chargeLists = [...measuredLists];
-  const links = {
-    ...Object.fromEntries(Object.entries(measured).map(([field, column]) => [field, [...column]])),
-    from: expandRuns(fromRuns),
-    charges: expandRuns(chargeRuns),
-  } as LinkColumns;
+  const [links, chargeLists] = [columnsOf(table), [...table.chargeLists]];
   addTicketLinks(links, chargeLists, stretches, map.sections);
 
   const isEnd = new Uint8Array(positions.length);
@@ -52,7 +51,7 @@ export function buildAtlas(table: AtlasTable, townPositions: LngLat[], map: Toll
     chargeLists,
     chargedLinks,
     ferryLinks: chargedLinks.filter(
-      link => link < measured.to.length && usesFerry(chargeLists[links.charges[link]]),
+      link => link < table.to.length && usesFerry(chargeLists[links.charges[link]]),
     ),
     leaving: indexLinks(links.from, links.to, isEnd),
     arriving: indexLinks(links.to, links.from, isEnd),

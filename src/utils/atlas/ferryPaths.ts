@@ -1,8 +1,7 @@
-import type { Atlas, Weights } from '../../types/atlas';
+import type { Atlas, PathFinder, Weights } from '../../types/atlas';
 import type { Path } from '../../types/routes';
 import { isNearTheWay } from '../geo/distance';
 import { toKurus } from '../money/kurus';
-import type { PathFinder } from './pathFinder';
 
 // A ferry is looked at when it adds no more than this in money and time, its fare aside.
 const MAX_DETOUR = toKurus(1000);

@@ -1,4 +1,4 @@
-import type { Ends, Weights } from '../../types/atlas';
+import type { Ends, Search, Weights } from '../../types/atlas';
 import type { LegRequest, LegRoutes } from '../../types/plan';
 import type { Path, RouteFacts } from '../../types/routes';
 import type { Geometry } from '../../types/tables';
@@ -25,39 +25,36 @@ export function factsOfPath(path: Path, ends: Ends, { atlas, tollMap, gazetteer 
   return routeFacts({ ...route, unmapped: unmappedTickets(route.line, tollMap) }, 'atlas', gazetteer);
 }
 
-function pathsFor(
+/** Nothing where the leg has no way. */
+export function searchFor(
   leg: LegRequest,
   weights: Weights,
   geometry: Geometry,
-): { ends: Ends; paths: Path[] } | undefined {
-  const { atlas } = geometry;
-  const ends = joinAtlas(leg, weights, geometry);
-  if (!ends) return undefined;
+  ends = joinAtlas(leg, weights, geometry),
+): Search | undefined {
+  const finder = ends && pathFinder(geometry.atlas, weights, ends.start.place, ends.end.place);
+  return finder && { ends, weights, finder };
+}
+
+function pathsOf({ ends, weights, finder }: Search, { atlas }: Geometry): Path[] {
   const [from, to] = [ends.start.place, ends.end.place];
-  if (from === to) return { ends, paths: [[]] };
-  const finder = pathFinder(atlas, weights, from, to);
-  const paths = finder && [
-    ...pathsWorthTaking(finder, weights),
-    ...ferryPaths(finder, [from, to], atlas, weights),
-  ];
-  return paths && { ends, paths };
+  if (from === to) return [[]];
+  return [...pathsWorthTaking(finder, weights), ...ferryPaths(finder, [from, to], atlas, weights)];
+}
+
+function whyNoWay(leg: LegRequest, geometry: Geometry): TripFailure {
+  if (!searchFor(leg, weighLinks(geometry.atlas, leg.pricing), geometry)) return 'noRoute';
+  return searchFor(leg, weightsFor({ ...leg, skipped: [] }, geometry), geometry) ? 'needsToll' : 'needsFerry';
 }
 
 /** Every route that is the best for some value of an hour, and the best over each ferry near the way. */
 export function findAtlasRoutes(leg: LegRequest, geometry: Geometry): Outcome<LegRoutes, TripFailure> {
-  const found = pathsFor(leg, weightsFor(leg, geometry), geometry);
-  if (found) {
-    // A bargain may be missed by the time that it is reached, so the routes for the usual prices are kept too.
-    const usual = Object.keys(leg.bargains).length
-      ? pathsFor(leg, weightsFor({ ...leg, bargains: {} }, geometry), geometry)
-      : undefined;
-    const paths = uniqueBy([...found.paths, ...(usual?.paths ?? [])], String);
-    return { value: { routes: paths.map(path => factsOfPath(path, found.ends, geometry)) } };
-  }
-  if (!pathsFor(leg, weighLinks(geometry.atlas, leg.pricing), geometry)) return { failure: 'noRoute' };
-  return {
-    failure: pathsFor(leg, weightsFor({ ...leg, skipped: [] }, geometry), geometry)
-      ? 'needsToll'
-      : 'needsFerry',
-  };
+  const search = searchFor(leg, weightsFor(leg, geometry), geometry);
+  if (!search) return { failure: whyNoWay(leg, geometry) };
+  // A bargain may be missed by the time that it is reached, so the routes for the usual prices are kept too.
+  const usual =
+    Object.keys(leg.bargains).length > 0 &&
+    searchFor(leg, weightsFor({ ...leg, bargains: {} }, geometry), geometry, search.ends);
+  const paths = uniqueBy([...pathsOf(search, geometry), ...(usual ? pathsOf(usual, geometry) : [])], String);
+  return { value: { search, routes: paths.map(path => factsOfPath(path, search.ends, geometry)) } };
 }

@@ -78,6 +78,14 @@ export function growTree(index: LinkIndex, source: number | Start[], scale: Scal
   return { cost, cameBy };
 }
 
+/** A search stops at its target, so whatever it had not settled is at least as far. */
+export function asLowerBounds(tree: Tree, target: number): Tree {
+  const { cost } = tree;
+  const radius = cost[target];
+  for (let place = 0; place < cost.length; place++) if (cost[place] > radius) cost[place] = radius;
+  return tree;
+}
+
 /** The links from a place back to the tree's source. `ends` is the column of each link's end nearer to that source. */
 export function pathBack({ cameBy }: Tree, place: number, ends: number[]): Path {
   const path: Path = [];

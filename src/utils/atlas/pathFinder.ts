@@ -1,17 +1,7 @@
-import type { Atlas, Weights } from '../../types/atlas';
+import type { Atlas, PathFinder, Weights } from '../../types/atlas';
 import type { Path } from '../../types/routes';
-import { type Goal, type Left, type Tree, UNREACHED, growTree, pathBack } from './growTree';
+import { type Goal, type Left, UNREACHED, asLowerBounds, growTree, pathBack } from './growTree';
 import { USUAL_RATE } from './rates';
-
-/** A `rate` is the kuruş that a second counts for, on top of the weights' cost. */
-export interface PathFinder {
-  quickest: Path;
-  cheapest: Path;
-  /** `weights` may be heavier than the finder's own, and never lighter. */
-  best(rate: number, more?: { limit?: number; weights?: Weights }): Path | undefined;
-  /** The best path through each of these links at the usual rate, where it costs at most `detour` more than the best of all. */
-  through(links: number[], detour: number): Path[];
-}
 
 /**
  * Searches back from the end give what is left from everywhere at three rates: none, the usual one,
@@ -27,14 +17,8 @@ export function pathFinder(
 ): PathFinder | undefined {
   const { links } = atlas;
 
-  function treeBack(base: Int32Array, rate: number): Tree {
-    const tree = grow(atlas.arriving, to, { base, seconds: own.seconds, rate }, { target: from });
-    const { cost } = tree;
-    // The search stopped at the start, so whatever it had not settled is at least as far.
-    const radius = cost[from];
-    for (let place = 0; place < cost.length; place++) if (cost[place] > radius) cost[place] = radius;
-    return tree;
-  }
+  const treeBack = (base: Int32Array, rate: number) =>
+    asLowerBounds(grow(atlas.arriving, to, { base, seconds: own.seconds, rate }, { target: from }), from);
 
   const byTime = treeBack(own.seconds, 0);
   if (byTime.cost[from] === UNREACHED) return undefined;

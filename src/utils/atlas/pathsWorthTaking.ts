@@ -1,8 +1,7 @@
-import type { Weights } from '../../types/atlas';
+import type { PathFinder, Weights } from '../../types/atlas';
 import type { Path } from '../../types/routes';
 import { sumBy } from '../lists/lists';
 import { toKurus } from '../money/kurus';
-import type { PathFinder } from './pathFinder';
 import { rateOf } from './rates';
 
 // Totals are whole lira, so a smaller gain is none.

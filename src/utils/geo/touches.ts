@@ -19,16 +19,16 @@ export function crossingOfGate(
   first: number,
   last: number,
 ): Touch | undefined {
-  const { lng, lat, aheadEast, aheadNorth, squeeze } = gate;
-  const aheadOf = (point: LngLat) => (point[0] - lng) * aheadEast + (point[1] - lat) * aheadNorth;
+  const { lng, lat, aheadEast, aheadNorth } = gate;
   let low = first;
   let high = last;
-  let before = aheadOf(line[low]);
-  let after = aheadOf(line[high]);
+  // How far ahead of the gate a point is. It is written out, since with no JIT a call costs as much as the sum.
+  let before = (line[low][0] - lng) * aheadEast + (line[low][1] - lat) * aheadNorth;
+  let after = (line[high][0] - lng) * aheadEast + (line[high][1] - lat) * aheadNorth;
   if (before < 0 === after < 0) return undefined;
   while (high - low > 1) {
     const middle = (low + high) >> 1;
-    const ahead = aheadOf(line[middle]);
+    const ahead = (line[middle][0] - lng) * aheadEast + (line[middle][1] - lat) * aheadNorth;
     if (ahead < 0 === before < 0) {
       low = middle;
       before = ahead;
@@ -40,7 +40,7 @@ export function crossingOfGate(
   const a = line[low];
   const b = line[high];
   const part = before / (before - after);
-  const east = (a[0] + part * (b[0] - a[0]) - lng) * squeeze;
+  const east = (a[0] + part * (b[0] - a[0]) - lng) * gate.squeeze;
   const north = a[1] + part * (b[1] - a[1]) - lat;
   const metres = Math.sqrt(east * east + north * north) * METRES_PER_DEGREE;
   return { fraction: (low - first + part) / (last - first), metres, isBackwards: after < 0 };

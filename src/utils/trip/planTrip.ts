@@ -73,9 +73,9 @@ async function plan(request: TripRequest, tables: Tables, means: Means): Promise
 
   async function routeLeg(leg: LegRequest & Stage, index: number): Promise<TripFailure | undefined> {
     const key = keyOf(leg, !!radar);
-    const keep = ({ routes: directRoutes, mayLack, answers }: LegRoutes) => {
+    const keep = ({ routes: directRoutes, mayLack, answers, search }: LegRoutes) => {
       const routes = routesCallingAt(directRoutes, leg.calls, geometry);
-      legs[index] = { ...leg, key, routes, directRoutes, mayLack, answers };
+      legs[index] = { ...leg, key, routes, directRoutes, mayLack, answers, search };
     };
     const earlier = previous?.legs.filter(other => endsKey(other) === endsKey(leg)) ?? [];
     const same = earlier.find(other => other.key === key && other.pricing.prices === pricing.prices);

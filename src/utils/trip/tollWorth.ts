@@ -5,9 +5,7 @@ import type { Charge } from '../../types/routes';
 import type { Geometry } from '../../types/tables';
 import { callAt } from '../along/callAt';
 import { chargesOn } from '../atlas/buildAtlas';
-import { factsOfPath, weightsFor } from '../atlas/findAtlasRoutes';
-import { joinAtlas } from '../atlas/joinAtlas';
-import { pathFinder } from '../atlas/pathFinder';
+import { factsOfPath, searchFor, weightsFor } from '../atlas/findAtlasRoutes';
 import { rateOf } from '../atlas/rates';
 import { chargeWeigher, closeLinks } from '../atlas/weighLinks';
 import { costRoute, factsOf } from '../estimate/costRoute';
@@ -24,7 +22,7 @@ function withPaid(paid: Charge[], leg: Leg, geometry: Geometry): Weights {
   const { atlas } = geometry;
   const { cost, seconds } = weightsFor(leg, geometry);
   const [lighter, weighCharges] = [cost.slice(), chargeWeigher(leg.pricing, leg.bargains)];
-  for (const link of paid.length ? atlas.chargedLinks : []) {
+  for (const link of atlas.chargedLinks) {
     const sunk = chargesOn(atlas, link).filter(charge => paid.some(other => isSame(charge, other)));
     if (sunk.length && cost[link] >= 0) lighter[link] -= weighCharges(sunk);
   }
@@ -35,13 +33,15 @@ function withPaid(paid: Charge[], leg: Leg, geometry: Geometry): Weights {
 export function tollWorths(plan: Plan, route: RouteCost, index: number, hourValue: number): Worth[] {
   const { geometry, pricing } = plan;
   const [leg, { facts, lines }] = [plan.legs[index], route.legs[index]];
-  const ends = lines.length ? joinAtlas(leg, weightsFor(leg, geometry), geometry) : undefined;
+  if (!lines.length) return [];
   // A route that the driver picked against the advice keeps its other tolls, so that each is weighed alone.
   const isAdvised = !!facts.path && route.id === bestAt(plan.worthTaking, hourValue).id;
-  const weights = ends && withPaid(isAdvised ? [] : facts.charges, leg, geometry);
-  const finder = weights && pathFinder(geometry.atlas, weights, ends.start.place, ends.end.place);
-  if (!finder) return lines.map(() => undefined);
+  const search = isAdvised
+    ? leg.search
+    : searchFor(leg, withPaid(facts.charges, leg, geometry), geometry, leg.search?.ends);
+  if (!search) return lines.map(() => undefined);
 
+  const { ends, weights, finder } = search;
   const rate = rateOf(hourValue);
   const tripWith = (changed: typeof facts) =>
     factsOf(route).map((other, at) => (at === index ? changed : other));
