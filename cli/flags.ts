@@ -38,9 +38,9 @@ export function splitArguments(args: string[]): Flags {
     const { name, rawName, value } = token;
     if (VALUE_FLAGS.includes(name)) {
       if (value === undefined || value.startsWith('--')) throw new Refusal(`--${name} needs a value.`);
-    } else if (!SWITCHES.includes(name))
+    } else if (!SWITCHES.includes(name)) {
       throw new Refusal(`There is no option ${rawName.replace(/\s/g, ' ')}; see --help.`);
-    else if (value !== undefined) throw new Refusal(`--${name} takes no value.`);
+    } else if (value !== undefined) throw new Refusal(`--${name} takes no value.`);
     return { name, text: value?.trim() ?? '' };
   });
   const lasts = new Map(all.map(flag => [flag.name, flag]));

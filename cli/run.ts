@@ -1,6 +1,8 @@
 import { withRoadworks } from '../src/utils/along/roadworks';
 import { ROADSIDE_KINDS } from '../src/utils/along/sources';
 import { offerRoutes } from '../src/utils/estimate/offerRoutes';
+import { oddPrices } from '../src/utils/fuel/oddPrices';
+import { formatMoney } from '../src/utils/i18n/format';
 import { betterTimes } from '../src/utils/journey/betterTimes';
 import { texts } from '../src/utils/lists/lists';
 import { betterOrderText, betterTimeText, faultText } from '../src/utils/presenters/journey';
@@ -11,7 +13,6 @@ import { type Services, askAlong, currentRoadworks } from './askAlong';
 import { currentPrices } from './currentPrices';
 import { findPlace } from './findPlace';
 import { Refusal, choiceOf, splitArguments } from './flags';
-import { oddPrices } from './oddPrices';
 import { printJson } from './printJson';
 import { printTable } from './printTable';
 import { readRequest } from './readRequest';
@@ -37,7 +38,10 @@ export async function run(
   if (planning.failure) throw new Refusal(faultText(planning, planning.failure, request.journey));
 
   const plan = withRoadworks(planning.value, await roadworks);
-  oddPrices(plan).forEach(note => tell(note));
+  for (const { source, kurus, listed } of oddPrices(plan)) {
+    const flag = source === 'home' ? '--home-price' : '--price';
+    tell(`Check ${flag}: ${formatMoney(kurus)} is far from the listed ${formatMoney(listed)}.`);
+  }
   const offer = offerRoutes(plan, request.hourValue);
   const order = await betterOrder(request, tables, { previous: plan });
   const tips = texts([
