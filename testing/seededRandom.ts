@@ -4,3 +4,12 @@ export function seededRandom(seed: number): () => number {
   let state = seed;
   return () => (state = (state * 48_271) % modulus) / modulus;
 }
+
+/** Draws from lists, with repeats. */
+export function seededDraws(seed: number) {
+  const random = seededRandom(seed);
+  const pick = <Item>(items: Item[]): Item => items[Math.floor(random() * items.length)];
+  const sample = <Item>(items: Item[], count: number): Item[] =>
+    Array.from({ length: count }, () => pick(items));
+  return { pick, sample };
+}

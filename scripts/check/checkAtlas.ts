@@ -6,7 +6,7 @@ import { DEFAULT_OPTIONS } from '../../src/utils/estimate/pricing';
 import { isInEurope } from '../../src/utils/places/regions';
 import { planTrip } from '../../src/utils/trip/planTrip';
 import { KNOWN, sumOf } from '../../testing/knownTrips';
-import { seededRandom } from '../../testing/seededRandom';
+import { seededDraws } from '../../testing/seededRandom';
 import { offerFor, tripRequest } from '../../testing/tripRequest';
 import { growPathTree, weighArcs } from '../roads/pathTree';
 import { type Arc, metresOf, nearestStreetNode } from '../roads/roadGraph';
@@ -95,10 +95,7 @@ async function checkKnownTrips() {
 }
 
 export async function checkAtlas(reference: Reference, seed: number): Promise<void> {
-  const random = seededRandom(seed);
-  const sample = <Item>(items: Item[], count: number) =>
-    Array.from({ length: count }, () => items[Math.floor(random() * items.length)]);
-
+  const { sample } = seededDraws(seed);
   const provinces = readCentres('roads/provinces.csv');
   const { pairs, sameLength, sameToll } = await compareWithRoads(reference, provinces);
   report(

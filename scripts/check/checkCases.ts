@@ -1,10 +1,9 @@
-import { readFileSync } from 'node:fs';
 import type { ChargeLine } from '../../src/types/estimate';
 import type { LngLat } from '../../src/types/geo';
 import type { TollClass } from '../../src/types/tolls';
 import { placeAt } from '../../src/utils/places/locate';
 import { offerFor } from '../../testing/tripRequest';
-import { sharedPath } from '../roads/sharedFolder';
+import { readShared } from '../roads/sharedFolder';
 import { DISTORTIONS } from './distortions';
 import { type Reference, billOf, hasUnknown, linesOf, liraOf, tables, withStandIn } from './reference';
 import { reportShare } from './report';
@@ -32,7 +31,7 @@ function isRight({ name, tolls, charges, ferry }: TollCase, lines: ChargeLine[])
 }
 
 export async function checkCases(reference: Reference): Promise<void> {
-  const cases: TollCase[] = JSON.parse(readFileSync(sharedPath('roads/toll_cases.json'), 'utf8'));
+  const cases: TollCase[] = JSON.parse(readShared('roads/toll_cases.json'));
   const drives = cases.map(({ from, to, avoid }) => reference.drive(from, to, { avoid }));
 
   const served: boolean[] = [];

@@ -3,7 +3,7 @@ import type { LngLat } from '../../src/types/geo';
 import { metresBetween } from '../../src/utils/geo/distance';
 import { nearestOnSegment } from '../../src/utils/geo/segment';
 import { plazaOf } from '../../src/utils/tolls/tollMap';
-import { seededRandom } from '../../testing/seededRandom';
+import { seededDraws } from '../../testing/seededRandom';
 import { growPathTree, weighArcs } from '../roads/pathTree';
 import { type Arc, isCarriageway, lineOf, nearestStreetNode, nodes } from '../roads/roadGraph';
 import { readSharedCsv } from '../roads/sharedFolder';
@@ -42,8 +42,7 @@ function passesBothPlazas({ id }: ChargeLine, line: LngLat[]): boolean {
 }
 
 export function checkDistricts(reference: Reference, seed: number): void {
-  const random = seededRandom(seed);
-  const pick = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
+  const { pick } = seededDraws(seed);
   const districts = readSharedCsv<'lng' | 'lat'>('roads/districts.csv').map(({ lng, lat }) =>
     nearestStreetNode([Number(lng), Number(lat)]),
   );

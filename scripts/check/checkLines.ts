@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-import { parse } from 'csv-parse/sync';
 import type { LngLat } from '../../src/types/geo';
 import type { Town } from '../../src/types/places';
 import { findAlong } from '../../src/utils/geo/findAlong';
@@ -9,9 +6,9 @@ import { layTrack } from '../../src/utils/geo/track';
 import { sumBy } from '../../src/utils/lists/lists';
 import { positionOf } from '../../src/utils/places/locate';
 import { isCarFree } from '../../src/utils/places/regions';
-import { seededRandom } from '../../testing/seededRandom';
+import { seededDraws } from '../../testing/seededRandom';
 import { offerFor } from '../../testing/tripRequest';
-import { sharedPath } from '../roads/sharedFolder';
+import { readSharedCsv } from '../roads/sharedFolder';
 import { type Reference, tables } from './reference';
 import { note, report } from './report';
 
@@ -20,15 +17,15 @@ const REACH_METRES = 2000;
 const TARGETS = { found: 0.85, real: 0.9 };
 const POOR_SHARE = 0.6;
 
-function readStations(): LngLat[] {
-  const file = gunzipSync(readFileSync(sharedPath('datasets/fuel_places.csv.gz')));
-  const rows: Record<'lng' | 'lat', string>[] = parse(file, { columns: true });
-  return rows.map(({ lng, lat }) => [Number(lng), Number(lat)]);
-}
+const readStations = () =>
+  readSharedCsv<'lng' | 'lat'>('datasets/fuel_places.csv.gz').map(({ lng, lat }): LngLat => [
+    Number(lng),
+    Number(lat),
+  ]);
 
 /** How well the line of the atlas's fastest route stands for the reference router's road, in finding stations. */
 export async function checkLines(reference: Reference, seed: number): Promise<void> {
-  const random = seededRandom(seed);
+  const { pick } = seededDraws(seed);
   const stations = indexPoints(readStations());
   const stationsAlong = (line: LngLat[]) =>
     new Set(findAlong(stations, layTrack(line), REACH_METRES).map(({ subject }) => subject));
@@ -45,10 +42,9 @@ export async function checkLines(reference: Reference, seed: number): Promise<vo
     const towns = tables.geometry.gazetteer.towns.filter(
       town => town.kind === kind && !isCarFree(positionOf(town)),
     );
-    const pick = () => towns[Math.floor(random() * towns.length)];
     const trips: Record<keyof typeof TARGETS, number>[] = [];
     while (trips.length < TRIPS) {
-      const [from, to] = [pick(), pick()];
+      const [from, to] = [pick(towns), pick(towns)];
       if (from !== to) trips.push(...(await compare(from, to)));
     }
     for (const [share, words] of [

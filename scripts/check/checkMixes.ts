@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import type { Offer, RouteCost } from '../../src/types/estimate';
 import type { Plan } from '../../src/types/plan';
 import type { RadarSettings } from '../../src/types/radar';
@@ -12,9 +11,9 @@ import { dayOf } from '../../src/utils/time/days';
 import { waypointsOf } from '../../src/utils/trip/navigatorLinks';
 import { kindOfClass } from '../../src/utils/vehicles/bodies';
 import { TYPICAL_CAR } from '../../src/utils/vehicles/figures';
-import { seededRandom } from '../../testing/seededRandom';
+import { seededDraws } from '../../testing/seededRandom';
 import { TEST_TIME, offerFor } from '../../testing/tripRequest';
-import { sharedPath } from '../roads/sharedFolder';
+import { readShared } from '../roads/sharedFolder';
 import { driveMix } from './driveMix';
 import { type Reference, type ReplyRoute, replyOf, signatureOf, tables, withStandIn } from './reference';
 import { note, report, reportShare, shareText } from './report';
@@ -55,8 +54,7 @@ function priceReply(reply: ReplyRoute, { geometry, pricing }: Plan): RouteCost |
 
 /** Trips between districts, in several classes, whose fastest route has a toll. */
 async function seededTrips(seed: number): Promise<(Offer & { plan: Plan; hourValue: number })[]> {
-  const random = seededRandom(seed);
-  const pick = <Item>(items: Item[]) => items[Math.floor(random() * items.length)];
+  const { pick } = seededDraws(seed);
   const towns = tables.geometry.gazetteer.towns.filter(({ kind }) => kind === 'district');
   const trips = [];
   while (trips.length < SEEDED_TRIPS) {
@@ -104,7 +102,7 @@ async function checkSeededTrips(reference: Reference, seed: number): Promise<voi
 }
 
 export async function checkMixes(reference: Reference, seed: number): Promise<void> {
-  const cases: MixCase[] = JSON.parse(readFileSync(sharedPath('roads/mix_cases.json'), 'utf8'));
+  const cases: MixCase[] = JSON.parse(readShared('roads/mix_cases.json'));
   const byAtlas = await excesses(cases);
   reportShare(
     'Mix cases within 2% of the best listed',

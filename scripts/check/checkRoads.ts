@@ -18,6 +18,10 @@ const PARTS = {
 
 const { values, positionals } = parseArgs({ options: { only: { type: 'string' } }, allowPositionals: true });
 const seed = Number(positionals[0] ?? 20_270_105);
+if (!(seed >= 1) || (values.only && !(values.only in PARTS))) {
+  console.error(`Usage: npm run check:roads -- [seed] [--only ${Object.keys(PARTS).join('|')}]`);
+  process.exit(1);
+}
 
 loadReference().then(async reference => {
   for (const [name, check] of Object.entries(PARTS)) {

@@ -12,7 +12,7 @@ export function reportShare(name: string, results: boolean[], target: number): v
   report(
     `${name} (at least ${100 * target}%)`,
     shareText(count, results.length),
-    count >= target * results.length,
+    count > 0 && count >= target * results.length,
   );
 }
 

@@ -7,11 +7,12 @@ import { leastBy } from '../../src/utils/lists/lists';
 import { buildGazetteer } from '../../src/utils/places/gazetteer';
 import { nearestTown, positionOf } from '../../src/utils/places/locate';
 import { isOnLand, metresToShore } from '../../src/utils/places/shore';
+import { squash } from '../../src/utils/text/fold';
 import { geoNames } from '../geoNames';
 import { writeTable } from '../writeTable';
 import { findAirports } from './airports';
 import { borderGateNear } from './borderGates';
-import { MAPPED_POSITIONS, type Named, lookUp, mapped, squash } from './sources';
+import { MAPPED_POSITIONS, type Named, lookUp, mapped } from './sources';
 import { ALIASES, BORDER_GATES, WELL_KNOWN } from './wellKnown';
 
 interface Spot extends Omit<Named, 'kind'> {

@@ -1,12 +1,9 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-import { parse } from 'csv-parse/sync';
 import type { LngLat } from '../../src/types/geo';
 import { metresBetween } from '../../src/utils/geo/distance';
 import { leastBy } from '../../src/utils/lists/lists';
-import { fold } from '../../src/utils/text/fold';
+import { squash } from '../../src/utils/text/fold';
 import { geoNames } from '../geoNames';
-import { sharedPath } from '../roads/sharedFolder';
+import { readSharedCsv } from '../roads/sharedFolder';
 
 export interface Named {
   name: string;
@@ -22,10 +19,7 @@ export const MAPPED_POSITIONS = { spots: 2400, lines: 600 };
 const NEAR_TOWN_METRES = 50_000;
 const BUSINESSES = ['hotel', 'university'];
 
-const rows: Record<'kind' | 'name' | 'lat' | 'lng' | 'iata', string>[] = parse(
-  gunzipSync(readFileSync(sharedPath('roads/named_places.csv.gz'))),
-  { columns: true },
-);
+const rows = readSharedCsv<'kind' | 'name' | 'lat' | 'lng' | 'iata'>('roads/named_places.csv.gz');
 
 export const mapped: Named[] = rows.map(({ kind, name, lng, lat, iata }) => ({
   kind,
@@ -33,8 +27,6 @@ export const mapped: Named[] = rows.map(({ kind, name, lng, lat, iata }) => ({
   name: name.replace(/\s+(Mah\.?|Mahallesi|Mh\.?|Köyü)$/i, '').trim(),
   position: [Number(lng), Number(lat)],
 }));
-
-export const squash = (name: string): string => fold(name).replace(/ /g, '');
 
 const all = [...geoNames, ...mapped].map((place: Named) => ({ place, key: squash(place.name) }));
 

@@ -1,9 +1,8 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
+import type { LngLat } from '../../src/types/geo';
 import { metresBetween } from '../../src/utils/geo/distance';
 import { decodeLine, encodeLine } from '../../src/utils/geo/polyline';
-import type { LngLat } from '../../src/types/geo';
-import { sharedPath } from './sharedFolder';
+import { sumBy } from '../../src/utils/lists/lists';
+import { readShared } from './sharedFolder';
 
 // The reference router's assumptions, so that both find the same routes; check:roads verifies it.
 const KMH = {
@@ -44,9 +43,7 @@ interface GraphFile {
   strings: string[];
 }
 
-const file: GraphFile = JSON.parse(
-  gunzipSync(readFileSync(sharedPath('roads/turkey_roads_full.json.gz'))).toString(),
-);
+const file: GraphFile = JSON.parse(readShared('roads/turkey_roads_full.json.gz'));
 
 export const nodes = file.nodes;
 export const arcs: Arc[] = [];
@@ -104,9 +101,9 @@ export function pointsOf(arc: Arc): LngLat[] {
 export const lineOf = (path: Arc[]): LngLat[] =>
   path.flatMap((arc, index) => pointsOf(arc).slice(index ? 1 : 0));
 
-export const metresOf = (path: Arc[]): number => path.reduce((sum, arc) => sum + arc.metres, 0);
+export const metresOf = (path: Arc[]): number => sumBy(path, arc => arc.metres);
 
-export const minutesOf = (path: Arc[]): number => path.reduce((sum, arc) => sum + arc.minutes, 0);
+export const minutesOf = (path: Arc[]): number => sumBy(path, arc => arc.minutes);
 
 /** Where a trip from this point joins the roads: the nearest junction of an ordinary street. */
 export function nearestStreetNode(point: LngLat): number {

@@ -1,5 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { parse } from 'csv-parse/sync';
 
 /** A file of the reference data that lies beside the checkout and is never committed. */
@@ -12,6 +13,10 @@ export function sharedPath(file: string): string {
   return path;
 }
 
-export function readSharedCsv<Column extends string>(file: string): Record<Column, string>[] {
-  return parse(readFileSync(sharedPath(file)), { columns: true });
+export function readShared(file: string): string {
+  const bytes = readFileSync(sharedPath(file));
+  return String(file.endsWith('.gz') ? gunzipSync(bytes) : bytes);
 }
+
+export const readSharedCsv = <Column extends string>(file: string): Record<Column, string>[] =>
+  parse(readShared(file), { columns: true });

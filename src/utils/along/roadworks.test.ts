@@ -231,6 +231,7 @@ test('a table of notices with any fault is refused', () => {
       ],
     },
     { box, endsAt: 'soon' },
+    { box, endsAt: '+275760-09-13T00:00:00Z' },
   ];
   expect(faults.filter(isTable)).toEqual([]);
   fc.assert(fc.property(fc.jsonValue(), value => !ROADWORKS_SOURCE.isTable(value)));

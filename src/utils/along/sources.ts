@@ -22,7 +22,8 @@ export const ROADSIDE_KINDS: RoadsideKind[] = ['fuel', 'charging', 'food', 'park
 const PROVINCES = 81;
 
 const isDayOrNull: Check = value => value === null || isDayText(value);
-const isInstant: Check = value => typeof value === 'string' && Number.isFinite(Date.parse(value));
+const isInstant: Check = value =>
+  typeof value === 'string' && /^\d{4}-/.test(value) && Number.isFinite(Date.parse(value));
 
 /** A loop of its own, since a table has a hundred thousand of them. */
 function areWhole(values: unknown, least: number, most: number, count?: number): boolean {

@@ -1,12 +1,10 @@
 import type { Approach } from '../../types/atlas';
 import type { LngLat } from '../../types/geo';
 import type { Geometry } from '../../types/tables';
-import { METRES_PER_DEGREE, metresBetween } from '../geo/distance';
+import { METRES_PER_DEGREE, ROAD_TO_CROW, metresBetween } from '../geo/distance';
 import { areOnOneSide } from '../places/regions';
 import { staysOnLand } from '../places/shore';
 
-/** A road is about this much longer than the straight line. */
-const DETOUR = 1.3;
 // The first kilometres are streets, and the rest a country road.
 const STREETS = { metres: 4000, kmh: 30 };
 const COUNTRY_KMH = 60;
@@ -25,7 +23,7 @@ export const approachOf = (place: number, from: LngLat, to: LngLat): Approach =>
   place,
   from,
   to,
-  metres: DETOUR * metresBetween(from, to),
+  metres: ROAD_TO_CROW * metresBetween(from, to),
 });
 
 export const canDriveStraight = (a: LngLat, b: LngLat, { gazetteer }: Geometry): boolean =>

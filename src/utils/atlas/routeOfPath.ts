@@ -6,7 +6,7 @@ import { approachOpenRoad, approachSeconds } from './approaches';
 import { chargesOn } from './buildAtlas';
 
 /** The speeds that the atlas's times assume of a car. */
-export const ATLAS_KMH = { motorway: 115, trunk: 88 };
+const ATLAS_KMH = { motorway: 115, trunk: 88 };
 
 /** How far along its link a charge is paid, where that is not the middle. */
 const PAID_AT: Partial<Record<Charge['kind'], number>> = { ferry: 0, ticket: 1 };

@@ -12,7 +12,7 @@ import { chargesOn } from './buildAtlas';
 import { LEAST_RATE } from './rates';
 import { fastRoadsOf } from './routeOfPath';
 
-export const CLOSED = -1;
+const CLOSED = -1;
 
 // More than any detour costs, so that an unknown charge is taken only to be fastest, or where there is no other way.
 const UNKNOWN_CHARGE = toKurus(100_000);

@@ -4,14 +4,12 @@ import { uniqueBy } from '../lists/lists';
 import { toKurus } from '../money/kurus';
 import { timetable } from '../time/timetable';
 import { costRoute, minutesOf } from './costRoute';
-import { DEFAULT_HOUR_VALUE, bestAt, worthTaking } from './hourValue';
+import { DEFAULT_HOUR_VALUE, bestAt, byTime, worthTaking } from './hourValue';
 import { legPricing } from './pricing';
 
 // Two routes on the same tolled roads that differ by less than this are one route to a driver.
 const SAME_PRICE = { kurus: toKurus(10), share: 0.005 };
 const SAME_MINUTES = 1;
-
-export const byTime = (a: RouteCost, b: RouteCost) => a.minutes - b.minutes || a.total - b.total;
 
 const hasSameCharges = (a: RouteCost, b: RouteCost): boolean =>
   a.lines.length === b.lines.length && a.lines.every(({ id }, index) => id === b.lines[index].id);

@@ -9,7 +9,10 @@ const SMALL_SAVING = toKurus(100);
 // A ferry shortens the drive when it spares this many kilometres, or this share of them.
 const SHORTER_DRIVE = { km: 25, share: 0.1 };
 
-const sailingsOf = ({ lines }: RouteCost) => lines.filter(line => line.kind === 'ferry');
+export const hasFerryBeyond = (others: RouteCost[], { lines }: RouteCost): boolean =>
+  lines.some(
+    ({ kind, id }) => kind === 'ferry' && others.every(other => other.lines.every(line => line.id !== id)),
+  );
 
 const landKmOf = ({ km, seaKm }: RouteCost) => km - seaKm;
 
@@ -50,8 +53,7 @@ export function chooseThree(plan: Plan, recommended: RouteCost, picked?: RouteCo
 
   const others = () => candidates.filter(route => !chosen.includes(route));
   const unbeaten = () => others().filter(route => !candidates.some(other => beats(other, route)));
-  const hasNewFerry = (route: RouteCost) =>
-    sailingsOf(route).some(({ id }) => chosen.every(other => other.lines.every(line => line.id !== id)));
+  const hasNewFerry = (route: RouteCost) => hasFerryBeyond(chosen, route);
 
   if (chosen.length === MAX_ROUTES && recommended.total - cheapest.total < SMALL_SAVING) {
     chosen[MAX_ROUTES - 1] = mostDifferent(unbeaten().filter(hasNewFerry), chosen) ?? cheapest;

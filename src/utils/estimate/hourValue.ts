@@ -9,6 +9,8 @@ export const LEAST_HOUR_VALUE = 100;
 
 type Weighed = Pick<RouteCost, 'total' | 'minutes'>;
 
+export const byTime = (a: Weighed, b: Weighed): number => a.minutes - b.minutes || a.total - b.total;
+
 /** A route's money and time together, in lira. */
 export const burdenOf = ({ total, minutes }: Weighed, hourValue: number): number =>
   toLira(total) + (minutes / 60) * hourValue;
@@ -27,7 +29,7 @@ export function worthTaking(routes: RouteCost[]): WorthTaking[] {
   const fewestUnknowns = Math.min(...routes.map(unknownsOf));
   const known = routes.filter(route => unknownsOf(route) === fewestUnknowns);
   const hull: WorthTaking[] = [];
-  for (const route of known.sort((a, b) => a.minutes - b.minutes || a.total - b.total)) {
+  for (const route of known.sort(byTime)) {
     const valueAgainst = (index: number) => (index < 0 ? Infinity : breakEven(hull[index].route, route));
     if (!(valueAgainst(hull.length - 1) > LEAST_HOUR_VALUE)) continue;
     while (hull.length > 1 && valueAgainst(hull.length - 1) >= hull[hull.length - 1].to) hull.pop();

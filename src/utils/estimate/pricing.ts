@@ -6,6 +6,7 @@ import type { TripOptions } from '../../types/trip';
 import { firstChargeKwh } from '../fuel/charging';
 import { fuelQuantity } from '../fuel/fuelQuantity';
 import { listedPrice, soldFuelOf } from '../fuel/unitPrice';
+import { ROAD_TO_CROW } from '../geo/distance';
 import { stagesOf } from '../journey/stages';
 import { sumBy } from '../lists/lists';
 import { crowKm } from '../places/checkPlace';
@@ -14,7 +15,6 @@ import { dayOf, daysBetween } from '../time/days';
 export const DEFAULT_OPTIONS: TripOptions = { passengers: 1, ac: false, roofBox: false, avoidFerries: false };
 
 export const FRESH_DAYS = 7;
-const ROAD_TO_CROW = 1.3;
 
 /** Fuel is priced where the trip starts. */
 export function pricingOf(

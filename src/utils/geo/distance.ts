@@ -3,6 +3,9 @@ import type { LngLat } from '../../types/geo';
 export const METRES_PER_DEGREE = 111_195;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 
+/** A road is about this much longer than the straight line. */
+export const ROAD_TO_CROW = 1.3;
+
 /** On a flat projection: within 0.1% of the great circle up to 500 km at Turkey's latitudes. */
 export function metresBetween(a: LngLat, b: LngLat): number {
   const east = (b[0] - a[0]) * Math.cos(((a[1] + b[1]) / 2) * RADIANS_PER_DEGREE);

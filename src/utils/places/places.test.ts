@@ -191,6 +191,10 @@ describe('search', () => {
     expect(searchPlaces(text, gazetteer)).toMatchObject({ places: [], problem });
   });
 
+  test.each(['-6', 'Москва 6'])('"%s" is no plate code', text => {
+    expect(find(text).map(({ label }) => label)).not.toContain('Ankara');
+  });
+
   test('a position abroad is named after no Turkish town', () => {
     expect(find('52.52, 13.405')).toMatchObject([{ detail: '', cityCode: '' }]);
   });

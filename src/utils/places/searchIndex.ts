@@ -1,4 +1,5 @@
 import type { Gazetteer, ListedPlace, SpotKind, SpotRow, Town } from '../../types/places';
+import { remembered } from '../lists/remembered';
 import { foldAll } from '../text/fold';
 import { addressOf } from './gazetteer';
 
@@ -84,11 +85,5 @@ function buildIndex({ towns, spots }: Gazetteer): SearchIndex {
   };
 }
 
-const indexes = new WeakMap<Gazetteer, SearchIndex>();
-
 /** Built on first use, or when the app is idle, so that it does not hold up the tables. */
-export function searchIndexOf(gazetteer: Gazetteer): SearchIndex {
-  const index = indexes.get(gazetteer) ?? buildIndex(gazetteer);
-  indexes.set(gazetteer, index);
-  return index;
-}
+export const searchIndexOf = remembered(buildIndex);

@@ -1,6 +1,6 @@
 import UFuzzy from '@leeoniya/ufuzzy';
 import type { FoundPlaces, Gazetteer } from '../../types/places';
-import { MAX_PASTE_LENGTH, MAX_QUERY_LENGTH, fold } from '../text/fold';
+import { MAX_PASTE_LENGTH, MAX_QUERY_LENGTH, fold, squash } from '../text/fold';
 import { placeAt } from './locate';
 import { parsePosition } from './parsePosition';
 import { AIRPORT_CODE, type SearchEntry, type SearchIndex, searchIndexOf } from './searchIndex';
@@ -18,8 +18,6 @@ const NOTHING: FoundPlaces = { places: [], match: 'exact' };
 
 /** One letter wrong, missing, added or swapped with its neighbour, anywhere in a whole name. */
 const misspelt = new UFuzzy({ intraMode: 1, interLft: 2, interRgt: 2, intraSlice: [0, Infinity] });
-
-const squash = (query: string) => query.replaceAll(' ', '');
 
 /** In three tiers: whole names, whole words ("edremit van"), and names and then words that start so. */
 function searchNames(query: string, entries: SearchEntry[]): SearchEntry[][] {
@@ -72,7 +70,7 @@ export function searchPlaces(text: string, gazetteer: Gazetteer): FoundPlaces {
   }
   const query = typed.length > MAX_QUERY_LENGTH ? '' : fold(typed);
   if (!query) return NOTHING;
-  if (PLATE_CODE.test(query)) {
+  if (PLATE_CODE.test(typed)) {
     return {
       places: gazetteer.towns.filter(town => town.cityCode === query.padStart(2, '0')),
       match: 'exact',

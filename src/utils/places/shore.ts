@@ -8,7 +8,7 @@ const BANDS_PER_DEGREE = 16;
 const SAMPLE_METRES = 1000;
 
 /** The outline is coarse: coast roads run up to about this far outside it. */
-export const OUTLINE_ERROR_METRES = 1500;
+const OUTLINE_ERROR_METRES = 1500;
 
 const bandOf = (lat: number) => Math.floor(lat * BANDS_PER_DEGREE);
 

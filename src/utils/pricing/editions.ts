@@ -1,4 +1,5 @@
 import type { Editions, Prices } from '../../types/prices';
+import { remembered } from '../lists/remembered';
 
 /** The edition in force on a day. Before the oldest one nothing better is known, so that serves. */
 export function inForce<Edition extends { validFrom?: string }>(
@@ -13,18 +14,15 @@ export function inForce<Edition extends { validFrom?: string }>(
   return editions[index];
 }
 
-const changeDays = new WeakMap<Prices, string[]>();
+/** The latest first. */
+const changeDaysOf = remembered(({ tariffs, crossings, linkFees, ferries }: Prices) =>
+  [tariffs, crossings, linkFees, ferries]
+    .flatMap(all => Object.values<{ validFrom?: string }[] | undefined>(all))
+    .flatMap(editions => editions?.slice(1).map(({ validFrom = '' }) => validFrom) ?? [])
+    .sort()
+    .reverse(),
+);
 
 /** The last day, up to this one, on which any toll or fare changed. A search made for it holds until the next. */
-export function lastChangeBy(day: string, prices: Prices): string {
-  const { tariffs, crossings, linkFees, ferries } = prices;
-  const days =
-    changeDays.get(prices) ??
-    [tariffs, crossings, linkFees, ferries]
-      .flatMap(all => Object.values<{ validFrom?: string }[] | undefined>(all))
-      .flatMap(editions => editions?.slice(1).map(({ validFrom = '' }) => validFrom) ?? [])
-      .sort()
-      .reverse();
-  changeDays.set(prices, days);
-  return days.find(change => change <= day) ?? '';
-}
+export const lastChangeBy = (day: string, prices: Prices): string =>
+  changeDaysOf(prices).find(change => change <= day) ?? '';

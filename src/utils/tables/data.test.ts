@@ -119,6 +119,13 @@ test('the gates and the atlas refer only to what the tables hold', () => {
   expect(new Set(Object.values(atlas.links).map(column => column.length)).size).toBe(1);
 });
 
+test("each link's kinds of road are shares of its length", () => {
+  const { openRoadPercent, motorwayPercent, trunkPercent } = atlas.links;
+  // Each share is rounded by itself.
+  const isSound = link => openRoadPercent[link] <= 100 && motorwayPercent[link] + trunkPercent[link] <= 101;
+  expect([...openRoadPercent.keys()].filter(link => !isSound(link))).toEqual([]);
+});
+
 test('there are 81 provinces and 973 districts', () => {
   expect(
     ['province', 'district'].map(kind => gazetteer.towns.filter(town => town.kind === kind).length),
@@ -147,7 +154,6 @@ test("every car has its own id and its fuel's figures, and the typical car is th
     return car.fuelType === 'electric' ? !kwh100 : !cityL100 || !highwayL100;
   };
   expect(cars.filter(lacksFigures)).toEqual([]);
-  const { body, ...figures } = TYPICAL_CAR;
-  expect(body).toBe('car');
-  expect(cars.find(({ model, year }) => model === 'Egea' && year === 2022)).toMatchObject(figures);
+  const egea = cars.find(({ model, year }) => model === 'Egea' && year === 2022);
+  expect({ ...egea, body: 'car' }).toMatchObject(TYPICAL_CAR);
 });

@@ -16,6 +16,9 @@ export const fold = (text: string): string =>
     .replace(/[^a-z0-9]+/g, ' ')
     .trim();
 
+/** Folded, with no spaces. */
+export const squash = (text: string): string => fold(text).replaceAll(' ', '');
+
 /** Many one-line texts at once, which is several times quicker. Bars are kept. */
 export const foldAll = (texts: string[]): string[] =>
   plainLetters(texts.join('\n'))

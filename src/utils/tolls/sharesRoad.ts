@@ -1,7 +1,7 @@
 import type { Charge } from '../../types/routes';
 
 /** Whether two charges pay for any of the same road or water. */
-export function sharesRoad(a: Charge, b: Charge): boolean {
+function sharesRoad(a: Charge, b: Charge): boolean {
   switch (a.kind) {
     case 'ticket':
       return (

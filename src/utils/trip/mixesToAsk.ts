@@ -6,6 +6,7 @@ import type { Geometry } from '../../types/tables';
 import { findAtlasRoutes } from '../atlas/findAtlasRoutes';
 import { steerPath } from '../atlas/steerPath';
 import { candidatesOf } from '../estimate/candidates';
+import { hasFerryBeyond } from '../estimate/chooseThree';
 import { costRoute } from '../estimate/costRoute';
 import { LEAST_HOUR_VALUE, burdenOf } from '../estimate/hourValue';
 import { leastBy, sumBy } from '../lists/lists';
@@ -45,15 +46,12 @@ export function mixesToAsk(
       const gain = 1 - burdenOf(expected(route), values[index]) / best[index];
       return gain < LEAST_GAIN ? 0 : gain * (index ? 1 : OWN_VALUE_WEIGHT);
     });
-  const hasNewFerry = ({ lines }: RouteCost) =>
-    lines.some(
-      ({ kind, id }) => kind === 'ferry' && inHand.every(had => had.lines.every(line => line.id !== id)),
-    );
 
   const mixes: LngLat[][] = [];
   for (let left = candidates; mixes.length < count;) {
     const gainful = left.filter(route => (route.isComplete || !known.length) && gainOf(route) > 0);
-    const next = leastBy(gainful, route => -gainOf(route)) ?? left.find(hasNewFerry);
+    const next =
+      leastBy(gainful, route => -gainOf(route)) ?? left.find(route => hasFerryBeyond(inHand, route));
     if (!next) break;
     left = left.filter(route => route !== next);
     inHand.push(next);

@@ -7,7 +7,7 @@ import { listMakes, listModels, listTrims, listYears } from './catalogueSteps';
 const STEPS = ['makes', 'models', 'years', 'trims'] as const;
 const CHOSEN = ['make', 'model', 'year'];
 
-export const stepAt = (path: string[]): (typeof STEPS)[number] => STEPS[path.length];
+const stepAt = (path: string[]): (typeof STEPS)[number] => STEPS[path.length];
 
 /** What the cars on the device answer. */
 export function listingIn(index: CatalogueIndex, { query, path }: CatalogueAsk): CatalogueListing {
