@@ -67,6 +67,7 @@ export const en = {
       approximate: '{{km}} is approximate',
       unmapped: 'A new motorway is missing',
       oldTariff: '{{year}} tolls',
+      oddPrice: 'Check your own price',
       noTraffic: 'No traffic',
     },
     routes: 'Routes',

@@ -68,6 +68,7 @@ export const tr: typeof en = {
       approximate: '{{km}} yaklaşık',
       unmapped: 'Yeni bir otoyol eksik',
       oldTariff: '{{year}} tarifesi',
+      oddPrice: 'Kendi fiyatınızı kontrol edin',
       noTraffic: 'Trafik hariç',
     },
     routes: 'Rotalar',

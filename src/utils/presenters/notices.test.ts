@@ -21,3 +21,13 @@ test('a collapsed panel has one warning: the gravest, with the number of the oth
     caution: expect.stringMatching(/· \+3$/),
   });
 });
+
+test.each([
+  [132, true],
+  [6900, false],
+  [71_000, true],
+])('an own petrol price of %i kuruş is doubted: %s', async (kurus, isDoubted) => {
+  const ownPrices = { petrol: { kurus, date: '2027-01-05' } };
+  const { plan, chosen } = await offerFor(loadTables(), ['Ankara', 'Konya'], { ownPrices });
+  expect(leadWarning(chosen, plan).caution.startsWith('Check your own price')).toBe(isDoubted);
+});

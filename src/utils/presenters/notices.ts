@@ -1,6 +1,7 @@
 import type { NoticeChip } from '../../types/along';
 import type { OfferedRoute, RouteCost } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
+import { oddPrices } from '../fuel/oddPrices';
 import { formatDistance, formatMoney } from '../i18n/format';
 import { t } from '../i18n/translate';
 import { repeatedStops } from '../journey/stages';
@@ -78,6 +79,7 @@ export function cautionsOf(route: OfferedRoute, plan: Plan): string[] {
   const km = approximateText([route]);
   return texts([
     route.isBarred && t('charge.note.barred'),
+    oddPrices(plan).length > 0 && t('panel.caution.oddPrice'),
     !route.isComplete && t('panel.caution.incomplete'),
     (route.doubt === 'mayBeUndercut' || isPartial(plan)) && t('panel.caution.doubt'),
     plan.legs.some(({ skipped }) => skipped.length) && t('panel.caution.skipped'),
