@@ -22,7 +22,7 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
     trustProxy: settings.trustProxy,
     requestTimeout: 5 * 60_000,
   });
-  const db = await openDatabase(settings, Object.assign({}, ...SUBJECTS.map(subject => subject.migrations)));
+  const db = await openDatabase(settings);
   const stopper = new AbortController();
   app.addHook('preClose', async () => stopper.abort());
   app.addHook('onClose', () => db.destroy());
@@ -47,7 +47,7 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
     open.get('/openapi.json', { schema: { summary: 'This description' } }, async () => app.swagger());
     await open.register(scope => accountRoutes(scope, db, settings));
     for (const subject of SUBJECTS) {
-      await open.register(async scope => subject.routes(scope, { db, watch: tables[subject.name].watch }));
+      await open.register(async scope => subject.routes(scope, tables[subject.name]));
     }
   });
   await app.register(async closed => {

@@ -1,8 +1,8 @@
 import { stop as stopCompiler } from 'esbuild';
 import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
-import { Refusal } from './imports/Refusal';
 import { tokenFileOf } from './operator/token';
+import { Refusal } from './Refusal';
 import type { Settings } from './settings';
 
 const SHUTDOWN_LIMIT_MS = 10_000;

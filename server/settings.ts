@@ -1,6 +1,6 @@
 import { resolve } from 'node:path';
 import { unescape } from 'node:querystring';
-import { Refusal } from './imports/Refusal';
+import { Refusal } from './Refusal';
 
 export interface Settings {
   host: string;

@@ -1,6 +1,4 @@
 import type { FastifyInstance } from 'fastify';
-import type { Migration } from 'kysely';
-import type { Database } from './database/schema';
 
 /** What the operator says about a file. */
 export interface FileOptions {
@@ -92,16 +90,13 @@ export interface Feed<List = unknown> {
 }
 
 export interface Snapshot<Table> {
-  /** The same in every process, and never used again for other content. */
-  id: number;
   /** When the table last changed, in ISO 8601. */
   changedAt: string;
-  json: Buffer;
+
   parse(): Table;
 }
 
 export interface RouteContext<Table> {
-  db: Database;
   /** Builds a view once for each version of the table. The old view serves until the new one is ready. */
   watch<View>(build: (snapshot: Snapshot<Table>) => View | Promise<View>): () => Promise<View>;
 }
@@ -109,8 +104,6 @@ export interface RouteContext<Table> {
 /** A subject's reference table is one JSON value, and each import stores a new snapshot of it. */
 export interface Subject<Table = unknown> {
   name: string;
-  /** For SQL tables of its own. They run in the order of their names, so number them. */
-  migrations?: Record<string, Migration>;
   seed(): Table;
   kinds: Kind<Table>[];
   feeds?: Feed[];

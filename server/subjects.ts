@@ -1,6 +1,6 @@
-import { Refusal } from './imports/Refusal';
 import { places } from './places';
 import { prices } from './prices';
+import { Refusal } from './Refusal';
 import { roadworks } from './roadworks';
 import type { Feed, Kind, Subject } from './subject';
 import { tariffs } from './tariffs';

@@ -85,5 +85,3 @@ export function createAuth(db: Database, keys: Keys) {
     codeNameOf: (email: string) => keys.disguise(`sign-in-otp-${email}`),
   };
 }
-
-export type Auth = ReturnType<typeof createAuth>;

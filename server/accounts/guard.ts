@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../database/schema';
-import { Refusal } from '../imports/Refusal';
+import { bearerOf } from '../http/bearerOf';
+import { Refusal } from '../Refusal';
 import type { Caller, TokenService } from './tokens';
 
 declare module 'fastify' {
@@ -23,7 +24,7 @@ export async function endOfSession(db: Database, userId?: string): Promise<Refus
 export function requireCaller(app: FastifyInstance, db: Database, tokens: TokenService): void {
   app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
-    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const token = bearerOf(request);
     const caller = token && (await tokens.readAccess(token));
     if (!caller) throw await endOfSession(db);
     request.caller = caller;

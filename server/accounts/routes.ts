@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { parseJson } from '../../src/utils/text/json';
 import type { Database } from '../database/schema';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import type { Settings } from '../settings';
 import { syncRoutes } from '../sync/routes';
 import { requireCaller } from './guard';

@@ -1,5 +1,5 @@
 import type { ColumnDefinitionBuilder, Generated, Kysely } from 'kysely';
-import { isPostgres } from '../database/columns';
+import { isPostgres, required } from '../database/columns';
 
 /** better-auth writes the first three, and names their columns. Only those that we read are typed. */
 export interface AccountTables {
@@ -15,7 +15,6 @@ export interface AccountTables {
   code_counts: { asker: string; count: number; ends_at: string };
 }
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const unique = (column: ColumnDefinitionBuilder) => column.notNull().unique();
 
 export async function createAccountTables(db: Kysely<unknown>): Promise<void> {

@@ -5,8 +5,8 @@ import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { buffer } from 'node:stream/consumers';
 import { buildApp } from '../app';
-import { Refusal } from '../imports/Refusal';
 import { operatorTokenOf, tokenFileOf } from '../operator/token';
+import { Refusal } from '../Refusal';
 import { type Environment, type Settings, isLoopback, readSettings } from '../settings';
 
 export interface Connection {

@@ -1,7 +1,7 @@
 import { clockOf } from '../../src/utils/time/days';
-import type { Question } from '../imports/Refusal';
 import type { ErrorReply, HistoryEntry, ImportReport, Status } from '../imports/reports';
 import { feedText, tableAgeText } from '../operator/words';
+import type { Question } from '../Refusal';
 import type { Change } from '../subject';
 
 const MAX_LINES = 20;

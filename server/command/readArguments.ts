@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 
 const OPTIONS = {
   'dry-run': { type: 'boolean' },

@@ -1,10 +1,10 @@
 import { readFile, stat } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { field, parseJson } from '../../src/utils/text/json';
-import { Refusal } from '../imports/Refusal';
 import { maxBytesOf, tooLarge } from '../imports/limits';
 import type { ErrorReply, HistoryEntry, ImportReport, Status } from '../imports/reports';
 import { type Query, queryOf } from '../operator/queryOf';
+import { Refusal } from '../Refusal';
 import type { Environment } from '../settings';
 import { kindNamed } from '../subjects';
 import { type Connection, connect } from './connect';

@@ -1,9 +1,8 @@
 import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
 import { createAccountTables } from '../accounts/tables';
 import { createSyncTables } from '../sync/tables';
-import { bytesType, createTableWithId } from './columns';
+import { bytesType, createTableWithId, required } from './columns';
 
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const key = (column: ColumnDefinitionBuilder) => column.primaryKey();
 const snapshot = (column: ColumnDefinitionBuilder) => column.notNull().references('snapshots.id');
 

@@ -1,6 +1,6 @@
 import { version } from '../../package.json';
-import { Refusal } from '../imports/Refusal';
 import { MB } from '../imports/limits';
+import { Refusal } from '../Refusal';
 
 export interface DownloadLimits {
   timeoutMs: number;

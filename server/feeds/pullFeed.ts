@@ -2,11 +2,11 @@ import type { Updateable } from 'kysely';
 import { dayOf } from '../../src/utils/time/days';
 import { asBuffer } from '../database/columns';
 import type { Database, Schema } from '../database/schema';
-import { Refusal } from '../imports/Refusal';
 import type { Office } from '../imports/office';
 import type { ImportReport } from '../imports/reports';
 import { type Consent, runImport } from '../imports/runImport';
 import { runJob } from '../imports/runJob';
+import { Refusal } from '../Refusal';
 import type { Feed } from '../subject';
 
 const record = (db: Database, { name }: Feed, result: Updateable<Schema['feeds']>) =>

@@ -1,6 +1,6 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
-import { Refusal } from '../imports/Refusal';
 import { log } from '../log';
+import { Refusal } from '../Refusal';
 
 /** Every failure is an ErrorReply, and none shows SQL or a stack. */
 export function answerErrors(app: FastifyInstance): void {

@@ -43,7 +43,7 @@ export async function describeRoutes(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Trip Cost Calculator', version },
+      info: { title: 'Trip Cost', version },
       components: {
         securitySchemes: {
           operator: { type: 'http', scheme: 'bearer' },

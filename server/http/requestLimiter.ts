@@ -1,6 +1,6 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { onRequestHookHandler } from 'fastify';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 
 const WINDOW_MS = 60_000;
 

@@ -1,6 +1,6 @@
 import type { FastifySchemaCompiler } from 'fastify';
 import { type AnyObjectSchema, ValidationError } from 'yup';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 
 function validate(schema: AnyObjectSchema, input: Record<string, unknown>) {
   try {

@@ -1,7 +1,7 @@
 import type { Database } from '../database/schema';
 import { addSnapshot, moveHead, readSnapshot } from '../reference/snapshots';
+import { Refusal } from '../Refusal';
 import { subjectOf } from '../subjects';
-import { Refusal } from './Refusal';
 import { type Office, fromNewest, publish } from './office';
 import type { HistoryEntry } from './reports';
 import { runJob } from './runJob';

@@ -1,5 +1,5 @@
+import { Refusal } from '../Refusal';
 import type { Kind } from '../subject';
-import { Refusal } from './Refusal';
 
 export const MB = 1024 * 1024;
 

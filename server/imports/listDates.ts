@@ -1,4 +1,4 @@
-import { Refusal } from './Refusal';
+import { Refusal } from '../Refusal';
 
 /** A list of what is on the roads describes a day that has come. One dated ahead would shut out every true one. */
 export function refuseIfAhead(date: string | null, today: string): void {

@@ -3,9 +3,9 @@ import type { Database } from '../database/schema';
 import { TRUSTED_FOR_MS } from '../reference/liveTable';
 import type { LiveTables } from '../reference/liveTables';
 import { type Head, Overtaken, headOf } from '../reference/snapshots';
+import { Refusal } from '../Refusal';
 import type { Settings } from '../settings';
 import { subjectOf } from '../subjects';
-import { Refusal } from './Refusal';
 
 /** What the operator's actions work with. */
 export interface Office {

@@ -1,5 +1,5 @@
+import type { Question } from '../Refusal';
 import type { Change, Choice, Listing } from '../subject';
-import type { Question } from './Refusal';
 
 export interface Preview {
   summary: string;

@@ -1,7 +1,7 @@
 import { dayOf } from '../../src/utils/time/days';
 import { addSnapshot, moveHead, readSnapshot } from '../reference/snapshots';
+import { Refusal } from '../Refusal';
 import type { Upload } from '../subject';
-import { Refusal } from './Refusal';
 import { type Office, fromNewest, publish } from './office';
 import type { ImportReport } from './reports';
 import { runJob } from './runJob';

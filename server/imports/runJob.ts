@@ -1,5 +1,5 @@
 import { Worker } from 'node:worker_threads';
-import { Refusal } from './Refusal';
+import { Refusal } from '../Refusal';
 import type { Jobs } from './jobs';
 import { FILE_TIME_LIMIT_MS, PULL_TIME_LIMIT_MS, WORKER_HEAP_MB } from './limits';
 

@@ -1,5 +1,5 @@
 import { parentPort, workerData } from 'node:worker_threads';
-import { Refusal } from './Refusal';
+import { Refusal } from '../Refusal';
 import { JOBS, type Jobs } from './jobs';
 
 const { name, args } = workerData as { name: keyof Jobs; args: unknown[] };

@@ -1,6 +1,7 @@
 import { createHash, timingSafeEqual } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
-import { Refusal } from '../imports/Refusal';
+import { bearerOf } from '../http/bearerOf';
+import { Refusal } from '../Refusal';
 
 const WRONG_TOKENS_A_MINUTE = 20;
 
@@ -12,7 +13,7 @@ export function requireToken(app: FastifyInstance, token: string): void {
   const countWrongToken = app.createRateLimit({ max: WRONG_TOKENS_A_MINUTE, timeWindow: 60_000 });
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    const given = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    const given = bearerOf(request);
     if (given && timingSafeEqual(digest(given), expected)) return;
     const count = await countWrongToken(request);
     if (!count.isAllowed && count.isExceeded) {

@@ -1,6 +1,6 @@
 import { boolean, number, object, string } from 'yup';
 import { parseJson } from '../../src/utils/text/json';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import { readDay } from '../sheets/readDay';
 import type { FileOptions } from '../subject';
 
@@ -13,7 +13,7 @@ const line = () =>
     .matches(/^\P{Cc}*$/u, '${path} must be one line of text');
 const told = (description: string) => ({ jsonSchema: { description } });
 
-export const consentQuery = object({
+const consentQuery = object({
   dryRun: boolean().meta(told('Preview, and change nothing')),
   acceptJumps: boolean().meta(told('Import what would be held')),
   basedOn: whole().meta(told('Refuse unless the table is still at this version, from a preview')),

@@ -1,7 +1,7 @@
+import { counted } from '../imports/counted';
 import type { FeedStatus, KindStatus, ListStatus } from '../imports/reports';
 
-const daysText = (days: number): string =>
-  days ? `${days} ${days === 1 ? 'day' : 'days'} old` : 'from today';
+const daysText = (days: number): string => (days ? `${counted(days, 'day')} old` : 'from today');
 
 /** A table is as old as its oldest list in force. */
 export function ageText(lists: ListStatus[], dayText: (day: string) => string): string {

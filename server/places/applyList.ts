@@ -1,8 +1,8 @@
 import { texts } from '../../src/utils/lists/lists';
-import { Refusal } from '../imports/Refusal';
+import { counted } from '../imports/counted';
 import { hasLostMost } from '../imports/jumps';
 import { olderListNote, refuseIfAhead } from '../imports/listDates';
-import { counted } from '../sheets/Skips';
+import { builtUpon } from '../Refusal';
 import type { Change, Plan } from '../subject';
 import { KIND_TITLES, type PlacesList, type RoadsidePlace } from './place';
 import { type PlacesTable, byKind, packReply, placesOf, replyOf, unpackReply } from './table';
@@ -81,6 +81,5 @@ export const revertList = (current: PlacesTable, before: PlacesTable, after: Pla
   byKind(kind => {
     if (before[kind] === after[kind]) return current[kind];
     if (current[kind] === after[kind]) return before[kind];
-    const what = KIND_TITLES[kind].toLowerCase();
-    throw new Refusal(`A later import changed the ${what} again. Undo that one first.`, { status: 409 });
+    throw builtUpon(`the ${KIND_TITLES[kind].toLowerCase()}`);
   });

@@ -1,7 +1,7 @@
 import { type InferType, object, string } from 'yup';
 import { daysBetween } from '../../src/utils/time/days';
 import { preparePacked, sendDocument } from '../http/documents';
-import { counted } from '../sheets/Skips';
+import { counted } from '../imports/counted';
 import type { Kind, Listing, Subject } from '../subject';
 import { applyList, revertList } from './applyList';
 import { overpass } from './overpass';

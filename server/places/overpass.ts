@@ -1,6 +1,6 @@
 import type { Bounds, LngLat } from '../../src/types/geo';
 import { field, listOf, parseJson, textOf } from '../../src/utils/text/json';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import { Skips } from '../sheets/Skips';
 import { decodeText } from '../sheets/decodeText';
 import type { Feed } from '../subject';

@@ -1,5 +1,6 @@
-import { Refusal } from '../imports/Refusal';
+import { counted } from '../imports/counted';
 import { hasLostMost, isJump } from '../imports/jumps';
+import { Refusal } from '../Refusal';
 import { keyOf } from '../sheets/readSheet';
 import type { Change, Plan } from '../subject';
 import { AREA_NAMES } from './areas';
@@ -20,8 +21,6 @@ import {
 const nameOf = ({ area, fuel }: Price) => `${AREA_NAMES.get(area) ?? area}: ${FUEL_NAMES[fuel]}`;
 
 const textOf = ({ lira, date }: Price) => `${lira.toFixed(2)} ₺ (${date})`;
-
-const pricesText = (count: number) => `${count} ${count === 1 ? 'price' : 'prices'}`;
 
 const isSame = (a: Price | undefined, b: Price | undefined) => a?.lira === b?.lira && a?.date === b?.date;
 
@@ -52,7 +51,7 @@ export function applyList(current: QuoteTable, list: PriceList): Plan<QuoteTable
 
   const pulledBefore = current.pulledCounts[publisher] ?? 0;
   if (hasLostMost(pulledBefore, list.prices.length)) {
-    holds.push(`${publisher} gave ${pricesText(list.prices.length)}, and ${pulledBefore} before.`);
+    holds.push(`${publisher} gave ${counted(list.prices.length, 'price')}, and ${pulledBefore} before.`);
   }
   for (const price of withKnownOperators(list.prices, current.quotes)) {
     const before = served.get(keyOfPrice(price));
@@ -83,10 +82,10 @@ export function applyList(current: QuoteTable, list: PriceList): Plan<QuoteTable
       : current.pulledCounts,
   };
   const changes = changesBetween(served, servedPrices(next.quotes));
-  const leftOut = older.length ? [`Left out ${pricesText(older.length)} older than the table’s.`] : [];
+  const leftOut = older.length ? [`Left out ${counted(older.length, 'price')} older than the table’s.`] : [];
   return {
     next,
-    summary: `${pricesText(list.prices.length)} of ${datesOf(list.prices).join(', ')}; ${changes.length} changed`,
+    summary: `${counted(list.prices.length, 'price')} of ${datesOf(list.prices).join(', ')}; ${changes.length} changed`,
     changes,
     holds,
     notes: [...list.notes, ...leftOut],

@@ -5,7 +5,7 @@ import { isInEurope } from '../../src/utils/places/regions';
 import { readProvince } from '../sheets/readProvince';
 import { keyOf } from '../sheets/readSheet';
 
-export const ISTANBUL = '34';
+const ISTANBUL = '34';
 export const EUROPEAN_SIDE = '34-europe';
 export const ASIAN_SIDE = '34-asia';
 

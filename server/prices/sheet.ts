@@ -1,7 +1,7 @@
 import type { SoldFuel } from '../../src/types/fuel';
 import { PUMP_FUELS } from '../../src/utils/fuel/unitPrice';
 import { IS_IN_RANGE } from '../../src/utils/text/readQuantity';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import type { Row } from '../sheets/Row';
 import { listDay } from '../sheets/listDay';
 import { keyOf, readRows, readSheet } from '../sheets/readSheet';

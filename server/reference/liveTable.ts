@@ -34,7 +34,7 @@ export function liveTable(db: Database, name: string, onError: (error: unknown) 
     const { version, snapshot: id, changed_at: changedAt } = await headOf(db, name);
     if (version === builtVersion) return;
     const json = await promisify(gunzip)(await readSnapshot(db, id), { chunkSize: 256 * 1024 });
-    for (const build of builders) await build({ id, changedAt, json, parse: () => JSON.parse(String(json)) });
+    for (const build of builders) await build({ changedAt, parse: () => JSON.parse(String(json)) });
     builtVersion = version;
   }
 

@@ -1,11 +1,12 @@
 import type { RoadNotice } from '../../src/types/roadworks';
-import { Refusal } from '../imports/Refusal';
+import { counted } from '../imports/counted';
+import { isSame } from '../imports/isSame';
 import { hasLostMost } from '../imports/jumps';
 import { olderListNote, refuseIfAhead } from '../imports/listDates';
-import { counted } from '../sheets/Skips';
+import { Refusal, builtUpon } from '../Refusal';
 import type { Change, Plan } from '../subject';
 import { listKeyOf } from './notice';
-import { type NoticeList, type RoadworksTable, byId, isSame, tableOf } from './table';
+import { type NoticeList, type RoadworksTable, byId, tableOf } from './table';
 import { listTitle, noticeText } from './words';
 
 const MAX_NOTICES = 20_000;
@@ -76,9 +77,6 @@ export function applyList(current: RoadworksTable, list: NoticeList, today: stri
     notes,
   };
 }
-
-const builtUpon = (what: string) =>
-  new Refusal(`A later change was made to ${what}. Undo that one first.`, { status: 409 });
 
 /** Takes back one change's notices, and leaves those of later changes. */
 export function revertList(

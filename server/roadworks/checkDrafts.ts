@@ -1,7 +1,7 @@
 import type { RoadNotice } from '../../src/types/roadworks';
-import { refuseIfAny } from '../imports/Refusal';
+import { isSame } from '../imports/isSame';
+import { refuseIfAny } from '../Refusal';
 import { type Draft, type Faults, faultsOf, isNoticeId, noticeOf } from './notice';
-import { isSame } from './table';
 
 /** A notice for each draft, or a refusal that names each fault by the source's own name for its field. */
 export function checkDrafts(

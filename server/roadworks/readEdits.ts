@@ -1,5 +1,5 @@
 import { field, listOf, textOf } from '../../src/utils/text/json';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import { checkDrafts } from './checkDrafts';
 import { positionOf } from './feeds/fields';
 import { sourceOf } from './notice';

@@ -1,5 +1,5 @@
 import { parseJson } from '../../src/utils/text/json';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import { decodeText } from '../sheets/decodeText';
 import { isOfFormat, unpackFile } from '../sheets/unpackFile';
 import type { Upload } from '../subject';

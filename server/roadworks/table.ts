@@ -23,8 +23,6 @@ export const tableOf = (dates: RoadworksTable['dates'], notices: Iterable<RoadNo
 export const byId = ({ notices }: Pick<RoadworksTable, 'notices'>): Map<string, RoadNotice> =>
   new Map(notices.map(notice => [notice.id, notice]));
 
-export const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
 /** A source with several publishers is as old as its oldest list. */
 export function replyOf(table: RoadworksTable): RoadworksReply {
   const dates: RoadworksReply['dates'] = {};

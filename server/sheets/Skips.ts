@@ -1,10 +1,8 @@
+import { counted } from '../imports/counted';
 import type { Row } from './Row';
 import { type Sheet, siftRows } from './readSheet';
 
 const EXAMPLES = 3;
-
-export const counted = (count: number, noun: string): string =>
-  `${count.toLocaleString('en')} ${noun}${count === 1 ? '' : 's'}`;
 
 /** Rows that were left out, by cause. */
 export class Skips {

@@ -1,4 +1,4 @@
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 
 export function decodeText(bytes: Uint8Array, encoding = 'utf-8'): string {
   const misfit = new Refusal(

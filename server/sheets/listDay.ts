@@ -1,5 +1,5 @@
 import { fold } from '../../src/utils/text/fold';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import { daysIn, readDay } from './readDay';
 
 /** A Turkish sentence puts the day first, with slashes as with dots. */

@@ -1,6 +1,6 @@
 import { CsvError, type Options, parse } from 'csv-parse/sync';
-import { Refusal } from '../imports/Refusal';
 import { MAX_ROWS } from '../imports/limits';
+import { Refusal } from '../Refusal';
 import type { Cell, Upload } from '../subject';
 import { decodeText } from './decodeText';
 import { readWorkbook } from './readWorkbook';
@@ -49,7 +49,7 @@ function readDelimited(text: string, isHeader: HeaderTest): Cell[][] | undefined
   }
 }
 
-async function readRows(upload: Upload, isHeader: HeaderTest): Promise<Cell[][] | undefined> {
+async function readCells(upload: Upload, isHeader: HeaderTest): Promise<Cell[][] | undefined> {
   const bytes = unpackFile(upload);
   if (isOfFormat(bytes, 'oldExcel') || isOfFormat(bytes, 'pdf')) {
     throw new Refusal('This kind takes a CSV or XLSX file, and not a PDF or an old .xls.');
@@ -65,7 +65,7 @@ async function readRows(upload: Upload, isHeader: HeaderTest): Promise<Cell[][] 
 
 /** A CSV, TSV, XLSX or .gz file from its header down. Nothing, if no row near the top is the header. */
 export async function readGrid(upload: Upload, isHeader: HeaderTest): Promise<Grid | undefined> {
-  const all = await readRows(upload, isHeader);
+  const all = await readCells(upload, isHeader);
   if (!all) return undefined;
   if (all.length > MAX_ROWS) {
     throw new Refusal(`The file has more than the limit of ${MAX_ROWS} rows.`, { status: 413 });

@@ -1,5 +1,5 @@
 import { fold } from '../../src/utils/text/fold';
-import { Refusal, refuseIfAny } from '../imports/Refusal';
+import { Refusal, refuseIfAny } from '../Refusal';
 import type { Upload } from '../subject';
 import { type Layout, Row, RowProblem } from './Row';
 import { type Grid, readGrid } from './readGrid';

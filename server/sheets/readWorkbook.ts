@@ -1,4 +1,4 @@
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import type { Cell } from '../subject';
 import { unpacksTooLarge } from './unpackFile';
 

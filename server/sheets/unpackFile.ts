@@ -1,6 +1,6 @@
 import { gunzipSync } from 'node:zlib';
-import { Refusal } from '../imports/Refusal';
 import { MB } from '../imports/limits';
+import { Refusal } from '../Refusal';
 import type { Upload } from '../subject';
 
 const SIGNATURES = {

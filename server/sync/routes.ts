@@ -5,7 +5,7 @@ import { array, object, string } from 'yup';
 import { SYNC_LIMITS } from '../../src/utils/sync/limits';
 import type { Database } from '../database/schema';
 import { TAKES_GZIP } from '../http/documents';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import { CURSOR, exchange } from './exchange';
 import { storeOf } from './store';
 

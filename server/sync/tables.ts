@@ -1,5 +1,6 @@
-import { type ColumnDefinitionBuilder, type Kysely, sql } from 'kysely';
+import { type Kysely, sql } from 'kysely';
 import type { SyncKind } from '../../src/types/storage';
+import { required } from '../database/columns';
 
 export interface RecordRow {
   kind: SyncKind;
@@ -24,8 +25,6 @@ export interface SyncTables {
  * otherwise sometimes take to find one id, and read all of a user's records.
  */
 export const IN_ORDER = sql<boolean>`version >= 0`;
-
-const required = (column: ColumnDefinitionBuilder) => column.notNull();
 
 export async function createSyncTables(db: Kysely<unknown>): Promise<void> {
   for (const name of ['sync_era', 'sync_count']) {

@@ -1,5 +1,5 @@
 import { fold } from '../../src/utils/text/fold';
-import { type Question, Refusal } from '../imports/Refusal';
+import { type Question, Refusal } from '../Refusal';
 import { keyOf } from '../sheets/readSheet';
 import type { Choice } from '../subject';
 

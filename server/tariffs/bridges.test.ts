@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import { refusalOf } from '../testing/refusalOf';
 import { revert } from './revert';
 import {

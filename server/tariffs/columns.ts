@@ -1,6 +1,6 @@
 import type { TollClass } from '../../src/types/tolls';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import type { Row } from '../sheets/Row';
 import { listDay } from '../sheets/listDay';
 import type { Columns, Sheet } from '../sheets/readSheet';

@@ -27,7 +27,5 @@ export function withEdition<Edition extends Dated>(
 export const startsOf = (...lists: (Dated[] | undefined)[]): string[] =>
   [...new Set(lists.flatMap(editions => editions?.map(startOf) ?? []))].sort();
 
-export const isSame = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
-
 /** Tolls rise each January. */
 export const isFromPastYear = (date: string, today: string): boolean => yearOf(date) < yearOf(today);

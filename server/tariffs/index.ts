@@ -1,7 +1,7 @@
 import { object, string } from 'yup';
 import type { TariffsReply } from '../../src/types/reference';
 import { prepareDocument, sendDocument } from '../http/documents';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import type { Subject } from '../subject';
 import { FLAT_KINDS } from './flatFares/flatKinds';
 import { freeDaysKind } from './freeDays/freeDaysKind';

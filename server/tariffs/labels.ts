@@ -13,7 +13,7 @@ export const SYSTEM_CHOICES: Choice[] = SYSTEMS.map(system => ({
   label: systemLabel(system),
 }));
 
-export const plazaLabel = (system: TollSystem, id: string): string => plazaOf(system, id)?.name ?? id;
+const plazaLabel = (system: TollSystem, id: string): string => plazaOf(system, id)?.name ?? id;
 
 export const ticketLabel = (system: TollSystem, [entry, exit]: string[]): string =>
   `${system.road} ${plazaLabel(system, entry)} → ${plazaLabel(system, exit)}`;
@@ -39,5 +39,3 @@ export const flatLabel = (part: FlatPart, id: string): string =>
 /** Classes 1 to 6, in lira. */
 export const faresText = (fares: Fares): string =>
   `${TOLL_CLASSES.map(tollClass => fares[tollClass] ?? '–').join(' / ')} ₺`;
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

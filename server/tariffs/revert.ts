@@ -1,12 +1,10 @@
 import type { Editions, Hours } from '../../src/types/prices';
-import { Refusal, refuseIfAny } from '../imports/Refusal';
-import { type Dated, editionOn, isSame, startsOf, withEdition } from './editions';
+import { isSame } from '../imports/isSame';
+import { builtUpon, refuseIfAny } from '../Refusal';
+import { type Dated, editionOn, startsOf, withEdition } from './editions';
 import { inOrder, overlaps } from './freeDays/windows';
 import type { TollTable } from './table';
 import { newBridgeFaults } from './tickets/checkBridges';
-
-const builtUpon = (what: string) =>
-  new Refusal(`A later import changed ${what} again. Undo that one first.`, { status: 409 });
 
 function revertEditions<Edition extends Dated>([
   current,

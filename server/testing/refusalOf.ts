@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 
 /** The Refusal that the work must end in. `text` is its message with its problems. */
 export async function refusalOf(work: Promise<unknown>) {

@@ -1,6 +1,6 @@
+import { counted } from '../imports/counted';
 import { hasLostMost, isJump } from '../imports/jumps';
 import type { Change, Plan } from '../subject';
-import { counted } from '../sheets/Skips';
 import { spellAlike } from './cleaning/spelling';
 import { COMMON_CARS, type VehicleTable, isSameVehicle, readTable, writeTable } from './table';
 import { type Vehicle, type VehicleList, publisherOf } from './vehicle';

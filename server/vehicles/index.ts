@@ -1,6 +1,6 @@
+import { counted } from '../imports/counted';
 import type { Kind, Listing, Subject } from '../subject';
 import { applyList } from './applyList';
-import { counted } from '../sheets/Skips';
 import { carQuery } from './feeds/carQuery';
 import { epa } from './feeds/epa';
 import { vehicleRoutes } from './routes';

@@ -1,7 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { CatalogueIndex, CatalogueItem } from '../../src/types/catalogue';
 import { indexingSteps } from '../../src/utils/vehicles/catalogueIndex';
-import { remembering } from './cleaning/remembering';
+import { remembering } from '../sheets/remembering';
 import { COMMON_CARS, type VehicleTable, readPage } from './table';
 import { likelyTollClass } from './tollClass';
 import type { Vehicle } from './vehicle';

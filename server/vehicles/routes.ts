@@ -12,7 +12,7 @@ import {
   listYears,
 } from '../../src/utils/vehicles/catalogueSteps';
 import { isCached } from '../http/documents';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import type { RouteContext } from '../subject';
 import { loadIndex } from './loadIndex';
 import type { VehicleTable } from './table';

@@ -1,12 +1,13 @@
 import type { TestCycle } from '../../src/types/catalogue';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import { fuelOfWord, searchKey } from '../../src/utils/vehicles/catalogueWords';
+import { readFlag } from '../sheets/readFlag';
+import { remembering } from '../sheets/remembering';
 import type { Row } from '../sheets/Row';
 import { Skips, siftInto } from '../sheets/Skips';
 import { keyOf, readSheet } from '../sheets/readSheet';
 import type { Cell, Upload } from '../subject';
 import { type Candidate, cleanList, refuseIfEmpty } from './cleaning/cleanList';
-import { remembering } from './cleaning/remembering';
 import { squeeze } from './cleaning/words';
 import { type VehicleTable, readTable } from './table';
 import type { VehicleList } from './vehicle';
@@ -31,13 +32,11 @@ const COLUMNS = {
 type Column = keyof typeof COLUMNS;
 
 const CYCLES: TestCycle[] = ['WLTP', 'NEDC', 'WMTC', 'EPA', 'unstated'];
-const YES = ['x', 'yes', 'evet', '1', 'true'];
-const NO = ['', 'no', 'hayir', '0', 'false'];
 
 function rowReader() {
   const fuelOf = remembering((text: string) => fuelOfWord(searchKey(text)) ?? false);
   const cycleOf = remembering((text: string) => CYCLES.find(cycle => keyOf(cycle) === keyOf(text)) ?? false);
-  const answerOf = remembering(keyOf);
+
   const ids = new Set<string>();
 
   return (row: Row<Column>): Candidate | { removal: string } => {
@@ -46,9 +45,7 @@ function rowReader() {
     if (sourceId && ids.size === ids.add(sourceId).size) {
       row.fail('sourceId', 'is on an earlier row too: empty it to add a vehicle');
     }
-    const answer = answerOf(row.text('remove'));
-    if (YES.includes(answer)) return { removal: sourceId ?? row.fail('remove', 'needs a sourceId') };
-    if (!NO.includes(answer)) row.fail('remove', 'is neither x nor empty');
+    if (row.read('remove', readFlag)) return { removal: sourceId ?? row.fail('remove', 'needs a sourceId') };
 
     const text = (column: Column) => squeeze(row.text(column));
     const tollClass = row.number('tollClass');

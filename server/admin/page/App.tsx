@@ -18,7 +18,7 @@ function BackOffice({ onSignOut }: { onSignOut: () => void }) {
     <>
       <header>
         <div>
-          <p className="quiet">Trip Cost Calculator</p>
+          <p className="quiet">Trip Cost</p>
           <h1>Back office</h1>
         </div>
         <button onClick={onSignOut}>Sign out</button>

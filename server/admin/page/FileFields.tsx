@@ -1,5 +1,5 @@
-import type { Question } from '../../imports/Refusal';
 import type { KindStatus } from '../../imports/reports';
+import type { Question } from '../../Refusal';
 import type { Choice, FileOptions } from '../../subject';
 import { bringIntoView } from './Failure';
 

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { Refusal } from '../../imports/Refusal';
+import { Refusal } from '../../Refusal';
 import { Failure } from './Failure';
 import { api, token } from './api';
 
@@ -19,7 +19,7 @@ export function SignIn({ onSignedIn }: { onSignedIn: () => void }) {
   const signIn = useMutation({ mutationFn: tryToken, onSuccess: () => onSignedIn() });
   return (
     <main className="signIn">
-      <p className="quiet">Trip Cost Calculator</p>
+      <p className="quiet">Trip Cost</p>
       <h1>Back office</h1>
       <form
         onSubmit={event => {

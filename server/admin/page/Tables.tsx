@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { counted } from '../../imports/counted';
 import type { KindStatus, ListStatus } from '../../imports/reports';
 import { ageText, tableAgeText } from '../../operator/words';
 import { Failure } from './Failure';
@@ -11,7 +12,7 @@ function Lists({ lists }: { lists: ListStatus[] }) {
   if (!lists.length) return null;
   return (
     <details>
-      <summary>{lists.length === 1 ? '1 list' : `${lists.length} lists`}</summary>
+      <summary>{counted(lists.length, 'list')}</summary>
       <ul className="lists">
         {lists.map((list, index) => (
           <li key={index}>

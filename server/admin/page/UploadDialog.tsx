@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { uniqueBy } from '../../../src/utils/lists/lists';
-import { type Question, Refusal } from '../../imports/Refusal';
 import { tooLarge } from '../../imports/limits';
 import type { ImportReport, KindStatus } from '../../imports/reports';
 import type { Query } from '../../operator/queryOf';
+import { type Question, Refusal } from '../../Refusal';
 import type { FileOptions } from '../../subject';
 import { Dialog } from './Dialog';
 import { Failure } from './Failure';

@@ -1,8 +1,8 @@
 import type { RoadNotice, RoadworksReply } from '../../../src/types/roadworks';
 import { field, parseJson } from '../../../src/utils/text/json';
-import { Refusal } from '../../imports/Refusal';
 import type { ErrorReply, HistoryEntry, ImportReport, Status } from '../../imports/reports';
 import { type Query, queryOf } from '../../operator/queryOf';
+import { Refusal } from '../../Refusal';
 
 const TOKEN_KEY = 'operator-token';
 

@@ -4,7 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
     <meta name="color-scheme" content="light dark" />
-    <title>Back office · Trip Cost Calculator</title>
+    <title>Back office · Trip Cost</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="admin/page.css" />
     <script src="admin/page.js" defer></script>

@@ -1,7 +1,7 @@
 import type { PumpFuel } from '../../../src/types/fuel';
 import { parseJson } from '../../../src/utils/text/json';
 import { IS_IN_RANGE } from '../../../src/utils/text/readQuantity';
-import { Refusal } from '../../imports/Refusal';
+import { Refusal } from '../../Refusal';
 import { decodeText } from '../../sheets/decodeText';
 import type { Feed, Pull } from '../../subject';
 import { areasNamed } from '../areas';

@@ -1,7 +1,7 @@
 import type { LngLat } from '../../../src/types/geo';
 import { listOf, textOf } from '../../../src/utils/text/json';
 import { dayOf } from '../../../src/utils/time/days';
-import { Refusal } from '../../imports/Refusal';
+import { Refusal } from '../../Refusal';
 import { oneLine } from '../../sheets/oneLine';
 import { readDegrees } from '../../sheets/readDegrees';
 import { MAX_TITLE_LENGTH } from '../notice';

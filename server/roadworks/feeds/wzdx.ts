@@ -1,6 +1,6 @@
 import { texts } from '../../../src/utils/lists/lists';
 import { field, listOf, parseJson, textOf } from '../../../src/utils/text/json';
-import { Refusal } from '../../imports/Refusal';
+import { Refusal } from '../../Refusal';
 import { decodeText } from '../../sheets/decodeText';
 import { keyOf } from '../../sheets/readSheet';
 import type { Feed } from '../../subject';

@@ -1,7 +1,7 @@
 import type { Fares, FlatFare } from '../../../src/types/prices';
 import { uniqueBy } from '../../../src/utils/lists/lists';
 import { TOLL_CLASSES } from '../../../src/utils/vehicles/bodies';
-import { refuseIfAny } from '../../imports/Refusal';
+import { refuseIfAny } from '../../Refusal';
 import { editionOn, withEdition } from '../editions';
 import { faresBy } from '../fares';
 import { flatLabel } from '../labels';

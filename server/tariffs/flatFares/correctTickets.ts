@@ -1,4 +1,5 @@
-import { editionOn, isSame } from '../editions';
+import { isSame } from '../../imports/isSame';
+import { editionOn } from '../editions';
 import { adjusted } from '../fares';
 import { flatLabel, systemLabel } from '../labels';
 import { SYSTEMS, type TollTable } from '../table';

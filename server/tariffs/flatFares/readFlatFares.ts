@@ -2,7 +2,7 @@ import type { Fares, Hours } from '../../../src/types/prices';
 import type { TollClass } from '../../../src/types/tolls';
 import { isWithinHours } from '../../../src/utils/pricing/discounts';
 import { TOLL_CLASSES } from '../../../src/utils/vehicles/bodies';
-import { Refusal } from '../../imports/Refusal';
+import { Refusal } from '../../Refusal';
 import type { Row } from '../../sheets/Row';
 import { keyOf, readRows, readSheet } from '../../sheets/readSheet';
 import type { Upload } from '../../subject';

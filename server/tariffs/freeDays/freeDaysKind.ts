@@ -1,10 +1,10 @@
 import type { Hours } from '../../../src/types/prices';
 import { uniqueBy } from '../../../src/utils/lists/lists';
-import { Refusal, refuseIfAny } from '../../imports/Refusal';
+import { counted } from '../../imports/counted';
+import { isSame } from '../../imports/isSame';
+import { Refusal, refuseIfAny } from '../../Refusal';
 import { keyOf } from '../../sheets/readSheet';
 import type { Kind, Plan } from '../../subject';
-import { isSame } from '../editions';
-import { counted } from '../labels';
 import type { TollTable } from '../table';
 import { type FreeDaysFile, type ListedWindow, readFreeDays } from './readFreeDays';
 import { daysIn, inOrder, overlaps, windowText } from './windows';

@@ -1,8 +1,9 @@
 import type { Fares } from '../../../src/types/prices';
 import type { TollSystem } from '../../../src/types/tolls';
 import { inForce } from '../../../src/utils/pricing/editions';
-import { refuseIfAny } from '../../imports/Refusal';
-import { editionOn, isSame, withEdition } from '../editions';
+import { isSame } from '../../imports/isSame';
+import { refuseIfAny } from '../../Refusal';
+import { editionOn, withEdition } from '../editions';
 import { hasAll } from '../fares';
 import { ticketLabel } from '../labels';
 import { SYSTEMS, type TollTable } from '../table';

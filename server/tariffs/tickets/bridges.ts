@@ -1,7 +1,7 @@
 import type { Fares } from '../../../src/types/prices';
 import type { TollSystem } from '../../../src/types/tolls';
 import { inForce } from '../../../src/utils/pricing/editions';
-import { isSame } from '../editions';
+import { isSame } from '../../imports/isSame';
 import { adjusted, hasAll } from '../fares';
 import type { TollTable } from '../table';
 import { type Pairs, endsOf, pairOf } from './pairs';

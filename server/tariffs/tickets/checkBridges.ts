@@ -1,6 +1,7 @@
 import type { TollSystem } from '../../../src/types/tolls';
 import { inForce } from '../../../src/utils/pricing/editions';
-import { isSame, startsOf } from '../editions';
+import { isSame } from '../../imports/isSame';
+import { startsOf } from '../editions';
 import { adjusted } from '../fares';
 import { faresText, flatLabel, ticketLabel } from '../labels';
 import { SYSTEMS, type TollTable } from '../table';

@@ -1,22 +1,13 @@
 import type { TollSystem } from '../../../src/types/tolls';
-import { Refusal, refuseIfAny } from '../../imports/Refusal';
+import { Refusal, refuseIfAny } from '../../Refusal';
 import { keyOf } from '../../sheets/readSheet';
+import { remembering } from '../../sheets/remembering';
 import type { Choice, FileOptions } from '../../subject';
 import { Names, fitsOf } from '../Names';
 import { SYSTEM_CHOICES, systemLabel } from '../labels';
 import { SYSTEMS } from '../table';
 import { isUTurn } from './bridges';
 import type { ListedTicket, TicketFile, WrittenTicket } from './listedTickets';
-
-/** A file repeats its few names thousands of times. */
-function remembered<Value>(work: (...texts: string[]) => Value): (...texts: string[]) => Value {
-  const known = new Map<string, Value>();
-  return (...texts) => {
-    const key = texts.join('\n');
-    if (!known.has(key)) known.set(key, work(...texts));
-    return known.get(key) as Value;
-  };
-}
 
 const PLAZAS = Object.fromEntries(
   SYSTEMS.map(({ id, plazas }): [string, Choice[]] => [
@@ -25,7 +16,7 @@ const PLAZAS = Object.fromEntries(
   ]),
 );
 
-const plazaFits = remembered((system, name) => fitsOf(name, PLAZAS[system]));
+const plazaFits = remembering((system: string, name: string) => fitsOf(name, PLAZAS[system]));
 
 const namesOf = (system: TollSystem) => [
   system.id,
@@ -34,7 +25,7 @@ const namesOf = (system: TollSystem) => [
   systemLabel(system),
 ];
 
-const systemsNamed = remembered(name =>
+const systemsNamed = remembering((name: string) =>
   SYSTEMS.filter(system => !name || namesOf(system).map(keyOf).includes(keyOf(name))).map(({ id }) => id),
 );
 
@@ -87,7 +78,7 @@ export function matchTickets(written: WrittenTicket[], options: FileOptions): Ti
   const rows = options.system ? onGivenSystem(written, options.system) : written;
   const trips = rows.filter(({ entry, exit, isBridge }) => isBridge || entry !== exit);
   const systemOf = systemChooser(trips, names);
-  const plazaOf = remembered((system, name) => {
+  const plazaOf = remembering((system: string, name: string) => {
     const noun = `plaza of ${SYSTEM_CHOICES.find(({ value }) => value === system)?.label}`;
     return names.match(name, noun, PLAZAS[system], plazaFits(system, name), system);
   });

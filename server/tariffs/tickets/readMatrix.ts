@@ -2,7 +2,7 @@ import type { Fares } from '../../../src/types/prices';
 import type { TollClass } from '../../../src/types/tolls';
 import { fold } from '../../../src/utils/text/fold';
 import { TOLL_CLASSES } from '../../../src/utils/vehicles/bodies';
-import { refuseIfAny } from '../../imports/Refusal';
+import { refuseIfAny } from '../../Refusal';
 import { Row, RowProblem } from '../../sheets/Row';
 import { listDay } from '../../sheets/listDay';
 import type { Grid, GridRow } from '../../sheets/readGrid';

@@ -1,5 +1,5 @@
 import { leastBy } from '../../../src/utils/lists/lists';
-import { Refusal } from '../../imports/Refusal';
+import { Refusal } from '../../Refusal';
 import type { Grid } from '../../sheets/readGrid';
 import { classColumnOf, isMatrixHeader } from './readMatrix';
 

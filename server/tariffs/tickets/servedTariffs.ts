@@ -1,6 +1,7 @@
 import type { Tariff } from '../../../src/types/prices';
 import type { TollSystem } from '../../../src/types/tolls';
-import { editionOn, isSame, startsOf } from '../editions';
+import { isSame } from '../../imports/isSame';
+import { editionOn, startsOf } from '../editions';
 import { adjusted, hasAll } from '../fares';
 import type { TollTable } from '../table';
 import { bridgeFares, holdsBridge } from './bridges';

@@ -1,11 +1,12 @@
 import { TOLL_CLASSES } from '../../../src/utils/vehicles/bodies';
-import { Refusal } from '../../imports/Refusal';
+import { counted } from '../../imports/counted';
+import { Refusal } from '../../Refusal';
 import { readGrid } from '../../sheets/readGrid';
 import { isOfFormat, unpackFile } from '../../sheets/unpackFile';
 import type { Cell, Kind, Listing, Upload } from '../../subject';
 import { CLASS_HEADERS, refuseManyDays } from '../columns';
 import { isFromPastYear } from '../editions';
-import { SYSTEM_CHOICES, counted, systemLabel } from '../labels';
+import { SYSTEM_CHOICES, systemLabel } from '../labels';
 import { planChange } from '../planChange';
 import { SYSTEMS, type TollTable } from '../table';
 import { applyTickets } from './applyTickets';

@@ -1,12 +1,13 @@
 import { hash } from 'node:crypto';
 import { commonIdOf } from '../../../src/utils/vehicles/catalogue';
 import { searchKey } from '../../../src/utils/vehicles/catalogueWords';
-import { Refusal } from '../../imports/Refusal';
+import { counted } from '../../imports/counted';
+import { Refusal } from '../../Refusal';
+import { remembering } from '../../sheets/remembering';
 import { COMMON_CARS } from '../table';
 import { type Entry, type Vehicle, type VehicleList, publisherOf } from '../vehicle';
-import { type Skips, counted } from '../../sheets/Skips';
+import type { Skips } from '../../sheets/Skips';
 import { doubtOf, impossibilityOf } from './figures';
-import { remembering } from './remembering';
 import { entryTidier } from './tidyEntry';
 
 export interface Candidate {

@@ -111,7 +111,7 @@ function withoutMake(name: string, make: string): string {
   return !shorter || (make.length <= 2 && /^\d/.test(shorter)) ? name : shorter;
 }
 
-export const withoutPeriod = (name: string): string =>
+const withoutPeriod = (name: string): string =>
   squeeze(PERIODS.reduce((rest, period) => rest.replace(period, ''), name).replaceAll(',', ' '));
 
 export const namesOnlyFamily = (name: string, make: string): boolean =>

@@ -1,8 +1,8 @@
+import { remembering } from '../../sheets/remembering';
 import type { Entry } from '../vehicle';
 import { trueFuelOf } from './figures';
 import { tidyMake } from './makes';
 import { modelYearIn, namesOnlyFamily, splitModel } from './models';
-import { remembering } from './remembering';
 import { tidyTrim } from './trims';
 import { squeeze, withoutShouting } from './words';
 

@@ -1,8 +1,8 @@
 import type { FuelType } from '../../../src/types/fuel';
 import { field, parseJson, textOf } from '../../../src/utils/text/json';
 import { searchKey } from '../../../src/utils/vehicles/catalogueWords';
-import { Refusal } from '../../imports/Refusal';
 import { MAX_ROWS } from '../../imports/limits';
+import { Refusal } from '../../Refusal';
 import { decodeText } from '../../sheets/decodeText';
 import type { Feed, Pull } from '../../subject';
 import { Skips } from '../../sheets/Skips';

@@ -1,5 +1,5 @@
-import type { SessionEnd } from '../../src/types/account';
-import type { Choice } from '../subject';
+import type { SessionEnd } from '../src/types/account';
+import type { Choice } from './subject';
 
 /** A name in a file that fits nothing, or more than one thing. */
 export interface Question {
@@ -33,3 +33,7 @@ export function refuseIfAny(problems: string[], message = 'The file has faults, 
   const more = problems.length > MAX_PROBLEMS ? [`And ${problems.length - MAX_PROBLEMS} more.`] : [];
   throw new Refusal(message, { problems: [...problems.slice(0, MAX_PROBLEMS), ...more] });
 }
+
+/** For an undo that a later import stands in the way of. */
+export const builtUpon = (what: string): Refusal =>
+  new Refusal(`A later import changed ${what} again. Undo that one first.`, { status: 409 });

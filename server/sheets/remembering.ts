@@ -1,10 +1,13 @@
-/** Works each answer out once. The memory lasts as long as the function that is returned. */
+/**
+ * Works each answer out once, since a file repeats its few names thousands of times.
+ * The memory lasts as long as the function that is returned.
+ */
 export function remembering<Texts extends string[], Result>(work: (...texts: Texts) => Result) {
   const results = new Map<string, Result>();
   return (...texts: Texts): Result => {
     const key = texts.length === 1 ? texts[0] : texts.join('\0');
     let result = results.get(key);
-    if (result === undefined) results.set(key, (result = work(...texts)));
-    return result;
+    if (result === undefined && !results.has(key)) results.set(key, (result = work(...texts)));
+    return result as Result;
   };
 }
