@@ -16,7 +16,8 @@ export interface Settings {
   mailFrom: string;
   /** The feeds to pull on a schedule, each with any address that replaces its own. */
   feeds: { name: string; url?: string }[];
-  feedTimeoutMs: number;
+  /** In place of each feed's own. */
+  feedTimeoutSeconds?: number;
   /** Requests a minute from one address. */
   rateLimit: number;
   /** The addresses of the proxies whose X-Forwarded-For is believed. */
@@ -88,7 +89,7 @@ export function readSettings(env: Environment): Settings {
     operatorToken,
     ...readAccountSettings(env, host),
     feeds: readFeeds(env.FEEDS),
-    feedTimeoutMs: wholeNumber(env, 'FEED_TIMEOUT', 60, 1, 1800) * 1000,
+    feedTimeoutSeconds: env.FEED_TIMEOUT ? wholeNumber(env, 'FEED_TIMEOUT', 0, 1, 1800) : undefined,
     rateLimit: wholeNumber(env, 'RATE_LIMIT', 3000, 1, 1e9),
     trustProxy: env.TRUST_PROXY || undefined,
   };

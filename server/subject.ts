@@ -85,6 +85,8 @@ export interface Feed<List = unknown> {
   kind: string;
   url: string;
   everyHours: number;
+  /** For each request, where the usual minute is too short. */
+  timeoutSeconds?: number;
   /** Runs in a worker thread. The list must survive JSON, since a held one is stored. */
   pull(pull: Pull): Promise<List>;
 }

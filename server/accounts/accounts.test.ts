@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readFileSync, readdirSync } from 'node:fs';
+import { readFileSync, readdirSync, utimesSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { SignJWT, decodeJwt } from 'jose';
@@ -221,9 +221,16 @@ test('an export has all that is held, and a deletion leaves none of it', async t
   assert.doesNotMatch(JSON.stringify(after), traces);
   const sizes = tables => Object.entries(tables).map(([name, rows]) => [name, rows.length]);
   assert.deepEqual(sizes(after), sizes(before));
-  for (const name of readdirSync(server.env.DATA_DIR)) {
+  const notes = join(server.env.DATA_DIR, 'deleted-accounts');
+  for (const name of readdirSync(server.env.DATA_DIR).filter(each => each !== 'deleted-accounts')) {
     assert.equal(traces.test(readFileSync(join(server.env.DATA_DIR, name), 'latin1')), false, name);
   }
+  // Its random id alone outlives it, until no backup can hold it.
+  await server.another();
+  assert.equal(readFileSync(join(notes, account.id), 'utf8'), '');
+  utimesSync(join(notes, account.id), 0, Date.now() / 1000 - 32 * 86_400);
+  await server.another();
+  assert.deepEqual(readdirSync(notes), []);
 
   assert.equal((await server.tryCode(email, code)).status, 401);
   assert.deepEqual((await (await server.signIn(email)).pull()).changes, []);

@@ -3,7 +3,9 @@ import type { FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { isPostgres } from '../database/columns';
 import type { Database } from '../database/schema';
+import { log } from '../log';
 import { changeText, readPage } from '../sync/records';
+import { noteDeletion } from './deletions';
 import { userOf } from './guard';
 import type { Accounts } from './service';
 
@@ -23,7 +25,7 @@ async function* exportText(db: Database, userId: string, head: object) {
   yield ']}';
 }
 
-export function ownDataRoutes(app: FastifyInstance, { db, auth, keys }: Accounts): void {
+export function ownDataRoutes(app: FastifyInstance, { db, dataDir, auth, keys }: Accounts): void {
   app.get('/me/export', described('All that is held on the user'), async ({ caller }, reply) => {
     const { id, email, createdAt } = await userOf(db, caller);
     const sessions = await db
@@ -46,6 +48,9 @@ export function ownDataRoutes(app: FastifyInstance, { db, auth, keys }: Accounts
         await transaction.deleteFrom('codes').where('identifier', '=', auth.codeNameOf(email)).execute();
         await transaction.deleteFrom('code_counts').where('asker', '=', keys.disguise(email)).execute();
       });
+      await noteDeletion(dataDir, id).catch(({ code }) =>
+        log.error({ code }, 'A deletion could not be noted in DATA_DIR'),
+      );
       // SQLite's log would otherwise keep the old pages until they happened to be written over.
       if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
       return reply.code(204).send();

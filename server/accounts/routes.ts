@@ -30,5 +30,5 @@ export async function accountRoutes(app: FastifyInstance, db: Database, settings
     ownDataRoutes(signedIn, accounts);
     syncRoutes(signedIn, db);
   });
-  await sweepRegularly(app, db);
+  await sweepRegularly(app, db, settings.dataDir);
 }

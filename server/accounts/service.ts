@@ -10,6 +10,7 @@ export async function createAccounts(db: Database, settings: Settings) {
   const keys = keysOf(settings.authSecret ?? secretIn(settings.dataDir, 'auth-secret'));
   return {
     db,
+    dataDir: settings.dataDir,
     keys,
     auth: createAuth(db, keys),
     tokens: await createTokens(keys),

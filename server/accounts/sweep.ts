@@ -1,10 +1,12 @@
 import type { FastifyInstance } from 'fastify';
 import type { Database } from '../database/schema';
 import { log } from '../log';
+import { repeatDeletions } from './deletions';
 
 const EVERY_MS = 10 * 60_000;
 
-async function sweep(db: Database) {
+async function sweep(db: Database, dataDir: string) {
+  await repeatDeletions(db, dataDir);
   const now = new Date().toISOString();
   await db.deleteFrom('codes').where('expiresAt', '<', now).execute();
   await db.deleteFrom('sessions').where('expiresAt', '<', now).execute();
@@ -12,9 +14,12 @@ async function sweep(db: Database) {
 }
 
 /** Deletes the codes, counts and sessions that have run out, as the privacy page promises. */
-export async function sweepRegularly(app: FastifyInstance, db: Database): Promise<void> {
-  await sweep(db);
-  const timer = setInterval(() => sweep(db).catch(err => log.error({ err }, 'A sweep failed')), EVERY_MS);
+export async function sweepRegularly(app: FastifyInstance, db: Database, dataDir: string): Promise<void> {
+  await sweep(db, dataDir);
+  const timer = setInterval(
+    () => sweep(db, dataDir).catch(err => log.error({ err }, 'A sweep failed')),
+    EVERY_MS,
+  );
   timer.unref();
   app.addHook('onClose', async () => clearInterval(timer));
 }

@@ -4,6 +4,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { ferryFile } from '../testing/ferryFile';
+import { playPublisher } from '../testing/publisher';
 import { testServer } from '../testing/testServer';
 import { until } from '../testing/until';
 import { runCommand } from './runCommand';
@@ -62,10 +63,34 @@ test('with no address it works on the database, where a running server notices',
   assert.match(stderr, /absent.csv cannot be read/);
 });
 
+test('one command fills the catalogue and the stations, and a feed that fails does not stop the other', async t => {
+  const { server, env } = await setUp(t);
+  const cars = `make,model,year,displ,trany,drive,fuelType1,atvType,city08,highway08,comb08,combE
+Saab,900,1994,2.0,Manual 5-spd,Front-Wheel Drive,Regular Gasoline,,19,26,22,0`;
+  const station = { type: 'node', id: 1, lat: 39.58, lon: 32.14, tags: { amenity: 'fuel', brand: 'Opet' } };
+  let isDown = true;
+  const url = await playPublisher(t, (request, reply) => {
+    if (request.url === '/cars') reply.writeHead(isDown ? 503 : 200).end(cars);
+    else reply.end(JSON.stringify({ elements: [station] }));
+  });
+  const fill = () =>
+    runCommand(['pull', 'epa', 'overpass'], { ...env, FEEDS: `epa=${url}/cars,overpass=${url}` });
+
+  const first = await fill();
+  assert.ok(first.isRefused);
+  assert.match(first.text, /^epa:\n.*status 503[^]*overpass:\nFuel stations: 1 new[^]*Not imported: epa\n$/);
+  isDown = false;
+  assert.equal((await fill()).isRefused, false);
+  const restarted = await server.another();
+  assert.equal((await restarted.get('/vehicles?q=saab')).total, 1);
+  assert.deepEqual((await restarted.get('/places?kind=fuel')).brands, ['', 'Opet']);
+});
+
 test('refuses what it does not understand', async () => {
   const cases = [
     [['fetch'], /no command "fetch"/],
     [['import', 'ferries'], /import KIND FILE/],
+    [['pull', 'epa', 'kgm', '--url', 'http://127.0.0.1/'], /--url is for one feed/],
     [['undo', '1', '--dry-run'], /undo does not take --dry-run/],
     [['history', '--all'], /Unknown option '--all'/],
   ];

@@ -4,7 +4,6 @@ import { existsSync } from 'node:fs';
 import http, { type IncomingMessage } from 'node:http';
 import https from 'node:https';
 import { buffer } from 'node:stream/consumers';
-import { buildApp } from '../app';
 import { operatorTokenOf, tokenFileOf } from '../operator/token';
 import { Refusal } from '../Refusal';
 import { type Environment, type Settings, isLoopback, readSettings } from '../settings';
@@ -21,6 +20,8 @@ const headersWith = (token: string) => ({
 });
 
 async function toDatabase(settings: Settings): Promise<Connection> {
+  // Loaded here, since a call to a server needs none of it. Node's own import() does not read TypeScript.
+  const { buildApp }: typeof import('../app') = require('../app');
   const operatorToken = randomUUID();
   const app = await buildApp({ ...settings, operatorToken });
   return {

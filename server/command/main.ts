@@ -3,7 +3,7 @@ import { runCommand } from './runCommand';
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', () => {});
 
-runCommand(process.argv.slice(2), process.env).then(
+runCommand(process.argv.slice(2), process.env, console.error).then(
   ({ text, isRefused }) => {
     (isRefused ? process.stderr : process.stdout).write(text);
     process.exitCode = Number(isRefused);

@@ -17,13 +17,16 @@ const changeLine = ({ what, before, after }: Change) => `${what}: ${before ?? 'n
 
 const timeText = (time: string) => clockOf(new Date(time)).replace('T', ' ');
 
-export function reportLines(report: ImportReport): string[] {
+/** `heldFeed` is the feed whose list the server keeps if it is held. */
+export function reportLines(report: ImportReport, heldFeed?: string): string[] {
   const { outcome, id, summary, changes, changeCount, holds, holdCount, notes } = report;
   const endings = {
     imported: [`Imported as ${id}. To take it back: undo ${id}`],
     previewed: ['This was a dry run, so nothing changed.'],
     unchanged: ['Nothing changed.'],
-    held: ['Held, so nothing changed. If the list is right, add --accept-jumps.'],
+    held: [
+      `Held, so nothing changed. If the list is right, ${heldFeed ? `run: accept ${heldFeed}` : 'add --accept-jumps.'}`,
+    ],
   };
   const reasons = holdCount ? ['To check:', ...firstOf(holds, holdCount)] : [];
   return [

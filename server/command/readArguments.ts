@@ -14,13 +14,13 @@ const OPTIONS = {
 
 type Flag = keyof typeof OPTIONS;
 
-/** An operand in brackets is optional. */
+/** An operand in brackets is optional, and one with dots may be repeated. */
 const COMMANDS = {
   import: {
-    operands: ['KIND', 'FILE'],
+    operands: ['KIND', 'FILE...'],
     flags: ['dry-run', 'accept-jumps', 'date', 'system', 'encoding', 'answer'],
   },
-  pull: { operands: ['FEED'], flags: ['dry-run', 'accept-jumps', 'url'] },
+  pull: { operands: ['FEED...'], flags: ['dry-run', 'accept-jumps', 'url'] },
   accept: { operands: ['FEED'], flags: ['dry-run'] },
   export: { operands: ['KIND'], flags: [] },
   status: { operands: [], flags: [] },
@@ -44,12 +44,15 @@ export function readArguments(args: string[]) {
   if (!isCommand(command)) throw new Refusal(`There is no command "${command}". See --help.`);
   const takes: { operands: string[]; flags: string[] } = COMMANDS[command];
   const needed = takes.operands.filter(name => !name.startsWith('['));
-  if (operands.length < needed.length || operands.length > takes.operands.length) {
+  const most = takes.operands.at(-1)?.endsWith('...') ? Infinity : takes.operands.length;
+  if (operands.length < needed.length || operands.length > most) {
     throw new Refusal(`Write it as: ${[command, ...takes.operands].join(' ')}`);
   }
   // An ignored --dry-run would change what the operator meant only to look at.
   const stray = Object.keys(flags).find(flag => !takes.flags.includes(flag));
   if (stray) throw new Refusal(`${command} does not take --${stray}.`);
+  if (flags.url && operands.length > 1)
+    throw new Refusal('--url is for one feed. For several, set FEEDS=NAME=URL,…');
   return { command, operands, flags };
 }
 

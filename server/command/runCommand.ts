@@ -6,7 +6,7 @@ import type { ErrorReply, HistoryEntry, ImportReport, Status } from '../imports/
 import { type Query, queryOf } from '../operator/queryOf';
 import { Refusal } from '../Refusal';
 import type { Environment } from '../settings';
-import { kindNamed } from '../subjects';
+import { feedNamed, kindNamed } from '../subjects';
 import { type Connection, connect } from './connect';
 import { errorLines, historyLines, printable, reportLines, statusLines } from './print';
 import { type Arguments, answersIn, readArguments } from './readArguments';
@@ -26,10 +26,27 @@ async function readList(path: string, maxBytes: number): Promise<Buffer> {
   throw tooLarge(maxBytes);
 }
 
+function refusalText(error: unknown): Printed {
+  if (!(error instanceof Refusal)) throw error;
+  return { text: printable(errorLines({ message: error.message, ...error.details })), isRefused: true };
+}
+
+/** Each is an import of its own, so one that is refused does not stop the rest. */
+async function inTurn(names: string[], load: (name: string) => Promise<Printed>): Promise<Printed> {
+  if (names.length === 1) return load(names[0]);
+  const results: Printed[] = [];
+  for (const name of names) results.push(await load(name).catch(refusalText));
+  const refused = names.filter((_, index) => results[index].isRefused);
+  const texts = results.map(({ text }, index) => printable([`${names[index]}:`]) + text);
+  if (refused.length) texts.push(printable([`Not imported: ${refused.join(', ')}`]));
+  return { text: texts.join('\n'), isRefused: refused.length > 0 };
+}
+
 async function perform(
   { command, operands, flags }: Arguments,
   { send }: Connection,
   folder: string,
+  onWait: (line: string) => void,
 ): Promise<Printed> {
   async function call(method: 'GET' | 'POST', path: string, query?: Query, file?: Buffer): Promise<string> {
     const { status, text } = await send(method, path + queryOf(query), file);
@@ -39,23 +56,37 @@ async function perform(
     const { message, ...details } = reply as ErrorReply;
     throw new Refusal(message, details);
   }
-  async function load(path: string, query: Query, file?: Buffer): Promise<Printed> {
+  async function load(path: string, query: Query, file?: Buffer, heldFeed?: string): Promise<Printed> {
     const consent = { dryRun: flags['dry-run'], acceptJumps: flags['accept-jumps'] };
     const report: ImportReport = JSON.parse(await call('POST', path, { ...consent, ...query }, file));
-    return { text: printable(reportLines(report)), isRefused: report.outcome === 'held' };
+    return {
+      text: printable(reportLines(report, flags['dry-run'] ? undefined : heldFeed)),
+      isRefused: report.outcome === 'held',
+    };
   }
   const done = (lines: string[]) => ({ text: printable(lines), isRefused: false });
   const name = encodeURIComponent(operands[0]);
 
   switch (command) {
     case 'import': {
-      const file = await readList(resolve(folder, operands[1]), maxBytesOf(kindNamed(operands[0])));
+      const maxBytes = maxBytesOf(kindNamed(operands[0]));
       const { date, system, encoding, answer } = flags;
-      const query = { name: basename(operands[1]), date, system, encoding, answers: answersIn(answer) };
-      return load(`/kinds/${name}/import`, query, file);
+      const query = { date, system, encoding, answers: answersIn(answer) };
+      return inTurn(operands.slice(1), async path =>
+        load(
+          `/kinds/${name}/import`,
+          { name: basename(path), ...query },
+          await readList(resolve(folder, path), maxBytes),
+        ),
+      );
     }
     case 'pull':
-      return load(`/feeds/${name}/pull`, { url: flags.url });
+      operands.forEach(feedNamed);
+      return inTurn(operands, feed => {
+        const { title, timeoutSeconds } = feedNamed(feed);
+        if (timeoutSeconds) onWait(`Pulling ${title}, which can take minutes…`);
+        return load(`/feeds/${feed}/pull`, { url: flags.url }, undefined, feed);
+      });
     case 'accept':
       return load(`/feeds/${name}/held`, { acceptJumps: true });
     case 'export':
@@ -73,7 +104,11 @@ async function perform(
   }
 }
 
-export async function runCommand(args: string[], env: Environment): Promise<Printed> {
+export async function runCommand(
+  args: string[],
+  env: Environment,
+  onWait: (line: string) => void = () => {},
+): Promise<Printed> {
   if (!args.length || args.includes('--help') || args.includes('-h')) {
     return { text: `${USAGE}\n`, isRefused: !args.length };
   }
@@ -81,9 +116,8 @@ export async function runCommand(args: string[], env: Environment): Promise<Prin
     const parsed = readArguments(args);
     const connection = await connect(env);
     // npm runs a script in the project's folder, and keeps the caller's in INIT_CWD.
-    return await perform(parsed, connection, env.INIT_CWD ?? '.').finally(connection.close);
+    return await perform(parsed, connection, env.INIT_CWD ?? '.', onWait).finally(connection.close);
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
-    return { text: printable(errorLines({ message: error.message, ...error.details })), isRefused: true };
+    return refusalText(error);
   }
 }

@@ -4,12 +4,12 @@ const namesOf = (items: { name: string }[]) => items.map(({ name }) => name).joi
 
 export const USAGE = `Usage: npm run -s operator -- COMMAND
 
-  import KIND FILE   Load a CSV, TSV, XLSX or .gz file, or a tariff PDF
-    --date DAY         The day from which the list applies, in place of the file's own
+  import KIND FILE…  Load CSV, TSV, XLSX or .gz files, or tariff PDFs, one by one
+    --date DAY         The day from which the list applies. Only a fuel price keeps its row's own date
     --system ID        The motorway system of a tariff
     --encoding NAME    For text that is not UTF-8, such as windows-1254
     --answer NAME=ID   Answer a question about a name. Repeat it for each
-  pull FEED          Fetch a publisher's list
+  pull FEED…         Fetch publishers' lists. "pull epa overpass" fills the catalogue and the stations
     --url URL          In place of the feed's own address
   accept FEED        Import the list that a pull left held
   export KIND        Print a CSV file that can be edited and imported again

@@ -7,7 +7,14 @@ import type { ImportReport } from '../imports/reports';
 import { type Consent, runImport } from '../imports/runImport';
 import { runJob } from '../imports/runJob';
 import { Refusal } from '../Refusal';
+import type { Settings } from '../settings';
 import type { Feed } from '../subject';
+
+const USUAL_TIMEOUT_SECONDS = 60;
+
+/** Empty for a format that has no address of its own, and was given none. */
+export const addressOf = (feed: Feed, { feeds }: Settings): string =>
+  feeds.find(({ name }) => name === feed.name)?.url ?? feed.url;
 
 const record = (db: Database, { name }: Feed, result: Updateable<Schema['feeds']>) =>
   db.updateTable('feeds').set(result).where('name', '=', name).execute();
@@ -39,10 +46,11 @@ export async function pullFeed(
   { url, ...consent }: Consent & { url?: string },
 ): Promise<ImportReport> {
   const { db, settings, stopping } = office;
-  const address = url ?? settings.feeds.find(({ name }) => name === feed.name)?.url ?? feed.url;
+  const address = url ?? addressOf(feed, settings);
+  const seconds = settings.feedTimeoutSeconds ?? feed.timeoutSeconds ?? USUAL_TIMEOUT_SECONDS;
   const now = new Date();
   try {
-    const list = await runJob('pull', [feed.name, address, settings.feedTimeoutMs, dayOf(now)], stopping);
+    const list = await runJob('pull', [feed.name, address, seconds * 1000, dayOf(now)], stopping);
     return await importList(office, feed, list, consent, now.toISOString());
   } catch (error) {
     if (!consent.dryRun && !stopping.aborted) {

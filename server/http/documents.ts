@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gunzip, gzip } from 'node:zlib';
+import { gunzip, gzip, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** A reply that is serialised and compressed once, and sent many times. */
@@ -31,7 +31,7 @@ export function isCached(request: FastifyRequest, reply: FastifyReply, etag: str
   return request.headers['if-none-match']?.includes(etag.replace('W/', '')) ?? false;
 }
 
-export const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
+const TAKES_GZIP = /\bgzip\b(?!\s*;\s*q=0(\.0*)?\s*(,|$))/i;
 
 /** Sets the headers, and gives the body for an async handler to return. That is quicker than returning the reply. */
 export function sendDocument(
@@ -45,4 +45,20 @@ export function sendDocument(
   if (!TAKES_GZIP.test(request.headers['accept-encoding'] ?? '')) return document.plain;
   reply.header('content-encoding', 'gzip');
   return document.gzipped;
+}
+
+/** Below this, a reply fits one packet anyway. */
+const WORTH_PACKING = 1400;
+const WORTH_A_THREAD = 64_000;
+
+/** For JSON that is made for one request. Sets the headers, and gives the body. */
+export function sendJson(
+  request: FastifyRequest,
+  reply: FastifyReply,
+  text: string,
+): string | Buffer | Promise<Buffer> {
+  reply.type('application/json; charset=utf-8').header('vary', 'accept-encoding');
+  if (text.length < WORTH_PACKING || !TAKES_GZIP.test(request.headers['accept-encoding'] ?? '')) return text;
+  reply.header('content-encoding', 'gzip');
+  return text.length < WORTH_A_THREAD ? gzipSync(text, { level: 3 }) : promisify(gzip)(text, { level: 3 });
 }

@@ -3,6 +3,7 @@ import { addSnapshot, moveHead, readSnapshot } from '../reference/snapshots';
 import { Refusal } from '../Refusal';
 import { subjectOf } from '../subjects';
 import { type Office, fromNewest, publish } from './office';
+import { refuseIfPruned } from './prune';
 import type { HistoryEntry } from './reports';
 import { runJob } from './runJob';
 
@@ -50,6 +51,7 @@ export async function undoImport(office: Office, id: number): Promise<HistoryEnt
 
   await fromNewest(office, kind, async head => {
     const { snapshot_before: before, snapshot_after: after } = await findImport(db, id);
+    await refuseIfPruned(db, id, [before, after]);
     const isLatest = head.snapshot === after;
     if (!isLatest && !subjectOf(kind).revert) await refuseBuiltUpon(db, id, kind);
     const reverted = isLatest

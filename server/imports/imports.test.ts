@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { openDatabase } from '../database/openDatabase';
+import { readSettings } from '../settings';
 import { ferryFile } from '../testing/ferryFile';
 import { testServer } from '../testing/testServer';
 import { until } from '../testing/until';
@@ -61,6 +63,33 @@ test('a table with no way to revert is undone newest first', async t => {
   ];
   assert.match((await server.undo(first.id)).message, new RegExp(`starting with ${second.id}`));
   assert.deepEqual([(await server.undo(second.id)).status, (await server.undo(first.id)).status], [200, 200]);
+});
+
+test('keeps what an undo needs for 90 days and for the 20 newest of a kind, and no more', async t => {
+  const server = await testServer(t);
+  const db = await openDatabase(readSettings(server.env));
+  t.after(() => db.destroy());
+  const emptied = async () =>
+    (await db.selectFrom('snapshots').selectAll().execute()).filter(({ body }) => !body.byteLength).length;
+  const [oldest, old] = [
+    await server.import('ferries', ferryFile(500)),
+    await server.import('ferries', ferryFile(510)),
+  ];
+  const { id, ...entry } = await db
+    .selectFrom('imports')
+    .selectAll()
+    .where('id', '=', old.id)
+    .executeTakeFirst();
+  await db.insertInto('imports').values(Array(18).fill(entry)).execute();
+  const recent = await server.import('ferries', ferryFile(520));
+  assert.equal(await emptied(), 0);
+
+  await db.updateTable('imports').set({ imported_at: '2020-01-01T00:00:00.000Z' }).execute();
+  const newest = await server.import('ferries', ferryFile(530));
+  assert.equal(await emptied(), 1);
+  assert.match((await server.undo(oldest.id)).message, /too old to undo/);
+  for (const each of [newest.id, recent.id, id]) assert.equal((await server.undo(each)).status, 200);
+  assert.equal(await fareOn(server), 500);
 });
 
 test('imports that race on two servers both land, and each server serves both', async t => {

@@ -53,6 +53,9 @@ export interface KindStatus {
 export interface FeedStatus {
   name: string;
   title: string;
+  /** The kind that it fills. */
+  kind: string;
+  hasAddress: boolean;
   isScheduled: boolean;
   pulledAt: string | null;
   outcome: ImportReport['outcome'] | 'failed' | null;

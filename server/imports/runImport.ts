@@ -2,7 +2,9 @@ import { dayOf } from '../../src/utils/time/days';
 import { addSnapshot, moveHead, readSnapshot } from '../reference/snapshots';
 import { Refusal } from '../Refusal';
 import type { Upload } from '../subject';
+import { subjectOf } from '../subjects';
 import { type Office, fromNewest, publish } from './office';
+import { pruneSnapshots } from './prune';
 import type { ImportReport } from './reports';
 import { runJob } from './runJob';
 
@@ -43,7 +45,7 @@ export function runImport(office: Office, source: Source, consent: Consent): Pro
     const { id } = await db.transaction().execute(async transaction => {
       const snapshot = await addSnapshot(transaction, contents);
       await moveHead(transaction, head, snapshot);
-      return transaction
+      const entry = await transaction
         .insertInto('imports')
         .values({
           kind,
@@ -55,6 +57,11 @@ export function runImport(office: Office, source: Source, consent: Consent): Pro
         })
         .returning('id')
         .executeTakeFirstOrThrow();
+      await pruneSnapshots(
+        transaction,
+        subjectOf(kind).kinds.map(({ name }) => name),
+      );
+      return entry;
     });
     await publish(office, head);
     return { outcome: 'imported', id, ...report };

@@ -1,4 +1,5 @@
 import { dayOf, daysBetween } from '../../src/utils/time/days';
+import { addressOf } from '../feeds/pullFeed';
 import { maxBytesOf } from '../imports/limits';
 import type { Office } from '../imports/office';
 import type { FeedStatus, KindStatus, ListStatus, Status } from '../imports/reports';
@@ -48,10 +49,16 @@ async function feedStatuses({ db, settings }: Office): Promise<FeedStatus[]> {
     .selectFrom('feeds')
     .select(['name', 'pulled_at as pulledAt', 'outcome', 'message', 'last_good_at as lastGoodAt'])
     .execute();
-  return FEEDS.flatMap(({ name, title }) =>
+  return FEEDS.flatMap(feed =>
     rows
-      .filter(row => row.name === name)
-      .map(row => ({ ...row, title, isScheduled: settings.feeds.some(feed => feed.name === name) })),
+      .filter(row => row.name === feed.name)
+      .map(row => ({
+        ...row,
+        title: feed.title,
+        kind: feed.kind,
+        hasAddress: !!addressOf(feed, settings),
+        isScheduled: settings.feeds.some(({ name }) => name === feed.name),
+      })),
   );
 }
 

@@ -7,9 +7,11 @@ import type { Feed } from '../subject';
 import { type Entry, cleanEntries } from './cleanEntries';
 import { AMENITIES, type PlacesList, kindOfWord } from './place';
 
+const QUERY_SECONDS = 900;
+
 // One request for all kinds, since a public server turns down several in a row.
 const QUERY = [
-  '[out:json][timeout:900];area["ISO3166-1"="TR"][admin_level=2]->.turkey;',
+  `[out:json][timeout:${QUERY_SECONDS}];area["ISO3166-1"="TR"][admin_level=2]->.turkey;`,
   `nwr[amenity~"^(${Object.values(AMENITIES).flat().join('|')})$"](area.turkey);out center;`,
   'wr[highway=services](area.turkey);out tags bb;',
 ].join('');
@@ -51,6 +53,7 @@ export const overpass: Feed<PlacesList> = {
   kind: 'places',
   url: 'https://overpass-api.de/api/interpreter',
   everyHours: 7 * 24,
+  timeoutSeconds: QUERY_SECONDS + 60,
   async pull({ url, download, today }) {
     const address = `${url}${url.includes('?') ? '&' : '?'}${new URLSearchParams({ data: QUERY })}`;
     const reply = parseJson(decodeText(await download(address)));

@@ -1,6 +1,6 @@
 import { counted } from '../imports/counted';
 import { hasLostMost, isJump } from '../imports/jumps';
-import { Refusal } from '../Refusal';
+import { Refusal, builtUpon } from '../Refusal';
 import { keyOf } from '../sheets/readSheet';
 import type { Change, Plan } from '../subject';
 import { AREA_NAMES } from './areas';
@@ -92,11 +92,12 @@ export function applyList(current: QuoteTable, list: PriceList): Plan<QuoteTable
   };
 }
 
-/** Takes back the quotes that an import set, except those that a later one has set again. */
+/** Takes back the quotes that an import set. If a later one has set any again, undoing that would bring these back. */
 export function revertList(current: QuoteTable, before: QuoteTable, after: QuoteTable): QuoteTable {
   const [quotes, earlier] = [byKey(current.quotes), byKey(before.quotes)];
   for (const [key, quote] of byKey(after.quotes)) {
-    if (!isSame(quotes.get(key), quote)) continue;
+    if (isSame(earlier.get(key), quote)) continue;
+    if (!isSame(quotes.get(key), quote)) throw builtUpon(`the price for ${nameOf(quote)}`);
     const restored = earlier.get(key);
     if (restored) quotes.set(key, restored);
     else quotes.delete(key);

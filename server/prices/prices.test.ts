@@ -130,12 +130,11 @@ test('the chargers’ median is as old as its oldest price', () => {
   );
 });
 
-test('undoing a list leaves what a later one set', () => {
+test('a list is undone from under another publisher’s, but not from under one that would bring it back', () => {
   const [first, second] = [listOf(OPERATOR, 75, '2027-01-03'), listOf(OPERATOR, 76, '2027-01-04')];
-  assert.deepEqual(petrolInAnkara(revertList(after(first, second), after(), after(first))), [
-    7600,
-    '2027-01-04',
-  ]);
+  const pulled = listOf('Shell', 77, '2027-01-04');
+  assert.deepEqual(revertList(after(first, pulled), after(), after(first)), after(pulled));
+  assert.throws(() => revertList(after(first, second), after(), after(first)), /Ankara: Petrol again/);
 });
 
 test('the app keeps the newer of two tables, price by price', () => {

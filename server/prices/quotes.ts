@@ -1,6 +1,7 @@
 import type { SoldFuel } from '../../src/types/fuel';
 import { median } from '../../src/utils/lists/lists';
 import { toKurus, toLira } from '../../src/utils/money/kurus';
+import { IS_IN_RANGE } from '../../src/utils/text/readQuantity';
 
 export interface Price {
   /** A plate code or a side of İstanbul. For electricity, the charging operator. */
@@ -46,6 +47,9 @@ export const inOrder = (quotes: Iterable<Quote>): Quote[] =>
   [...quotes].sort((a, b) => (keyOfQuote(a) < keyOfQuote(b) ? -1 : 1));
 
 export const toWholeKurus = (lira: number): number => toLira(toKurus(lira));
+
+/** As it will be served, since an app refuses a whole table for one price of 0. */
+export const isPrice = (lira: number): boolean => IS_IN_RANGE.price(toWholeKurus(lira));
 
 /** In kuruş, so that half a kuruş always rounds up. */
 export const medianPrice = (prices: { lira: number }[]): number =>

@@ -1,6 +1,5 @@
 import type { SoldFuel } from '../../src/types/fuel';
 import { PUMP_FUELS } from '../../src/utils/fuel/unitPrice';
-import { IS_IN_RANGE } from '../../src/utils/text/readQuantity';
 import { Refusal } from '../Refusal';
 import type { Row } from '../sheets/Row';
 import { listDay } from '../sheets/listDay';
@@ -14,6 +13,7 @@ import {
   type PriceList,
   type QuoteTable,
   datesOf,
+  isPrice,
   keyOfPrice,
   servedPrices,
   toWholeKurus,
@@ -69,9 +69,7 @@ function chargerOf(row: Row<Column>): string {
 function liraIn(row: Row<Column>, fuel: SoldFuel): number | undefined {
   const lira = row.number(fuel);
   if (lira === undefined) return undefined;
-  return IS_IN_RANGE.price(lira)
-    ? toWholeKurus(lira)
-    : row.fail(fuel, 'is not a price above 0 and below 1000');
+  return isPrice(lira) ? toWholeKurus(lira) : row.fail(fuel, 'is not a price above 0 and below 1000');
 }
 
 export async function readPriceSheet(upload: Upload, today: string): Promise<PriceList> {

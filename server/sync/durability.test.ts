@@ -104,7 +104,7 @@ test('two processes, one killed mid-run: a reader misses no row, and no acknowle
   );
 });
 
-test('a backup restores, and devices then send again what it lacks', async t => {
+test('a backup restores without the accounts deleted since, and devices then send again what it lacks', async t => {
   const { env, start, run, file } = await setUp(t);
   const server = await start();
   const car = id => put(`vehicle/${id}`, { ...sampleRecords.vehicle, id });
@@ -115,8 +115,12 @@ test('a backup restores, and devices then send again what it lacks', async t => 
     await account.sync();
   }
 
+  const leaver = await server.signIn('giden@example.com');
+  await leaver.sync([change('t', 1, 'Gizlikoy')]);
+
   const dump = env.DATABASE_URL && execFileSync('pg_dump', ['-Fc', env.DATABASE_URL]);
   if (!dump) onSqlite(file, `vacuum into '${file}-backup'`);
+  await leaver.delete();
   await phone.change(car('after'));
   await phone.account.sync();
   await server.stop('SIGKILL');
@@ -128,6 +132,8 @@ test('a backup restores, and devices then send again what it lacks', async t => 
   await run('update users set sync_era = sync_era + 1');
 
   const restored = await start({ PORT: new URL(server.url).port });
+  assert.equal((await restored.withTokens(leaver.tokens).sync()).body.reason, 'deleted');
+  assert.deepEqual((await (await restored.signIn('giden@example.com')).pull()).changes, []);
   const { changes } = await restored.withTokens(JSON.parse(await phone.vault.read())).pull();
   assert.deepEqual(
     changes.map(({ id }) => id),

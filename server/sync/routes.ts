@@ -1,15 +1,11 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { array, object, string } from 'yup';
 import { SYNC_LIMITS } from '../../src/utils/sync/limits';
 import type { Database } from '../database/schema';
-import { TAKES_GZIP } from '../http/documents';
+import { sendJson } from '../http/documents';
 import { Refusal } from '../Refusal';
 import { CURSOR, exchange } from './exchange';
 import { storeOf } from './store';
-
-const WORTH_PACKING = 8000;
 
 const body = object({
   cursor: string()
@@ -52,13 +48,12 @@ export function syncRoutes(app: FastifyInstance, db: Database): void {
         throw error.statusCode === 413 ? tooLarge() : error;
       },
     },
-    async ({ caller, headers, body: { cursor, changes } }, reply) => {
+    async (request, reply) => {
+      const { caller } = request;
+      const { cursor, changes } = request.body;
       if (changes.length > SYNC_LIMITS.changes) throw tooLarge();
       const text = await inTurn(caller.userId, () => exchange(db, store, caller, changes, cursor));
-      reply.type('application/json; charset=utf-8');
-      if (text.length < WORTH_PACKING || !TAKES_GZIP.test(headers['accept-encoding'] ?? '')) return text;
-      reply.header('content-encoding', 'gzip');
-      return promisify(gzip)(text, { level: 3 });
+      return sendJson(request, reply, text);
     },
   );
 }

@@ -36,6 +36,10 @@ export function rowDays<Column extends string>(
   return row => ownDay(row) ?? row.fail('date', 'needs a date');
 }
 
+/** The end of a sentence. An export has every edition, and --date gives them all one day. */
+export const LISTED_TWICE =
+  'is listed twice for one day, with different fares. With --date, keep only its newest row';
+
 const MAX_DAYS = 100;
 
 /** Each day becomes an edition that every app downloads. */

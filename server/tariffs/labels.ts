@@ -1,12 +1,16 @@
 import type { Fares } from '../../src/types/prices';
 import type { TollSystem } from '../../src/types/tolls';
+import { fold } from '../../src/utils/text/fold';
 import { plazaOf } from '../../src/utils/tolls/tollMap';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import type { Choice } from '../subject';
 import { type FlatPart, MAP, SYSTEMS } from './table';
 
-export const systemLabel = ({ road, plazas }: TollSystem): string =>
-  `${road} ${plazas[0].name}–${plazas[plazas.length - 1].name}`;
+export const systemLabel = ({ road, plazas }: TollSystem): string => {
+  const ends = `${plazas[0].name}–${plazas[plazas.length - 1].name}`;
+  // A road with no number is named by its ends.
+  return fold(road) === fold(ends) ? ends : `${road} ${ends}`;
+};
 
 export const SYSTEM_CHOICES: Choice[] = SYSTEMS.map(system => ({
   value: system.id,

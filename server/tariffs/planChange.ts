@@ -8,16 +8,20 @@ import { isJump } from '../imports/jumps';
 import { refuseIfAny } from '../Refusal';
 import type { Change, Plan } from '../subject';
 import { faresText } from './labels';
+import { type Move, backdatedRise, overview } from './moves';
 import { type PriceList, type Priced, priceListsOf } from './priceLists';
 import type { TollTable } from './table';
 import { newBridgeFaults } from './tickets/checkBridges';
 
 const MAX_DAYS_AHEAD = 366;
+const AT_ODDS =
+  'A ticket that holds a bridge is its road plus the bridge’s toll. If that has risen, import it as crossings first.';
 
 interface Findings {
   changes: Change[];
   holds: string[];
   notes: string[];
+  moves: Move[];
   isHistory?: boolean;
 }
 
@@ -32,12 +36,13 @@ function jumpIn(before: Fares, after: Fares): string | undefined {
 }
 
 function comparePrices({ isTariff }: PriceList, was: Priced | undefined, now: Priced): Findings {
-  const found: Findings = { changes: [], holds: [], notes: [] };
+  const found: Findings = { changes: [], holds: [], notes: [], moves: [] };
   for (const name of new Set([...now.fares.keys(), ...(was?.fares.keys() ?? [])])) {
     const [before, after] = [was?.fares.get(name), now.fares.get(name)];
     if (isSame(before, after)) continue;
     const what = `${name}, from ${now.validFrom}`;
     found.changes.push({ what, before: before && faresText(before), after: after && faresText(after) });
+    if (before && after) found.moves.push({ before, after });
     const jump = before && after && jumpIn(before, after);
     if (jump) found.holds.push(`${what}: ${jump}.`);
     if (isTariff && !before) found.holds.push(`${what}: this ticket has had no price. Can it be driven?`);
@@ -74,14 +79,14 @@ function compareEdition(old: PriceList, list: PriceList, now: Priced, today: str
     const note = `${title}: the list of ${day} is kept as history, and that of ${newer.validFrom} stays in force.`;
     const isFirst = !was || was.validFrom > day;
     const changes = isFirst ? comparePrices(list, undefined, now).changes : found.changes;
-    return { changes, holds: [], notes: [note], isHistory: true };
+    return { changes, holds: [], notes: [note], moves: [], isHistory: true };
   }
   if (now.carried) {
     found.notes.push(
       `${title}: ${counted(now.carried, 'ticket')} not listed for ${day} carry over, with their dates.`,
     );
   }
-  if (day > today) found.notes.push(`${title}: the list waits for ${day}.`);
+
   if (daysBetween(today, day) > MAX_DAYS_AHEAD) found.holds.push(`${title}: ${day} is over a year away.`);
   return found;
 }
@@ -107,6 +112,8 @@ export function planChange(
       list.editions.map(edition => ({
         title: list.title,
         day: edition.validFrom,
+        priceCount: edition.fares.size,
+        isCorrection: before[index].editions.some(({ validFrom }) => validFrom === edition.validFrom),
         ...compareEdition(before[index], list, edition, today),
       })),
     )
@@ -115,6 +122,7 @@ export function planChange(
   const changes = found.flatMap(each => each.changes);
   const titles = listed([...new Set(found.map(({ title }) => title))], 'list');
   const days = listed([...new Set(found.map(({ day }) => day))].sort(), 'date');
+  const backdated = backdatedRise(found, today);
   const asHistory = found.every(({ isHistory }) => isHistory) ? ', as history only' : '';
   return {
     next,
@@ -122,7 +130,13 @@ export function planChange(
       ? `${counted(changes.length, 'change')} to ${titles}, from ${days}${asHistory}`
       : 'No price changes',
     changes,
-    holds: [...atOdds, ...found.flatMap(each => each.holds)],
-    notes: [...notes, ...found.flatMap(each => each.notes)],
+    holds: [...backdated.holds, ...atOdds, ...found.flatMap(each => each.holds)],
+    notes: [
+      ...notes,
+      ...found.flatMap(each => each.notes),
+      ...backdated.notes,
+      ...(atOdds.length ? [AT_ODDS] : []),
+      ...overview(found, today),
+    ],
   };
 }

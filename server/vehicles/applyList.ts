@@ -17,8 +17,12 @@ function detailsOf(vehicle: Vehicle): string {
 }
 
 function changeOf(before: Vehicle | undefined, after: Vehicle): Change {
-  const renaming = before && nameOf(before) !== nameOf(after) ? `${nameOf(before)}: ` : '';
-  return { what: nameOf(after), before: before && renaming + detailsOf(before), after: detailsOf(after) };
+  const renaming = before && nameOf(before) !== nameOf(after) ? `${nameOf(after)}: ` : '';
+  return {
+    what: nameOf(before ?? after),
+    before: before && detailsOf(before),
+    after: renaming + detailsOf(after),
+  };
 }
 
 const jumpsOf = (before: Vehicle, after: Vehicle) =>

@@ -11,7 +11,7 @@ import {
   listTrims,
   listYears,
 } from '../../src/utils/vehicles/catalogueSteps';
-import { isCached } from '../http/documents';
+import { isCached, sendJson } from '../http/documents';
 import { Refusal } from '../Refusal';
 import type { RouteContext } from '../subject';
 import { loadIndex } from './loadIndex';
@@ -44,7 +44,7 @@ export function vehicleRoutes(app: FastifyInstance, { watch }: RouteContext<Vehi
       // From the body, since a new release can answer otherwise from the same table.
       const etag = `W/"${createHash('sha1').update(body).digest('base64url')}"`;
       if (isCached(request, reply, etag)) return reply.code(304).send();
-      return reply.type('application/json; charset=utf-8').send(body);
+      return sendJson(request, reply, body);
     });
   }
 

@@ -33,6 +33,9 @@ type Column = keyof typeof COLUMNS;
 
 const CYCLES: TestCycle[] = ['WLTP', 'NEDC', 'WMTC', 'EPA', 'unstated'];
 
+/** What a spreadsheet makes of the trim "1.4" or the model "9-3". */
+const AS_DATE = /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d\d(\d\d)?|\d\d?[.-]\p{Lu}\p{Ll}\p{Ll})$/u;
+
 function rowReader() {
   const fuelOf = remembering((text: string) => fuelOfWord(searchKey(text)) ?? false);
   const cycleOf = remembering((text: string) => CYCLES.find(cycle => keyOf(cycle) === keyOf(text)) ?? false);
@@ -48,13 +51,17 @@ function rowReader() {
     if (row.read('remove', readFlag)) return { removal: sourceId ?? row.fail('remove', 'needs a sourceId') };
 
     const text = (column: Column) => squeeze(row.text(column));
+    const name = (column: Column) =>
+      AS_DATE.test(row.text(column))
+        ? row.fail(column, 'was made a date by a spreadsheet: format the column as text')
+        : text(column);
     const tollClass = row.number('tollClass');
     const entry = {
       source: text('source'),
       make: text('make'),
-      model: text('model'),
+      model: name('model'),
       year: row.number('year', { isLarge: true }) ?? row.fail('year', 'is empty'),
-      trim: text('trim'),
+      trim: name('trim'),
       fuelType:
         fuelOf(text('fuelType')) || row.fail('fuelType', 'is not petrol, diesel, LPG, hybrid or electric'),
       cityL100: row.number('cityL100'),

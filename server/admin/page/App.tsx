@@ -30,7 +30,7 @@ function BackOffice({ onSignOut }: { onSignOut: () => void }) {
           <>
             <Tables kinds={status.data.kinds} onNews={setNews} />
             <Notices onNews={setNews} />
-            <Feeds feeds={status.data.feeds} onNews={setNews} />
+            <Feeds feeds={status.data.feeds} kinds={status.data.kinds} onNews={setNews} />
             <History kinds={status.data.kinds} onNews={setNews} />
           </>
         )}

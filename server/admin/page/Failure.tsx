@@ -1,11 +1,5 @@
 import { detailsOf } from './api';
-
-/** The server words its advice for the command. Here each flag is a field. */
-const forPage = (text: string) =>
-  text.replace(
-    /--(date|encoding|system)\b/g,
-    (_, name: string) => `the ${name[0].toUpperCase()}${name.slice(1)} field`,
-  );
+import { Said } from './Said';
 
 export const bringIntoView = (box: HTMLElement | null): void => box?.scrollIntoView({ block: 'nearest' });
 
@@ -14,7 +8,9 @@ export function Lines({ lines, count = lines.length }: { lines: string[]; count?
   return (
     <ul>
       {lines.map((line, index) => (
-        <li key={index}>{forPage(line)}</li>
+        <li key={index}>
+          <Said text={line} />
+        </li>
       ))}
       {count > lines.length && <li>And {count - lines.length} more.</li>}
     </ul>
@@ -25,7 +21,9 @@ export function Failure({ error }: { error: Error | null }) {
   if (!error) return null;
   return (
     <div ref={bringIntoView} role="alert" className="box bad">
-      <strong>{forPage(error.message)}</strong>
+      <strong>
+        <Said text={error.message} />
+      </strong>
       <Lines lines={detailsOf(error).problems ?? []} />
     </div>
   );

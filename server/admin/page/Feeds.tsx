@@ -1,16 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
-import type { FeedStatus, ImportReport } from '../../imports/reports';
+import { type FeedStatus, type ImportReport, type KindStatus } from '../../imports/reports';
 import { OUTCOMES, feedText } from '../../operator/words';
 import { Dialog } from './Dialog';
 import { Failure } from './Failure';
 import { Preview, acceptLabel, importNews } from './Preview';
 import { api, detailsOf } from './api';
 import { timeText } from './format';
+import { Said } from './Said';
 
 const TONES = { imported: 'good', previewed: 'good', unchanged: 'good', held: 'warn', failed: 'bad' };
 
-function Feed({ feed, onNews }: { feed: FeedStatus; onNews: (news: string) => void }) {
-  const { name, title, outcome, message, isScheduled } = feed;
+interface Props {
+  kinds: KindStatus[];
+  onNews: (news: string) => void;
+}
+
+function Feed({ feed, kinds, onNews }: Props & { feed: FeedStatus }) {
+  const { name, title, outcome, message, hasAddress, isScheduled } = feed;
+  const schedule = isScheduled ? 'On a schedule.' : 'Not on a schedule.';
   const pull = useMutation({
     mutationFn: () => api.pull(name),
     onSuccess: report =>
@@ -34,9 +41,14 @@ function Feed({ feed, onNews }: { feed: FeedStatus; onNews: (news: string) => vo
           {outcome && <span className={`badge ${TONES[outcome]}`}>{OUTCOMES[outcome]}</span>}
         </h3>
         <p className="quiet">
-          {feedText(feed, timeText)} {isScheduled ? 'On a schedule.' : 'Not on a schedule.'}
+          {kinds.find(kind => kind.name === feed.kind)?.title} · {feedText(feed, timeText)}{' '}
+          {hasAddress ? schedule : 'Give its address in the server’s FEEDS.'}
         </p>
-        {message && <p>{message}</p>}
+        {message && (
+          <p>
+            <Said text={message} />
+          </p>
+        )}
       </div>
       <div className="actions">
         {outcome === 'held' && (
@@ -49,9 +61,11 @@ function Feed({ feed, onNews }: { feed: FeedStatus; onNews: (news: string) => vo
             Review
           </button>
         )}
-        <button aria-label={`Pull now: ${title}`} disabled={pull.isPending} onClick={() => pull.mutate()}>
-          {pull.isPending ? 'Pulling…' : 'Pull now'}
-        </button>
+        {hasAddress && (
+          <button aria-label={`Pull now: ${title}`} disabled={pull.isPending} onClick={() => pull.mutate()}>
+            {pull.isPending ? 'Pulling…' : 'Pull now'}
+          </button>
+        )}
       </div>
       <Failure error={pullError ?? review.error ?? accept.error} />
       {report && (
@@ -72,13 +86,13 @@ function Feed({ feed, onNews }: { feed: FeedStatus; onNews: (news: string) => vo
   );
 }
 
-export function Feeds({ feeds, onNews }: { feeds: FeedStatus[]; onNews: (news: string) => void }) {
+export function Feeds({ feeds, ...props }: Props & { feeds: FeedStatus[] }) {
   return (
     <section aria-labelledby="feeds">
       <h2 id="feeds">Feeds</h2>
       <ul className="rows">
         {feeds.map(feed => (
-          <Feed key={feed.name} feed={feed} onNews={onNews} />
+          <Feed key={feed.name} feed={feed} {...props} />
         ))}
       </ul>
     </section>

@@ -1,3 +1,4 @@
+import { MB } from '../../imports/limits';
 import type { KindStatus } from '../../imports/reports';
 import type { Question } from '../../Refusal';
 import type { Choice, FileOptions } from '../../subject';
@@ -45,7 +46,7 @@ export function FileFields({ kind, options, questions, onFile, onOptions }: Prop
   return (
     <>
       <p className="quiet">
-        {kind.hint} Up to {kind.maxBytes / 1024 / 1024} MB.
+        {kind.hint} Up to {kind.maxBytes / MB} MB.
       </p>
       <label>
         File
@@ -63,7 +64,7 @@ export function FileFields({ kind, options, questions, onFile, onOptions }: Prop
       </label>
       <div className="fields">
         <label>
-          Date, in place of the file’s
+          {kind.name === 'fuel-prices' ? 'Date, for rows with none' : 'Date, in place of the file’s'}
           <input
             type="date"
             value={options.date ?? ''}

@@ -5,6 +5,7 @@ import { Dialog } from './Dialog';
 import { Failure } from './Failure';
 import { api } from './api';
 import { timeText } from './format';
+import { Said } from './Said';
 
 const PAGE = 20;
 
@@ -25,7 +26,9 @@ function UndoDialog({ entry: { id, summary }, onNews, onClose }: UndoProps) {
   const action = { label: 'Undo it', isWaiting: undo.isPending, onSubmit: undo.mutate };
   return (
     <Dialog title={`Undo import ${id}?`} action={action} isLocked={undo.isPending} onClose={onClose}>
-      <p>{summary}</p>
+      <p>
+        <Said text={summary} />
+      </p>
       <p className="quiet">Apps go back to the earlier list when they next refresh.</p>
       <Failure error={undo.error} />
     </Dialog>
@@ -69,7 +72,9 @@ export function History({ kinds, onNews }: { kinds: KindStatus[]; onNews: (news:
                 {entry.id}. {kinds.find(({ name }) => name === entry.kind)?.title ?? entry.kind}
                 {entry.undoneAt && <span className="badge">Undone</span>}
               </h3>
-              <p>{entry.summary}</p>
+              <p>
+                <Said text={entry.summary} />
+              </p>
               <p className="quiet">
                 {entry.source} · {timeText(entry.importedAt)}
               </p>

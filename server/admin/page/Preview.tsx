@@ -1,5 +1,6 @@
 import type { ImportReport } from '../../imports/reports';
 import { Lines } from './Failure';
+import { Said } from './Said';
 
 const MAX_HOLDS = 5;
 
@@ -19,7 +20,7 @@ export function Preview({ report }: { report: ImportReport }) {
   return (
     <>
       <h3 ref={showResult} tabIndex={-1}>
-        {outcome === 'unchanged' ? 'This list changes nothing.' : summary}
+        <Said text={outcome === 'unchanged' ? 'This list changes nothing.' : summary} />
       </h3>
       {holdCount > 0 && (
         <div className="box warn">
@@ -44,17 +45,23 @@ export function Preview({ report }: { report: ImportReport }) {
           <tbody>
             {changes.map(({ what, before = 'None', after = 'None' }, index) => (
               <tr key={index}>
-                <th scope="row">{what}</th>
+                <th scope="row">
+                  <Said text={what} />
+                </th>
                 <td className="quiet" data-label="Before">
-                  {before}
+                  <Said text={before} />
                 </td>
-                <td data-label="After">{after}</td>
+                <td data-label="After">
+                  <Said text={after} />
+                </td>
               </tr>
             ))}
           </tbody>
         </table>
       )}
-      {changeCount > changes.length && <p className="quiet">And {changeCount - changes.length} more.</p>}
+      {changeCount > changes.length && (
+        <p className="quiet">And {(changeCount - changes.length).toLocaleString('en')} more.</p>
+      )}
     </>
   );
 }

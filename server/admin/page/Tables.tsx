@@ -8,6 +8,12 @@ import { UploadDialog } from './UploadDialog';
 import { api } from './api';
 import { dayText } from './format';
 
+/** A list's detail is that of its newest edition, which may not be in force yet. */
+function detailText({ detail = '', waiting }: ListStatus): string {
+  const newest = waiting.at(-1);
+  return newest && detail ? `From ${dayText(newest)}: ${detail}` : detail;
+}
+
 function Lists({ lists }: { lists: ListStatus[] }) {
   if (!lists.length) return null;
   return (
@@ -18,7 +24,7 @@ function Lists({ lists }: { lists: ListStatus[] }) {
           <li key={index}>
             <span>{list.title}</span>
             <span className={list.isOutdated ? 'old' : undefined}>{ageText([list], dayText)}</span>
-            <span className="quiet">{list.detail}</span>
+            <span className="quiet">{detailText(list)}</span>
           </li>
         ))}
       </ul>
@@ -37,7 +43,7 @@ function Table({ kind, onUpload }: { kind: KindStatus; onUpload: () => void }) {
           {title}
           {outdated > 0 && (
             <span className="badge warn">
-              {outdated < lists.length ? `${outdated} outdated` : 'Outdated'}
+              {outdated < lists.length ? `${outdated} of ${lists.length} outdated` : 'Outdated'}
             </span>
           )}
         </h3>

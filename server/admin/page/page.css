@@ -33,6 +33,9 @@ h3:focus-visible {
 .quiet {
   color: var(--quiet);
 }
+.whole {
+  white-space: nowrap;
+}
 .old {
   color: var(--warning);
 }

@@ -1,4 +1,4 @@
-import { type HTMLElement, parse } from 'node-html-parser';
+import type { HTMLElement } from 'node-html-parser';
 import type { PumpFuel } from '../../../src/types/fuel';
 import { PUMP_FUELS } from '../../../src/utils/fuel/unitPrice';
 import { fold } from '../../../src/utils/text/fold';
@@ -66,6 +66,7 @@ export const petrolOfisi = pumpFeed({
   title: 'Petrol Ofisi',
   url: 'https://www.petrolofisi.com.tr/akaryakit-fiyatlari',
   async read({ url, download }) {
+    const { parse } = await import('node-html-parser');
     const page = parse(decodeText(await download(url)));
     const inTables = page.querySelectorAll('table').flatMap(tableRows);
     return (inTables.length ? inTables : listRows(page)).flatMap(readRow);

@@ -1,11 +1,10 @@
 import type { PumpFuel } from '../../../src/types/fuel';
 import { parseJson } from '../../../src/utils/text/json';
-import { IS_IN_RANGE } from '../../../src/utils/text/readQuantity';
 import { Refusal } from '../../Refusal';
 import { decodeText } from '../../sheets/decodeText';
 import type { Feed, Pull } from '../../subject';
 import { areasNamed } from '../areas';
-import { FUEL_NAMES, type PriceList, byPrice, medianPrice } from '../quotes';
+import { FUEL_NAMES, type PriceList, byPrice, isPrice, medianPrice } from '../quotes';
 
 /** One price in a reply, of a district or a whole province. */
 export interface Reading {
@@ -43,7 +42,7 @@ export function areasIn(name: string): string[] {
 /** Nothing or 0 is a fuel that is not sold there. */
 export function readingsOf(areas: string[], fuel: PumpFuel, lira: unknown): Reading[] {
   if (lira === undefined || lira === null || lira === 0) return [];
-  if (typeof lira !== 'number' || !IS_IN_RANGE.price(lira)) {
+  if (typeof lira !== 'number' || !isPrice(lira)) {
     throw changedShape(`${quoted(lira)} is not a price`);
   }
   return areas.map(area => ({ area, fuel, lira }));

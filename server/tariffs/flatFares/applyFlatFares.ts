@@ -2,6 +2,7 @@ import type { Fares, FlatFare } from '../../../src/types/prices';
 import { uniqueBy } from '../../../src/utils/lists/lists';
 import { TOLL_CLASSES } from '../../../src/utils/vehicles/bodies';
 import { refuseIfAny } from '../../Refusal';
+import { LISTED_TWICE } from '../columns';
 import { editionOn, withEdition } from '../editions';
 import { faresBy } from '../fares';
 import { flatLabel } from '../labels';
@@ -26,7 +27,7 @@ function editionOf(file: FlatFile, [byDay, atNight]: (ListedFare | undefined)[],
 function faultOf(part: FlatPart, id: string, rows: ListedFare[], { fares, night }: FlatFare) {
   const distinct = uniqueBy(rows, row => JSON.stringify([row.fares, row.night]));
   if (distinct.length > uniqueBy(rows, row => !row.night).length) {
-    return 'is listed twice for one day, with different fares';
+    return LISTED_TWICE;
   }
   if (night && SYSTEMS.some(({ bridge }) => bridge?.id === id)) {
     return 'is inside motorway tickets, which have no night fare';

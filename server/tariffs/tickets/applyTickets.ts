@@ -3,6 +3,7 @@ import type { TollSystem } from '../../../src/types/tolls';
 import { inForce } from '../../../src/utils/pricing/editions';
 import { isSame } from '../../imports/isSame';
 import { refuseIfAny } from '../../Refusal';
+import { LISTED_TWICE } from '../columns';
 import { editionOn, withEdition } from '../editions';
 import { hasAll } from '../fares';
 import { ticketLabel } from '../labels';
@@ -25,7 +26,7 @@ function collectPairs(
     const [there, back] = [pairOf(entry, exit), pairOf(exit, entry)];
     const fault = (cause: string) =>
       problems.push(`${where}: ${ticketLabel(system, [entry, exit])} ${cause}.`);
-    if (clashes(pairs.get(there), fares)) fault('is listed twice for one day, with different fares');
+    if (clashes(pairs.get(there), fares)) fault(LISTED_TWICE);
     if (!earlier.has(there) && !hasAll(fares)) fault('has had no price, so it needs all six classes');
     if (isBothWays && !isSame(earlier.get(there), earlier.get(back))) {
       fault('is priced differently each way, so this system needs a full square');

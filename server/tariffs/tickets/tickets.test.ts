@@ -69,6 +69,22 @@ test('holds a jump, a ticket that has had no price, and a date that is years awa
   assert.match(await holdsOf(wrongWay), /has had no price/);
 });
 
+test('holds a rise that keeps its list’s old date, and sums up one that has its own', async () => {
+  const [header, ...rows] = exported(SEED, 'tariffs').split('\n');
+  const risen = rows
+    .filter(row => row.startsWith('izmir-cesme;'))
+    .map(row => row.replace(/(?<=;)[\d,]+(?=;)/g, fare => (fare.replace(',', '.') * 1.2).toFixed(2)));
+  const file = [header, ...risen].join('\n');
+
+  assert.match((await load(SEED, 'tariffs', file)).holds[0], /keep that date.*--date/);
+  const single = await load(SEED, 'tariffs', [header, risen[0]].join('\n'));
+  assert.deepEqual(single.holds, []);
+  assert.match(single.notes[0], /keep that date/);
+  const { holds, notes } = await load(SEED, 'tariffs', file, { date: SPRING });
+  assert.deepEqual([holds, notes[0], notes.length], [[], 'Fares move by +20%.', 2]);
+  assert.match(notes[1], new RegExp(`^1 list will wait for ${SPRING}`));
+});
+
 test('refuses the whole file for a bad row', async () => {
   const cases = [
     [urlaRow(0).with(3, ''), 'Row 3, column "class1": needs a fare.'],
@@ -79,7 +95,10 @@ test('refuses the whole file for a bad row', async () => {
       urlaRow(0).with(1, 'izmir-aydin:urla'),
       'Row 3, column "entry": "izmir-aydin:urla" is not on the row’s system, izmir-cesme.',
     ],
-    [urlaRow(2), 'Row 3: O-32 Urla → Çeşme is listed twice for one day, with different fares.'],
+    [
+      urlaRow(2),
+      'Row 3: O-32 Urla → Çeşme is listed twice for one day, with different fares. With --date, keep only its newest row.',
+    ],
   ];
   for (const [row, problem] of cases) {
     assert.deepEqual((await refusalOf(loadRows(SEED, [urlaRow(1), row]))).problems, [problem]);
@@ -175,7 +194,10 @@ const SHAPES = {
 for (const [shape, fileOf] of Object.entries(SHAPES)) {
   test(`reads KGM’s table as ${shape}`, async () => {
     const { next, changes, holds, notes } = await load(SEED, 'tariffs', await fileOf());
-    assert.deepEqual([changes.length, holds, notes], [30, [], []]);
+    assert.deepEqual(
+      [changes.length, holds, notes],
+      [30, [], ['Fares move by +2% to +15%, and the middle one by +5%.']],
+    );
     for (const charge of [URLA, BACK, ticket('izmir-cesme', 'karaburun', 'alacati')]) {
       assert.deepEqual(totalsOf(next, NEW_YEAR, charge), plus(totalsOf(SEED, EVE, charge), 3));
     }

@@ -77,6 +77,8 @@ export const epa: Feed<VehicleList> = {
   kind: 'vehicles',
   url: 'https://www.fueleconomy.gov/feg/epadata/vehicles.csv',
   everyHours: 30 * 24,
+  // One large file, perhaps over a slow line.
+  timeoutSeconds: 600,
   async pull({ url, download, today }) {
     const upload = { bytes: await download(url), maxBytes: maxBytesOf({ isBulk: true }) };
     const skips = new Skips();
