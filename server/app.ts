@@ -5,9 +5,10 @@ import { adminRoutes } from './admin/routes';
 import { openDatabase } from './database/openDatabase';
 import { addMissingFeeds, scheduleFeeds } from './feeds/schedule';
 import { allowAnyOrigin } from './http/cors';
-import { answerErrors } from './http/errors';
+import { answerErrors, refuseAddress } from './http/errors';
 import { describeRoutes } from './http/openApi';
 import { requestLimiter } from './http/requestLimiter';
+import { TEXT, mapOf } from './http/shapes';
 import { validateWithYup } from './http/validation';
 import { operatorRoutes } from './operator/routes';
 import { liveTables } from './reference/liveTables';
@@ -20,6 +21,9 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
   settings.feeds.forEach(({ name }) => feedNamed(name));
   const app = Fastify({
     trustProxy: settings.trustProxy,
+    frameworkErrors: refuseAddress,
+    // A vehicle's id is made of its names.
+    routerOptions: { maxParamLength: 200 },
     requestTimeout: 5 * 60_000,
   });
   const db = await openDatabase(settings);
@@ -40,11 +44,19 @@ export async function buildApp(settings: Settings): Promise<FastifyInstance> {
   await app.register(async open => {
     allowAnyOrigin(open);
     open.addHook('onRequest', limitRequests);
-    open.get('/health', { schema: { summary: 'Whether the server and its database answer' } }, async () => {
-      await db.selectFrom('reference_tables').select('name').limit(1).execute();
-      return { status: 'ok' };
-    });
-    open.get('/openapi.json', { schema: { summary: 'This description' } }, async () => app.swagger());
+    open.get(
+      '/health',
+      { schema: { summary: 'Whether the server and its database answer', replies: { 200: mapOf(TEXT) } } },
+      async () => {
+        await db.selectFrom('reference_tables').select('name').limit(1).execute();
+        return { status: 'ok' };
+      },
+    );
+    open.get(
+      '/openapi.json',
+      { schema: { summary: 'This description', replies: { 200: { type: 'object' } } } },
+      async () => app.swagger(),
+    );
     await open.register(scope => accountRoutes(scope, db, settings));
     for (const subject of SUBJECTS) {
       await open.register(async scope => subject.routes(scope, tables[subject.name]));

@@ -1,5 +1,5 @@
 import { Readable } from 'node:stream';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifySchema } from 'fastify';
 import { sql } from 'kysely';
 import { isPostgres } from '../database/columns';
 import type { Database } from '../database/schema';
@@ -8,9 +8,10 @@ import { changeText, readPage } from '../sync/records';
 import { noteDeletion } from './deletions';
 import { userOf } from './guard';
 import type { Accounts } from './service';
+import { OWN_DATA } from './shapes';
 
-const described = (summary: string) => ({
-  schema: { summary, tags: ['Accounts'], security: [{ driver: [] }] },
+const described = (summary: string, replies: FastifySchema['replies']) => ({
+  schema: { summary, tags: ['Accounts'], security: [{ driver: [] }], replies },
 });
 
 /** A page at a time, since a full account does not fit in memory. */
@@ -26,20 +27,24 @@ async function* exportText(db: Database, userId: string, head: object) {
 }
 
 export function ownDataRoutes(app: FastifyInstance, { db, dataDir, auth, keys }: Accounts): void {
-  app.get('/me/export', described('All that is held on the user'), async ({ caller }, reply) => {
-    const { id, email, createdAt } = await userOf(db, caller);
-    const sessions = await db
-      .selectFrom('sessions')
-      .select(['createdAt', 'expiresAt'])
-      .where('userId', '=', id)
-      .execute();
-    const text = exportText(db, id, { account: { id, email, createdAt }, sessions });
-    return reply.type('application/json; charset=utf-8').send(Readable.from(text, { objectMode: false }));
-  });
+  app.get(
+    '/me/export',
+    described('All that is held on the user', { 200: OWN_DATA }),
+    async ({ caller }, reply) => {
+      const { id, email, createdAt } = await userOf(db, caller);
+      const sessions = await db
+        .selectFrom('sessions')
+        .select(['createdAt', 'expiresAt'])
+        .where('userId', '=', id)
+        .execute();
+      const text = exportText(db, id, { account: { id, email, createdAt }, sessions });
+      return reply.type('application/json; charset=utf-8').send(Readable.from(text, { objectMode: false }));
+    },
+  );
 
   app.delete(
     '/me',
-    described('Deletes the account, its records and its sessions'),
+    described('Deletes the account, its records and its sessions', { 204: 'It is deleted' }),
     async ({ caller }, reply) => {
       const { id, email } = await userOf(db, caller);
       await db.transaction().execute(async transaction => {

@@ -1,5 +1,5 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifySchema } from 'fastify';
 import { type InferType, object, string } from 'yup';
 import { codeField, emailField } from '../../src/utils/account/inputs';
 import { log } from '../log';
@@ -8,6 +8,7 @@ import { CODES_AN_HOUR, countCode } from './codeCounts';
 import { endOfSession } from './guard';
 import { LETTERS, languageOf } from './letters';
 import type { Accounts } from './service';
+import { TOKENS } from './shapes';
 
 const askBody = object({ email: emailField });
 const signInBody = object({ email: emailField, code: codeField });
@@ -15,15 +16,15 @@ const tokenBody = object({ refreshToken: string().required() });
 
 const BODY_BYTES = 4000;
 
-const described = (summary: string, body: unknown) => ({
+const described = (summary: string, body: unknown, replies: FastifySchema['replies']) => ({
   bodyLimit: BODY_BYTES,
-  schema: { summary, tags: ['Accounts'], body },
+  schema: { summary, tags: ['Accounts'], body, replies },
 });
 
 export function signInRoutes(app: FastifyInstance, { db, auth, keys, tokens, sendMail }: Accounts): void {
   app.post<{ Body: InferType<typeof askBody> }>(
     '/auth/code',
-    described('Mails a code, in the language of Accept-Language', askBody),
+    described('Mails a code, in the language of Accept-Language', askBody, { 202: { type: 'object' } }),
     async (request, reply) => {
       const { email } = request.body;
       if (
@@ -44,7 +45,7 @@ export function signInRoutes(app: FastifyInstance, { db, auth, keys, tokens, sen
 
   app.post<{ Body: InferType<typeof signInBody> }>(
     '/auth/sign-in',
-    described('Trades a code for tokens. The first time makes the account', signInBody),
+    described('Trades a code for tokens. The first time makes the account', signInBody, { 200: TOKENS }),
     async ({ body }) => {
       const session = await auth.signIn(body.email, body.code);
       if (!session) throw new Refusal('The code is wrong, used or too old.', { status: 401 });
@@ -54,7 +55,7 @@ export function signInRoutes(app: FastifyInstance, { db, auth, keys, tokens, sen
 
   app.post<{ Body: InferType<typeof tokenBody> }>(
     '/auth/refresh',
-    described('Gives new tokens', tokenBody),
+    described('Gives new tokens', tokenBody, { 200: TOKENS }),
     async ({ body }) => {
       const named = await tokens.readRefresh(body.refreshToken);
       const session = named && (await auth.sessionOf(named.token));
@@ -65,7 +66,7 @@ export function signInRoutes(app: FastifyInstance, { db, auth, keys, tokens, sen
 
   app.post<{ Body: InferType<typeof tokenBody> }>(
     '/auth/sign-out',
-    described('Ends the session, and with it all of its tokens', tokenBody),
+    described('Ends the session, and with it all of its tokens', tokenBody, { 204: 'It has ended' }),
     async ({ body }, reply) => {
       const named = await tokens.readRefresh(body.refreshToken);
       if (named) await auth.signOut(named.token);

@@ -1,6 +1,11 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply } from 'fastify';
 import { log } from '../log';
 import { Refusal } from '../Refusal';
+
+/** For what the router refuses by itself. Its own reply repeats the address. */
+export function refuseAddress({ statusCode = 400 }: FastifyError, _: unknown, reply: FastifyReply): void {
+  reply.code(statusCode).send({ message: 'The address is not valid.' });
+}
 
 /** Every failure is an ErrorReply, and none shows SQL or a stack. */
 export function answerErrors(app: FastifyInstance): void {

@@ -1,36 +1,30 @@
 import swagger from '@fastify/swagger';
 import { convertSchema } from '@sodaru/yup-to-json-schema';
 import type { FastifyInstance, FastifySchema } from 'fastify';
-import { type Schema, array, isSchema, object, string } from 'yup';
+import { type Schema, isSchema } from 'yup';
 import { version } from '../../package.json';
+import { ERROR } from './errorShape';
+import type { Shape } from './shapes';
 
 declare module 'fastify' {
   interface FastifySchema {
-    /** What each status means, for the description alone. */
-    replies?: Record<number, string>;
+    /** For the description alone: each status's JSON, or what it means where it has none. */
+    replies?: Record<number, Shape | string>;
     /** The body is a file. */
     takesFile?: boolean;
   }
 }
-
-const choice = object({ value: string(), label: string() });
-
-const ERROR = convertSchema(
-  object({
-    message: string().required(),
-    problems: array(string()),
-    questions: array(object({ name: string(), text: string(), choices: array(choice) })),
-  }),
-);
 
 const FILE = { consumes: ['application/octet-stream'], body: { type: 'string', format: 'binary' } };
 
 const asJsonSchema = (part: unknown) => (isSchema(part) ? convertSchema(part as Schema) : part);
 
 function describe({ replies, takesFile, ...schema }: FastifySchema) {
-  const known = Object.entries({ 200: 'The answer', ...replies }).map(([status, description]) => [
+  const known = Object.entries(replies ?? {}).map(([status, reply]) => [
     status,
-    status === '304' ? { description, type: 'null' } : { description },
+    typeof reply === 'string'
+      ? { description: reply, type: 'null' }
+      : { description: 'The answer', ...reply },
   ]);
   return {
     ...Object.fromEntries(Object.entries(schema).map(([name, part]) => [name, asJsonSchema(part)])),

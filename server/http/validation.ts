@@ -1,15 +1,29 @@
 import type { FastifySchemaCompiler } from 'fastify';
-import { type AnyObjectSchema, ValidationError } from 'yup';
+import { type AnyObjectSchema, ArraySchema, ValidationError } from 'yup';
 import { Refusal } from '../Refusal';
 
-function validate(schema: AnyObjectSchema, input: Record<string, unknown>) {
+// yup's own words for a wrong type repeat the input.
+const wrongType = (name = '') => ({
+  error: new Refusal(`${name} is not of the right type.`, { status: 400 }),
+});
+
+function validate(
+  schema: AnyObjectSchema,
+  input: Record<string, unknown>,
+): { value?: unknown; error?: Refusal } {
+  // yup calls an object's own "toString", and prints it to any depth.
+  const misfit = Object.keys(input).find(name =>
+    schema.fields[name] instanceof ArraySchema
+      ? input[name] instanceof Object && !Array.isArray(input[name])
+      : input[name] instanceof Object,
+  );
+  if (misfit) return wrongType(misfit);
   try {
     return { value: schema.validateSync(input) };
   } catch (error) {
     if (!(error instanceof ValidationError)) throw error;
-    // yup's own words for a wrong type repeat the input.
-    const message = error.type === 'typeError' ? `${error.path} is not of the right type` : error.message;
-    return { error: new Refusal(`${message}.`, { status: 400 }) };
+    if (error.type === 'typeError') return wrongType(error.path);
+    return { error: new Refusal(`${error.message}.`, { status: 400 }) };
   }
 }
 

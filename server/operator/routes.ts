@@ -2,6 +2,8 @@ import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
 import type { InferType } from 'yup';
 import { dayOf } from '../../src/utils/time/days';
 import { importHeldList, pullFeed } from '../feeds/pullFeed';
+import { ERROR } from '../http/errorShape';
+import { TEXT, listOf } from '../http/shapes';
 import { readHistory, undoImport } from '../imports/history';
 import { maxBytesOf } from '../imports/limits';
 import type { Office } from '../imports/office';
@@ -21,6 +23,7 @@ import {
   pullQuery,
 } from './queries';
 import { readBody } from './readBody';
+import { ENTRY, REPORT, STATUS } from './shapes';
 import { readStatus } from './status';
 import { operatorTokenOf } from './token';
 
@@ -31,8 +34,8 @@ const about = (summary: string, parts: FastifySchema = {}) => ({
 });
 
 const replies = {
-  200: '{outcome, id, summary, changes, changeCount, holds, holdCount, notes, basedOn}',
-  409: 'The same with the outcome "held", or a refusal because the table has changed',
+  200: REPORT,
+  409: { anyOf: [REPORT, ERROR], description: 'It is held, or the table has changed since the preview' },
 };
 
 const sendReport = (reply: FastifyReply, report: ImportReport) =>
@@ -45,8 +48,10 @@ export async function operatorRoutes(app: FastifyInstance, office: Office): Prom
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', (_request, _body, done) => done(null));
 
-  app.get('/status', about('How old each table is, and how each feed last fared'), () =>
-    readStatus(office, dayOf(new Date())),
+  app.get(
+    '/status',
+    about('How old each table is, and how each feed last fared', { replies: { 200: STATUS } }),
+    () => readStatus(office, dayOf(new Date())),
   );
 
   app.post<Named<InferType<typeof fileQuery>>>(
@@ -69,7 +74,10 @@ export async function operatorRoutes(app: FastifyInstance, office: Office): Prom
 
   app.get<Named<unknown>>(
     '/kinds/:name/export',
-    about('A CSV file that can be edited and imported again', { params: nameParams }),
+    about('A CSV file that can be edited and imported again', {
+      params: nameParams,
+      replies: { 200: { content: { 'text/csv': { schema: TEXT } } } },
+    }),
     async ({ params: { name } }, reply) => {
       const { snapshot } = await headOf(db, subjectOf(name).name);
       const sheet = await runJob('export', [name, await readSnapshot(db, snapshot)], stopping);
@@ -96,13 +104,13 @@ export async function operatorRoutes(app: FastifyInstance, office: Office): Prom
 
   app.get<{ Querystring: InferType<typeof historyQuery> }>(
     '/imports',
-    about('The history, newest first', { querystring: historyQuery }),
+    about('The history, newest first', { querystring: historyQuery, replies: { 200: listOf(ENTRY) } }),
     ({ query }) => readHistory(db, { ...query, kind: query.kind && kindNamed(query.kind).name }),
   );
 
   app.post<{ Params: InferType<typeof idParams> }>(
     '/imports/:id/undo',
-    about('Undo an import', { params: idParams }),
+    about('Undo an import', { params: idParams, replies: { 200: ENTRY } }),
     ({ params }) => undoImport(office, params.id),
   );
 }

@@ -6,6 +6,7 @@ import type { Kind, Listing, Subject } from '../subject';
 import { applyList, revertList } from './applyList';
 import { overpass } from './overpass';
 import { KIND_TITLES, type PlacesList, ROADSIDE_KINDS } from './place';
+import { PLACES_REPLY } from './shapes';
 import { exportPlaces, readPlaceSheet } from './sheet';
 import { type PlacesTable, emptyTable, unpackReply } from './table';
 
@@ -46,7 +47,7 @@ export const places: Subject<PlacesTable> = {
       return Promise.all(ROADSIDE_KINDS.map(kind => preparePacked(Buffer.from(table[kind], 'base64'))));
     });
     const summary = 'Every fuel station, charger, place to eat or car park. © OpenStreetMap contributors';
-    const replies = { 200: 'A column for each field of the places', 304: 'It has not changed' };
+    const replies = { 200: PLACES_REPLY, 304: 'It has not changed' };
     app.get<{ Querystring: InferType<typeof querystring> }>(
       '/places',
       { schema: { summary, tags: ['Reference'], querystring, replies } },

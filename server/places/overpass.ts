@@ -1,5 +1,6 @@
 import type { Bounds, LngLat } from '../../src/types/geo';
 import { field, listOf, parseJson, textOf } from '../../src/utils/text/json';
+import { numberOf } from '../feeds/numberOf';
 import { Refusal } from '../Refusal';
 import { Skips } from '../sheets/Skips';
 import { decodeText } from '../sheets/decodeText';
@@ -68,7 +69,7 @@ export const overpass: Feed<PlacesList> = {
     const entries = elements
       .filter(element => !serviceAreaOf(element))
       .flatMap((element): Entry[] => {
-        const where = `${textOf(field(element, 'type'))} ${Number(field(element, 'id'))}`;
+        const where = `${textOf(field(element, 'type'))} ${numberOf(field(element, 'id'))}`;
         const entry = entryOf(element, serviceAreas);
         if (typeof entry !== 'string') return [{ ...entry, where, date: today }];
         skips.add(entry, where);

@@ -8,6 +8,7 @@ import { petrolOfisi } from './feeds/petrolOfisi';
 import { shell } from './feeds/shell';
 import { fuelTableOf, seedQuotes } from './fuelTable';
 import { FUEL_NAMES, type PriceList, type QuoteTable, datesOf, servedPrices } from './quotes';
+import { FUEL_REPLY } from './shapes';
 import { exportPrices, readPriceSheet } from './sheet';
 
 /** A fuel is as old as its oldest price. */
@@ -47,6 +48,7 @@ export const prices: Subject<QuoteTable> = {
     const schema = {
       summary: 'Pump prices by province, and charging prices by operator',
       tags: ['Reference'],
+      replies: { 200: FUEL_REPLY, 304: 'It has not changed' },
     };
     app.get('/fuel-prices', { schema }, async (request, reply) =>
       sendDocument(request, reply, await table()),

@@ -11,6 +11,7 @@ import { kgm } from './feeds/kgm';
 import { wzdx } from './feeds/wzdx';
 import { listKeyOf, pointsOf } from './notice';
 import { readNoticeFile } from './readFile';
+import { ROADWORKS_REPLY } from './shapes';
 import { exportNotices } from './sheet';
 import { type NoticeList, type RoadworksTable, replyOf } from './table';
 import { listTitle } from './words';
@@ -68,7 +69,7 @@ export const roadworks: Subject<RoadworksTable> = {
           summary: 'Roadworks and closures, and the day of each source’s list',
           tags: ['Reference'],
           querystring,
-          replies: { 200: '{dates, notices}', 304: 'It has not changed' },
+          replies: { 200: ROADWORKS_REPLY, 304: 'It has not changed' },
         },
       },
       async (request, reply) => {

@@ -1,6 +1,6 @@
-/** Text with no line breaks, control characters or doubled spaces. */
+/** Text with no line breaks, control characters, half characters or doubled spaces. */
 export const oneLine = (text: string): string =>
   text
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim()
     .normalize();

@@ -28,7 +28,7 @@ const HEADER_WITHIN = 30;
 const CSV: Options = { relax_column_count: true, relax_quotes: true, record_delimiter: ['\r\n', '\n', '\r'] };
 
 /** Also drops the apostrophe that keeps a spreadsheet from running text as a formula. */
-const tidy = (cell: Cell) => (typeof cell === 'string' ? cell.trim().replace(/^'(?=[=+\-@])/, '') : cell);
+const tidy = (cell: Cell) => (typeof cell === 'string' ? cell.trim().replace(/^'(?='*[=+\-@])/, '') : cell);
 
 const textsOf = (cells: Cell[]) => cells.map(cell => String(tidy(cell)));
 

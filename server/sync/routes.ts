@@ -5,6 +5,7 @@ import type { Database } from '../database/schema';
 import { sendJson } from '../http/documents';
 import { Refusal } from '../Refusal';
 import { CURSOR, exchange } from './exchange';
+import { SYNC_REPLY } from './shapes';
 import { storeOf } from './store';
 
 const body = object({
@@ -43,6 +44,7 @@ export function syncRoutes(app: FastifyInstance, db: Database): void {
         tags: ['Accounts'],
         security: [{ driver: [] }],
         body,
+        replies: { 200: SYNC_REPLY },
       },
       errorHandler(error: FastifyError) {
         throw error.statusCode === 413 ? tooLarge() : error;

@@ -7,13 +7,14 @@ import { FLAT_KINDS } from './flatFares/flatKinds';
 import { freeDaysKind } from './freeDays/freeDaysKind';
 import { revert } from './revert';
 import { servedPrices } from './servedPrices';
+import { TARIFFS_REPLY } from './shapes';
 import { type TollTable, seedTable } from './table';
 import { tariffsKind } from './tickets/tariffsKind';
 
 const schema = {
   summary: 'Every edition of the tariffs, crossings, link fees, ferry fares and toll-free days',
   tags: ['Reference'],
-  replies: { 200: '{changedAt, tariffs, crossings, linkFees, ferries, holidays}', 304: 'It has not changed' },
+  replies: { 200: TARIFFS_REPLY, 304: 'It has not changed' },
   querystring: object({
     since: string().meta({
       jsonSchema: { description: 'An ISO 8601 day or time. 304 if nothing changed after it' },

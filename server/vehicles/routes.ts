@@ -12,9 +12,11 @@ import {
   listYears,
 } from '../../src/utils/vehicles/catalogueSteps';
 import { isCached, sendJson } from '../http/documents';
+import type { Shape } from '../http/shapes';
 import { Refusal } from '../Refusal';
 import type { RouteContext } from '../subject';
 import { loadIndex } from './loadIndex';
+import { CHOICES, MATCHES, VEHICLE } from './shapes';
 import type { VehicleTable } from './table';
 
 const MAX_PAGE_SIZE = 200;
@@ -35,10 +37,11 @@ export function vehicleRoutes(app: FastifyInstance, { watch }: RouteContext<Vehi
 
   function answer<Input>(
     path: string,
-    schema: FastifySchema,
+    { gives, ...schema }: FastifySchema & { gives: Shape },
     find: (index: CatalogueIndex, input: Input) => unknown,
   ) {
-    app.get(path, { schema: { ...schema, tags: ['Reference'] } }, async (request, reply) => {
+    const replies = { 200: gives, 304: 'It has not changed' };
+    app.get(path, { schema: { ...schema, replies, tags: ['Reference'] } }, async (request, reply) => {
       const input = schema.params ? request.params : request.query;
       const body = JSON.stringify(find(await catalogue(), input as Input));
       // From the body, since a new release can answer otherwise from the same table.
@@ -50,28 +53,32 @@ export function vehicleRoutes(app: FastifyInstance, { watch }: RouteContext<Vehi
 
   answer<InferType<typeof search>>(
     '/vehicles',
-    { summary: 'Search the catalogue by free text', querystring: search },
+    { summary: 'Search the catalogue by free text', querystring: search, gives: MATCHES },
     (index, { q, ...range }) => searchVehicles(index, q, range),
   );
-  answer('/vehicles/makes', { summary: 'The makes, those common in Turkey first' }, listMakes);
+  answer(
+    '/vehicles/makes',
+    { summary: 'The makes, those common in Turkey first', gives: CHOICES },
+    listMakes,
+  );
   answer<InferType<typeof ofMake>>(
     '/vehicles/models',
-    { summary: 'A make’s models', querystring: ofMake },
+    { summary: 'A make’s models', querystring: ofMake, gives: CHOICES },
     (index, { make }) => listModels(index, make),
   );
   answer<InferType<typeof ofModel>>(
     '/vehicles/years',
-    { summary: 'A model’s years', querystring: ofModel },
+    { summary: 'A model’s years', querystring: ofModel, gives: CHOICES },
     (index, { make, model }) => listYears(index, make, model),
   );
   answer<InferType<typeof ofYear>>(
     '/vehicles/trims',
-    { summary: 'A model’s vehicles of one year', querystring: ofYear },
+    { summary: 'A model’s vehicles of one year', querystring: ofYear, gives: MATCHES },
     (index, { make, model, year }) => listTrims(index, make, model, year),
   );
   answer<InferType<typeof ofId>>(
     '/vehicles/:sourceId',
-    { summary: 'One vehicle', params: ofId },
+    { summary: 'One vehicle', params: ofId, gives: VEHICLE },
     (index, { sourceId }) => {
       const vehicle = findVehicle(index, sourceId);
       if (!vehicle) throw new Refusal('No vehicle has that id.', { status: 404 });

@@ -1,4 +1,3 @@
-import type { TestCycle } from '../../src/types/catalogue';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import { fuelOfWord, searchKey } from '../../src/utils/vehicles/catalogueWords';
 import { readFlag } from '../sheets/readFlag';
@@ -10,7 +9,7 @@ import type { Cell, Upload } from '../subject';
 import { type Candidate, cleanList, refuseIfEmpty } from './cleaning/cleanList';
 import { squeeze } from './cleaning/words';
 import { type VehicleTable, readTable } from './table';
-import type { VehicleList } from './vehicle';
+import { CYCLES, type VehicleList } from './vehicle';
 
 const COLUMNS = {
   sourceId: ['sourceId'],
@@ -30,8 +29,6 @@ const COLUMNS = {
 };
 
 type Column = keyof typeof COLUMNS;
-
-const CYCLES: TestCycle[] = ['WLTP', 'NEDC', 'WMTC', 'EPA', 'unstated'];
 
 /** What a spreadsheet makes of the trim "1.4" or the model "9-3". */
 const AS_DATE = /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d\d(\d\d)?|\d\d?[.-]\p{Lu}\p{Ll}\p{Ll})$/u;

@@ -1,5 +1,6 @@
 import type { PumpFuel } from '../../../src/types/fuel';
 import { field, textOf } from '../../../src/utils/text/json';
+import { numberOf } from '../../feeds/numberOf';
 import { AREA_NAMES, ASIAN_SIDE, EUROPEAN_SIDE } from '../areas';
 import { type Reading, changedShape, jsonIn, listIn, pumpFeed, readingsOf } from './pumpFeed';
 
@@ -20,7 +21,7 @@ const AREAS_BY_CODE = new Map(
 
 /** A district counts for the province that it names, whichever was asked for. */
 function readDistrict(district: unknown): Reading[] {
-  const area = AREAS_BY_CODE.get(Number(field(district, 'provinceCode')));
+  const area = AREAS_BY_CODE.get(numberOf(field(district, 'provinceCode')));
   if (!area) throw changedShape('a district has no known provinceCode');
   return listIn(field(district, 'prices'), 'prices').flatMap(product => {
     const fuel = PRODUCTS.get(textOf(field(product, 'productCode')));

@@ -1,13 +1,14 @@
 import type { FuelType } from '../../../src/types/fuel';
 import { field, parseJson, textOf } from '../../../src/utils/text/json';
 import { searchKey } from '../../../src/utils/vehicles/catalogueWords';
+import { numberOf } from '../../feeds/numberOf';
 import { MAX_ROWS } from '../../imports/limits';
 import { Refusal } from '../../Refusal';
 import { decodeText } from '../../sheets/decodeText';
+import { oneLine } from '../../sheets/oneLine';
 import type { Feed, Pull } from '../../subject';
 import { Skips } from '../../sheets/Skips';
 import { type Candidate, cleanList, refuseIfEmpty } from '../cleaning/cleanList';
-import { squeeze } from '../cleaning/words';
 import { tollClassOfWheelbase } from '../tollClass';
 import type { Entry, VehicleList } from '../vehicle';
 
@@ -25,11 +26,11 @@ const FUELS: [RegExp, FuelType][] = [
   [/gasoline|premium|regular|unleaded|flex/i, 'petrol'],
 ];
 
-const textIn = (record: unknown, name: string) => squeeze(textOf(field(record, name)));
+const textIn = (record: unknown, name: string) => oneLine(textOf(field(record, name)));
 
 /** Numbers come as text, and a missing one as null. */
 function numberIn(record: unknown, name: string): number | undefined {
-  const value = Number(field(record, name) ?? 0);
+  const value = numberOf(field(record, name) || 0);
   return value === 0 ? undefined : value;
 }
 

@@ -1,0 +1,60 @@
+import { CHOICE } from '../http/errorShape';
+import { DAY, FLAG, TEXT, TIME, WHOLE, fieldsOf, listOf, oneOf, orNull } from '../http/shapes';
+import type {
+  FeedStatus,
+  HistoryEntry,
+  ImportReport,
+  KindStatus,
+  ListStatus,
+  Status,
+} from '../imports/reports';
+import type { Change } from '../subject';
+
+const OUTCOMES = ['imported', 'previewed', 'unchanged', 'held'];
+
+export const REPORT = fieldsOf<ImportReport>(
+  {
+    outcome: oneOf(...OUTCOMES),
+    summary: TEXT,
+    changes: listOf(fieldsOf<Change>({ what: TEXT }, { before: TEXT, after: TEXT })),
+    changeCount: WHOLE,
+    holds: listOf(TEXT),
+    holdCount: WHOLE,
+    notes: listOf(TEXT),
+    basedOn: WHOLE,
+  },
+  { id: WHOLE, heldAt: TIME },
+);
+
+export const ENTRY = fieldsOf<HistoryEntry>({
+  id: WHOLE,
+  kind: TEXT,
+  source: TEXT,
+  summary: TEXT,
+  importedAt: TIME,
+  undoneAt: orNull(TIME),
+});
+
+const LIST = fieldsOf<ListStatus>(
+  { title: TEXT, isOutdated: FLAG, waiting: listOf(TEXT) },
+  { date: TEXT, ageInDays: WHOLE, detail: TEXT },
+);
+
+const KIND = fieldsOf<KindStatus>(
+  { name: TEXT, title: TEXT, hint: TEXT, maxBytes: WHOLE, lists: listOf(LIST) },
+  { systems: listOf(CHOICE), importedOn: DAY },
+);
+
+const FEED = fieldsOf<FeedStatus>({
+  name: TEXT,
+  title: TEXT,
+  kind: TEXT,
+  hasAddress: FLAG,
+  isScheduled: FLAG,
+  pulledAt: orNull(TIME),
+  outcome: orNull(oneOf(...OUTCOMES, 'failed')),
+  message: orNull(TEXT),
+  lastGoodAt: orNull(TIME),
+});
+
+export const STATUS = fieldsOf<Status>({ kinds: listOf(KIND), feeds: listOf(FEED) });

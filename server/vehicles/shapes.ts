@@ -1,0 +1,44 @@
+import type {
+  CatalogueChoice,
+  CatalogueChoices,
+  CatalogueItem,
+  CatalogueMatches,
+} from '../../src/types/catalogue';
+import { FLAG, NUMBER, TEXT, WHOLE, fieldsOf, listOf, oneOf } from '../http/shapes';
+import { CYCLES } from './vehicle';
+
+export const VEHICLE = fieldsOf<CatalogueItem>(
+  {
+    sourceId: TEXT,
+    make: TEXT,
+    model: TEXT,
+    year: WHOLE,
+    trim: TEXT,
+    fuelType: oneOf('petrol', 'diesel', 'lpg', 'hybrid', 'electric'),
+    cycle: oneOf(...CYCLES),
+    tollClass: WHOLE,
+  },
+  {
+    cityL100: NUMBER,
+    highwayL100: NUMBER,
+    mixedL100: NUMBER,
+    kwh100: NUMBER,
+    isCommon: FLAG,
+    isTollClassUnsure: FLAG,
+  },
+);
+
+export const MATCHES = fieldsOf<CatalogueMatches>(
+  { total: WHOLE, items: listOf(VEHICLE) },
+  {
+    nearestYears: fieldsOf<Required<CatalogueMatches>['nearestYears']>({
+      asked: WHOLE,
+      offered: listOf(WHOLE),
+    }),
+    ignoredWords: listOf(TEXT),
+  },
+);
+
+export const CHOICES = fieldsOf<CatalogueChoices>({
+  items: listOf(fieldsOf<CatalogueChoice>({ name: TEXT, count: WHOLE, isCommon: FLAG })),
+});
