@@ -189,6 +189,49 @@ for (const [colorScheme, width, height] of [
       expect(line[0]).toEqual([expect.closeTo(32.85, 0.5), expect.closeTo(39.92, 0.5)]);
     });
 
+    test('a rise is held, dated ahead and undone, a feed is reviewed, and axe finds no serious fault', async ({
+      page,
+      server,
+    }) => {
+      const inspect = inspectorOf(page, `${colorScheme}-${width}`);
+      const exported = await (await server.operator('GET', '/kinds/crossings/export')).text();
+      const risen = exported.replace(/(?<=;)[\d,]+(?=;)/g, fare => Math.round(fare.replace(',', '.') * 1.2));
+      const day = dayOf(Date.now() + 20 * 86_400_000);
+      await pullShell(server, (_, reply) => reply.end(shellReply(2)));
+      await signIn(page, server);
+
+      await press(page, 'Upload Bridges and tunnels');
+      await preview(page, 'köprüler.csv', exported.replace(';all;', ';all;TL'.repeat(2)));
+      await expect(page.getByRole('alert')).toContainText('Row 2');
+      await inspect('bad-row');
+      await preview(page, 'köprüler.csv', exported);
+      await expect(page.getByText('This list changes nothing.')).toBeVisible();
+      await inspect('unchanged');
+      await preview(page, 'köprüler.csv', risen);
+      await expect(page.getByText('give the day of the rise with the Date field')).toBeVisible();
+      await inspect('backdated');
+      await page.getByLabel(/^Date/).fill(day);
+      await press(page, 'Preview');
+      await expect(page.getByText(`will wait for ${day}`)).toBeVisible();
+      await inspect('rise');
+      await press(page, 'Accept');
+      await page.getByText('6 lists').click();
+      await expect(page.locator('.lists').getByText(/^From .*:/)).toHaveCount(6);
+      await inspect('waiting', true);
+      expect((await tariffsOn(server)).crossings.fsm.at(-1).validFrom).toBe(day);
+
+      await press(page, 'Review Shell');
+      await expect(page.getByRole('dialog')).toContainText('Ankara');
+      await inspect('held-feed');
+      await press(page, 'Cancel');
+      await press(page, 'Undo import 1');
+      await inspect('undo');
+      await server.stop();
+      await press(page, 'Undo it');
+      await expect(page.getByRole('dialog').getByRole('alert')).toContainText('The server did not answer');
+      await inspect('down');
+    });
+
     test('a tariff’s faults, questions and jumps are settled, and axe finds no serious fault', async ({
       page,
       server,

@@ -206,6 +206,17 @@ test('a price that would be served as 0 or 1000 is refused', async () => {
   }
 });
 
+test('a holiday that ends in the next century, and a fare whose digits were cut, are refused', async () => {
+  assert.match(
+    (await refusalOf(planOf('free-days', 'from;until\n2099-12-30;2099-12-31'))).text,
+    /not in this century/,
+  );
+  assert.match(
+    (await refusalOf(planOf('ferries', `id;car;date\nsirkeci-harem;2,15E+02;${TODAY}`))).text,
+    /lost digits/,
+  );
+});
+
 test('a name that a spreadsheet made a date is skipped, and not stored', async () => {
   const rows = ['9-3;1.4', '2027-03-09;2.0', '900;01.Nis', '9000;1.04.2027'].map(
     row => `Saab;${row};2006;petrol;8`,
@@ -224,12 +235,12 @@ test('an odd title comes back from an export as it was stored', async () => {
     ['=1', '=1'],
     ['Derz \ud83d', 'Derz'],
   ]) {
-    const { next } = await planOf('roadworks', JSON.stringify({ save: [{ ...NOTICE, title }] }));
-    const again = await planOf('roadworks', writeSheet(kindNamed('roadworks').export(next)));
-    assert.deepEqual(
-      [next, again.next].map(({ notices }) => notices[0].title),
-      [stored, stored],
+    const { next } = await planOf(
+      'roadworks',
+      JSON.stringify({ save: [{ ...NOTICE, id: 'operator:1 ', title }] }),
     );
+    const again = await planOf('roadworks', writeSheet(kindNamed('roadworks').export(next)));
+    assert.deepEqual([next.notices[0].title, again.next], [stored, next]);
   }
 });
 

@@ -13,7 +13,7 @@ export function ageText(lists: ListStatus[], dayText: (day: string) => string): 
     oldest?.date &&
       `${others.some(({ date }) => date !== oldest.date) ? 'Oldest list: ' : ''}` +
         `${dayText(oldest.date)}, ${daysText(oldest.ageInDays ?? 0)}`,
-    next && `New prices start on ${dayText(next)}`,
+    next && `The next starts on ${dayText(next)}`,
   ];
   return sentences.filter(Boolean).join('. ') || 'Undated';
 }

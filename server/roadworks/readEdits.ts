@@ -1,7 +1,7 @@
 import { field, listOf, textOf } from '../../src/utils/text/json';
 import { Refusal } from '../Refusal';
 import { checkDrafts } from './checkDrafts';
-import { positionOf } from './feeds/fields';
+import { idOf, positionOf } from './feeds/fields';
 import { sourceOf } from './notice';
 import { readInstant } from './readInstant';
 import type { NoticeList } from './table';
@@ -24,7 +24,7 @@ export function readEdits(file: unknown): NoticeList {
     const [box, endsAt] = [listOf(field(notice, 'box')), field(notice, 'endsAt')];
     return {
       where: `Notice ${index + 1}`,
-      id: textOf(field(notice, 'id')),
+      id: idOf(field(notice, 'id')),
       title: textOf(field(notice, 'title')),
       closure: field(notice, 'closure') === true,
       roads: listOf(field(notice, 'roads')).map(textOf),

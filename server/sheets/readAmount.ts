@@ -12,6 +12,8 @@ export interface AmountOptions {
 /** A number with or without its currency, such as "1.170,00 ₺". A failure ends a sentence. */
 export function readAmount(cell: Cell, options?: AmountOptions): Outcome<number, string> {
   if (typeof cell === 'number') return { value: cell };
+  // A spreadsheet writes only the digits that it shows.
+  if (/\dE[+-]\d/i.test(cell)) return { failure: 'may have lost digits: format its column as a number' };
   const { value, failure } = readNumber(cell.replace(CURRENCY, '').replace(/\s/g, ' '), options);
   if (!failure) return { value };
   return {

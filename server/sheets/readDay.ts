@@ -1,5 +1,6 @@
 import type { Outcome } from '../../src/types/trip';
 import { fold } from '../../src/utils/text/fold';
+import { isDay } from '../../src/utils/time/days';
 
 const MONTHS = [
   'ocak january',
@@ -27,8 +28,7 @@ const monthNamed = (word: string) => MONTHS.findIndex(names => names.includes(wo
 function dayFrom(year: string, month: string | number, day: string): Outcome<string, string> {
   const fullYear = year.length === 2 ? `20${year}` : year;
   const text = [fullYear, month, day].map(part => String(part).padStart(2, '0')).join('-');
-  const isReal = /^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text);
-  return isReal ? { value: text } : NOT_A_DAY;
+  return isDay(text) ? { value: text } : NOT_A_DAY;
 }
 
 /** A day as YYYY-MM-DD, from the ways that people and spreadsheets write one. A failure ends a sentence. */

@@ -10,7 +10,7 @@ import type { Change, Plan } from '../subject';
 import { faresText } from './labels';
 import { type Move, backdatedRise, overview } from './moves';
 import { type PriceList, type Priced, priceListsOf } from './priceLists';
-import type { TollTable } from './table';
+import { type TollTable, changedSystems } from './table';
 import { newBridgeFaults } from './tickets/checkBridges';
 
 const MAX_DAYS_AHEAD = 366;
@@ -106,8 +106,9 @@ export function planChange(
     belowBridge,
     'A bridge and the tickets that hold it change together, so nothing changed. Import them in one tariffs file.',
   );
-  const before = priceListsOf(current);
-  const found = priceListsOf(next)
+  const systems = changedSystems(current, next);
+  const before = priceListsOf(current, systems);
+  const found = priceListsOf(next, systems)
     .flatMap((list, index) =>
       list.editions.map(edition => ({
         title: list.title,
@@ -132,11 +133,11 @@ export function planChange(
     changes,
     holds: [...backdated.holds, ...atOdds, ...found.flatMap(each => each.holds)],
     notes: [
+      ...overview(found, today),
       ...notes,
       ...found.flatMap(each => each.notes),
       ...backdated.notes,
       ...(atOdds.length ? [AT_ODDS] : []),
-      ...overview(found, today),
     ],
   };
 }

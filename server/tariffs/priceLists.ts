@@ -3,7 +3,7 @@ import type { TollSystem } from '../../src/types/tolls';
 import { startOf } from './editions';
 import { hasAny } from './fares';
 import { FLAT_CHOICES, systemLabel, ticketLabel } from './labels';
-import { FLAT_PARTS, SYSTEMS, type TollTable } from './table';
+import { FLAT_PARTS, type TollTable } from './table';
 import { endsOf, pairsOf } from './tickets/pairs';
 import { servedTariffs } from './tickets/servedTariffs';
 
@@ -38,7 +38,7 @@ function pricedFlat(title: string, edition: FlatFare): Priced {
 }
 
 /** In the same order for any table. */
-export const priceListsOf = (table: TollTable): PriceList[] => [
+export const priceListsOf = (table: TollTable, systems: TollSystem[]): PriceList[] => [
   ...FLAT_PARTS.flatMap(part =>
     FLAT_CHOICES[part].map(({ value, label }) => ({
       title: label,
@@ -46,7 +46,7 @@ export const priceListsOf = (table: TollTable): PriceList[] => [
       editions: (table[part][value] ?? []).map(edition => pricedFlat(label, edition)),
     })),
   ),
-  ...SYSTEMS.map(system => ({
+  ...systems.map(system => ({
     title: systemLabel(system),
     isTariff: true,
     editions: servedTariffs(table, system).map(tariff => pricedTickets(system, tariff)),

@@ -1,6 +1,8 @@
 import type { Editions, Tariff } from '../../src/types/prices';
 import type { TollPrices } from '../../src/types/reference';
+import type { TollSystem } from '../../src/types/tolls';
 import { loadTolls } from '../../src/utils/tables/loadTolls';
+import { isSame } from '../imports/isSame';
 
 /** The tickets that were published for one day. Unless it is whole, the others keep their earlier prices. */
 export type TicketList = Omit<Tariff, 'carried'> & { isWhole?: boolean };
@@ -26,3 +28,12 @@ export function seedTable(): TollTable {
   const whole = SYSTEMS.map(({ id }) => [id, tariffs[id]?.map(tariff => ({ ...tariff, isWhole: true }))]);
   return { tariffs: Object.fromEntries(whole), crossings, linkFees, ferries, holidays };
 }
+
+const listsOf = ({ tariffs, crossings }: TollTable, { id, bridge }: TollSystem) => [
+  tariffs[id],
+  bridge && crossings[bridge.id],
+];
+
+/** Those whose tickets or bridge differ. Comparing the others, ticket by ticket, would find nothing. */
+export const changedSystems = (before: TollTable, after: TollTable): TollSystem[] =>
+  SYSTEMS.filter(system => !isSame(listsOf(before, system), listsOf(after, system)));

@@ -46,7 +46,7 @@ export function FileFields({ kind, options, questions, onFile, onOptions }: Prop
   return (
     <>
       <p className="quiet">
-        {kind.hint} Up to {kind.maxBytes / MB} MB.
+        {kind.hint} Up to {kind.maxBytes / MB}&nbsp;MB.
       </p>
       <label>
         File

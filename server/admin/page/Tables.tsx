@@ -4,14 +4,26 @@ import { counted } from '../../imports/counted';
 import type { KindStatus, ListStatus } from '../../imports/reports';
 import { ageText, tableAgeText } from '../../operator/words';
 import { Failure } from './Failure';
+import { Said } from './Said';
 import { UploadDialog } from './UploadDialog';
 import { api } from './api';
 import { dayText } from './format';
 
 /** A list's detail is that of its newest edition, which may not be in force yet. */
-function detailText({ detail = '', waiting }: ListStatus): string {
-  const newest = waiting.at(-1);
-  return newest && detail ? `From ${dayText(newest)}: ${detail}` : detail;
+function List({ list }: { list: ListStatus }) {
+  const ahead = list.detail && list.waiting.at(-1);
+  return (
+    <li>
+      <span>{list.title}</span>
+      <span className={list.isOutdated ? 'old' : undefined}>
+        {ageText([ahead && list.date ? { ...list, waiting: [] } : list], dayText)}
+      </span>
+      <span className="quiet">
+        {ahead && <strong className="ahead">From {dayText(ahead)}: </strong>}
+        <Said text={list.detail ?? ''} />
+      </span>
+    </li>
+  );
 }
 
 function Lists({ lists }: { lists: ListStatus[] }) {
@@ -21,11 +33,7 @@ function Lists({ lists }: { lists: ListStatus[] }) {
       <summary>{counted(lists.length, 'list')}</summary>
       <ul className="lists">
         {lists.map((list, index) => (
-          <li key={index}>
-            <span>{list.title}</span>
-            <span className={list.isOutdated ? 'old' : undefined}>{ageText([list], dayText)}</span>
-            <span className="quiet">{detailText(list)}</span>
-          </li>
+          <List key={index} list={list} />
         ))}
       </ul>
     </details>

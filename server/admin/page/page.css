@@ -33,6 +33,10 @@ h3:focus-visible {
 .quiet {
   color: var(--quiet);
 }
+.ahead {
+  display: block;
+  font-weight: 600;
+}
 .whole {
   white-space: nowrap;
 }
@@ -162,7 +166,7 @@ label > * {
   padding-bottom: 0;
 }
 .about {
-  flex: 1 1 7rem;
+  flex: 1 1 10rem;
 }
 .about p,
 details {
@@ -180,6 +184,9 @@ details,
 }
 .rows .box {
   margin: 0.5rem 0;
+}
+.about + .actions {
+  margin-left: auto;
 }
 summary {
   width: fit-content;
@@ -225,6 +232,7 @@ summary {
   display: grid;
   gap: 0.25rem;
   padding-left: 1.125rem;
+  list-style: disc;
 }
 .good {
   background: var(--goodSoft);

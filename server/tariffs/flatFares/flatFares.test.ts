@@ -84,7 +84,7 @@ test('a new ferry fare carries no older fare along, and a correction keeps what 
     load(SEED, 'ferries', csv(['Hat', 'Otomobil', 'Tarih'], ['Topçular - Eskihisar', '800 ₺', day]));
   const { next, notes } = await withFare(NEW_YEAR);
   assert.deepEqual(newest(next, 'ferries', 'eskihisar-topcular'), { validFrom: NEW_YEAR, fares: { 1: 800 } });
-  assert.match(notes[0], /class 6 no longer has this fare/);
+  assert.match(notes[1], /class 6 no longer has this fare/);
   assert.deepEqual(newest((await withFare(shipped.validFrom)).next, 'ferries', 'eskihisar-topcular'), {
     ...shipped,
     fares: { ...shipped.fares, 1: 800 },

@@ -1,5 +1,5 @@
 import type { Hours } from '../../../src/types/prices';
-import { clockOf } from '../../../src/utils/time/days';
+import { clockOf, isDay } from '../../../src/utils/time/days';
 import type { Row } from '../../sheets/Row';
 import { readClock } from '../../sheets/readClock';
 import { hasTime } from '../../sheets/readDay';
@@ -43,7 +43,8 @@ function readMoment(
   const timeColumn = row.text(`${column}Time`) ? (`${column}Time` as const) : column;
   const isTimed = timeColumn !== column || hasTime(row.text(column));
   const time = isTimed ? row.read(timeColumn, cell => readClock(String(cell))) : usualTime(day);
-  return time && clockOf(Date.parse(`${day}T${/[Z+-]/.test(time) ? time : `${time}+03:00`}`));
+  const clock = time && clockOf(Date.parse(`${day}T${/[Z+-]/.test(time) ? time : `${time}+03:00`}`));
+  return !clock || isDay(clock.slice(0, 10)) ? clock : row.fail(column, 'is not in this century');
 }
 
 export async function readFreeDays(upload: Upload): Promise<FreeDaysFile> {

@@ -70,8 +70,12 @@ function applyDay(
   for (const { where } of others.filter(({ fares }) => clashes(fares, bridgeRow.fares))) {
     problems.push(`${where}: the bridge is listed twice for one day, with different fares.`);
   }
-  const earlier = pairsOf(inForce({ [system.id]: servedTariffs(table, system) }, system.id, day));
   const tickets = rows.filter(({ isBridge }) => !isBridge);
+  // Working out the earlier prices takes every edition, and whole one-way rows need none of them.
+  const needsEarlier = tickets.some(({ fares, isBothWays }) => isBothWays || !hasAll(fares));
+  const earlier = pairsOf(
+    needsEarlier ? inForce({ [system.id]: servedTariffs(table, system) }, system.id, day) : undefined,
+  );
   const next = withTickets(table, system, day, collectPairs(system, tickets, earlier, problems));
   const shown =
     next === table ? undefined : tollShownBy(system, pairsOf(editionOn(next.tariffs, system.id, day)));

@@ -30,7 +30,7 @@ const loadRows = (table, rows, options?) => load(table, 'tariffs', csv(HEADER, .
 test('one row changes one ticket from its day, and the others keep their prices and their dates', async () => {
   const { next, changes, holds, notes } = await loadRows(SEED, [urlaRow(5)]);
   assert.deepEqual([changes.length, holds], [1, []]);
-  assert.match(notes[0], /29 tickets not listed/);
+  assert.match(notes[1], /29 tickets not listed/);
   assert.deepEqual(totalsOf(next, EVE, URLA), usual);
   assert.deepEqual(totalsOf(next, NEW_YEAR, URLA), plus(usual, 5));
   assert.equal(billsOf(next, NEW_YEAR, URLA)[0][0].validFrom, NEW_YEAR);
@@ -79,7 +79,7 @@ test('holds a rise that keeps its list’s old date, and sums up one that has it
   assert.match((await load(SEED, 'tariffs', file)).holds[0], /keep that date.*--date/);
   const single = await load(SEED, 'tariffs', [header, risen[0]].join('\n'));
   assert.deepEqual(single.holds, []);
-  assert.match(single.notes[0], /keep that date/);
+  assert.match(single.notes[1], /keep that date/);
   const { holds, notes } = await load(SEED, 'tariffs', file, { date: SPRING });
   assert.deepEqual([holds, notes[0], notes.length], [[], 'Fares move by +20%.', 2]);
   assert.match(notes[1], new RegExp(`^1 list will wait for ${SPRING}`));
@@ -128,7 +128,7 @@ test('asks about a name that fits no plaza or two, and takes the answer', async 
   );
   const { next, notes } = await loadRows(SEED, rows, { answers: { 'URLA BATI': 'urla', Düzce: 'skip' } });
   assert.deepEqual(totalsOf(next, NEW_YEAR, URLA), plus(usual, 1));
-  assert.equal(notes[0], 'The rows of "Düzce" are left out.');
+  assert.equal(notes[1], 'The rows of "Düzce" are left out.');
 
   const wrong = await refusalOf(loadRows(SEED, rows, { answers: { 'Urla Batı': 'gebze', Düzce: 'skip' } }));
   assert.equal(wrong.questions.length, 1);
