@@ -218,13 +218,13 @@ test('a holiday that ends in the next century, and a fare whose digits were cut,
 });
 
 test('a name that a spreadsheet made a date is skipped, and not stored', async () => {
-  const rows = ['9-3;1.4', '2027-03-09;2.0', '900;01.Nis', '9000;1.04.2027'].map(
+  const rows = ['9-3;1.4', '2027-03-09;2.0', '900;01.Nis', '9000;1.04.2027', '1-Ton;2.4'].map(
     row => `Saab;${row};2006;petrol;8`,
   );
   const { changes, notes } = await planOf('vehicles', ['make;model;trim;year;fuel;city', ...rows].join('\n'));
   assert.deepEqual(
     changes.map(({ what }) => what),
-    ['Saab 9-3 2006 1.4'],
+    ['Saab 9-3 2006 1.4', 'Saab 1-Ton 2006 2.4'],
   );
   assert.match(notes[0], /2 rows: "trim" was made a date by a spreadsheet/);
 });

@@ -11,20 +11,24 @@ const shellOn = async server => (await server.status()).feeds.find(({ name }) =>
 const dieselOn = async server => (await server.get('/fuel-prices')).pumps.byProvince['06'].diesel;
 
 test('a feed that fails in any way leaves the last good list, and says why', async t => {
-  const server = await testServer(t, { FEED_TIMEOUT: '2' });
-  const pull = async answer => server.pull('shell', { url: await playPublisher(t, answer) });
+  const server = await testServer(t);
+  const pull = async (answer, on = server) => on.pull('shell', { url: await playPublisher(t, answer) });
   await pull((_, reply) => reply.end(shellReply(1.1)));
   const [good, diesel] = [await shellOn(server), await dieselOn(server)];
   assert.deepEqual([good.outcome, diesel > ANKARA_DIESEL], ['imported', true]);
 
   const failures = [
     [(_, reply) => reply.writeHead(503).end(), /status 503/],
-    [(_, reply) => reply.write('{'), /did not answer within 2 s/],
+    [
+      (_, reply) => reply.write('{'),
+      /did not answer within 1 s/,
+      await server.another({ FEED_TIMEOUT: '1' }),
+    ],
     [request => request.destroy(), /connection to .* failed/],
     [(_, reply) => reply.end(Buffer.alloc(11 * MB)), /more than 10 MB/],
   ];
-  for (const [answer, cause] of failures) {
-    assert.equal((await pull(answer)).status, 422);
+  for (const [answer, cause, on] of failures) {
+    assert.equal((await pull(answer, on)).status, 422);
     const { outcome, message, lastGoodAt } = await shellOn(server);
     assert.deepEqual([outcome, lastGoodAt, await dieselOn(server)], ['failed', good.lastGoodAt, diesel]);
     assert.match(message, cause);

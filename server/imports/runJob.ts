@@ -28,7 +28,13 @@ export function runJob<Name extends keyof Jobs>(
       refusal ? reject(new Refusal(refusal.message, refusal.details)) : resolve(value),
     );
     worker.on('error', (error: NodeJS.ErrnoException) =>
-      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('It is too large to read.') : error),
+      reject(
+        error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+          ? new Refusal(
+              'It is too large to read. In a workbook, delete any cell that lies far from the list.',
+            )
+          : error,
+      ),
     );
     worker.on('exit', () => {
       clearTimeout(timer);

@@ -23,7 +23,8 @@ const TIME = /[T\s]+(\d{1,2})[:.](\d\d)(?::\d\d(?:\.\d+)?)?\s*([ap]m)?\s*(Z|[+-]
 
 export const hasTime = (text: string): boolean => TIME.test(text);
 
-const monthNamed = (word: string) => MONTHS.findIndex(names => names.includes(word)) + 1;
+/** From 1 to 12, or 0. */
+export const monthNamed = (word: string): number => MONTHS.findIndex(names => names.includes(word)) + 1;
 
 function dayFrom(year: string, month: string | number, day: string): Outcome<string, string> {
   const fullYear = year.length === 2 ? `20${year}` : year;

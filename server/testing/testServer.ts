@@ -42,8 +42,8 @@ export async function testServer(test: TestContext, settings: Environment = {}) 
     await storage.remove();
   });
 
-  async function start() {
-    const app = await buildApp(readSettings(env));
+  async function start(more: Environment = {}) {
+    const app = await buildApp(readSettings({ ...env, ...more }));
     apps.push(app);
     return clientOf(app);
   }

@@ -1,5 +1,6 @@
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import { fuelOfWord, searchKey } from '../../src/utils/vehicles/catalogueWords';
+import { monthNamed } from '../sheets/readDay';
 import { readFlag } from '../sheets/readFlag';
 import { remembering } from '../sheets/remembering';
 import type { Row } from '../sheets/Row';
@@ -31,7 +32,12 @@ const COLUMNS = {
 type Column = keyof typeof COLUMNS;
 
 /** What a spreadsheet makes of the trim "1.4" or the model "9-3". */
-const AS_DATE = /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d\d(\d\d)?|\d\d?[.-]\p{Lu}\p{Ll}\p{Ll})$/u;
+function isDate(text: string): boolean {
+  const [, month] = /^\d\d?[.-](\p{L}{3})$/u.exec(text) ?? [];
+  return month
+    ? monthNamed(keyOf(month)) > 0
+    : /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d\d(\d\d)?)$/.test(text);
+}
 
 function rowReader() {
   const fuelOf = remembering((text: string) => fuelOfWord(searchKey(text)) ?? false);
@@ -49,7 +55,7 @@ function rowReader() {
 
     const text = (column: Column) => squeeze(row.text(column));
     const name = (column: Column) =>
-      AS_DATE.test(row.text(column))
+      isDate(row.text(column))
         ? row.fail(column, 'was made a date by a spreadsheet: format the column as text')
         : text(column);
     const tollClass = row.number('tollClass');
