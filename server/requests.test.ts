@@ -22,19 +22,21 @@ const QUERIES = {
 
 function assertAnswered({ status, body }) {
   assert.ok(status < 500, `The status was ${status}.`);
-  if (status >= 400)
+  if (status >= 400) {
     assert.deepEqual(
       Object.keys(body).filter(key => key !== 'reason'),
       ['message'],
     );
+  }
 }
 
 test('/openapi.json describes each route’s reply, and real replies fit it', async t => {
   const server = await accountServer(t);
   const { paths } = (await server.call('GET', '/openapi.json')).body;
   for (const [path, methods] of Object.entries(paths)) {
-    for (const { responses } of Object.values(methods))
+    for (const { responses } of Object.values(methods)) {
       assert.ok(responses[200]?.content ?? responses[202] ?? responses[204], path);
+    }
   }
 
   const driver = await server.signIn('ayse@example.com');

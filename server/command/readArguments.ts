@@ -51,8 +51,9 @@ export function readArguments(args: string[]) {
   // An ignored --dry-run would change what the operator meant only to look at.
   const stray = Object.keys(flags).find(flag => !takes.flags.includes(flag));
   if (stray) throw new Refusal(`${command} does not take --${stray}.`);
-  if (flags.url && operands.length > 1)
+  if (flags.url && operands.length > 1) {
     throw new Refusal('--url is for one feed. For several, set FEEDS=NAME=URL,…');
+  }
   return { command, operands, flags };
 }
 
