@@ -1,5 +1,5 @@
+import type { Question } from '../Refusal';
 import type { Change, Choice, Listing } from '../subject';
-import type { Question } from './Refusal';
 
 export interface Preview {
   summary: string;
@@ -53,6 +53,9 @@ export interface KindStatus {
 export interface FeedStatus {
   name: string;
   title: string;
+  /** The kind that it fills. */
+  kind: string;
+  hasAddress: boolean;
   isScheduled: boolean;
   pulledAt: string | null;
   outcome: ImportReport['outcome'] | 'failed' | null;

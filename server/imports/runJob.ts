@@ -1,5 +1,5 @@
 import { Worker } from 'node:worker_threads';
-import { Refusal } from './Refusal';
+import { Refusal } from '../Refusal';
 import type { Jobs } from './jobs';
 import { FILE_TIME_LIMIT_MS, PULL_TIME_LIMIT_MS, WORKER_HEAP_MB } from './limits';
 
@@ -28,7 +28,13 @@ export function runJob<Name extends keyof Jobs>(
       refusal ? reject(new Refusal(refusal.message, refusal.details)) : resolve(value),
     );
     worker.on('error', (error: NodeJS.ErrnoException) =>
-      reject(error.code === 'ERR_WORKER_OUT_OF_MEMORY' ? new Refusal('It is too large to read.') : error),
+      reject(
+        error.code === 'ERR_WORKER_OUT_OF_MEMORY'
+          ? new Refusal(
+              'It is too large to read. In a workbook, delete any cell that lies far from the list.',
+            )
+          : error,
+      ),
     );
     worker.on('exit', () => {
       clearTimeout(timer);

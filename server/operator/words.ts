@@ -1,7 +1,7 @@
+import { counted } from '../imports/counted';
 import type { FeedStatus, KindStatus, ListStatus } from '../imports/reports';
 
-const daysText = (days: number): string =>
-  days ? `${days} ${days === 1 ? 'day' : 'days'} old` : 'from today';
+const daysText = (days: number): string => (days ? `${counted(days, 'day')} old` : 'from today');
 
 /** A table is as old as its oldest list in force. */
 export function ageText(lists: ListStatus[], dayText: (day: string) => string): string {
@@ -13,7 +13,7 @@ export function ageText(lists: ListStatus[], dayText: (day: string) => string): 
     oldest?.date &&
       `${others.some(({ date }) => date !== oldest.date) ? 'Oldest list: ' : ''}` +
         `${dayText(oldest.date)}, ${daysText(oldest.ageInDays ?? 0)}`,
-    next && `One waits for ${dayText(next)}`,
+    next && `The next starts on ${dayText(next)}`,
   ];
   return sentences.filter(Boolean).join('. ') || 'Undated';
 }

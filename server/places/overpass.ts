@@ -1,15 +1,18 @@
 import type { Bounds, LngLat } from '../../src/types/geo';
 import { field, listOf, parseJson, textOf } from '../../src/utils/text/json';
-import { Refusal } from '../imports/Refusal';
+import { numberOf } from '../feeds/numberOf';
+import { Refusal } from '../Refusal';
 import { Skips } from '../sheets/Skips';
 import { decodeText } from '../sheets/decodeText';
 import type { Feed } from '../subject';
 import { type Entry, cleanEntries } from './cleanEntries';
 import { AMENITIES, type PlacesList, kindOfWord } from './place';
 
+const QUERY_SECONDS = 900;
+
 // One request for all kinds, since a public server turns down several in a row.
 const QUERY = [
-  '[out:json][timeout:900];area["ISO3166-1"="TR"][admin_level=2]->.turkey;',
+  `[out:json][timeout:${QUERY_SECONDS}];area["ISO3166-1"="TR"][admin_level=2]->.turkey;`,
   `nwr[amenity~"^(${Object.values(AMENITIES).flat().join('|')})$"](area.turkey);out center;`,
   'wr[highway=services](area.turkey);out tags bb;',
 ].join('');
@@ -51,6 +54,7 @@ export const overpass: Feed<PlacesList> = {
   kind: 'places',
   url: 'https://overpass-api.de/api/interpreter',
   everyHours: 7 * 24,
+  timeoutSeconds: QUERY_SECONDS + 60,
   async pull({ url, download, today }) {
     const address = `${url}${url.includes('?') ? '&' : '?'}${new URLSearchParams({ data: QUERY })}`;
     const reply = parseJson(decodeText(await download(address)));
@@ -65,7 +69,7 @@ export const overpass: Feed<PlacesList> = {
     const entries = elements
       .filter(element => !serviceAreaOf(element))
       .flatMap((element): Entry[] => {
-        const where = `${textOf(field(element, 'type'))} ${Number(field(element, 'id'))}`;
+        const where = `${textOf(field(element, 'type'))} ${numberOf(field(element, 'id'))}`;
         const entry = entryOf(element, serviceAreas);
         if (typeof entry !== 'string') return [{ ...entry, where, date: today }];
         skips.add(entry, where);

@@ -1,5 +1,6 @@
 import type { Outcome } from '../../src/types/trip';
 import { fold } from '../../src/utils/text/fold';
+import { isDay } from '../../src/utils/time/days';
 
 const MONTHS = [
   'ocak january',
@@ -22,13 +23,13 @@ const TIME = /[T\s]+(\d{1,2})[:.](\d\d)(?::\d\d(?:\.\d+)?)?\s*([ap]m)?\s*(Z|[+-]
 
 export const hasTime = (text: string): boolean => TIME.test(text);
 
-const monthNamed = (word: string) => MONTHS.findIndex(names => names.includes(word)) + 1;
+/** From 1 to 12, or 0. */
+export const monthNamed = (word: string): number => MONTHS.findIndex(names => names.includes(word)) + 1;
 
 function dayFrom(year: string, month: string | number, day: string): Outcome<string, string> {
   const fullYear = year.length === 2 ? `20${year}` : year;
   const text = [fullYear, month, day].map(part => String(part).padStart(2, '0')).join('-');
-  const isReal = /^20\d\d-\d\d-\d\d$/.test(text) && new Date(text).toJSON()?.startsWith(text);
-  return isReal ? { value: text } : NOT_A_DAY;
+  return isDay(text) ? { value: text } : NOT_A_DAY;
 }
 
 /** A day as YYYY-MM-DD, from the ways that people and spreadsheets write one. A failure ends a sentence. */

@@ -1,6 +1,6 @@
 import { CsvError, type Options, parse } from 'csv-parse/sync';
-import { Refusal } from '../imports/Refusal';
 import { MAX_ROWS } from '../imports/limits';
+import { Refusal } from '../Refusal';
 import type { Cell, Upload } from '../subject';
 import { decodeText } from './decodeText';
 import { readWorkbook } from './readWorkbook';
@@ -28,7 +28,7 @@ const HEADER_WITHIN = 30;
 const CSV: Options = { relax_column_count: true, relax_quotes: true, record_delimiter: ['\r\n', '\n', '\r'] };
 
 /** Also drops the apostrophe that keeps a spreadsheet from running text as a formula. */
-const tidy = (cell: Cell) => (typeof cell === 'string' ? cell.trim().replace(/^'(?=[=+\-@])/, '') : cell);
+const tidy = (cell: Cell) => (typeof cell === 'string' ? cell.trim().replace(/^'(?='*[=+\-@])/, '') : cell);
 
 const textsOf = (cells: Cell[]) => cells.map(cell => String(tidy(cell)));
 
@@ -49,7 +49,7 @@ function readDelimited(text: string, isHeader: HeaderTest): Cell[][] | undefined
   }
 }
 
-async function readRows(upload: Upload, isHeader: HeaderTest): Promise<Cell[][] | undefined> {
+async function readCells(upload: Upload, isHeader: HeaderTest): Promise<Cell[][] | undefined> {
   const bytes = unpackFile(upload);
   if (isOfFormat(bytes, 'oldExcel') || isOfFormat(bytes, 'pdf')) {
     throw new Refusal('This kind takes a CSV or XLSX file, and not a PDF or an old .xls.');
@@ -65,7 +65,7 @@ async function readRows(upload: Upload, isHeader: HeaderTest): Promise<Cell[][] 
 
 /** A CSV, TSV, XLSX or .gz file from its header down. Nothing, if no row near the top is the header. */
 export async function readGrid(upload: Upload, isHeader: HeaderTest): Promise<Grid | undefined> {
-  const all = await readRows(upload, isHeader);
+  const all = await readCells(upload, isHeader);
   if (!all) return undefined;
   if (all.length > MAX_ROWS) {
     throw new Refusal(`The file has more than the limit of ${MAX_ROWS} rows.`, { status: 413 });

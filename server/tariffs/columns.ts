@@ -1,6 +1,6 @@
 import type { TollClass } from '../../src/types/tolls';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
-import { Refusal } from '../imports/Refusal';
+import { Refusal } from '../Refusal';
 import type { Row } from '../sheets/Row';
 import { listDay } from '../sheets/listDay';
 import type { Columns, Sheet } from '../sheets/readSheet';
@@ -35,6 +35,10 @@ export function rowDays<Column extends string>(
   }
   return row => ownDay(row) ?? row.fail('date', 'needs a date');
 }
+
+/** The end of a sentence. An export has every edition, and --date gives them all one day. */
+export const LISTED_TWICE =
+  'is listed twice for one day, with different fares. With --date, keep only its newest row';
 
 const MAX_DAYS = 100;
 

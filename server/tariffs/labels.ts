@@ -1,19 +1,23 @@
 import type { Fares } from '../../src/types/prices';
 import type { TollSystem } from '../../src/types/tolls';
+import { fold } from '../../src/utils/text/fold';
 import { plazaOf } from '../../src/utils/tolls/tollMap';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import type { Choice } from '../subject';
 import { type FlatPart, MAP, SYSTEMS } from './table';
 
-export const systemLabel = ({ road, plazas }: TollSystem): string =>
-  `${road} ${plazas[0].name}–${plazas[plazas.length - 1].name}`;
+export const systemLabel = ({ road, plazas }: TollSystem): string => {
+  const ends = `${plazas[0].name}–${plazas[plazas.length - 1].name}`;
+  // A road with no number is named by its ends.
+  return fold(road) === fold(ends) ? ends : `${road} ${ends}`;
+};
 
 export const SYSTEM_CHOICES: Choice[] = SYSTEMS.map(system => ({
   value: system.id,
   label: systemLabel(system),
 }));
 
-export const plazaLabel = (system: TollSystem, id: string): string => plazaOf(system, id)?.name ?? id;
+const plazaLabel = (system: TollSystem, id: string): string => plazaOf(system, id)?.name ?? id;
 
 export const ticketLabel = (system: TollSystem, [entry, exit]: string[]): string =>
   `${system.road} ${plazaLabel(system, entry)} → ${plazaLabel(system, exit)}`;
@@ -39,5 +43,3 @@ export const flatLabel = (part: FlatPart, id: string): string =>
 /** Classes 1 to 6, in lira. */
 export const faresText = (fares: Fares): string =>
   `${TOLL_CLASSES.map(tollClass => fares[tollClass] ?? '–').join(' / ')} ₺`;
-
-export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

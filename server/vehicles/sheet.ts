@@ -1,15 +1,16 @@
-import type { TestCycle } from '../../src/types/catalogue';
 import { TOLL_CLASSES } from '../../src/utils/vehicles/bodies';
 import { fuelOfWord, searchKey } from '../../src/utils/vehicles/catalogueWords';
+import { monthNamed } from '../sheets/readDay';
+import { readFlag } from '../sheets/readFlag';
+import { remembering } from '../sheets/remembering';
 import type { Row } from '../sheets/Row';
 import { Skips, siftInto } from '../sheets/Skips';
 import { keyOf, readSheet } from '../sheets/readSheet';
 import type { Cell, Upload } from '../subject';
 import { type Candidate, cleanList, refuseIfEmpty } from './cleaning/cleanList';
-import { remembering } from './cleaning/remembering';
 import { squeeze } from './cleaning/words';
 import { type VehicleTable, readTable } from './table';
-import type { VehicleList } from './vehicle';
+import { CYCLES, type VehicleList } from './vehicle';
 
 const COLUMNS = {
   sourceId: ['sourceId'],
@@ -30,14 +31,18 @@ const COLUMNS = {
 
 type Column = keyof typeof COLUMNS;
 
-const CYCLES: TestCycle[] = ['WLTP', 'NEDC', 'WMTC', 'EPA', 'unstated'];
-const YES = ['x', 'yes', 'evet', '1', 'true'];
-const NO = ['', 'no', 'hayir', '0', 'false'];
+/** What a spreadsheet makes of the trim "1.4" or the model "9-3". */
+function isDate(text: string): boolean {
+  const [, month] = /^\d\d?[.-](\p{L}{3})$/u.exec(text) ?? [];
+  return month
+    ? monthNamed(keyOf(month)) > 0
+    : /^(\d{4}-\d\d-\d\d|\d\d?[./]\d\d?[./]\d\d(\d\d)?)$/.test(text);
+}
 
 function rowReader() {
   const fuelOf = remembering((text: string) => fuelOfWord(searchKey(text)) ?? false);
   const cycleOf = remembering((text: string) => CYCLES.find(cycle => keyOf(cycle) === keyOf(text)) ?? false);
-  const answerOf = remembering(keyOf);
+
   const ids = new Set<string>();
 
   return (row: Row<Column>): Candidate | { removal: string } => {
@@ -46,18 +51,20 @@ function rowReader() {
     if (sourceId && ids.size === ids.add(sourceId).size) {
       row.fail('sourceId', 'is on an earlier row too: empty it to add a vehicle');
     }
-    const answer = answerOf(row.text('remove'));
-    if (YES.includes(answer)) return { removal: sourceId ?? row.fail('remove', 'needs a sourceId') };
-    if (!NO.includes(answer)) row.fail('remove', 'is neither x nor empty');
+    if (row.read('remove', readFlag)) return { removal: sourceId ?? row.fail('remove', 'needs a sourceId') };
 
     const text = (column: Column) => squeeze(row.text(column));
+    const name = (column: Column) =>
+      isDate(row.text(column))
+        ? row.fail(column, 'was made a date by a spreadsheet: format the column as text')
+        : text(column);
     const tollClass = row.number('tollClass');
     const entry = {
       source: text('source'),
       make: text('make'),
-      model: text('model'),
+      model: name('model'),
       year: row.number('year', { isLarge: true }) ?? row.fail('year', 'is empty'),
-      trim: text('trim'),
+      trim: name('trim'),
       fuelType:
         fuelOf(text('fuelType')) || row.fail('fuelType', 'is not petrol, diesel, LPG, hybrid or electric'),
       cityL100: row.number('cityL100'),

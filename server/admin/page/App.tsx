@@ -18,7 +18,7 @@ function BackOffice({ onSignOut }: { onSignOut: () => void }) {
     <>
       <header>
         <div>
-          <p className="quiet">Trip Cost Calculator</p>
+          <p className="quiet">Trip Cost</p>
           <h1>Back office</h1>
         </div>
         <button onClick={onSignOut}>Sign out</button>
@@ -30,7 +30,7 @@ function BackOffice({ onSignOut }: { onSignOut: () => void }) {
           <>
             <Tables kinds={status.data.kinds} onNews={setNews} />
             <Notices onNews={setNews} />
-            <Feeds feeds={status.data.feeds} onNews={setNews} />
+            <Feeds feeds={status.data.feeds} kinds={status.data.kinds} onNews={setNews} />
             <History kinds={status.data.kinds} onNews={setNews} />
           </>
         )}

@@ -1,24 +1,39 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { counted } from '../../imports/counted';
 import type { KindStatus, ListStatus } from '../../imports/reports';
 import { ageText, tableAgeText } from '../../operator/words';
 import { Failure } from './Failure';
+import { Said } from './Said';
 import { UploadDialog } from './UploadDialog';
 import { api } from './api';
 import { dayText } from './format';
+
+/** A list's detail is that of its newest edition, which may not be in force yet. */
+function List({ list }: { list: ListStatus }) {
+  const ahead = list.detail && list.waiting.at(-1);
+  return (
+    <li>
+      <span>{list.title}</span>
+      <span className={list.isOutdated ? 'old' : undefined}>
+        {ageText([ahead && list.date ? { ...list, waiting: [] } : list], dayText)}
+      </span>
+      <span className="quiet">
+        {ahead && <strong className="ahead">From {dayText(ahead)}: </strong>}
+        <Said text={list.detail ?? ''} />
+      </span>
+    </li>
+  );
+}
 
 function Lists({ lists }: { lists: ListStatus[] }) {
   if (!lists.length) return null;
   return (
     <details>
-      <summary>{lists.length === 1 ? '1 list' : `${lists.length} lists`}</summary>
+      <summary>{counted(lists.length, 'list')}</summary>
       <ul className="lists">
         {lists.map((list, index) => (
-          <li key={index}>
-            <span>{list.title}</span>
-            <span className={list.isOutdated ? 'old' : undefined}>{ageText([list], dayText)}</span>
-            <span className="quiet">{list.detail}</span>
-          </li>
+          <List key={index} list={list} />
         ))}
       </ul>
     </details>
@@ -36,7 +51,7 @@ function Table({ kind, onUpload }: { kind: KindStatus; onUpload: () => void }) {
           {title}
           {outdated > 0 && (
             <span className="badge warn">
-              {outdated < lists.length ? `${outdated} outdated` : 'Outdated'}
+              {outdated < lists.length ? `${outdated} of ${lists.length} outdated` : 'Outdated'}
             </span>
           )}
         </h3>

@@ -33,6 +33,13 @@ h3:focus-visible {
 .quiet {
   color: var(--quiet);
 }
+.ahead {
+  display: block;
+  font-weight: 600;
+}
+.whole {
+  white-space: nowrap;
+}
 .old {
   color: var(--warning);
 }
@@ -159,7 +166,7 @@ label > * {
   padding-bottom: 0;
 }
 .about {
-  flex: 1 1 7rem;
+  flex: 1 1 10rem;
 }
 .about p,
 details {
@@ -177,6 +184,9 @@ details,
 }
 .rows .box {
   margin: 0.5rem 0;
+}
+.about + .actions {
+  margin-left: auto;
 }
 summary {
   width: fit-content;
@@ -222,6 +232,7 @@ summary {
   display: grid;
   gap: 0.25rem;
   padding-left: 1.125rem;
+  list-style: disc;
 }
 .good {
   background: var(--goodSoft);

@@ -1,8 +1,10 @@
 import type { Fares } from '../../../src/types/prices';
 import type { TollSystem } from '../../../src/types/tolls';
 import { inForce } from '../../../src/utils/pricing/editions';
-import { refuseIfAny } from '../../imports/Refusal';
-import { editionOn, isSame, withEdition } from '../editions';
+import { isSame } from '../../imports/isSame';
+import { refuseIfAny } from '../../Refusal';
+import { LISTED_TWICE } from '../columns';
+import { editionOn, withEdition } from '../editions';
 import { hasAll } from '../fares';
 import { ticketLabel } from '../labels';
 import { SYSTEMS, type TollTable } from '../table';
@@ -24,7 +26,7 @@ function collectPairs(
     const [there, back] = [pairOf(entry, exit), pairOf(exit, entry)];
     const fault = (cause: string) =>
       problems.push(`${where}: ${ticketLabel(system, [entry, exit])} ${cause}.`);
-    if (clashes(pairs.get(there), fares)) fault('is listed twice for one day, with different fares');
+    if (clashes(pairs.get(there), fares)) fault(LISTED_TWICE);
     if (!earlier.has(there) && !hasAll(fares)) fault('has had no price, so it needs all six classes');
     if (isBothWays && !isSame(earlier.get(there), earlier.get(back))) {
       fault('is priced differently each way, so this system needs a full square');
@@ -68,8 +70,12 @@ function applyDay(
   for (const { where } of others.filter(({ fares }) => clashes(fares, bridgeRow.fares))) {
     problems.push(`${where}: the bridge is listed twice for one day, with different fares.`);
   }
-  const earlier = pairsOf(inForce({ [system.id]: servedTariffs(table, system) }, system.id, day));
   const tickets = rows.filter(({ isBridge }) => !isBridge);
+  // Working out the earlier prices takes every edition, and whole one-way rows need none of them.
+  const needsEarlier = tickets.some(({ fares, isBothWays }) => isBothWays || !hasAll(fares));
+  const earlier = pairsOf(
+    needsEarlier ? inForce({ [system.id]: servedTariffs(table, system) }, system.id, day) : undefined,
+  );
   const next = withTickets(table, system, day, collectPairs(system, tickets, earlier, problems));
   const shown =
     next === table ? undefined : tollShownBy(system, pairsOf(editionOn(next.tariffs, system.id, day)));
