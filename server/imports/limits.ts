@@ -11,6 +11,8 @@ export const tooLarge = (maxBytes: number): Refusal =>
 
 export const MAX_ROWS = 1_000_000;
 
+export const MAX_CELLS = 20_000_000;
+
 export const FILE_TIME_LIMIT_MS = 3 * 60_000;
 
 export const PULL_TIME_LIMIT_MS = 30 * 60_000;

@@ -1,6 +1,25 @@
+import { MAX_CELLS } from '../imports/limits';
 import { Refusal } from '../Refusal';
 import type { Cell } from '../subject';
 import { unpacksTooLarge } from './unpackFile';
+
+const FILLED_CELL = /<(?:\w+:)?c [^>]*?\br="([A-Z]{1,3})(\d+)"[^>]*(?<!\/)>/g;
+
+/** The reader fills in every empty cell up to the last row and column in use. */
+function checkExtent(sheetXml: Uint8Array): void {
+  let [column, row] = ['', 0];
+  for (const [, letters, digits] of new TextDecoder().decode(sheetXml).matchAll(FILLED_CELL)) {
+    if (letters.padStart(3) > column.padStart(3)) column = letters;
+    row = Math.max(row, Number(digits));
+  }
+  const columns = [...column].reduce((count, letter) => 26 * count + parseInt(letter, 36) - 9, 0);
+  if (columns * row > MAX_CELLS) {
+    throw new Refusal(
+      `A sheet reaches to column ${column} and row ${row}, past the limit of ${MAX_CELLS} cells. Delete any stray cell far from the list.`,
+      { status: 413 },
+    );
+  }
+}
 
 /** The reader trusts an archive, so it is given a copy in which no part is larger than it claimed. */
 async function withinLimit(bytes: Uint8Array, maxBytes: number): Promise<Buffer> {
@@ -14,6 +33,7 @@ async function withinLimit(bytes: Uint8Array, maxBytes: number): Promise<Buffer>
       return true;
     },
   });
+  Object.values(parts).forEach(checkExtent);
   return Buffer.from(zipSync(parts, { level: 0 }));
 }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { MB } from '../imports/limits';
 import { workbookOf } from '../testing/files';
 import { refusalOf } from '../testing/refusalOf';
@@ -101,6 +101,19 @@ test('refuses an archive that unpacks past the limit', async () => {
     const { text, status } = await refusalOf(read(file));
     assert.deepEqual([status, text], [413, 'The file unpacks to more than the limit of 10 MB.']);
   }
+});
+
+test('refuses a workbook with a stray value in a far corner, and ignores a far cell with only a style', async () => {
+  const parts = unzipSync(await workbookOf([['Notlar']]));
+  const sheet = 'xl/worksheets/sheet1.xml';
+  const withCorner = cell => {
+    const xml = Buffer.from(parts[sheet])
+      .toString()
+      .replace('</sheetData>', `<row r="90000">${cell}</row>$&`);
+    return refusalOf(read(zipSync({ ...parts, [sheet]: Buffer.from(xml) })));
+  };
+  assert.match((await withCorner('<c r="XFD90000"><v>1</v></c>')).text, /column XFD and row 90000/);
+  assert.doesNotMatch((await withCorner('<c r="XFD90000" s="0"/>')).text, /column XFD|damaged/);
 });
 
 test('reads back any text and number that it writes, and writes no formula', async () => {
