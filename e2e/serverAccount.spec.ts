@@ -52,7 +52,7 @@ async function exported(page) {
   return JSON.parse(readFileSync(await (await download).path(), 'utf8'));
 }
 
-test('acceptance check 11: a route saved as a guest appears on a second device', async ({
+test('acceptance 11: a route saved as a guest appears on a second device', async ({
   page,
   tablet,
   mail,
@@ -94,7 +94,7 @@ test('acceptance check 11: a route saved as a guest appears on a second device',
   expect(server.output()).not.toMatch(/ayse|Sinop/);
 });
 
-test('acceptance check 12: "Delete my data" signs out, empties the app, and signing in again shows no records', async ({
+test('acceptance 12: "Delete my data" signs out, empties the app, and signing in again shows no records', async ({
   page,
   tablet,
   mail,

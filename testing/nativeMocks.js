@@ -34,4 +34,6 @@ jest.mock('../node_modules/react-native-keychain/lib/commonjs/NativeKeychainMana
   };
 });
 
-jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('react-native-share', () => ({ open: jest.fn(require('./nativeFiles').share) }));
+
+jest.mock('react-native-file-access', () => require('./nativeFiles').fileAccess);

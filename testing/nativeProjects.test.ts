@@ -61,3 +61,17 @@ test('an Android release is never signed with the debug key', () => {
   const [debug, release] = read('android/app/build.gradle').split('buildTypes {')[1].split('release {');
   expect([debug, release].map(type => type.includes('signingConfigs.debug'))).toEqual([true, false]);
 });
+
+test('the native projects answer what the libraries’ own source asks of them', () => {
+  const keychain = 'node_modules/react-native-keychain/android/src/main/java/com/oblador/keychain';
+  const [, store] = /KEYCHAIN_DATA = "(\w+)"/.exec(read(`${keychain}/PrefsStorageBase.kt`));
+  const [, rules] = /dataExtractionRules="@(.*)"/.exec(read('android/app/src/main/AndroidManifest.xml'));
+  expect(read(`android/app/src/main/res/${rules}.xml`)).toContain(`"datastore/${store}.preferences_pb"`);
+
+  const podspec = read('node_modules/react-native-file-access/ReactNativeFileAccess.podspec');
+  expect(read('ios/Podfile')).toContain(`${/defined\?\((.*)\)/.exec(podspec)[1]} = true`);
+
+  expect(read('ios/TripCost/Info.plist').includes('NSPhotoLibraryUsageDescription')).toBe(
+    read('node_modules/react-native-share/ios/InstagramShare.m').includes('PHPhotoLibrary'),
+  );
+});

@@ -5,12 +5,12 @@ import type { GarageVehicle } from '../../types/vehicles';
 import { DEFAULT_HOUR_VALUE } from '../../utils/estimate/hourValue';
 import { DEFAULT_OPTIONS } from '../../utils/estimate/pricing';
 import { restartOtherTabs } from '../../utils/device/otherTabs';
-import { oldestFirst } from '../../utils/storage/records';
+import { removeSentFiles } from '../../utils/device/sendFile';
 import { useDeletion } from '../history/useDeletion';
 import { reloadHistory } from '../history/useHistory';
 import { queryClient } from '../queryClient';
 import { restoreSavedState } from '../saved/restoreSavedState';
-import { useGarage } from '../saved/useGarage';
+import { showVehicle, useGarage } from '../saved/useGarage';
 import { applyOwnPrice, usePreferences } from '../saved/usePreferences';
 import { useStorageNotice } from '../saved/useStorageNotice';
 import { startAfresh } from '../trip/usePlanner';
@@ -25,12 +25,6 @@ function redrawHistorySoon() {
     redraw = undefined;
     reloadHistory();
   }, REDRAW_MS);
-}
-
-function showVehicle(id: string, vehicle?: GarageVehicle) {
-  useGarage.setState(({ vehicles }) => ({
-    vehicles: [...vehicles.filter(other => other.id !== id), ...(vehicle ? [vehicle] : [])].sort(oldestFirst),
-  }));
 }
 
 function showOptions(options: TripOptions = DEFAULT_OPTIONS) {
@@ -51,7 +45,7 @@ export function showReceived(changed: Draft['changed']): void {
   }
 }
 
-/** Reads everything again. Of a driver who has left, nothing stays on a screen or behind an Undo or a "Try again". */
+/** Reads everything again. Of a driver who has left, nothing stays on a screen, behind an Undo or in an export. */
 export async function showAfresh(hasDriverLeft: boolean): Promise<void> {
   restartOtherTabs();
   usePreferences.setState({ ownPrices: {} });
@@ -62,6 +56,7 @@ export async function showAfresh(hasDriverLeft: boolean): Promise<void> {
     useStorageNotice.setState({ notices: {} });
     useDeletion.setState({}, true);
     queryClient.clear();
+    await removeSentFiles();
   }
   await Promise.all([restoreSavedState(), reloadHistory()]);
 }

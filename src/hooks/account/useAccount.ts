@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import type { AccountState, SyncStatus } from '../../types/account';
 import { isPrivateWay } from '../../utils/account/callServer';
 import { createAccount } from '../../utils/account/createAccount';
+import { removeSentFiles } from '../../utils/device/sendFile';
 import { vault } from '../../utils/device/vault';
 import { serverUrl } from '../../utils/reference/serverUrl';
 import { thisDevice } from '../../utils/storage/thisDevice';
@@ -41,6 +42,7 @@ export const canSignIn = (): boolean => isPrivateWay(serverUrl() ?? '');
 /** Syncs once `isReady`, and from then on. For a guest that only reads who is signed in. */
 export function useSyncing(isReady: boolean): void {
   useEffect(() => {
+    removeSentFiles();
     account.start();
     return account.stop;
   }, []);

@@ -2,7 +2,7 @@ import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import type { GarageVehicle, VehicleDetails } from '../../types/vehicles';
 import { put, remove } from '../../utils/storage/changes';
-import { commit } from '../../utils/storage/records';
+import { commit, oldestFirst } from '../../utils/storage/records';
 import { reportWrite } from './useStorageNotice';
 
 interface Garage {
@@ -25,6 +25,13 @@ export const vehicleInUseOf = (garage: Garage): GarageVehicle | undefined =>
 
 export const pickVehicle = (id: string): void => useGarage.setState({ pickedId: id });
 
+/** With no vehicle, takes it out. */
+export function showVehicle(id: string, vehicle?: GarageVehicle): void {
+  useGarage.setState(({ vehicles }) => ({
+    vehicles: [...vehicles.filter(other => other.id !== id), ...(vehicle ? [vehicle] : [])].sort(oldestFirst),
+  }));
+}
+
 // Each change is stored before it is shown, so the garage never shows what a restart would lose.
 
 export async function saveVehicle(details: VehicleDetails, saved?: GarageVehicle): Promise<boolean> {
@@ -36,11 +43,8 @@ export async function saveVehicle(details: VehicleDetails, saved?: GarageVehicle
   if (!(await reportWrite(`vehicle/${saved?.id ?? 'new'}`, commit(put(`vehicle/${vehicle.id}`, vehicle))))) {
     return false;
   }
-  useGarage.setState(({ vehicles }) =>
-    saved
-      ? { vehicles: vehicles.map(other => (other.id === vehicle.id ? vehicle : other)) }
-      : { vehicles: [...vehicles, vehicle], pickedId: vehicle.id },
-  );
+  showVehicle(vehicle.id, vehicle);
+  if (!saved) pickVehicle(vehicle.id);
   return true;
 }
 

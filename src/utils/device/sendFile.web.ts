@@ -6,3 +6,6 @@ export async function sendFile(fileName: string, type: string, text: string): Pr
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   setTimeout(() => URL.revokeObjectURL(href), KEEP_MS);
 }
+
+/** A browser keeps no copy of its own. */
+export async function removeSentFiles(): Promise<void> {}

@@ -30,6 +30,9 @@ export const exchange = ({
     signal.addEventListener('abort', () => request.abort());
 
     request.open(method, url);
+    request.withCredentials = false;
+    // Android would keep searches and routes in a cache that "Delete my data" cannot reach. AppDelegate sees to iOS.
+    request.setRequestHeader('Cache-Control', 'no-store');
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.send(body);
   });
