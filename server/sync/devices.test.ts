@@ -102,7 +102,7 @@ test('the app’s account code, on the real server', async t => {
       await pause();
       await tablet.changeHistory(() => ['old', 'retried'].flatMap(id => amending(id, { isSaved: true })));
       await pause();
-      await phone.changeHistory(book => keeping(book, trip('retried', { madeAt: 9 })));
+      await phone.changeHistory(book => keeping(book, trip('next-try'), 'retried'));
       for (let count = 0; count < 200; count++) {
         await phone.changeHistory(book => keeping(book, trip(`t${count}`)));
       }
@@ -114,6 +114,79 @@ test('the app’s account code, on the real server', async t => {
       }
     },
   );
+
+  await t.test('a later edit on a device that missed a save keeps the save', async () => {
+    const edits = [() => logOf('log', 'a'), () => amending('a', { vehicleId: 'van' })];
+    for (const [edit, isSaveSentFirst] of edits.flatMap(each => [true, false].map(flag => [each, flag]))) {
+      const [phone, tablet, email] = await twoPhones();
+      await phone.changeHistory(book => keeping(book, trip('a')));
+      await syncInTurn(phone, tablet);
+      await phone.changeHistory(() => amending('a', { isSaved: true }));
+      await pause();
+      await tablet.changeHistory(edit);
+      const edited = await tablet.shown();
+
+      // Whichever goes first is never seen again.
+      const [first, second] = isSaveSentFirst ? [phone, tablet] : [tablet, phone];
+      await syncInTurn(first, second);
+      const fresh = await signIn(newPhone(), email);
+      assert.deepEqual(await second.shown(), await fresh.shown());
+      const { 'trip/a': kept, 'log/log': log } = await fresh.shown();
+      assert.deepEqual(
+        [kept.isSaved, kept.vehicleId, log],
+        [true, edited['trip/a'].vehicleId, edited['log/log']],
+      );
+    }
+  });
+
+  await t.test('a save that lands between another device’s reading and sending is put back', async () => {
+    const [phone, tablet] = await twoPhones();
+    await phone.changeHistory(book => keeping(book, trip('a')));
+    await syncInTurn(phone, tablet);
+    await phone.changeHistory(() => amending('a', { isSaved: true }));
+    await pause();
+    await tablet.changeHistory(() => logOf('log', 'a'));
+    tablet.network = async deliver => {
+      tablet.network = next => next();
+      return deliver().finally(phone.account.sync);
+    };
+    await syncInTurn(tablet, phone, tablet);
+    assert.equal((await tablet.shown())['trip/a'].isSaved, true);
+  });
+
+  await t.test('a reply that the phone slept through does not set its clock back', async () => {
+    const [phone] = await twoPhones();
+    const { now } = Date;
+    phone.network = deliver => deliver().finally(() => (Date.now = () => now() + 3_600_000));
+    await phone.account.sync().finally(() => (Date.now = now));
+    assert.equal((await phone.device.readAccount()).clockOffsetMs, 0);
+  });
+
+  await t.test('signing out does not wait for a refresh that hangs', async () => {
+    const [phone] = await twoPhones();
+    phone.network = async (deliver, { url, cancel }) => {
+      if (!url.endsWith('/refresh')) return replyOf(401);
+      await new Promise(resolve => cancel.addEventListener('abort', resolve));
+      return deliver();
+    };
+    const syncing = phone.account.sync();
+    await until(() => phone.calls.includes('/auth/refresh'));
+    await Promise.all([phone.account.signOut('keep'), syncing]);
+    assert.deepEqual(
+      phone.statuses.filter(({ failure }) => failure),
+      [],
+    );
+  });
+
+  await t.test('a keychain that fails does not make a wipe run again over new records', async () => {
+    const phone = newPhone();
+    phone.vault.clear = () => Promise.reject(new Error('locked'));
+    assert.equal(await phone.account.deleteEverything(), undefined);
+    await phone.change(car('a'));
+    phone.restart();
+    await phone.account.sync();
+    assert.deepEqual(await keysOn(phone), ['vehicle/a']);
+  });
 
   await t.test('a log goes with a trip deleted after it, and brings back one deleted before it', async () => {
     const [phone, tablet] = await twoPhones();

@@ -51,7 +51,12 @@ export interface Calculation {
 export interface Entry extends Calculation {
   id: string;
   isSaved: boolean;
+  /** When the driver last changed each of the two, by the server's clock where that is known. */
+  amendedAt?: Partial<Record<keyof Amendment, Instant>>;
 }
+
+/** All of an entry that can change. */
+export type Amendment = Partial<Pick<Entry, 'isSaved' | 'vehicleId'>>;
 
 /** What the lists, the search and the spending need of an entry. */
 export interface EntrySummary extends Pick<Entry, 'id' | 'madeAt' | 'isSaved'> {

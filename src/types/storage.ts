@@ -1,5 +1,5 @@
 import type { OwnPrice, OwnPriceName, OwnPrices } from './fuel';
-import type { JourneyDraft } from './journey';
+import type { Instant, JourneyDraft } from './journey';
 import type { SkippedToll } from './plan';
 import type { Entry, KeptAs } from './history';
 import type { Log } from './spending';
@@ -46,7 +46,7 @@ export type SyncKind = 'vehicle' | 'trip' | 'log' | 'setting';
 export interface Change {
   key: string;
   /** From the stored value to the new one. No value deletes the record. */
-  update(stored: unknown): unknown;
+  update(stored: unknown, now: Instant): unknown;
   /** The app's own tidying, which must lose to anything that the driver did on another device. */
   isTidying?: boolean;
 }

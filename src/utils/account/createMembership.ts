@@ -30,6 +30,9 @@ export function createMembership(
   const changeState = async (change: AccountState) =>
     setState({ ...(await device.readAccount()), ...change });
 
+  /** Tokens are never used without `user`. A keychain that fails must not leave a wipe to run again at each start. */
+  const forgetTokens = () => vault.clear().catch(() => undefined);
+
   /** The records stay, and go on being the account's. */
   async function leave(ended?: AccountState['ended']) {
     await device.alone(async () => {
@@ -37,7 +40,7 @@ export function createMembership(
       session = undefined;
       for (const shelf of device.shelves) await forgetPending(shelf);
     });
-    await vault.clear();
+    await forgetTokens();
   }
 
   async function wipe() {
@@ -45,7 +48,7 @@ export function createMembership(
       await device.writeAccount({ deletion: 'wiping' });
       session = undefined;
       await clearShelves(device);
-      await vault.clear();
+      await forgetTokens();
       await device.accounts.clear();
     });
     await listener.onReplaced(true);

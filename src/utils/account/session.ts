@@ -1,9 +1,10 @@
-import { type JwtPayload, jwtDecode } from 'jwt-decode';
+import { jwtDecode } from 'jwt-decode';
 import type { CallFailure, Tokens, Vault } from '../../types/account';
 import type { HttpReply } from '../../types/http';
+import type { Instant } from '../../types/journey';
 import type { Outcome } from '../../types/trip';
 import { isName, shape } from '../text/checks';
-import { parseJson } from '../text/json';
+import { parseJson, textOf } from '../text/json';
 import type { Call, CallServer } from './callServer';
 
 const EARLY_MS = 30_000;
@@ -12,11 +13,13 @@ const hasBoth = shape({ accessToken: isName, refreshToken: isName });
 
 export const areTokens = (value: unknown): value is Tokens => hasBoth(value);
 
-export function claimsOf(token: string): JwtPayload {
+/** The user's id is empty, and the token expired, unless the token says otherwise. */
+export function claimsOf(token: string): { userId: string; expiresAt: Instant } {
   try {
-    return jwtDecode(token);
+    const { sub, exp = 0 } = jwtDecode(token);
+    return { userId: textOf(sub), expiresAt: exp * 1000 };
   } catch {
-    return {};
+    return { userId: '', expiresAt: 0 };
   }
 }
 
@@ -33,9 +36,9 @@ export function createSession(call: CallServer, first: Tokens) {
   let tokens = first;
   let refreshing: Promise<CallFailure | undefined> | undefined;
 
-  async function refresh() {
+  async function refresh(cancel?: AbortSignal) {
     const body = { refreshToken: tokens.refreshToken };
-    const { value: reply, failure } = await call({ method: 'POST', path: '/auth/refresh', body });
+    const { value: reply, failure } = await call({ method: 'POST', path: '/auth/refresh', body, cancel });
     refreshing = undefined;
     if (failure || !areTokens(reply.body)) return failure ?? 'serverFailed';
     tokens = reply.body;
@@ -43,21 +46,22 @@ export function createSession(call: CallServer, first: Tokens) {
   }
 
   /** Calls in flight share one refresh, and one that comes late takes its result. */
-  const renew = (stale: Tokens) => (stale === tokens ? (refreshing ??= refresh()) : refreshing);
+  const renew = (stale: Tokens, cancel?: AbortSignal) =>
+    stale === tokens ? (refreshing ??= refresh(cancel)) : refreshing;
 
   const send = (request: Call) =>
     call({ ...request, headers: { Authorization: `Bearer ${tokens.accessToken}` } });
 
   return {
-    userId: claimsOf(first.accessToken).sub,
+    userId: claimsOf(first.accessToken).userId,
     /** `now` is by the server's clock. The failures `expired` and `deleted` mean that the session is over. */
     async call(request: Call, now: number): Promise<Outcome<HttpReply, CallFailure>> {
       const used = tokens;
-      if ((claimsOf(used.accessToken).exp ?? 0) * 1000 > now + EARLY_MS) {
+      if (claimsOf(used.accessToken).expiresAt > now + EARLY_MS) {
         const outcome = await send(request);
         if (outcome.failure !== 'expired') return outcome;
       }
-      const failure = await renew(used);
+      const failure = await renew(used, request.cancel);
       return failure ? { failure } : send(request);
     },
   };

@@ -7,10 +7,11 @@ import { watchConnection } from './watchConnection';
 describe("through React Native's XMLHttpRequest", () => {
   require('../http/http.test');
 
-  test('which is what a phone uses', async () => {
+  test('which is what a phone uses, with no cache and no cookies', async () => {
     const send = jest.spyOn(nativeNetworking, 'sendRequest');
     await requestJson({ url: 'nowhere' }, { timeoutMs: 1e9 });
-    expect(send).toHaveBeenCalledTimes(1);
+    const [[, , , headers, , , , , , withCredentials]] = send.mock.calls;
+    expect([headers, withCredentials]).toEqual([{ 'cache-control': 'no-store' }, false]);
   });
 });
 

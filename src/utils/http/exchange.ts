@@ -3,7 +3,7 @@ import type { Exchange, Received } from '../../types/http';
 // The source is checked with React Native's types, which have neither streams nor a decoder.
 type Reader = { read(): Promise<{ value?: Uint8Array }> };
 type Streaming = { body: { getReader(): Reader } | null };
-declare const TextDecoder: new () => { decode(bytes: Uint8Array, options: { stream: true }): string };
+declare const TextDecoder: new () => { decode(bytes?: Uint8Array, options?: { stream: true }): string };
 
 /** For a browser and for Node, whose fetch gives a reply as it arrives. */
 export async function exchange({ url, onHead, onText, ...request }: Exchange): Promise<Received> {
@@ -18,5 +18,5 @@ export async function exchange({ url, onHead, onText, ...request }: Exchange): P
     onText(piece);
     text += piece;
   }
-  return { ...head, text };
+  return { ...head, text: text + decoder.decode() };
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { HUGE_REPLIES, cutReply } from '../../../testing/brokenReplies';
 import { startFakeRadar } from '../../../testing/fakeRadar';
+import { parseJson } from '../text/json';
 import { jsonMeter } from './jsonMeter';
 import { requestJson } from './requestJson';
 
@@ -33,6 +34,27 @@ test('sends its query and headers, and gives the status, headers and JSON of any
   const { value } = await get({}, { query: { q: 'a&b=ç #1' }, headers: { Authorization: 'key' } });
   expect(server.asked).toMatchObject([{ query: { q: 'a&b=ç #1' }, headers: { authorization: 'key' } }]);
   expect([value.status, value.header('etag'), value.body]).toEqual([404, '"7"', { at: 'Iğdır' }]);
+});
+
+test('half of an emoji is left out of a query', async () => {
+  await get({}, { query: { q: '⛽🍔🍔'.slice(0, -1) } });
+  expect(server.asked).toMatchObject([{ query: { q: '⛽🍔' } }]);
+});
+
+test('any bytes, in any pieces, give the JSON that they spell or no body', async () => {
+  const json = fc.oneof(fc.jsonValue({ stringUnit: 'grapheme' }).map(JSON.stringify), fc.string());
+  const bytes = fc.oneof(
+    json.map(text => Buffer.from(text)),
+    fc.uint8Array().map(Buffer.from),
+  );
+  await fc.assert(
+    fc.asyncProperty(bytes, fc.nat(), async (body, at) => {
+      const cut = at % (body.length + 1);
+      server.answer = () => response =>
+        response.write(body.subarray(0, cut), () => response.end(body.subarray(cut)));
+      expect((await get()).value.body).toEqual(parseJson(body.toString()));
+    }),
+  );
 });
 
 test.each([

@@ -4,9 +4,12 @@ import { parseJson } from '../text/json';
 import { exchange } from './exchange';
 import { jsonMeter } from './jsonMeter';
 
+// encodeURIComponent throws on half of an emoji, which cutting a search short can leave.
+const encode = (text: string) => encodeURIComponent(text.replace(/\p{Cs}/gu, ''));
+
 // React Native's URL joins paths in its own way.
 function addressOf({ url, query = {} }: HttpRequest): string {
-  const pairs = Object.entries(query).map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  const pairs = Object.entries(query).map(([name, value]) => `${name}=${encode(value)}`);
   return pairs.length ? `${url}?${pairs.join('&')}` : url;
 }
 

@@ -41,6 +41,7 @@ export async function readRecords(
 export async function draftChanges({ database, readAccount }: Shelf, changes: Change[]): Promise<Draft> {
   const draft: Draft = { texts: {}, changed: [] };
   const { user, clockOffsetMs = 0 } = await readAccount();
+  const now = Date.now() + clockOffsetMs;
   let ownerId = user?.id ?? null;
   for (const batch of inBatches(changes, KEYS_A_READ)) {
     const stored = await database.getMany(batch.map(({ key }) => key));
@@ -53,9 +54,9 @@ export async function draftChanges({ database, readAccount }: Shelf, changes: Ch
       if (failure && text) draft.texts[asideKey(key)] = text;
       // While signed out, what is made along with an account's record is that account's too: a log with its trip.
       ownerId ??= last?.ownerId ?? null;
-      const [before, after] = [last?.value, update(last?.value)];
+      const [before, after] = [last?.value, update(last?.value, now)];
       if (after !== before || failure) {
-        draft.texts[key] = recordText(after, last, { isTidying, ownerId, now: Date.now() + clockOffsetMs });
+        draft.texts[key] = recordText(after, last, { isTidying, ownerId, now });
         if (user && syncKindOf(key)) draft.texts[markOf(key)] = '1';
       }
       draft.changed.push({ key, before, after });

@@ -1,6 +1,7 @@
-import type { Book, Entry } from '../../types/history';
+import type { Amendment, Book, Entry } from '../../types/history';
 import type { Log } from '../../types/spending';
 import type { Change } from '../../types/storage';
+import { amended } from '../history/amendments';
 import { overflowOf } from '../history/keeping';
 import { edit, put, remove } from './changes';
 
@@ -10,14 +11,18 @@ export const trimming = (id: string): Change => ({
   isTidying: true,
 });
 
-/** Taking the place of an earlier try is tidying too, since another device may have saved that. */
-export const keeping = (book: Book, entry: Entry): Change[] => [
+/** An earlier try is trimmed and not written over, since another device may have saved or logged it. */
+export const keeping = (book: Book, entry: Entry, earlierTryId?: string): Change[] => [
   { ...put(`trip/${entry.id}`, entry), isTidying: true },
-  ...overflowOf(book, entry).map(trimming),
+  ...(earlierTryId ? [earlierTryId] : overflowOf(book, entry)).map(trimming),
 ];
 
-export const amending = (id: string, change: Partial<Pick<Entry, 'isSaved' | 'vehicleId'>>): Change[] => [
-  edit(`trip/${id}`, stored => stored && { ...stored, ...change }),
+/** Another vehicle is stamped as tidying, or trimming the entry afterwards would beat a save on another device. */
+export const amending = (id: string, change: Amendment): Change[] => [
+  {
+    ...edit(`trip/${id}`, (stored, now) => stored && amended(stored, change, now)),
+    isTidying: change.isSaved === undefined,
+  },
 ];
 
 /** The entry is stamped too, so that it wins over its trimming on a device that has not seen the log. */

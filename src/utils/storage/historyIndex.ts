@@ -3,7 +3,7 @@ import type { Entry, EntrySummary, LogSummary } from '../../types/history';
 import type { Log } from '../../types/spending';
 import { summaryOfEntry, summaryOfLog } from '../history/summaries';
 import { inBatches } from '../lists/lists';
-import { field, parseJson } from '../text/json';
+import { parseJson } from '../text/json';
 import { readRecords } from './database';
 import { FORMAT_VERSION } from './migrations';
 import { kindOf } from './recordKinds';
@@ -27,28 +27,33 @@ export const pageKey = (page: number) => `index/${page}`;
 
 export const isIndexKey = (key: string): boolean => kindOf(key) === 'index';
 
-const pageText = (rows: Row[]) => JSON.stringify({ version: FORMAT_VERSION, rows });
+const headOf = (length: number) => `{"version":${FORMAT_VERSION},"length":${length},"rows":`;
+
+/** It states the length of its rows' text, since checking each row would slow the opening of History. */
+function pageText(rows: Row[]): string {
+  const text = JSON.stringify(rows);
+  return `${headOf(text.length)}${text}}`;
+}
 
 function rowsIn(text: string): Row[] | undefined {
-  const page = parseJson(text);
-  const rows = field(page, 'rows');
-  return field(page, 'version') === FORMAT_VERSION && Array.isArray(rows) ? rows : undefined;
+  const start = text.indexOf('[');
+  const body = text.slice(start, -1);
+  return text.slice(0, start) === headOf(body.length) ? (parseJson(body) as Row[] | undefined) : undefined;
 }
 
 export const summaryOf = (key: string, value: unknown): Row =>
   kindOf(key) === 'trip' ? summaryOfEntry(value as Entry) : summaryOfLog(value as Log);
 
-/** Pages are numbered from 0 with no gap, and none is ever removed. */
+/** Pages are numbered from 0 and only ever removed together, so a gap counts as a damaged page. */
 async function readPages(database: AsyncStorage): Promise<(Row[] | undefined)[]> {
   const pages: (Row[] | undefined)[] = [];
   for (;;) {
     const keys = Array.from({ length: PAGES_A_READ }, (_, offset) => pageKey(pages.length + offset));
-    const texts = await database.getMany(keys);
-    for (const key of keys) {
-      const text = texts[key];
-      if (!text) return pages;
-      pages.push(rowsIn(text));
-    }
+    const stored = await database.getMany(keys);
+    const texts = keys.map(key => stored[key]);
+    while (texts.at(-1) === null) texts.pop();
+    for (const text of texts) pages.push(rowsIn(text ?? ''));
+    if (texts.length < PAGES_A_READ) return pages;
   }
 }
 

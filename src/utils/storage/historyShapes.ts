@@ -20,17 +20,23 @@ import {
 } from '../text/checks';
 import { isCharge, isJourneyDraft, isOptions, isPlace, isSkip, isUnitPrice, isVehicle } from './recordShapes';
 
-const length = { km: isNumber, minutes: isNumber };
+// Far beyond any trip, and small enough that every sum and time made from it is one too.
+const isLength = between(0, 1e6);
+
+// With room for the rounding of a sum.
+const isShare = between(-0.01, 1.01);
+
+const length = { km: isLength, minutes: isLength };
 
 const isLeg = shape({
   ...length,
   id: isName,
-  seaKm: isNumber,
-  highwayShare: isNumber,
-  congestedShare: isNumber,
+  seaKm: isLength,
+  highwayShare: isShare,
+  congestedShare: isShare,
   fastRoads: shape({ motorway: shape(length), other: shape(length) }),
   charges: listOf(isCharge),
-  chargesReached: listOf(isNumber),
+  chargesReached: listOf(isShare),
   path: maybe(listOf(isCount)),
 });
 
@@ -57,6 +63,7 @@ const isBill = shape({
 export const isEntry = shape({
   id: isName,
   isSaved: isFlag,
+  amendedAt: maybe(shape({ isSaved: maybe(isNumber), vehicleId: maybe(isNumber) })),
   madeAt: between(0, Date.UTC(9999, 0)),
   journey: allOf(isJourneyDraft, shape({ from: isPlace, to: isPlace })),
   options: isOptions,

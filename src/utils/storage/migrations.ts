@@ -10,15 +10,19 @@ type Migration = (kind: string, record: Partial<StoredRecord>) => Partial<Stored
 const firstKnownTime = (value: unknown) =>
   new Date(Date.parse(textOf(field(value, 'createdAt') ?? field(value, 'date'))) || 0).toISOString();
 
+function withBody(vehicle: unknown) {
+  const tollClass = field(vehicle, 'tollClass');
+  return typeof tollClass === 'number'
+    ? { ...(vehicle as object), ...kindOfClass(tollClass as TollClass) }
+    : vehicle;
+}
+
 /** The first leads from version 1 to 2. Each new one needs a new file in samples/. */
 const MIGRATIONS: Migration[] = [
   (kind, { value }) => ({
     updatedAt: firstKnownTime(value),
     ownerId: null,
-    value:
-      kind === 'vehicle'
-        ? { ...(value as object), ...kindOfClass(field(value, 'tollClass') as TollClass) }
-        : value,
+    value: kind === 'vehicle' ? withBody(value) : value,
   }),
 ];
 

@@ -1,6 +1,7 @@
 import type { StorageProblem, StoredRecord } from '../../types/storage';
 import type { Outcome } from '../../types/trip';
 import { SYNC_LIMITS } from '../sync/limits';
+import type { Check } from '../text/checks';
 import { field, parseJson, textOf } from '../text/json';
 import { utf8Of } from '../text/utf8';
 import { FORMAT_VERSION, migrate } from './migrations';
@@ -16,8 +17,12 @@ export class Refusal extends Error {
   }
 }
 
+/** A time with a four-digit year, so that a later one can always be made. */
+export const isStamp: Check = time =>
+  /^\d{4}-\d\d-\d\dT/.test(textOf(time)) && !Number.isNaN(Date.parse(textOf(time)));
+
 function isWhole(kind: string, record?: Partial<StoredRecord>): record is StoredRecord {
-  if (!record || Number.isNaN(Date.parse(textOf(record.updatedAt)))) return false;
+  if (!record || !isStamp(record.updatedAt)) return false;
   if (record.ownerId !== null && typeof record.ownerId !== 'string') return false;
   return record.deletedAt ? record.value === undefined : !!RECORD_KINDS[kind]?.isValid(record.value);
 }
@@ -25,7 +30,8 @@ function isWhole(kind: string, record?: Partial<StoredRecord>): record is Stored
 /** A stored text as a record of today's version. */
 export function parseRecord(key: string, text: string): Outcome<StoredRecord, 'laterVersion' | 'damaged'> {
   const stored = parseJson(text);
-  if (Number(field(stored, 'version')) > FORMAT_VERSION) return { failure: 'laterVersion' };
+  const version = field(stored, 'version');
+  if (typeof version === 'number' && version > FORMAT_VERSION) return { failure: 'laterVersion' };
   const record = migrate(kindOf(key), stored);
   return isWhole(kindOf(key), record) ? { value: record } : { failure: 'damaged' };
 }

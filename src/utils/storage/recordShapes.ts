@@ -1,4 +1,5 @@
 import type { FuelType } from '../../types/fuel';
+import type { Charge } from '../../types/routes';
 import { FUEL_TYPES } from '../fuel/unitPrice';
 import { MAX_STOPS } from '../journey/stages';
 import { field } from '../text/json';
@@ -79,7 +80,7 @@ export const isJourneyDraft = shape({
     shape({
       id: isCount,
       place: isPlace,
-      stayMinutes: isCount,
+      stayMinutes: allOf(isCount, minutes => inRange('stayHours')(Number(minutes) / 60)),
       wayside: maybe(oneOf(['serviceArea', 'openRoad'])),
     }),
     MAX_STOPS,
@@ -90,7 +91,20 @@ export const isJourneyDraft = shape({
   timesAWeek: maybe(inRange('timesAWeek')),
 });
 
-export const isCharge = shape({ kind: oneOf(['ticket', 'crossing', 'linkFee', 'unmatchedToll', 'ferry']) });
+/** The tables are plain objects, in which "constructor" would be found. */
+const isId: Check = id => isName(id) && !(String(id) in {});
+
+const CHARGES: Record<Charge['kind'], Check> = {
+  ticket: shape({ system: isId, entry: maybe(isId), exit: maybe(isId), sections: listOf(isCount) }),
+  crossing: shape({ crossing: isId }),
+  linkFee: allOf(shape({ gantries: listOf(isId) }), charge => !!field(field(charge, 'gantries'), '0')),
+  unmatchedToll: () => true,
+  ferry: shape({ line: maybe(isId), isFromB: isFlag, position: listOf(between(-180, 180), 2) }),
+};
+
+export const isCharge = allOf(shape({ kind: oneOf(Object.keys(CHARGES)) }), charge =>
+  CHARGES[(charge as Charge).kind](charge),
+);
 
 export const isSkip = shape({ leg: isCount, row: isCount, charge: isCharge });
 

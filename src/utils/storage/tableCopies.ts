@@ -14,7 +14,7 @@ const pieceKeys = (key: string, count: number) =>
   Array.from({ length: count }, (_, piece) => `${key}#${piece}`);
 
 /** A table's own key holds the number of its pieces. */
-const countOf = async (key: string) => Number(await tableStorage.getItem(key)) || 0;
+const countOf = async (key: string) => Number(/^\d{1,3}$/.exec((await tableStorage.getItem(key)) ?? ''));
 
 async function readText(key: string): Promise<string> {
   const keys = pieceKeys(key, await countOf(key));
@@ -37,5 +37,9 @@ export async function readCopy<Table>(source: TableSource<Table>): Promise<Table
   return source.isTable(table) ? { table, etag: textOf(field(copy, 'etag')) } : undefined;
 }
 
+/** A piece must not end in half of an emoji, which a phone's UTF-8 would garble. */
+const withoutSurrogates = (json: string) =>
+  json.replace(/[\ud800-\udfff]/g, half => `\\u${half.charCodeAt(0).toString(16)}`);
+
 export const writeCopy = <Table>(source: TableSource<Table>, copy: TableCopy<Table>): Promise<void> =>
-  writeText(keyOf(source), JSON.stringify(copy)).catch(() => undefined);
+  writeText(keyOf(source), withoutSurrogates(JSON.stringify(copy))).catch(() => undefined);

@@ -1,10 +1,12 @@
+import type { Entry } from '../../types/history';
 import type { Draft } from '../../types/storage';
 import type { SyncChange } from '../../types/sync';
+import { caughtUpWith } from '../history/amendments';
 import { inBatches } from '../lists/lists';
 import type { Archive } from '../storage/historyShelf';
 import { remove } from '../storage/changes';
 import type { Device } from '../storage/createDevice';
-import { parseRecord } from '../storage/recordFormat';
+import { parseRecord, recordText } from '../storage/recordFormat';
 import { shelfNameOf } from '../storage/recordKinds';
 import { type Shelf, markOf, storeTexts } from '../storage/shelf';
 import { nextTick } from '../time/nextTick';
@@ -20,19 +22,36 @@ interface Delivery {
   onStored(changed: Draft['changed']): void;
 }
 
-/** A pending edit is left alone: once it is sent, the server answers with the winner. */
+/** The trip that stands, with any newer amendment that the losing copy holds. Nothing if there is none. */
+function merged(key: string, standingText: string, losingText: string) {
+  const [standing, losing] = [standingText, losingText].map(text => parseRecord(key, text).value);
+  if (!standing?.value || !losing?.value) return undefined;
+  const value = caughtUpWith(standing.value as Entry, losing.value as Entry);
+  if (value === standing.value) return undefined;
+  // Just after both and not now, so that it does not undo a deletion that has yet to arrive.
+  const later = standing.updatedAt > losing.updatedAt ? standing : losing;
+  return { value, text: recordText(value, later, { now: 0 }) };
+}
+
+/** A pending edit stands until it is sent, and then the server answers with the winner. */
 async function draftOf({ database }: Shelf, changes: [string, SyncChange][], { userId, agreed }: Delivery) {
   const keys = changes.map(([key]) => key);
   const stored = await database.getMany(keys);
   const marks = await database.getMany(keys.filter(key => stored[key]).map(markOf));
   const draft: Draft = { texts: {}, changed: [] };
   for (const [key, change] of changes) {
-    const record = recordOf(key, change, userId);
-    const hasUnsentEdit = marks[markOf(key)] && stored[key] !== agreed.get(key);
-    if (!record || hasUnsentEdit || record.text === stored[key]) continue;
-    draft.texts[key] = record.text;
-    draft.changed.push({ key, after: record.value });
-    if (agreed.has(key)) agreed.set(key, record.text);
+    const [own, sent] = [stored[key] ?? '', recordOf(key, change, userId)];
+    if (!sent || sent.text === own) continue;
+    const hasUnsentEdit = marks[markOf(key)] && own !== agreed.get(key);
+    const [standing, losing] = hasUnsentEdit ? [own, sent.text] : [sent.text, own];
+    const both = own && change.kind === 'trip' && merged(key, standing, losing);
+    if (!both && hasUnsentEdit) continue;
+
+    const { text, value } = both || sent;
+    draft.texts[key] = text;
+    draft.changed.push({ key, after: value });
+    if (both) draft.texts[markOf(key)] = '1';
+    else if (agreed.has(key)) agreed.set(key, text);
   }
   return draft;
 }

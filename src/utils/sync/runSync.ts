@@ -1,4 +1,5 @@
 import type { AccountState, CallFailure, SyncFailure, SyncStatus } from '../../types/account';
+import type { Instant } from '../../types/journey';
 import type { Draft } from '../../types/storage';
 import type { SyncRequest } from '../../types/sync';
 import type { Outcome } from '../../types/trip';
@@ -22,29 +23,39 @@ export interface SyncMeans {
   tidy(): Promise<void>;
 }
 
+/** The server read its clock at some time during the call, which a phone may have slept through for hours. */
+const offsetAfter = (known: number, sentAt: Instant, serverTime: Instant) =>
+  Math.min(Math.max(known, serverTime - Date.now()), serverTime - sentAt);
+
 /** Exchanges changes until neither side has more. Gives why the device is not in step, if it is not. */
 export async function runSync(means: SyncMeans): Promise<SyncFailure | undefined> {
   const { device, archive, userId, onStored } = means;
-  const stored = (await device.readAccount()).cursor;
+  const { cursor: stored, clockOffsetMs: lastOffsetMs = 0 } = await device.readAccount();
   let cursor = stored?.format === FORMAT_VERSION ? stored.value : undefined;
   const refused = new Set<string>();
-  let [done, isFull] = [0, false];
+  let [done, isFull, wasReset, clockOffsetMs] = [0, false, false, lastOffsetMs];
+  // A trip that was sent first would take the place of a save that this device has not seen.
+  let maySend = !device.history.pending.size;
   const waiting = () => pendingCount(device) - refused.size;
 
   for (let hasMore = true; hasMore || waiting() > 0;) {
-    const batch = await nextBatch(device, userId, refused);
+    const batch = maySend ? await nextBatch(device, userId, refused) : [];
+    const sentAt = Date.now();
     const { value: reply, failure } = await means.send({
       cursor,
       changes: batch.map(({ change }) => change),
     });
     if (failure) return failure;
     if (!isSyncReply(reply) || reply.refused.some(({ index }) => !batch[index])) return 'serverFailed';
-    const clockOffsetMs = Date.parse(reply.now) - Date.now();
+    // Either would be asked again without end.
+    if ((reply.hasMore && reply.cursor === cursor) || (reply.isReset && wasReset)) return 'serverFailed';
+    clockOffsetMs = offsetAfter(clockOffsetMs, sentAt, Date.parse(reply.now));
     for (const { index, reason } of reply.refused) {
       refused.add(batch[index].key);
       isFull ||= reason === 'accountFull';
     }
     if (reply.isReset) {
+      wasReset = true;
       for (const shelf of device.shelves) await shelf.inTurn(() => markAllPending(shelf, userId));
     }
 
@@ -53,12 +64,13 @@ export async function runSync(means: SyncMeans): Promise<SyncFailure | undefined
     await receive(device, archive, reply.changes, { userId, agreed, onStored });
     for (const shelf of device.shelves) await acknowledge(shelf, agreed);
     ({ cursor, hasMore } = reply);
+    maySend ||= !hasMore;
     await means.changeState({ cursor: { value: cursor, format: FORMAT_VERSION }, clockOffsetMs });
 
     if (!hasMore && waiting() <= 0) await means.tidy();
     done += batch.length + reply.changes.length;
     const left = reply.remaining + waiting();
-    means.onProgress(left > 0 ? { done, total: done + left } : undefined);
+    means.onProgress(done && left > 0 ? { done, total: done + left } : undefined);
   }
   return refused.size ? (isFull ? 'accountFull' : 'refused') : undefined;
 }

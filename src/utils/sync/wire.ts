@@ -1,20 +1,18 @@
 import type { StoredRecord } from '../../types/storage';
 import type { RecordName, SyncChange, SyncReply } from '../../types/sync';
 import { isCount, isFlag, isName, listOf, maybe, shape } from '../text/checks';
-import { parseRecord } from '../storage/recordFormat';
+import { isStamp, parseRecord } from '../storage/recordFormat';
 import { syncKindOf } from '../storage/recordKinds';
 import { field, parseJson } from '../text/json';
 
-const isTime = (time: unknown) => isName(time) && !Number.isNaN(Date.parse(String(time)));
-
 const hasReplyShape = shape({
   cursor: isName,
-  changes: listOf(shape({ kind: isName, id: isName, updatedAt: isTime, deletedAt: maybe(isTime) })),
+  changes: listOf(shape({ kind: isName, id: isName, updatedAt: isStamp, deletedAt: maybe(isStamp) })),
   hasMore: isFlag,
   remaining: isCount,
   refused: listOf(shape({ index: isCount })),
   isReset: isFlag,
-  now: isTime,
+  now: isStamp,
 });
 
 export const isSyncReply = (body: unknown): body is SyncReply => hasReplyShape(body);
