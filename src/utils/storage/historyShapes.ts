@@ -24,7 +24,7 @@ import { isCharge, isJourneyDraft, isOptions, isPlace, isSkip, isUnitPrice, isVe
 const isLength = between(0, 1e6);
 
 // With room for the rounding of a sum.
-const isShare = between(-0.01, 1.01);
+const isShare = between(0, 1.001);
 
 const length = { km: isLength, minutes: isLength };
 

@@ -7,8 +7,10 @@ import { kindOfClass } from '../vehicles/bodies';
 type Migration = (kind: string, record: Partial<StoredRecord>) => Partial<StoredRecord>;
 
 /** Version 1 kept no time of change, so a record gets the earliest that it can have had. */
-const firstKnownTime = (value: unknown) =>
-  new Date(Date.parse(textOf(field(value, 'createdAt') ?? field(value, 'date'))) || 0).toISOString();
+function firstKnownTime(value: unknown) {
+  const time = Date.parse(textOf(field(value, 'createdAt') ?? field(value, 'date')));
+  return new Date(time > 0 && time < Date.UTC(9999, 0) ? time : 0).toISOString();
+}
 
 function withBody(vehicle: unknown) {
   const tollClass = field(vehicle, 'tollClass');
