@@ -3,6 +3,7 @@ import { act, configure, render, screen, userEvent } from '@testing-library/reac
 import { useAccount } from '../src/hooks/account/useAccount';
 import { useDeletion } from '../src/hooks/history/useDeletion';
 import { useHistory } from '../src/hooks/history/useHistory';
+import { queryClient } from '../src/hooks/queryClient';
 import { useGarage } from '../src/hooks/saved/useGarage';
 import { usePreferences } from '../src/hooks/saved/usePreferences';
 import { useStorageNotice } from '../src/hooks/saved/useStorageNotice';
@@ -17,6 +18,9 @@ configure({ asyncUtilTimeout: 20_000 });
 
 // A slow test lets its trip settle into History, and recent trips would take the examples' place in the next.
 beforeEach(() => historyStorage.clear());
+
+// A catalogue reply is kept by a ten-minute timer, which would stop Jest's worker from exiting.
+afterAll(() => queryClient.clear());
 
 export const press = async (name, role = 'button') =>
   userEvent.press(await screen.findByRole(role, { name }));

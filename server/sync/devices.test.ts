@@ -154,6 +154,16 @@ test('the app’s account code, on the real server', async t => {
     assert.equal((await tablet.shown())['trip/a'].isSaved, true);
   });
 
+  await t.test('what a closed tab left unsent goes when another comes to the front', async () => {
+    const [browser, , email] = await twoPhones();
+    const { account: firstTab } = browser;
+    browser.restart();
+    await browser.change(car('a'));
+    await firstTab.syncAfresh();
+    await firstTab.sync();
+    assert.equal((await heldBy(email)).length, 1);
+  });
+
   await t.test('a reply that the phone slept through does not set its clock back', async () => {
     const [phone] = await twoPhones();
     const { now } = Date;

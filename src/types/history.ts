@@ -25,7 +25,7 @@ export type KeptLeg = Pick<
 >;
 
 /** The estimate as it was shown. Nothing changes it afterwards. */
-export interface FrozenBill {
+interface FrozenBill {
   totals: Totals;
   km: number;
   minutes: number;

@@ -1,4 +1,4 @@
-export type HttpMethod = 'GET' | 'POST' | 'DELETE';
+type HttpMethod = 'GET' | 'POST' | 'DELETE';
 
 export interface HttpRequest {
   method?: HttpMethod;
@@ -23,7 +23,7 @@ export interface HttpPolicy {
   backOffMs: number[];
 }
 
-export interface HttpHead {
+interface HttpHead {
   status: number;
   header(name: string): string | null;
 }

@@ -89,6 +89,8 @@ export function createSyncer(
       interruption.abort();
       return member.inTurn(async () => {
         interruption = new AbortController();
+        // Another tab of a browser may have left changes unsent.
+        knowsPending = false;
         try {
           return await job();
         } finally {

@@ -5,7 +5,7 @@ import { dayOf } from '../time/days';
 import { placesOf } from './summaries';
 
 /** How many entries that are neither saved nor logged are kept. */
-export const MAX_SPARE_ENTRIES = 200;
+const MAX_SPARE_ENTRIES = 200;
 
 // To about 100 m, since two fixes from one parked car differ.
 export const placeKey = ({ lat, lng }: Place) => `${lat.toFixed(3)},${lng.toFixed(3)}`;

@@ -6,9 +6,7 @@ import type { RouteFacts } from '../../types/routes';
 import type { Tables } from '../../types/tables';
 import { costRoute } from '../estimate/costRoute';
 import { pricingOf } from '../estimate/pricing';
-import { dayOf, daysBetween, minutesAfter } from '../time/days';
-
-const MINUTES_A_DAY = 24 * 60;
+import { DAY_MINUTES, dayOf, daysBetween, minutesAfter } from '../time/days';
 
 /** A journey of the past leaves today at its own hour, so that a night price stays a night price. */
 export function broughtForward(journey: Journey, now: Date): Journey {
@@ -16,7 +14,7 @@ export function broughtForward(journey: Journey, now: Date): Journey {
   const first = departure ?? returnTime;
   const days = first ? daysBetween(dayOf(first), dayOf(now)) : 0;
   if (days <= 0) return journey;
-  const later = (time?: number) => time && minutesAfter(time, days * MINUTES_A_DAY);
+  const later = (time?: number) => time && minutesAfter(time, days * DAY_MINUTES);
   return { ...journey, departure: later(departure), returnTime: later(returnTime) };
 }
 

@@ -9,7 +9,7 @@ import { fuelQuantity } from '../fuel/fuelQuantity';
 import { hasWayBack } from '../journey/stages';
 import { sumBy } from '../lists/lists';
 import { fold } from '../text/fold';
-import { dayOf } from '../time/days';
+import { dayOf, yearOf } from '../time/days';
 import { figuresNeededBy } from '../vehicles/figures';
 
 export const placesOf = ({ from, stops, to }: Journey): Place[] => [
@@ -20,9 +20,11 @@ export const placesOf = ({ from, stops, to }: Journey): Place[] => [
 
 export const monthOf = (day: string): string => day.slice(0, 'YYYY-MM'.length);
 
-/** In both languages, since the device's can change. */
+// In both languages, since the device's can change.
+const MONTH_NAMES = ['en', 'tr'].map(locale => moment.localeData(locale).months());
+
 const monthWords = (month: string) =>
-  ['en', 'tr'].map(locale => moment.utc(month).locale(locale).format('MMMM YYYY'));
+  MONTH_NAMES.map(names => `${names[Number(month.slice(-2)) - 1]} ${yearOf(month)}`);
 
 const wordsOf = (texts: string[]) => ['', ...new Set(fold(texts.join(' ')).split(' '))].join(' ');
 

@@ -10,7 +10,7 @@ import { quantityField } from '../text/quantityField';
 import { readQuantity } from '../text/readQuantity';
 import { dayOf, daysBetween, isDay } from '../time/days';
 
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 const amountField = () => quantityField('amount', { mayBeBlank: true });
 

@@ -50,7 +50,7 @@ async function readPages(database: AsyncStorage): Promise<(Row[] | undefined)[]>
   for (;;) {
     const keys = Array.from({ length: PAGES_A_READ }, (_, offset) => pageKey(pages.length + offset));
     const stored = await database.getMany(keys);
-    const texts = keys.map(key => stored[key]);
+    const texts = keys.map(key => stored[key] ?? null);
     while (texts.at(-1) === null) texts.pop();
     for (const text of texts) pages.push(rowsIn(text ?? ''));
     if (texts.length < PAGES_A_READ) return pages;

@@ -13,7 +13,7 @@ const BATCH_BYTES = SYNC_LIMITS.requestBytes / 2;
 const KEYS_A_TURN = 100;
 
 /** A pending record, with its stored text at the time. */
-export interface Outgoing {
+interface Outgoing {
   key: string;
   text: string;
   change: SyncChange;

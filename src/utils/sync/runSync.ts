@@ -11,7 +11,7 @@ import { receive } from './inbox';
 import { acknowledge, nextBatch, pendingCount } from './outbox';
 import { isSyncReply } from './wire';
 
-export interface SyncMeans {
+interface SyncMeans {
   device: Device;
   archive: Archive;
   userId: string;
