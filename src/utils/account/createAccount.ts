@@ -60,7 +60,7 @@ export function createAccount({
         const { value: reply, failure } = await callServer({ method: 'POST', path: '/auth/sign-in', body });
         if (failure) return failure === 'expired' ? 'wrongCode' : failure;
         const tokens = areTokens(reply.body) ? reply.body : undefined;
-        const id = tokens && claimsOf(tokens.accessToken).userId;
+        const id = tokens && claimsOf(tokens.accessToken).sub;
         return tokens && id ? member.join({ id, email }, tokens) : 'serverFailed';
       }),
 

@@ -1,7 +1,6 @@
 import { jwtDecode } from 'jwt-decode';
 import type { CallFailure, Tokens, Vault } from '../../types/account';
 import type { HttpReply } from '../../types/http';
-import type { Instant } from '../../types/journey';
 import type { Outcome } from '../../types/trip';
 import { isName, shape } from '../text/checks';
 import { parseJson, textOf } from '../text/json';
@@ -13,13 +12,13 @@ const hasBoth = shape({ accessToken: isName, refreshToken: isName });
 
 export const areTokens = (value: unknown): value is Tokens => hasBoth(value);
 
-/** The user's id is empty, and the token expired, unless the token says otherwise. */
-export function claimsOf(token: string): { userId: string; expiresAt: Instant } {
+/** `sub` is the user's id, and is empty unless the token has a text there. */
+export function claimsOf(token: string): { sub: string; exp: number } {
   try {
     const { sub, exp = 0 } = jwtDecode(token);
-    return { userId: textOf(sub), expiresAt: exp * 1000 };
+    return { sub: textOf(sub), exp };
   } catch {
-    return { userId: '', expiresAt: 0 };
+    return { sub: '', exp: 0 };
   }
 }
 
@@ -53,11 +52,11 @@ export function createSession(call: CallServer, first: Tokens) {
     call({ ...request, headers: { Authorization: `Bearer ${tokens.accessToken}` } });
 
   return {
-    userId: claimsOf(first.accessToken).userId,
+    userId: claimsOf(first.accessToken).sub,
     /** `now` is by the server's clock. The failures `expired` and `deleted` mean that the session is over. */
     async call(request: Call, now: number): Promise<Outcome<HttpReply, CallFailure>> {
       const used = tokens;
-      if (claimsOf(used.accessToken).expiresAt > now + EARLY_MS) {
+      if (claimsOf(used.accessToken).exp * 1000 > now + EARLY_MS) {
         const outcome = await send(request);
         if (outcome.failure !== 'expired') return outcome;
       }
