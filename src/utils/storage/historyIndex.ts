@@ -3,7 +3,7 @@ import type { Entry, EntrySummary, LogSummary } from '../../types/history';
 import type { Log } from '../../types/spending';
 import { summaryOfEntry, summaryOfLog } from '../history/summaries';
 import { inBatches } from '../lists/lists';
-import { parseJson } from '../text/json';
+import { field, parseJson } from '../text/json';
 import { readRecords } from './database';
 import { FORMAT_VERSION } from './migrations';
 import { kindOf } from './recordKinds';
@@ -37,8 +37,8 @@ function pageText(rows: Row[]): string {
 
 function rowsIn(text: string): Row[] | undefined {
   const start = text.indexOf('[');
-  const body = text.slice(start, -1);
-  return text.slice(0, start) === headOf(body.length) ? (parseJson(body) as Row[] | undefined) : undefined;
+  const isWhole = text.slice(0, start) === headOf(text.length - start - 1);
+  return isWhole ? (field(parseJson(text), 'rows') as Row[] | undefined) : undefined;
 }
 
 export const summaryOf = (key: string, value: unknown): Row =>
