@@ -1,9 +1,9 @@
-import { type JwtPayload, jwtDecode } from 'jwt-decode';
+import { jwtDecode } from 'jwt-decode';
 import type { CallFailure, Tokens, Vault } from '../../types/account';
 import type { HttpReply } from '../../types/http';
 import type { Outcome } from '../../types/trip';
 import { isName, shape } from '../text/checks';
-import { parseJson } from '../text/json';
+import { parseJson, textOf } from '../text/json';
 import type { Call, CallServer } from './callServer';
 
 const EARLY_MS = 30_000;
@@ -12,11 +12,13 @@ const hasBoth = shape({ accessToken: isName, refreshToken: isName });
 
 export const areTokens = (value: unknown): value is Tokens => hasBoth(value);
 
-export function claimsOf(token: string): JwtPayload {
+/** `sub` is the user's id, and is empty unless the token has a text there. */
+export function claimsOf(token: string): { sub: string; exp: number } {
   try {
-    return jwtDecode(token);
+    const { sub, exp = 0 } = jwtDecode(token);
+    return { sub: textOf(sub), exp };
   } catch {
-    return {};
+    return { sub: '', exp: 0 };
   }
 }
 
@@ -33,9 +35,9 @@ export function createSession(call: CallServer, first: Tokens) {
   let tokens = first;
   let refreshing: Promise<CallFailure | undefined> | undefined;
 
-  async function refresh() {
+  async function refresh(cancel?: AbortSignal) {
     const body = { refreshToken: tokens.refreshToken };
-    const { value: reply, failure } = await call({ method: 'POST', path: '/auth/refresh', body });
+    const { value: reply, failure } = await call({ method: 'POST', path: '/auth/refresh', body, cancel });
     refreshing = undefined;
     if (failure || !areTokens(reply.body)) return failure ?? 'serverFailed';
     tokens = reply.body;
@@ -43,7 +45,8 @@ export function createSession(call: CallServer, first: Tokens) {
   }
 
   /** Calls in flight share one refresh, and one that comes late takes its result. */
-  const renew = (stale: Tokens) => (stale === tokens ? (refreshing ??= refresh()) : refreshing);
+  const renew = (stale: Tokens, cancel?: AbortSignal) =>
+    stale === tokens ? (refreshing ??= refresh(cancel)) : refreshing;
 
   const send = (request: Call) =>
     call({ ...request, headers: { Authorization: `Bearer ${tokens.accessToken}` } });
@@ -53,11 +56,11 @@ export function createSession(call: CallServer, first: Tokens) {
     /** `now` is by the server's clock. The failures `expired` and `deleted` mean that the session is over. */
     async call(request: Call, now: number): Promise<Outcome<HttpReply, CallFailure>> {
       const used = tokens;
-      if ((claimsOf(used.accessToken).exp ?? 0) * 1000 > now + EARLY_MS) {
+      if (claimsOf(used.accessToken).exp * 1000 > now + EARLY_MS) {
         const outcome = await send(request);
         if (outcome.failure !== 'expired') return outcome;
       }
-      const failure = await renew(used);
+      const failure = await renew(used, request.cancel);
       return failure ? { failure } : send(request);
     },
   };

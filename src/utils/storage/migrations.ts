@@ -7,18 +7,24 @@ import { kindOfClass } from '../vehicles/bodies';
 type Migration = (kind: string, record: Partial<StoredRecord>) => Partial<StoredRecord>;
 
 /** Version 1 kept no time of change, so a record gets the earliest that it can have had. */
-const firstKnownTime = (value: unknown) =>
-  new Date(Date.parse(textOf(field(value, 'createdAt') ?? field(value, 'date'))) || 0).toISOString();
+function firstKnownTime(value: unknown) {
+  const time = Date.parse(textOf(field(value, 'createdAt') ?? field(value, 'date')));
+  return new Date(time > 0 && time < Date.UTC(9999, 0) ? time : 0).toISOString();
+}
+
+function withBody(vehicle: unknown) {
+  const tollClass = field(vehicle, 'tollClass');
+  return typeof tollClass === 'number'
+    ? { ...(vehicle as object), ...kindOfClass(tollClass as TollClass) }
+    : vehicle;
+}
 
 /** The first leads from version 1 to 2. Each new one needs a new file in samples/. */
 const MIGRATIONS: Migration[] = [
   (kind, { value }) => ({
     updatedAt: firstKnownTime(value),
     ownerId: null,
-    value:
-      kind === 'vehicle'
-        ? { ...(value as object), ...kindOfClass(field(value, 'tollClass') as TollClass) }
-        : value,
+    value: kind === 'vehicle' ? withBody(value) : value,
   }),
 ];
 
