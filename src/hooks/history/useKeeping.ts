@@ -37,8 +37,8 @@ async function keep(offer: PlannedOffer, car: NamedVehicle, isAsked: boolean): P
     // Until it is saved or logged, the day's try follows a price that the driver types.
     const isOutdated = known && known.id === earlier?.id && sumOfParts(known.totals) !== offer.chosen.total;
     if (known ? !isOutdated : entryId && !isAsked) return [];
-    entryId = earlier?.id ?? uuid.v4();
-    return keeping(book, { ...calculation, id: entryId, isSaved: false });
+    entryId = uuid.v4();
+    return keeping(book, { ...calculation, id: entryId, isSaved: false }, earlier?.id);
   });
   if (!isStored || !entryId) return undefined;
   const isNews = keptAs?.key !== key || keptAs.entryId !== entryId;

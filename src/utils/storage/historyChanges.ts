@@ -13,7 +13,7 @@ export const trimming = (id: string): Change => ({
 
 /** An earlier try is trimmed and not written over, since another device may have saved or logged it. */
 export const keeping = (book: Book, entry: Entry, earlierTryId?: string): Change[] => [
-  { ...put(`trip/${entry.id}`, entry), isTidying: true },
+  put(`trip/${entry.id}`, entry),
   ...(earlierTryId ? [earlierTryId] : overflowOf(book, entry)).map(trimming),
 ];
 
