@@ -88,7 +88,7 @@ for (const setUp of SET_UPS) {
       await inspect('logged');
       await press(page, history.delete);
       await inspect('undo');
-      await press(page, history.undo);
+      await press(page, words.action.undo);
       await press(page, history.tab.spending, 'tab');
       await inspect('spending');
     });

@@ -160,7 +160,7 @@ test('a long list comes back to its place after a trip is opened', async ({ page
   await expect(page.getByRole('button', { name }).first()).toBeInViewport();
 });
 
-test('Clear all says what goes, and can spare what is saved or logged', async ({ page }) => {
+test('Clear all says what goes, can spare what is saved or logged, and can be undone', async ({ page }) => {
   await storeHalfYear(page);
   await page.goto('./');
   await press(page, 'History');
@@ -173,6 +173,12 @@ test('Clear all says what goes, and can spare what is saved or logged', async ({
   await expect(shown(page, 'No trips yet')).toBeVisible();
   await press(page, 'Spending', 'tab');
   await expect(shown(page, 'No costs logged yet')).toBeVisible();
+
+  await expect(page.getByRole('alert')).toContainText('4 trips deleted');
+  await press(page, 'Undo');
+  await press(page, 'All', 'tab');
+  await expect(rowsOf(page)).toHaveCount(4);
+  await expect(page.getByRole('button', { name: /^Kadıköy → Bursa, Saved.*2 logs/ })).toBeVisible();
 });
 
 test('what the first release stored opens, with its garage, options and price', async ({ page }) => {

@@ -22,7 +22,7 @@ test.each([
 test('each Turkish string takes the same values as its English one', () => {
   const slotsOf = value =>
     typeof value === 'string'
-      ? (value.match(/{{\w+}}/g) ?? []).sort()
+      ? (value.match(/{{.+?}}/g) ?? []).sort()
       : Object.entries(value).map(([key, inner]) => [key, slotsOf(inner)]);
   expect(slotsOf(tr)).toEqual(slotsOf(en));
 });

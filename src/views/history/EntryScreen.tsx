@@ -13,10 +13,10 @@ import { t } from '../../utils/i18n/translate';
 import { texts } from '../../utils/lists/lists';
 import { entryTitle, optionsText, viaText } from '../../utils/presenters/history';
 import { lengthText } from '../../utils/presenters/route';
+import { LastDeletion } from '../LastDeletion';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 import { EntryLogs } from './EntryLogs';
-import { LastDeletion } from './LastDeletion';
 import { PriceToday } from './PriceToday';
 
 export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {

@@ -10,10 +10,10 @@ import { Failure } from '../../components/home/Failure';
 import { useCsvExport } from '../../hooks/history/useCsvExport';
 import { loadHistory, useHistory } from '../../hooks/history/useHistory';
 import { t } from '../../utils/i18n/translate';
+import { LastDeletion } from '../LastDeletion';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 import { ClearAll } from './ClearAll';
-import { LastDeletion } from './LastDeletion';
 import { SpendingTab } from './SpendingTab';
 import { TripsTab } from './TripsTab';
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Button } from '../../components/base/Button';
-import { Row, Stack } from '../../components/base/layout';
+import { Stack } from '../../components/base/layout';
 import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
 import { Tip } from '../../components/base/Tip';
+import { UndoBar } from '../../components/base/UndoBar';
 import { Warning } from '../../components/base/Warning';
 import { END_LOOKS } from '../../components/home/endLooks';
 import { ReorderList } from '../../components/stops/ReorderList';
@@ -65,17 +66,13 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
   const footer = (
     <>
       {removed && !isFull && (
-        <Row $gap="sm" $spread role="status">
-          <Text>{t('stops.removed', { name: removed.stop.place.label })}</Text>
-          <Button
-            look="plain"
-            label={t('action.undo')}
-            onPress={() => {
-              setStops(withStopAt(stops, removed.index, removed.stop));
-              setRemoved(undefined);
-            }}
-          />
-        </Row>
+        <UndoBar
+          text={t('stops.removed', { name: removed.stop.place.label })}
+          onUndo={() => {
+            setStops(withStopAt(stops, removed.index, removed.stop));
+            setRemoved(undefined);
+          }}
+        />
       )}
       {!!refusal && <Warning text={refusal} />}
       <JourneyFooter onDone={navigation.goBack} />

@@ -2,6 +2,7 @@ import { Stack } from '../../components/base/layout';
 import { Screen } from '../../components/base/Screen';
 import { Segments } from '../../components/forms/Segments';
 import { t } from '../../utils/i18n/translate';
+import { LastDeletion } from '../LastDeletion';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 import { CatalogueTab } from './CatalogueTab';
@@ -32,6 +33,7 @@ export function VehiclePickerScreen({ navigation, route }: ScreenProps<'VehicleP
       ) : (
         <CatalogueTab navigation={navigation} />
       )}
+      <LastDeletion of="vehicle" />
     </Screen>
   );
 }

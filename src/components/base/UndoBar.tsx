@@ -1,9 +1,9 @@
 import styled from 'styled-components/native';
 import { radius } from '../../theme/scales';
 import { t } from '../../utils/i18n/translate';
-import { Button } from '../base/Button';
-import { Row, Stack } from '../base/layout';
-import { Text } from '../base/Text';
+import { Button } from './Button';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
 
 const Ground = styled(Row)`
   border-radius: ${radius.md}px;
@@ -13,8 +13,10 @@ const Ground = styled(Row)`
 export const UndoBar = ({ text, onUndo }: { text: string; onUndo(): void }) => (
   <Ground $gap="sm" $padX="md" $padY="xs" role="alert">
     <Stack $fill>
-      <Text variant="note">{text}</Text>
+      <Text variant="figure" numberOfLines={3}>
+        {text}
+      </Text>
     </Stack>
-    <Button look="plain" textStyle="chip" label={t('history.undo')} onPress={onUndo} />
+    <Button look="plain" textStyle="chip" label={t('action.undo')} onPress={onUndo} />
   </Ground>
 );

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { Stack } from '../components/base/layout';
+import { UndoBar } from '../components/base/UndoBar';
+import { type Deletable, forgetDeletion, undoDeletion, useDeletion } from '../hooks/history/useDeletion';
+import { useAnnouncement } from '../hooks/useAnnouncement';
+
+/** Offers to undo, until its screen is left. */
+export function LastDeletion({ of }: { of: Deletable }) {
+  const text = useDeletion(deletions => deletions[of]?.text);
+  useEffect(() => () => forgetDeletion(of), [of]);
+  useAnnouncement(text);
+  return (
+    text && (
+      <Stack $padX="lg" $padY="sm">
+        <UndoBar text={text} onUndo={() => undoDeletion(of)} />
+      </Stack>
+    )
+  );
+}
