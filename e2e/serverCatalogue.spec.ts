@@ -42,7 +42,7 @@ test('make, model, year and trim lead to a car, whose missing figure is blank, a
   await press(page, 'Back');
   await expect(saab).toBeInViewport();
 
-  for (const step of [/^Saab,/, /^Turbo,/, /^2008,/, /^Turbo 1.9 TiD/]) await press(page, step);
+  for (const step of [/^Saab,/, /^Turbo,/, /^2008,/, /^1.9 TiD/]) await press(page, step);
   await expect(field(page, 'In the city')).toHaveValue('7.3');
   await expect(field(page, 'On the open road')).toHaveValue('');
   await field(page, 'On the open road').fill('5');

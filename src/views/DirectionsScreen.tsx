@@ -29,13 +29,14 @@ function LegDirections({ offer, leg }: { offer: PlannedOffer; leg: number }) {
   return (
     <Stack $gap="lg">
       <Stack $gap="sm">
+        <Text variant="label">{t('directions.navigate')}</Text>
         <Row $gap="sm" $wrap>
           {apps.map(app => (
             <Wide
               key={app}
               look="secondary"
-              icon="open-in-new"
-              label={t('directions.openIn', { app: t(`directions.app.${app}`) })}
+              label={t(`directions.maker.${app}`)}
+              aria-label={t('directions.openIn', { app: t(`directions.app.${app}`) })}
               onPress={() => open(app)}
             />
           ))}

@@ -4,7 +4,6 @@ import { Hairline, Stack } from '../components/base/layout';
 import { Screen } from '../components/base/Screen';
 import { DiscardDialog } from '../components/forms/DiscardDialog';
 import { FormTextField } from '../components/forms/FormTextField';
-import { Stepper } from '../components/forms/Stepper';
 import { SwitchRow } from '../components/forms/SwitchRow';
 import { useOwnPriceForm } from '../hooks/saved/useOwnPriceForm';
 import { changeOptions, usePreferences } from '../hooks/saved/usePreferences';
@@ -18,6 +17,7 @@ import { formatDate, formatMoney } from '../utils/i18n/format';
 import { t } from '../utils/i18n/translate';
 import { MAX_PASSENGERS } from '../utils/text/readQuantity';
 import type { ScreenProps } from './screenProps';
+import { SpokenStepper } from './SpokenStepper';
 import { StorageWarning } from './StorageWarning';
 
 const SWITCHES = [
@@ -51,7 +51,7 @@ export function TripOptionsScreen({ navigation }: ScreenProps<'TripOptions'>) {
   return (
     <Screen title={t('options.title')} onBack={navigation.goBack} footer={footer}>
       <ScrollView keyboardShouldPersistTaps="handled">
-        <Stepper
+        <SpokenStepper
           icon="account-multiple-outline"
           label={t('options.passengers')}
           hint={t('options.passengersHint')}

@@ -1,4 +1,5 @@
 import type { ColorRole } from '../../theme/colors';
+import { Captions } from '../base/Captions';
 import { Icon, type IconName } from '../base/Icon';
 import { Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
@@ -17,11 +18,7 @@ export const Finding = ({ icon, color, lines: [headline, ...details] }: Props) =
       <Text variant="label" color={color}>
         {headline}
       </Text>
-      {details.map((detail, index) => (
-        <Text key={index} variant="caption" color="quiet">
-          {detail}
-        </Text>
-      ))}
+      <Captions lines={details} />
     </Stack>
   </Row>
 );

@@ -12,7 +12,7 @@ const Scrim = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;
-  padding: ${space.xl}px;
+  padding: ${space.lg}px;
   background-color: ${({ theme }) => theme.colors.scrim};
 `;
 
@@ -49,7 +49,7 @@ export const ConfirmDialog = ({
     <Scrim>
       <Card>
         <ScrollView>
-          <Stack $gap="md" $padX="xl" $padY="xl">
+          <Stack $gap="md" $padX="lg" $padY="xl">
             <Heading>{title}</Heading>
             <Text color="quiet">{text}</Text>
             <Button label={cancelLabel} look="secondary" onPress={onCancel} />

@@ -3,7 +3,7 @@ import { space } from '../../theme/scales';
 import { Heading } from './Heading';
 
 const Inset = styled.View`
-  padding: ${space.lg}px ${space.lg}px ${space.xs}px;
+  padding: ${space.lg}px ${space.lg}px ${space.sm}px;
 `;
 
 export const ListHeading = ({ children }: { children: string }) => (

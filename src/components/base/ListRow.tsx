@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import styled from 'styled-components/native';
 import type { ColorRole } from '../../theme/colors';
 import { size, space } from '../../theme/scales';
+import { Captions } from './Captions';
 import { Icon, type IconName } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
@@ -39,11 +40,7 @@ export const ListRow = ({
       <Text variant="body" color={color}>
         {title}
       </Text>
-      {details.map(detail => (
-        <Text key={detail} variant="caption" color="quiet">
-          {detail}
-        </Text>
-      ))}
+      <Captions lines={details} />
     </Stack>
     {trailing}
   </Shape>

@@ -1,14 +1,24 @@
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
+import { size } from '../../theme/scales';
 import { t } from '../../utils/i18n/translate';
 import { IconButton } from './IconButton';
-import { Column, Hairline, Row, Stack } from './layout';
+import { Column, Row, Stack } from './layout';
 import { Text } from './Text';
 
 const Ground = styled.KeyboardAvoidingView`
   flex: 1;
   background-color: ${({ theme }) => theme.colors.surface};
+`;
+
+// With large text and a warning or two, it would otherwise push itself off the screen.
+const Footer = styled.ScrollView`
+  flex-grow: 0;
+  flex-shrink: 0;
+  max-height: 55%;
+  border-top-width: ${size.hairline}px;
+  border-top-color: ${({ theme }) => theme.colors.hairline};
 `;
 
 interface Props {
@@ -40,12 +50,11 @@ export function Screen({ title, onBack, action, footer, children }: Props) {
         </Row>
         <Stack $fill>{children}</Stack>
         {footer && (
-          <>
-            <Hairline />
+          <Footer keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
             <Stack $gap="sm" $padX="lg" $padY="md">
               {footer}
             </Stack>
-          </>
+          </Footer>
         )}
       </Column>
     </Ground>

@@ -3,6 +3,7 @@ import type { ColorRole } from '../../theme/colors';
 import { size, space } from '../../theme/scales';
 import type { DirectionRow } from '../../types/directions';
 import { t } from '../../utils/i18n/translate';
+import { Captions } from '../base/Captions';
 import { COST_LOOKS } from '../base/costLooks';
 import type { IconName } from '../base/Icon';
 import { KindTile } from '../base/KindTile';
@@ -47,11 +48,7 @@ export const DirectionList = ({ rows }: { rows: DirectionRow[] }) => (
         </Rail>
         <Words $fill>
           <Text variant="label">{title}</Text>
-          {details.map(detail => (
-            <Text key={detail} variant="caption" color="quiet">
-              {detail}
-            </Text>
-          ))}
+          <Captions lines={details} />
         </Words>
       </Step>
     ))}

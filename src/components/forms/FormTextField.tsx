@@ -1,5 +1,7 @@
 import type { ComponentProps } from 'react';
 import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
+import type { InputProblem } from '../../types/input';
+import { t } from '../../utils/i18n/translate';
 import { TextField } from './TextField';
 
 interface Props<Form extends FieldValues> extends ComponentProps<typeof TextField> {
@@ -11,11 +13,12 @@ interface Props<Form extends FieldValues> extends ComponentProps<typeof TextFiel
 
 export function FormTextField<Form extends FieldValues>({ control, name, onType, ...props }: Props<Form>) {
   const { field, fieldState } = useController({ control, name });
+  const problem = fieldState.error?.message as InputProblem | undefined;
   return (
     <TextField
       ref={field.ref}
       value={field.value}
-      problem={fieldState.error?.message}
+      problem={problem && t(`input.${problem}`)}
       onBlur={field.onBlur}
       onChangeText={text => {
         field.onChange(text);

@@ -1,23 +1,33 @@
 import styled from 'styled-components/native';
-import { space } from '../../theme/scales';
+import { size, space } from '../../theme/scales';
 import { Choice } from '../base/Choice';
 import { Row } from '../base/layout';
 import { Text } from '../base/Text';
 
-const Segment = styled(Choice)`
+const Segment = styled(Choice)<{ $isInThrees: boolean }>`
   flex-grow: 1;
-  padding: ${space.xs}px ${space.md}px;
+  min-width: ${({ $isInThrees }) => ($isInThrees ? '27%' : `${size.target}px`)};
+  padding: ${space.xs}px ${space.sm}px;
 `;
 
 interface Props<Value> {
   kind: 'tab' | 'radio';
+  /** It stands over a list and does not scroll away, so its text stops growing early. */
+  isPinned?: boolean;
   label: string;
   choices: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
-export function Segments<Value extends string>({ kind, label, choices, value, onChange }: Props<Value>) {
+export function Segments<Value extends string>({
+  kind,
+  isPinned = kind === 'tab',
+  label,
+  choices,
+  value,
+  onChange,
+}: Props<Value>) {
   return (
     <Row $gap="sm" $wrap role={kind === 'tab' ? 'tablist' : 'radiogroup'} aria-label={label}>
       {choices.map(choice => {
@@ -28,10 +38,11 @@ export function Segments<Value extends string>({ kind, label, choices, value, on
             key={choice.value}
             role={kind}
             $isChosen={isChosen}
+            $isInThrees={choices.length % 3 === 0}
             onPress={() => onChange(choice.value)}
             {...state}
           >
-            <Text variant="label" color={isChosen ? 'accent' : 'text'} align="center">
+            <Text variant={isPinned ? 'chip' : 'label'} color={isChosen ? 'accent' : 'text'} align="center">
               {choice.label}
             </Text>
           </Segment>

@@ -1,5 +1,3 @@
-import type { InputProblem } from '../../types/input';
-import { t } from '../../utils/i18n/translate';
 import { Stack } from '../base/layout';
 import { Text } from '../base/Text';
 import { InputBox, type InputBoxProps } from './InputBox';
@@ -9,7 +7,6 @@ interface Props extends InputBoxProps {
   /** Makes it a number field. */
   unit?: string;
   hint?: string;
-  /** An InputProblem, which form libraries hand over as a plain string. */
   problem?: string;
 }
 
@@ -19,13 +16,14 @@ export const TextField = ({ label, unit, hint, problem, ...props }: Props) => (
     <InputBox
       aria-label={unit ? `${label}, ${unit}` : label}
       inputMode={unit ? 'decimal' : 'text'}
+      accessibilityHint={problem ?? hint}
       isInvalid={!!problem}
       trailing={unit && <Text color="quiet">{unit}</Text>}
       {...props}
     />
     {problem && (
       <Text variant="caption" color="danger" role="alert">
-        {t(`input.${problem as InputProblem}`)}
+        {problem}
       </Text>
     )}
     {hint && (

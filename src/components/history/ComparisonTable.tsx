@@ -1,5 +1,4 @@
 import styled from 'styled-components/native';
-import type { ColorRole } from '../../theme/colors';
 import { size } from '../../theme/scales';
 import type { FuelType } from '../../types/fuel';
 import type { ComparedLine, Comparison } from '../../types/spending';
@@ -10,6 +9,7 @@ import { boundedText } from '../../utils/presenters/route';
 import { differenceText } from '../../utils/presenters/spending';
 import { Hairline, Row, Stack } from '../base/layout';
 import { Text } from '../base/Text';
+import { differenceColor } from './differenceColor';
 
 // With large text the two figures drop under the name, and stay side by side.
 const Name = styled.View`
@@ -24,10 +24,14 @@ const Cell = styled(Text)`
   flex: 1;
 `;
 
-const colorOf = ({ difference, isComplete }: ComparedLine): ColorRole =>
-  !difference || !isComplete ? 'quiet' : difference > 0 ? 'danger' : 'good';
+interface LineProps {
+  name: string;
+  line: ComparedLine;
+  isTotal?: boolean;
+  showsDifference: boolean;
+}
 
-function Line({ name, line, isTotal }: { name: string; line: ComparedLine; isTotal?: boolean }) {
+function Line({ name, line, isTotal, showsDifference }: LineProps) {
   const { estimate, isComplete, actual } = line;
   const estimated = isComplete || estimate ? boundedText(estimate, isComplete) : t('cost.unknown');
   const paid = actual === undefined ? undefined : formatMoney(actual);
@@ -54,8 +58,8 @@ function Line({ name, line, isTotal }: { name: string; line: ComparedLine; isTot
           </Cell>
         </Pair>
       </Row>
-      {difference && (isTotal || !!line.difference) && (
-        <Text variant={isTotal ? 'heading' : 'captionStrong'} color={colorOf(line)} align="right">
+      {difference && showsDifference && (
+        <Text variant={isTotal ? 'heading' : 'captionStrong'} color={differenceColor(line)} align="right">
           {difference}
         </Text>
       )}
@@ -66,6 +70,8 @@ function Line({ name, line, isTotal }: { name: string; line: ComparedLine; isTot
 /** The estimate beside what was paid, line by line. */
 export function ComparisonTable({ comparison, fuelType }: { comparison: Comparison; fuelType: FuelType }) {
   const { lines, total, isPartial } = comparison;
+  // With one line paid, its difference is the total's.
+  const paidCount = lines.filter(({ actual }) => actual !== undefined).length;
   const notes = [isPartial && t('log.partial'), !total.isComplete && t('log.incomplete')].filter(Boolean);
   return (
     <Stack $gap="sm">
@@ -81,10 +87,15 @@ export function ComparisonTable({ comparison, fuelType }: { comparison: Comparis
       </Row>
       <Stack $gap="sm" role="list">
         {lines.map(line => (
-          <Line key={line.part} name={partLabel(line.part, fuelType)} line={line} />
+          <Line
+            key={line.part}
+            name={partLabel(line.part, fuelType)}
+            line={line}
+            showsDifference={!!line.difference && paidCount > 1}
+          />
         ))}
         <Hairline aria-hidden />
-        <Line name={t('cost.total')} line={total} isTotal />
+        <Line name={t('cost.total')} line={total} isTotal showsDifference />
       </Stack>
       {notes.length > 0 && (
         <Text variant="caption" color="quiet">

@@ -1,25 +1,33 @@
-import { type ReactNode, useEffect, useRef } from 'react';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { type ReactNode, useEffect } from 'react';
+import { View, useWindowDimensions } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import styled from 'styled-components/native';
-import { size } from '../../theme/scales';
+import { motion, size, space } from '../../theme/scales';
 import { dragEatsClick } from '../base/dragEatsClick';
 import { Icon } from '../base/Icon';
-import { Row } from '../base/layout';
 
-const Behind = styled(Row)`
-  justify-content: flex-end;
+const FAR_ENOUGH = 2 * size.row;
+/** A flick counts for as far as it would go in this long. */
+const FLICK_SECONDS = 0.05;
+const SLIDE = { duration: motion.rowMs };
+
+const Clip = styled.View`
+  overflow: hidden;
+`;
+
+// It waits beside the row, off the screen, and slides in with it.
+const Bin = styled.View`
+  position: absolute;
+  top: 0;
+  bottom: 0;
+  left: 100%;
+  width: 100%;
+  justify-content: center;
+  padding-left: ${space.xl}px;
   background-color: ${({ theme }) => theme.colors.danger};
 `;
-
-const Front = styled.View`
-  background-color: ${({ theme }) => theme.colors.surface};
-`;
-
-const behind = () => (
-  <Behind $fill $padX="xl" aria-hidden>
-    <Icon name="delete-outline" color="onStrong" scale="lg" />
-  </Behind>
-);
 
 interface Props {
   /** A list reuses a row for other items. */
@@ -29,23 +37,42 @@ interface Props {
   children: ReactNode;
 }
 
+/** One pan. The library's Swipeable mounts a second gesture and a dozen shared values for each row. */
 export function SwipeToDelete({ itemId, onDelete, children }: Props) {
-  const swipeable = useRef<SwipeableMethods>(null);
-  useEffect(() => swipeable.current?.reset(), [itemId]);
+  const { width } = useWindowDimensions();
+  const offset = useSharedValue(0);
+  useEffect(() => offset.set(0), [offset, itemId]);
+
   async function remove() {
     // Undo may bring the item back to this very row.
-    if (await onDelete()) swipeable.current?.reset();
-    else swipeable.current?.close();
+    offset.set((await onDelete()) ? 0 : withTiming(0, SLIDE));
   }
+  const pan = usePanGesture({
+    activeOffsetX: -space.md,
+    failOffsetY: [-space.md, space.md],
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      offset.set(Math.min(0, translationX));
+    },
+    onDeactivate: ({ canceled, translationX, velocityX }) => {
+      'worklet';
+      const isMeant = !canceled && translationX + FLICK_SECONDS * velocityX < -FAR_ENOUGH;
+      offset.set(withTiming(isMeant ? -width : 0, SLIDE));
+      if (isMeant) scheduleOnRN(remove);
+    },
+  });
+  const slid = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
   return (
-    <Swipeable
-      ref={swipeable}
-      renderRightActions={behind}
-      rightThreshold={2 * size.row}
-      overshootRight={false}
-      onSwipeableWillOpen={remove}
-    >
-      <Front ref={dragEatsClick}>{children}</Front>
-    </Swipeable>
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <Clip collapsable={false}>
+        <Animated.View style={slid}>
+          <View ref={dragEatsClick}>{children}</View>
+          <Bin>
+            <Icon name="delete-outline" color="onStrong" scale="lg" />
+          </Bin>
+        </Animated.View>
+      </Clip>
+    </GestureDetector>
   );
 }

@@ -1,16 +1,20 @@
 import styled from 'styled-components/native';
+import type { ColorRole } from '../../theme/colors';
 import { size, space } from '../../theme/scales';
 import { Icon } from '../base/Icon';
 import { Row, Stack } from '../base/layout';
+import { ruled } from '../base/ruled';
 import { Text } from '../base/Text';
 import { Touchable, type TouchableProps } from '../base/Touchable';
 
 const Shape = styled(Touchable)`
+  ${ruled}
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: flex-start;
+  gap: ${space.sm}px;
   min-height: ${size.row}px;
-  margin: 0 ${space.lg}px;
   padding: ${space.md}px 0;
-  border-top-width: ${size.hairline}px;
-  border-top-color: ${({ theme }) => theme.colors.hairline};
 `;
 
 // With large text the figures drop under the words, which keep a readable width.
@@ -32,36 +36,35 @@ interface Props extends Omit<TouchableProps, 'children'> {
   amount: string;
   /** Under the amount. */
   note?: string;
+  noteColor?: ColorRole;
   /** What a screen reader says for the bookmark, on a row that has one. */
   savedLabel?: string;
 }
 
-export function TripRow({ title, details, amount, note, savedLabel, ...props }: Props) {
+export function TripRow({ title, details, amount, note, noteColor = 'quiet', savedLabel, ...props }: Props) {
   return (
     <Shape aria-label={[title, savedLabel, ...details, amount, note].filter(Boolean).join(', ')} {...props}>
-      <Row $gap="sm" $wrap $top>
-        <Words $gap="hair">
-          <Text variant="place" numberOfLines={2}>
-            {title}
-          </Text>
-          {details.map((detail, index) => (
-            <Row key={index} $gap="xs">
-              {!index && !!savedLabel && <Icon name="bookmark" color="accent" scale="sm" />}
-              <Text variant="caption" color="quiet" numberOfLines={2}>
-                {detail}
-              </Text>
-            </Row>
-          ))}
-        </Words>
-        <Figures $gap="hair">
-          <Text variant="heading">{amount}</Text>
-          {!!note && (
-            <Text variant="caption" color="quiet">
-              {note}
+      <Words $gap="hair">
+        <Text variant="place" numberOfLines={2}>
+          {title}
+        </Text>
+        {details.map((detail, index) => (
+          <Row key={index} $gap="xs">
+            {!index && !!savedLabel && <Icon name="bookmark" color="accent" scale="sm" />}
+            <Text variant="caption" color="quiet" numberOfLines={2}>
+              {detail}
             </Text>
-          )}
-        </Figures>
-      </Row>
+          </Row>
+        ))}
+      </Words>
+      <Figures $gap="hair">
+        <Text variant="heading">{amount}</Text>
+        {!!note && (
+          <Text variant="caption" color={noteColor}>
+            {note}
+          </Text>
+        )}
+      </Figures>
     </Shape>
   );
 }

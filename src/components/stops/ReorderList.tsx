@@ -11,6 +11,9 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { useTheme } from 'styled-components/native';
 import { motion, space } from '../../theme/scales';
 
+// Reanimated on a phone takes 'none' for no change.
+const FLAT = '0px 0px 0px transparent';
+
 interface Drag {
   from: number;
   to: number;
@@ -64,12 +67,12 @@ function MovingRow({ ids, index, drag, heights, onMove, children }: RowProps) {
   const lifted = `0px ${space.hair}px ${space.md}px ${useTheme().colors.shadow}`;
   const style = useAnimatedStyle(() => {
     const now = drag.get();
-    if (now?.order !== order) return { zIndex: 0, boxShadow: 'none', transform: [{ translateY: 0 }] };
+    if (now?.order !== order) return { zIndex: 0, boxShadow: FLAT, transform: [{ translateY: 0 }] };
     const { from, to, offset } = now;
     if (from === index) return { zIndex: 1, boxShadow: lifted, transform: [{ translateY: offset }] };
     const way = from < index && index <= to ? -1 : to <= index && index < from ? 1 : 0;
     const shift = withTiming(way * heights.get()[ids[from]], { duration: motion.rowMs });
-    return { zIndex: 0, boxShadow: 'none', transform: [{ translateY: shift }] };
+    return { zIndex: 0, boxShadow: FLAT, transform: [{ translateY: shift }] };
   });
 
   return (

@@ -1,40 +1,47 @@
-import type { CatalogueChoice, CatalogueItem } from '../../types/catalogue';
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import { space } from '../../theme/scales';
+import type { CatalogueEntry } from '../../types/catalogue';
 import { formatNumber } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
-import { carDetails } from '../../utils/presenters/catalogue';
+import { describeCar, isCar } from '../../utils/presenters/catalogue';
 import { Icon } from '../base/Icon';
 import { ListRow } from '../base/ListRow';
+import { ruled } from '../base/ruled';
 import { Text } from '../base/Text';
 
 const CHEVRON = <Icon name="chevron-right" />;
 
-export const CarRow = ({ car, onPress }: { car: CatalogueItem; onPress(): void }) => (
-  <ListRow
-    title={`${car.model} ${car.trim}`.trim()}
-    details={[carDetails(car)]}
-    trailing={CHEVRON}
-    onPress={onPress}
-  />
-);
+const Line = styled(ListRow)`
+  ${ruled}
+  gap: ${space.sm}px;
+  padding: ${space.sm}px 0;
+`;
 
-export const ChoiceRow = ({
-  choice: { name, count },
-  onPress,
-}: {
-  choice: CatalogueChoice;
-  onPress(): void;
-}) => (
-  <ListRow
-    title={name}
-    aria-label={t('catalogue.choice', { name, number: count })}
-    trailing={
-      <>
-        <Text variant="caption" color="quiet">
-          {formatNumber(count)}
-        </Text>
-        {CHEVRON}
-      </>
-    }
-    onPress={onPress}
-  />
+interface Props {
+  entry: CatalogueEntry;
+  /** A match names its model and year. Among a year's trims, the screen's title does. */
+  isMatch: boolean;
+  onOpen(entry: CatalogueEntry): void;
+}
+
+/** A make, a model or a year with its number of cars, or one car. */
+export const CatalogueRow = memo(({ entry, isMatch, onOpen }: Props) =>
+  isCar(entry) ? (
+    <Line {...describeCar(entry, isMatch)} trailing={CHEVRON} onPress={() => onOpen(entry)} />
+  ) : (
+    <Line
+      title={entry.name}
+      aria-label={t('catalogue.choice', { name: entry.name, number: entry.count })}
+      trailing={
+        <>
+          <Text variant="note" color="quiet">
+            {formatNumber(entry.count)}
+          </Text>
+          {CHEVRON}
+        </>
+      }
+      onPress={() => onOpen(entry)}
+    />
+  ),
 );

@@ -8,7 +8,7 @@ export const accountEn = {
     email: 'Email address',
     send: 'Email me a code',
     sending: 'Sending…',
-    codeTitle: 'Check your mail',
+    codeTitle: 'Check your email',
     sent: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
     resent: 'We sent a new code to {{email}}. Only that one works, for {{minutes}} minutes.',
     code: 'Six-digit code',
@@ -37,7 +37,7 @@ export const accountEn = {
     },
     failure: {
       badEmail: 'Enter an address such as name@example.com.',
-      badCode: 'Enter the six digits from the mail.',
+      badCode: 'Enter the six digits from the email.',
       wrongCode: 'That code is wrong or too old. After three tries, send a new one.',
       unreachable: 'The server can’t be reached. Check your connection and try again.',
       serverFailed: 'The server has a problem. Try again later.',
@@ -95,7 +95,7 @@ export const accountEn = {
     othersTitle: 'Who else sees what',
     noTracking: 'There are no ads, analytics or trackers, and nothing is sold.',
     processors:
-      'Our mail provider sees your address and the code. The server’s operator and its host can read what it keeps. Both providers may be outside Turkey.',
+      'Our email provider sees your address and the code. The server’s operator and its host can read what it keeps. Both providers may be outside Turkey.',
     radar:
       'Radar, in the United States, gets your IP address, place searches, the positions of a trip’s places, points of its route when you search along it, and the part of the map that you look at. It keeps call records for a year by default.',
     sharing: 'A trip goes to another app only when you share it or open it there.',
@@ -174,8 +174,8 @@ export const accountTr: typeof accountEn = {
       'Verileriniz her durumda hesabınızda kalır. Burada da kalırsa cihazı kullanan kişi onları görüp değiştirebilir; başka bir hesaba asla geçmez.',
     signOutPending_one: '{{amount}} değişiklik henüz eşitlenmedi. Kaldırırsanız kaybolur.',
     signOutPending_other: '{{amount}} değişiklik henüz eşitlenmedi. Kaldırırsanız kaybolur.',
-    signOutKeep: 'Çık, veriler kalsın',
-    signOutRemove: 'Çık ve kaldır',
+    signOutKeep: 'Çık, cihazda kalsın',
+    signOutRemove: 'Çık, cihazdan kaldır',
     delete: 'Verilerimi sil',
     deleteTitle: 'Tüm verileriniz silinsin mi?',
     deleteAccountText:
@@ -204,7 +204,7 @@ export const accountTr: typeof accountEn = {
     account:
       'Giriş yaparsanız e-posta adresiniz, oturum zamanlarınız, araçlarınız, yolculuklarınız, harcama kayıtlarınız ve ayarlarınız saklanır. Açık yolculuk, Geçmiş’e eklenmeden gönderilmez.',
     basis:
-      'Bunlar yalnızca istediğiniz hizmet, yani giriş ve eşitleme için kullanılır (KVKK m. 5/2-c, GDPR m. 6/1-b). Kötüye kullanımı önlemek için kodlar, e-posta ve IP adresinizin karıştırılmış hâliyle sayılır (KVKK m. 5/2-f, GDPR m. 6/1-f).',
+      'Bunlar yalnızca istediğiniz hizmet, yani giriş ve eşitleme için kullanılır (KVKK m. 5/2-c, GDPR m. 6/1-b). Kötüye kullanımı önlemek için kodlar, e-posta ve IP adresinizin özet değeriyle sayılır (KVKK m. 5/2-f, GDPR m. 6/1-f).',
     timeTitle: 'Ne kadar süreyle?',
     time: 'Hesabınız ve kayıtlarınız siz silene kadar durur. Silinen bir kayıttan, hesap silinene dek yalnızca kimliği ve zamanı kalır. Kod 10 dakika, sayımlar bir saat, oturum son kullanımdan sonra 180 gün tutulur. Silinen veriler sunucunun yedeklerinden 30 gün içinde çıkar.',
     othersTitle: 'Başka kim, neyi görür?',

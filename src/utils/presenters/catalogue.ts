@@ -6,13 +6,18 @@ import { consumptionText } from './vehicle';
 
 export const isCar = (entry: CatalogueEntry): entry is CatalogueItem => 'sourceId' in entry;
 
-export const carDetails = (car: CatalogueItem): string =>
-  texts([
-    String(car.year),
+export function describeCar(car: CatalogueItem, withModel: boolean): { title: string; details: string[] } {
+  const details = texts([
+    withModel && String(car.year),
     t(`fuel.${car.fuelType}`),
     consumptionText(suggestedFigures(car)),
     car.cycle === 'EPA' && t('catalogue.american'),
-  ]).join(' · ');
+  ]);
+  return {
+    title: withModel ? `${car.model} ${car.trim}`.trim() : car.trim || car.model,
+    details: [details.join(' · ')],
+  };
+}
 
 /** A heading wherever it changes: each match's make, or whether a make or model is common. */
 export function underHeadings(

@@ -56,7 +56,8 @@ function outcomeOf({ busy, failed, failure, done, forget }: OwnData, isGuest: bo
   const deleted = <Text role="status">{t('account.deleted')}</Text>;
   if (busy) return <Progress label={t(`account.busy.${busy}`)} />;
   // A deletion whose reply was lost shows as failed only until the next sync finds that it went through.
-  if (failed === 'delete' && failure !== 'deviceFailed' && isGuest) return deleted;
+  const mayBeDeleted = failed === 'delete' && failure !== 'deviceFailed' && failure !== 'expired';
+  if (mayBeDeleted && isGuest) return deleted;
   if (failed && failure) {
     return (
       <Notice

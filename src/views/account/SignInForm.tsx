@@ -10,30 +10,23 @@ import { t } from '../../utils/i18n/translate';
 
 type Form = ReturnType<typeof useSignIn>;
 
-const Problem = ({ failure }: Pick<Form, 'failure'>) =>
-  failure && (
-    <Text variant="caption" color="danger" role="alert">
-      {t(`account.failure.${failure}`)}
-    </Text>
-  );
+const problemOf = ({ failure }: Form) => failure && t(`account.failure.${failure}`);
 
 const AddressStep = ({ form }: { form: Form }) => (
   <>
     <Text color="quiet">{t('account.why')}</Text>
-    <Stack $gap="xs">
-      <TextField
-        label={t('account.email')}
-        value={form.email}
-        onChangeText={form.setEmail}
-        onSubmitEditing={form.send}
-        isInvalid={form.failure === 'badEmail'}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        enterKeyHint="send"
-      />
-      <Problem failure={form.failure} />
-    </Stack>
+    <TextField
+      label={t('account.email')}
+      value={form.email}
+      onChangeText={form.setEmail}
+      onSubmitEditing={form.send}
+      problem={problemOf(form)}
+      isInvalid={form.failure === 'badEmail'}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      enterKeyHint="send"
+    />
     <Button
       label={t(form.busy ? 'account.sending' : 'account.send')}
       disabled={!!form.busy}
@@ -50,20 +43,18 @@ const CodeStep = ({ form }: { form: Form }) => (
         minutes: CODE_MINUTES,
       })}
     </Text>
-    <Stack $gap="xs">
-      <TextField
-        label={t('account.code')}
-        value={form.code}
-        onChangeText={form.setCode}
-        onSubmitEditing={form.signIn}
-        isInvalid={form.failure === 'badCode' || form.failure === 'wrongCode'}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        enterKeyHint="go"
-        autoFocus
-      />
-      <Problem failure={form.failure} />
-    </Stack>
+    <TextField
+      label={t('account.code')}
+      value={form.code}
+      onChangeText={form.setCode}
+      onSubmitEditing={form.signIn}
+      problem={problemOf(form)}
+      isInvalid={form.failure === 'badCode' || form.failure === 'wrongCode'}
+      inputMode="numeric"
+      autoComplete="one-time-code"
+      enterKeyHint="go"
+      autoFocus
+    />
     <Button label={t('account.signIn')} disabled={!!form.busy} onPress={form.signIn} />
     {form.busy ? (
       <Progress label={t(form.busy === 'signIn' ? 'account.signingIn' : 'account.sending')} />

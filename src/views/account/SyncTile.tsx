@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Button } from '../../components/base/Button';
+import { Captions } from '../../components/base/Captions';
 import { Icon } from '../../components/base/Icon';
 import { Row, Stack } from '../../components/base/layout';
 import { Text } from '../../components/base/Text';
@@ -35,11 +36,7 @@ export function SyncTile() {
           <Text variant="label" role="status">
             {title}
           </Text>
-          {details.map(detail => (
-            <Text key={detail} variant="caption" color="quiet">
-              {detail}
-            </Text>
-          ))}
+          <Captions lines={details} />
         </Stack>
       </Row>
       {percent !== undefined && (

@@ -72,6 +72,7 @@ export function AlongScreen({ navigation }: ScreenProps<'Along'>) {
       <Stack $padX="lg" $padY="sm">
         <Segments
           kind="radio"
+          isPinned
           label={t('along.kinds')}
           choices={kinds.map(value => ({ value, label: t(`along.kind.${value}`) }))}
           value={kind}

@@ -46,6 +46,9 @@ export function DetourCard({ offer, place, onAdded }: Props) {
               {tolls}
             </Text>
           )}
+          <Text variant="note" color="quiet">
+            {t('disclaimer')}
+          </Text>
         </Stack>
       )}
       {access !== 'openRoad' && (
@@ -70,9 +73,6 @@ export function DetourCard({ offer, place, onAdded }: Props) {
           onAdded();
         }}
       />
-      <Text variant="note" color="quiet">
-        {t('disclaimer')}
-      </Text>
     </Stack>
   );
 }

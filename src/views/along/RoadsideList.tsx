@@ -1,27 +1,21 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useMemo } from 'react';
+import type { FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, memo, useMemo } from 'react';
 import { PlaceLine } from '../../components/along/PlaceLine';
 import { PLACE_LOOKS } from '../../components/along/placeLooks';
 import { Button } from '../../components/base/Button';
+import { Captions } from '../../components/base/Captions';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Stack } from '../../components/base/layout';
 import { Progress } from '../../components/base/Progress';
-import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
 import type { Roadside } from '../../hooks/along/useRoadside';
 import type { PassedPlace } from '../../types/along';
+import type { Kurus } from '../../types/estimate';
 import type { Plan } from '../../types/plan';
 import { cheapestProvince, priceAt } from '../../utils/along/stations';
 import { t } from '../../utils/i18n/translate';
 import { listNotes, placeRow, sourceTexts } from '../../utils/presenters/along';
-import { SEARCH_LIST } from '../searchList';
-
-const Note = ({ text }: { text: string }) => (
-  <Text variant="caption" color="quiet">
-    {text}
-  </Text>
-);
+import { List } from '../List';
 
 function WhyEmpty({ kind, source, isLoading, problem, retry }: Roadside) {
   const { icon } = PLACE_LOOKS[kind];
@@ -49,7 +43,7 @@ function RadarSearch({ source, isLoading, problem, searchMore }: Roadside) {
   if (source?.from !== 'radar') return null;
   return (
     <Stack $gap="sm" $padX="lg" $padY="sm">
-      <Note text={sourceTexts(source).join(' ')} />
+      <Captions lines={[sourceTexts(source).join(' ')]} />
       {problem && <Warning text={t(`along.noList.${problem}`)} />}
       {isLoading && <Progress label={t('along.loading')} />}
       {searchMore && (
@@ -68,26 +62,34 @@ interface Props extends Pick<FlashListProps<PassedPlace>, 'renderScrollComponent
   onSelect(key?: string): void;
 }
 
+interface LineProps extends Pick<Props, 'plan' | 'onSelect'> {
+  place: PassedPlace;
+  /** The lowest price on the list. */
+  least?: Kurus;
+  isSelected: boolean;
+}
+
+const Line = memo(({ place, plan, least, isSelected, onSelect }: LineProps) => (
+  <PlaceLine
+    row={placeRow(place, plan)}
+    isSelected={isSelected}
+    isCheapest={!!least && priceAt(place, plan)?.kurus === least}
+    onPress={() => onSelect(isSelected ? undefined : place.key)}
+  />
+));
+
 /** Places in travel order, or why there are none. */
 export function RoadsideList({ roadside, places, plan, selected, header, onSelect, ...list }: Props) {
   const { source } = roadside;
   const least = useMemo(() => cheapestProvince(places, plan)?.price.kurus, [places, plan]);
   const notes = useMemo(() => (places.length ? listNotes(places, plan) : []), [places, plan]);
-  // A FlashList on a hidden screen freezes a browser's tab.
-  if (!useIsFocused()) return null;
   return (
-    <FlashList
-      {...SEARCH_LIST}
+    <List
       {...list}
       data={places}
       keyExtractor={({ key }) => key}
       renderItem={({ item }) => (
-        <PlaceLine
-          row={placeRow(item, plan)}
-          isSelected={item.key === selected?.key}
-          isCheapest={!!least && priceAt(item, plan)?.kurus === least}
-          onPress={() => onSelect(item.key === selected?.key ? undefined : item.key)}
-        />
+        <Line {...{ plan, least, onSelect }} place={item} isSelected={item.key === selected?.key} />
       )}
       ListHeaderComponent={
         <>
@@ -98,9 +100,7 @@ export function RoadsideList({ roadside, places, plan, selected, header, onSelec
       ListEmptyComponent={<WhyEmpty {...roadside} />}
       ListFooterComponent={
         <Stack $gap="sm" $padX="lg" $padY="lg">
-          {[...notes, ...(source?.from === 'server' ? sourceTexts(source) : [])].map(text => (
-            <Note key={text} text={text} />
-          ))}
+          <Captions lines={[...notes, ...(source?.from === 'server' ? sourceTexts(source) : [])]} />
         </Stack>
       }
     />

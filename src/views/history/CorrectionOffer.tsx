@@ -40,7 +40,7 @@ export function CorrectionOffer({ vehicle, book }: { vehicle: GarageVehicle; boo
         })}
       </Text>
       <Row $gap="sm" $wrap>
-        <Button label={t('correction.accept')} onPress={accept} />
+        <Button look="secondary" label={t('correction.accept')} onPress={accept} />
         <Button look="plain" label={t('correction.decline')} onPress={decline} />
       </Row>
     </Tile>

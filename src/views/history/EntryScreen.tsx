@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/base/Button';
+import { EmptyState } from '../../components/base/EmptyState';
 import { IconButton } from '../../components/base/IconButton';
 import { Row, Stack } from '../../components/base/layout';
 import { Screen } from '../../components/base/Screen';
@@ -13,6 +14,7 @@ import { t } from '../../utils/i18n/translate';
 import { texts } from '../../utils/lists/lists';
 import { entryTitle, optionsText, viaText } from '../../utils/presenters/history';
 import { lengthText } from '../../utils/presenters/route';
+import { Deferred } from '../Deferred';
 import { LastDeletion } from '../LastDeletion';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
@@ -61,6 +63,13 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
     <Screen title={t('history.entryTitle')} onBack={navigation.goBack} action={actions} footer={footer}>
       {/* What was just logged is read first, from the top. */}
       <ScrollView key={String(isJustLogged)} tabIndex={0}>
+        {book && !summary && (
+          <EmptyState
+            icon="delete-outline"
+            title={t('history.entryGone')}
+            hint={t('history.entryGoneHint')}
+          />
+        )}
         {summary && (
           <Stack $gap="xl" $padX="lg" $padY="md">
             <Stack $gap="xs">
@@ -83,8 +92,10 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
               <>
                 {isJustLogged && logs}
                 <PriceToday entry={entry} navigation={navigation} />
-                {!isJustLogged && logs}
-                <FrozenBreakdown entry={entry} />
+                <Deferred>
+                  {!isJustLogged && logs}
+                  <FrozenBreakdown entry={entry} />
+                </Deferred>
               </>
             )}
           </Stack>

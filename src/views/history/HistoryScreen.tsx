@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { Button } from '../../components/base/Button';
 import { Stack } from '../../components/base/layout';
 import { Progress } from '../../components/base/Progress';
@@ -22,7 +21,7 @@ const TABS = ['all', 'saved', 'spending'] as const;
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { book, hasFailed } = useHistory();
   const [tab, setTab] = useState<(typeof TABS)[number]>('all');
-  const isShown = useIsFocused();
+  const listed = useDeferredValue(tab);
   const onOpen = useCallback((id: string) => navigation.navigate('Entry', { id }), [navigation]);
   const csv = useCsvExport();
   const actions = {
@@ -41,7 +40,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           label={t('history.title')}
           choices={TABS.map(value => ({ value, label: t(`history.tab.${value}`) }))}
           value={tab}
-          onChange={value => setTab(value)}
+          onChange={setTab}
         />
         <StorageWarning />
         {csv.hasFailed && <Warning text={t('spending.exportFailed')} />}
@@ -60,14 +59,10 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
       )}
       <Stack $fill>
         {book &&
-          (tab === 'spending' ? (
-            <SpendingTab {...{ book, isShown, onOpen }} />
+          (listed === 'spending' ? (
+            <SpendingTab {...{ book, onOpen }} />
           ) : (
-            <TripsTab
-              {...{ book, isShown, onOpen }}
-              isSavedOnly={tab === 'saved'}
-              onPlan={navigation.goBack}
-            />
+            <TripsTab {...{ book, onOpen }} isSavedOnly={listed === 'saved'} onPlan={navigation.goBack} />
           ))}
       </Stack>
       <LastDeletion of="trip" />

@@ -1,5 +1,6 @@
 import { Badge } from '../../components/base/Badge';
 import { Button } from '../../components/base/Button';
+import { Captions } from '../../components/base/Captions';
 import { Row, Stack } from '../../components/base/layout';
 import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
@@ -97,11 +98,7 @@ export function PriceToday({ entry, navigation }: Props) {
           now,
         )}
       </Text>
-      {texts([vehicleChangeText(entry, car)]).map(note => (
-        <Text key={note} variant="caption" color="quiet">
-          {note}
-        </Text>
-      ))}
+      <Captions lines={texts([vehicleChangeText(entry, car)])} />
       <CostBar route={route} fuelType={car.vehicle.fuelType} />
       <Row $gap="xs" $wrap $spread>
         <Text variant="note" color="quiet">

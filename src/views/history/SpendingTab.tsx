@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Stack } from '../../components/base/layout';
+import { differenceColor } from '../../components/history/differenceColor';
 import { TripRow } from '../../components/history/TripRow';
 import { useGarage } from '../../hooks/saved/useGarage';
-import { useListPlace } from '../../hooks/useListPlace';
 import type { Book, LogSummary } from '../../types/history';
 import { monthOf } from '../../utils/history/summaries';
 import { sumOfParts } from '../../utils/history/totals';
@@ -16,37 +15,37 @@ import { entryTitle } from '../../utils/presenters/history';
 import { differenceText } from '../../utils/presenters/spending';
 import { compare } from '../../utils/spending/compare';
 import { logsIn, spentByMonth } from '../../utils/spending/months';
+import { List } from '../List';
 import { CorrectionOffer } from './CorrectionOffer';
 import { MonthlySpending } from './MonthlySpending';
 
 interface Props {
   book: Book;
-  isShown: boolean;
   onOpen(entryId: string): void;
 }
 
-function LogRow({ log, book, onOpen }: { log: LogSummary } & Omit<Props, 'isShown'>) {
+function LogRow({ log, book, onOpen }: { log: LogSummary } & Props) {
   const entry = book.entryById.get(log.tripId);
+  if (!entry) return null;
+  const { total } = compare(entry.totals, log);
   return (
-    entry && (
-      <TripRow
-        title={entryTitle(entry)}
-        details={texts([`${formatDateAs(log.day, 'D MMM')} · ${entry.vehicleName}`, log.note])}
-        amount={formatMoney(sumOfParts(log))}
-        note={differenceText(compare(entry.totals, log).total)}
-        onPress={() => onOpen(entry.id)}
-      />
-    )
+    <TripRow
+      title={entryTitle(entry)}
+      details={texts([`${formatDateAs(log.day, 'D MMM')} · ${entry.vehicleName}`, log.note])}
+      amount={formatMoney(sumOfParts(log))}
+      note={differenceText(total)}
+      noteColor={differenceColor(total)}
+      onPress={() => onOpen(entry.id)}
+    />
   );
 }
 
-export function SpendingTab({ book, isShown, onOpen }: Props) {
+export function SpendingTab({ book, onOpen }: Props) {
   const vehicles = useGarage(garage => garage.vehicles);
   const logs = useMemo(() => logsIn(book), [book]);
   const spent = useMemo(() => spentByMonth(logs), [logs]);
   const [chosen, setChosen] = useState<string>();
   const month = chosen ?? monthOf(logs[0]?.day ?? '');
-  const place = useListPlace<LogSummary>();
 
   if (!logs.length) {
     return (
@@ -64,14 +63,10 @@ export function SpendingTab({ book, isShown, onOpen }: Props) {
     </Stack>
   );
   return (
-    isShown && (
-      <FlashList
-        {...place}
-        maintainVisibleContentPosition={{ disabled: true }}
-        data={logs.filter(({ day }) => day.startsWith(month))}
-        renderItem={({ item }) => <LogRow log={item} book={book} onOpen={onOpen} />}
-        ListHeaderComponent={header}
-      />
-    )
+    <List
+      data={logs.filter(({ day }) => day.startsWith(month))}
+      renderItem={({ item }) => <LogRow log={item} book={book} onOpen={onOpen} />}
+      ListHeaderComponent={header}
+    />
   );
 }

@@ -1,25 +1,31 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
+import { Stack } from '../../components/base/layout';
+import { Text } from '../../components/base/Text';
 import { SearchField } from '../../components/forms/SearchField';
 import { MonthHeading } from '../../components/history/MonthHeading';
-import { useListPlace } from '../../hooks/useListPlace';
-import type { Book, EntrySummary } from '../../types/history';
+import type { Book } from '../../types/history';
 import { listEntries } from '../../utils/history/listEntries';
 import { t } from '../../utils/i18n/translate';
-import { SEARCH_LIST } from '../searchList';
+import { List } from '../List';
 import { EntryRow } from './EntryRow';
 
 interface Props {
   book: Book;
   isSavedOnly: boolean;
-  /** A FlashList on a covered screen measures itself for ever in a browser. */
-  isShown: boolean;
   onOpen(id: string): void;
   onPlan(): void;
 }
+
+const Disclaimer = () => (
+  <Stack $padX="lg" $padY="md">
+    <Text variant="note" color="quiet">
+      {t('disclaimer')}
+    </Text>
+  </Stack>
+);
 
 function Nothing({ query, isSavedOnly, onPlan }: { query: string } & Pick<Props, 'isSavedOnly' | 'onPlan'>) {
   if (query) {
@@ -34,18 +40,19 @@ function Nothing({ query, isSavedOnly, onPlan }: { query: string } & Pick<Props,
   );
 }
 
-export function TripsTab({ book, isSavedOnly, isShown, onOpen, onPlan }: Props) {
+export function TripsTab({ book, isSavedOnly, onOpen, onPlan }: Props) {
   const [text, setText] = useState('');
   const hasEntries = book.entries.length > 0;
   const query = useDeferredValue(hasEntries ? text.trim() : '');
   const rows = useMemo(() => listEntries(book, query, isSavedOnly), [book, query, isSavedOnly]);
-  const place = useListPlace<EntrySummary | string>(`${isSavedOnly} ${query}`);
+  const subject = `${isSavedOnly} ${query}`;
 
+  // Kept, so that a keystroke draws only the field.
   const list = useMemo(
     () => (
-      <FlashList<EntrySummary | string>
-        {...SEARCH_LIST}
-        {...place}
+      <List
+        subject={subject}
+        ListFooterComponent={Disclaimer}
         data={rows}
         renderItem={({ item }) =>
           typeof item === 'string' ? (
@@ -56,7 +63,7 @@ export function TripsTab({ book, isSavedOnly, isShown, onOpen, onPlan }: Props) 
         }
       />
     ),
-    [book, rows, place, onOpen],
+    [book, rows, subject, onOpen],
   );
 
   return (
@@ -70,7 +77,7 @@ export function TripsTab({ book, isSavedOnly, isShown, onOpen, onPlan }: Props) 
         />
       )}
       {rows.length ? (
-        isShown && list
+        list
       ) : (
         <ScrollView tabIndex={0}>
           <Nothing {...{ query, isSavedOnly, onPlan }} />

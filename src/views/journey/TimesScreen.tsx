@@ -3,7 +3,6 @@ import { Hairline, Stack } from '../../components/base/layout';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
-import { Stepper } from '../../components/forms/Stepper';
 import { SwitchRow } from '../../components/forms/SwitchRow';
 import { StayControl } from '../../components/journey/StayControl';
 import { TimeRow } from '../../components/journey/TimeRow';
@@ -18,6 +17,7 @@ import { lateReturnText } from '../../utils/presenters/journeyNotices';
 import { MAX_TIMES_A_WEEK } from '../../utils/text/readQuantity';
 import { DAY_MINUTES, minutesAfter, nextWholeHour } from '../../utils/time/days';
 import type { ScreenProps } from '../screenProps';
+import { SpokenStepper } from '../SpokenStepper';
 import { JourneyFooter } from './JourneyFooter';
 import { TimeTips } from './TimeTips';
 
@@ -107,7 +107,7 @@ export function TimesScreen({ navigation }: ScreenProps<'Times'>) {
           onChange={isOn => changeJourney({ timesAWeek: isOn ? 1 : undefined })}
         />
         {!!timesAWeek && (
-          <Stepper
+          <SpokenStepper
             icon="calendar-week-outline"
             label={t('journey.timesAWeek')}
             fewer={t('journey.lessOften')}

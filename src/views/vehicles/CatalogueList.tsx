@@ -1,24 +1,19 @@
-import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo } from 'react';
-import { Button } from '../../components/base/Button';
+import { memo, useCallback, useMemo } from 'react';
+import { Captions } from '../../components/base/Captions';
 import { EmptyState } from '../../components/base/EmptyState';
+import { IconButton } from '../../components/base/IconButton';
 import { Stack } from '../../components/base/layout';
 import { ListHeading } from '../../components/base/ListHeading';
 import { ListRow } from '../../components/base/ListRow';
 import { Progress } from '../../components/base/Progress';
-import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
-import { CarRow, ChoiceRow } from '../../components/vehicles/CatalogueRow';
+import { CatalogueRow } from '../../components/vehicles/CatalogueRow';
 import { useCatalogue } from '../../hooks/useCatalogue';
-import { useListPlace } from '../../hooks/useListPlace';
 import type { CatalogueAsk, CatalogueEntry } from '../../types/catalogue';
 import { t } from '../../utils/i18n/translate';
 import { isCar, matchNotes, underHeadings } from '../../utils/presenters/catalogue';
+import { List } from '../List';
 import type { ScreenProps } from '../screenProps';
-import { SEARCH_LIST } from '../searchList';
-
-type Row = CatalogueEntry | string;
 
 interface Props {
   ask: CatalogueAsk;
@@ -26,7 +21,7 @@ interface Props {
 }
 
 /** One step of make → model → year → trim, or the matches of a search. */
-export function CatalogueList({ ask, navigation }: Props) {
+export const CatalogueList = memo(({ ask, navigation }: Props) => {
   const { query, path } = ask;
   const { listing, isUnavailable, isWhole, isLoading, retry, loadMore } = useCatalogue(ask);
   const rows = useMemo(
@@ -35,74 +30,68 @@ export function CatalogueList({ ask, navigation }: Props) {
     [listing, query, path],
   );
 
-  // A FlashList on a covered screen measures itself for ever in a browser, so it is made anew on Back.
-  const isShown = useIsFocused();
-  const place = useListPlace<Row>(query);
+  const open = useCallback(
+    (entry: CatalogueEntry) =>
+      isCar(entry)
+        ? navigation.navigate('VehicleForm', { car: entry })
+        : navigation.push('Catalogue', { path: [...path, entry.name] }),
+    [navigation, path],
+  );
 
-  function open(entry: CatalogueEntry) {
-    if (isCar(entry)) navigation.navigate('VehicleForm', { car: entry });
-    else navigation.push('Catalogue', { path: [...path, entry.name] });
-  }
-
-  function rowOf(row: Row) {
-    if (typeof row === 'string') return <ListHeading>{row}</ListHeading>;
-    const onPress = () => open(row);
-    return isCar(row) ? <CarRow car={row} onPress={onPress} /> : <ChoiceRow choice={row} onPress={onPress} />;
-  }
-
-  return (
+  const warning = isUnavailable && (
+    <Stack $padX="lg" $padY="xs">
+      <Warning
+        text={t('catalogue.unavailable')}
+        action={<IconButton icon="refresh" color="warning" label={t('action.retry')} onPress={retry} />}
+      />
+    </Stack>
+  );
+  const header = (
     <>
-      {isUnavailable && (
-        <Stack $padX="lg" $padY="xs">
-          <Warning
-            text={t('catalogue.unavailable')}
-            action={<Button look="plain" label={t('action.retry')} onPress={retry} />}
-          />
-        </Stack>
-      )}
-      {isShown && (
-        <FlashList<Row>
-          {...SEARCH_LIST}
-          {...place}
-          data={rows}
-          renderItem={({ item }) => rowOf(item)}
-          onEndReached={loadMore}
-          ListHeaderComponent={
-            <>
-              <ListRow
-                icon="plus"
-                color="accent"
-                title={t('catalogue.notListed')}
-                onPress={() => navigation.navigate('VehicleForm', {})}
-              />
-              <Stack $padX="lg" aria-live="polite">
-                {listing &&
-                  matchNotes(listing).map(note => (
-                    <Text key={note} variant="caption" color="quiet">
-                      {note}
-                    </Text>
-                  ))}
-              </Stack>
-            </>
-          }
-          ListFooterComponent={
-            isLoading ? (
-              <Stack $padX="lg" $padY="md">
-                <Progress label={t('catalogue.loading')} />
-              </Stack>
-            ) : null
-          }
-          ListEmptyComponent={
-            listing && query && !isLoading ? (
-              <EmptyState
-                icon="car-search-outline"
-                title={t(isWhole ? 'catalogue.noneAtAll' : 'catalogue.none', { query })}
-                hint={t('catalogue.noneHint')}
-              />
-            ) : null
-          }
-        />
-      )}
+      {!isWhole && warning}
+      <ListRow
+        icon="plus"
+        color="accent"
+        title={t('catalogue.notListed')}
+        onPress={() => navigation.navigate('VehicleForm', {})}
+      />
+      <Stack $padX="lg" aria-live="polite">
+        {listing && <Captions lines={matchNotes(listing)} />}
+      </Stack>
     </>
   );
-}
+  // A later page fails where the driver is: at the end.
+  const footer = isLoading ? (
+    <Stack $padX="lg" $padY="md">
+      <Progress label={t('catalogue.loading')} />
+    </Stack>
+  ) : (
+    isWhole && warning
+  );
+
+  return (
+    <List
+      subject={query}
+      data={rows}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <ListHeading>{item}</ListHeading>
+        ) : (
+          <CatalogueRow entry={item} isMatch={!!query} onOpen={open} />
+        )
+      }
+      onEndReached={loadMore}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer || null}
+      ListEmptyComponent={
+        listing && query && !isLoading ? (
+          <EmptyState
+            icon="car-search-outline"
+            title={t(isWhole ? 'catalogue.noneAtAll' : 'catalogue.none', { query })}
+            hint={t('catalogue.noneHint')}
+          />
+        ) : null
+      }
+    />
+  );
+});

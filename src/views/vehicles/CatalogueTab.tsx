@@ -1,13 +1,15 @@
-import { type ComponentProps, useMemo, useState } from 'react';
+import { type ComponentProps, useDeferredValue, useMemo, useState } from 'react';
 import { SearchField } from '../../components/forms/SearchField';
 import { t } from '../../utils/i18n/translate';
 import { MAX_QUERY_LENGTH } from '../../utils/text/fold';
 import { CatalogueList } from './CatalogueList';
 
+const NO_STEPS: string[] = [];
+
 export function CatalogueTab({ navigation }: Pick<ComponentProps<typeof CatalogueList>, 'navigation'>) {
   const [text, setText] = useState('');
-  const query = text.trim();
-  const ask = useMemo(() => ({ query, path: [] }), [query]);
+  const query = useDeferredValue(text.trim());
+  const ask = useMemo(() => ({ query, path: NO_STEPS }), [query]);
   return (
     <>
       <SearchField
