@@ -54,8 +54,9 @@ for (const setUp of SET_UPS) {
       await inspect('empty-garage');
       await press(page, words.garage.empty);
       await inspect('catalogue');
-      await page.getByRole('textbox').fill('egea 2022');
-      await press(page, /^Egea/);
+      for (const step of [/^Fiat,/, /^Egea,/, /^2022,/]) await press(page, step);
+      await inspect('trims');
+      await press(page, /^Sedan 1.4/);
       await press(page, 'LPG', 'radio');
       await inspect('form');
       await press(page, words.vehicle.save);

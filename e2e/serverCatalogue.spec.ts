@@ -1,4 +1,5 @@
 import { expect, press, shown } from './app';
+import { inspector } from './inspect';
 import { test } from './server';
 
 test.use({ expectsRefusals: true });
@@ -83,4 +84,16 @@ test('with the server down the catalogue says so, and the common cars still work
   await press(page, 'Try again');
   await expect(page.getByRole('button', { name: /^Turbo/ })).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('the warning leaves room for the cars on a small screen with large text', async ({ page, server }) => {
+  const inspect = await inspector(page, { name: 'en-GB-light-320-200', fontPixels: 32 }, 40);
+  await server.stop();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.reload();
+  await press(page, /^Vehicle/);
+  await press(page, 'Catalogue', 'tab');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await inspect('catalogue-unavailable');
+  await press(page, /^Fiat,/);
 });

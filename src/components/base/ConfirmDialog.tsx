@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { radius, size, space } from '../../theme/scales';
 import { Button } from './Button';
 import { Heading } from './Heading';
-import { Stack } from './layout';
+import { Stack, floating } from './layout';
 import { TapShield } from './TapGuard';
 import { Text } from './Text';
 
@@ -21,7 +21,7 @@ const Card = styled.View`
   max-width: ${size.dialog}px;
   max-height: 100%;
   border-radius: ${radius.lg}px;
-  background-color: ${({ theme }) => theme.colors.surface};
+  ${floating}
 `;
 
 interface Props {

@@ -6,8 +6,9 @@ import { Text } from '../base/Text';
 
 const Segment = styled(Choice)<{ $isInThrees: boolean }>`
   flex-grow: 1;
+  max-width: 100%;
   min-width: ${({ $isInThrees }) => ($isInThrees ? '27%' : `${size.target}px`)};
-  padding: ${space.xs}px ${space.sm}px;
+  padding: ${space.xs}px ${({ $isInThrees }) => ($isInThrees ? space.sm : space.md)}px;
 `;
 
 interface Props<Value> {

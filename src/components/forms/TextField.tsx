@@ -18,7 +18,13 @@ export const TextField = ({ label, unit, hint, problem, ...props }: Props) => (
       inputMode={unit ? 'decimal' : 'text'}
       accessibilityHint={problem ?? hint}
       isInvalid={!!problem}
-      trailing={unit && <Text color="quiet">{unit}</Text>}
+      trailing={
+        unit && (
+          <Text variant="figure" color="quiet">
+            {unit}
+          </Text>
+        )
+      }
       {...props}
     />
     {problem && (

@@ -29,14 +29,14 @@ interface Props {
   place: Place;
   index: number;
   count: number;
-  problem?: string;
+  isRepeated: boolean;
   pan: PanGesture;
   onChange(): void;
   onMove(to: number): void;
   onRemove(): void;
 }
 
-export function StopRow({ place, index, count, problem, pan, onChange, onMove, onRemove }: Props) {
+export function StopRow({ place, index, count, isRepeated, pan, onChange, onMove, onRemove }: Props) {
   const [showsArrows, setShowsArrows] = useState(false);
   const [name, number, detail] = [place.label, index + 1, detailOf(place)];
   return (
@@ -72,9 +72,9 @@ export function StopRow({ place, index, count, problem, pan, onChange, onMove, o
           </View>
         )}
       </Row>
-      {!!problem && (
+      {isRepeated && (
         <Text variant="caption" color="warning" role="alert">
-          {problem}
+          {t('stops.repeated')}
         </Text>
       )}
       {showsArrows && count > 1 && (

@@ -1,5 +1,6 @@
-import styled from 'styled-components/native';
+import styled, { useTheme } from 'styled-components/native';
 import { radius, size } from '../../theme/scales';
+import { LARGE_TEXT_SCALE } from '../../theme/theme';
 import type { GarageVehicle } from '../../types/vehicles';
 import { consumptionText } from '../../utils/presenters/vehicle';
 import { t } from '../../utils/i18n/translate';
@@ -31,6 +32,7 @@ interface Props {
 
 export function GarageCard(props: Props) {
   const { vehicle, name, model, isDefault, isInUse, onUse, onMakeDefault, onEdit, onDelete } = props;
+  const hasRoom = useTheme().textScale <= LARGE_TEXT_SCALE;
   const action = (deed: 'makeDefault' | 'edit' | 'delete') => ({
     label: t(`garage.${deed}`),
     'aria-label': t('garage.actionOn', { action: t(`garage.${deed}`), name }),
@@ -53,7 +55,7 @@ export function GarageCard(props: Props) {
             .join(' · '),
           consumptionText(vehicle),
         ]}
-        trailing={isInUse && <Icon name="check-circle" color="accent" scale="lg" />}
+        trailing={isInUse && hasRoom && <Icon name="check-circle" color="accent" scale="lg" />}
         accessibilityHint={t('garage.use')}
         onPress={onUse}
       />

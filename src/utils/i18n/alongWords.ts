@@ -85,7 +85,7 @@ export const alongTr: typeof alongEn = {
   along: {
     search: 'Rota üzerinde ara',
     kinds: 'Aranacak yer türü',
-    kind: { fuel: 'Akaryakıt', charging: 'Şarj', food: 'Yemek', parking: 'Otopark' },
+    kind: { fuel: 'Yakıt', charging: 'Şarj', food: 'Yemek', parking: 'Otopark' },
     one: { fuel: 'Akaryakıt istasyonu', charging: 'Şarj noktası', food: 'Yemek yeri', parking: 'Otopark' },
     many: {
       fuel: 'Akaryakıt istasyonları',

@@ -398,7 +398,7 @@ export const tr: typeof en = {
     deleteText: 'Yolculukları, tahminleriyle birlikte Geçmiş’te kalır.',
     tollClass: '{{number}}. sınıf',
     noFigure: 'tüketim bilinmiyor',
-    litres: 'Şehir içi {{city}}; dışı {{highway}} L/100 km',
+    litres: 'Şehir içi {{city}}; dışı {{highway}}\u00a0L/100\u00a0km',
     mixed: '{{amount}} {{unit}}',
   },
   catalogue: {
@@ -441,7 +441,7 @@ export const tr: typeof en = {
     lpg: 'LPG’nin enerjisi benzinden az olduğu için %30 artırıldı.',
     lpgTyped: 'Aracın LPG tüketimini girin: genellikle benzinden %30 kadar fazladır.',
     tollClass: 'Geçiş ücreti sınıfı',
-    discardTitle: 'Değişikliklerden vazgeçilsin mi?',
+    discardTitle: 'Kaydetmeden çıkılsın mı?',
     discardText: 'Bu araç kaydedilmedi.',
   },
   body: {
@@ -544,7 +544,7 @@ export const tr: typeof en = {
     editOf: '{{date}} harcamasını düzenle',
     delete: 'Harcamayı sil',
     earlier: 'Önceki harcamaları göster',
-    discardTitle: 'Değişikliklerden vazgeçilsin mi?',
+    discardTitle: 'Kaydetmeden çıkılsın mı?',
     discardText: 'Bu harcama kaydedilmedi.',
   },
   spending: {

@@ -47,6 +47,14 @@ test('a screen reader deletes a trip with no swipe, and hears that its log went 
   expect(await sampleRow()).toBeOnTheScreen();
 });
 
+test('the list stays drawn under a trip, where a swipe back shows it', async () => {
+  await renderApp();
+  await press('History');
+  await press(/^Kadıköy → Bursa, Saved/);
+  await screen.findByRole('button', { name: 'Start log' });
+  expect(screen.getByLabelText(/^Kadıköy → Bursa, Saved/, { includeHiddenElements: true })).toBeTruthy();
+});
+
 test("the phone's picker sets a log's day, and a failed save keeps what was typed", async () => {
   await renderApp();
   await press('History');

@@ -7,6 +7,7 @@ import { Stack } from '../../components/base/layout';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
 import { Tile } from '../../components/base/Tile';
+import { Warning } from '../../components/base/Warning';
 import { DayField } from '../../components/forms/DayField';
 import { DiscardDialog } from '../../components/forms/DiscardDialog';
 import { FormTextField } from '../../components/forms/FormTextField';
@@ -16,9 +17,10 @@ import { useHistory } from '../../hooks/history/useHistory';
 import { useLogForm } from '../../hooks/history/useLogForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import type { Entry } from '../../types/history';
-import { summaryOfEntry } from '../../utils/history/summaries';
+import { placesOf } from '../../utils/history/summaries';
 import { formatDate } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
+import { hasWayBack } from '../../utils/journey/stages';
 import { unitOf, unitPriceText } from '../../utils/presenters/bill';
 import { entryTitle } from '../../utils/presenters/history';
 import { dayOf } from '../../utils/time/days';
@@ -26,10 +28,11 @@ import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 
 function LogForm({ entry, navigation, route }: ScreenProps<'Log'> & { entry: Entry }) {
-  const [{ saved, title }] = useState(() => ({
-    saved: useHistory.getState().book?.logById.get(route.params.logId ?? ''),
-    title: entryTitle(summaryOfEntry(entry)),
-  }));
+  const [saved] = useState(() => useHistory.getState().book?.logById.get(route.params.logId ?? ''));
+  const title = entryTitle({
+    places: placesOf(entry.journey).map(({ label }) => label),
+    isRoundTrip: hasWayBack(entry.journey),
+  });
   const form = useLogForm(entry, saved);
   const guard = useLeaveGuard(form.hasUnsavedText);
   const { control, comparison, isDone } = form;
@@ -101,7 +104,7 @@ export function LogScreen(props: ScreenProps<'Log'>) {
     <LogForm {...props} entry={entry} />
   ) : (
     <Screen title={t('log.title')} onBack={props.navigation.goBack}>
-      <Stack $padX="lg">{entry === null && <Text>{t('history.entryUnreadable')}</Text>}</Stack>
+      <Stack $padX="lg">{entry === null && <Warning text={t('history.entryUnreadable')} />}</Stack>
     </Screen>
   );
 }

@@ -13,7 +13,6 @@ import { ReorderList } from '../../components/stops/ReorderList';
 import { StopRow } from '../../components/stops/StopRow';
 import { useBetterOrder } from '../../hooks/trip/useBetterOrder';
 import { removeStop, setStops, useJourney } from '../../hooks/trip/usePlaces';
-import { useFault } from '../../hooks/trip/usePlanner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PlaceSlot, Stop } from '../../types/journey';
 import type { TripEnd } from '../../types/trip';
@@ -29,7 +28,6 @@ import { JourneyFooter } from './JourneyFooter';
 export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
   const journey = useJourney();
   const { stops } = journey;
-  const fault = useFault();
   const order = useBetterOrder();
   const [hasAskedForMore, setHasAskedForMore] = useState(route.params.isAdding);
   const [removed, setRemoved] = useState<{ stop: Stop; index: number }>();
@@ -39,12 +37,6 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
   useAnnouncement(refusal || stopsText(stops));
 
   const repeated = repeatedStops(journey);
-  const problemOf = (stop: Stop) =>
-    repeated.includes(stop)
-      ? t('stops.repeated')
-      : fault?.stop?.id === stop.id
-        ? t(`failure.${fault.failure}`)
-        : '';
   const search = (slot: PlaceSlot) => navigation.navigate('PlaceSearch', { slot });
   const move = (from: number, to: number) => setStops(moved(stops, from, to));
 
@@ -89,7 +81,7 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
               {...{ index, pan }}
               place={stops[index].place}
               count={stops.length}
-              problem={problemOf(stops[index])}
+              isRepeated={repeated.includes(stops[index])}
               onChange={() => search(stops[index].id)}
               onMove={to => move(index, to)}
               onRemove={() => {

@@ -1,6 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { press, renderApp } from '../../../testing/renderApp';
 import { storage } from '../../utils/storage/records';
 
@@ -57,4 +57,11 @@ test('Android picks the day and the hour in a dialog each', async () => {
     { mode: 'date', timeZoneName: 'Europe/Istanbul' },
     { mode: 'time', timeZoneName: 'Europe/Istanbul', value: new Date('2027-01-31T23:00Z') },
   ]);
+});
+
+test('VoiceOver hears the count that a stepper comes to', async () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions');
+  await press('Options');
+  await press('One passenger more');
+  await waitFor(() => expect(announce).toHaveBeenCalledWith('Passengers: 2', { queue: true }));
 });
