@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { size } from '../theme/scales';
 import { Deferred } from './Deferred';
 import { SEARCH_LIST } from './searchList';
@@ -7,6 +8,18 @@ import { WhileInFront } from './WhileInFront';
 
 // FlashList's own way is two rows at a time, with a layout after each pair.
 const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
+
+/** A browser reports a row's size late, to its old handler. FlashList throws if that one's index has gone. */
+function Cell({ index: _index, onLayout, ...props }: ViewProps & { index: number }) {
+  const handler = useRef(onLayout);
+  useLayoutEffect(() => {
+    handler.current = onLayout;
+    return () => {
+      handler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={event => handler.current?.(event)} />;
+}
 
 interface Props<Item> extends FlashListProps<Item> {
   /** When it changes, the list goes back to its top. */
@@ -17,13 +30,14 @@ interface Props<Item> extends FlashListProps<Item> {
 export function List<Item>({ subject, ...props }: Props<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (subject !== undefined) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [subject]);
   return (
     <Deferred>
       <WhileInFront>
         <FlashList
           ref={list}
+          CellRendererComponent={Cell}
           drawDistance={4 * size.row}
           overrideProps={A_SCREEN_AT_ONCE}
           {...SEARCH_LIST}

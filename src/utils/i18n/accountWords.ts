@@ -91,7 +91,7 @@ export const accountEn = {
     basis:
       'They are used only to sign you in and to sync, the service that you asked for (GDPR Article 6(1)(b), KVKK Article 5(2)(c)). To stop abuse, codes are counted under a scrambled form of your email and IP address (GDPR 6(1)(f), KVKK 5(2)(f)).',
     timeTitle: 'For how long',
-    time: 'Your account and records stay until you delete them. A deleted record leaves only its id and time, until the account goes. A code lasts 10 minutes, the counts an hour, and a session 180 days from its last use. Deleted data leaves the server’s backups within 30 days.',
+    time: 'Your account and records stay until you delete them. A deleted record leaves only its id and time, until the account goes. A code lasts 10 minutes, the counts an hour, and a session 180 days from its last use. Deleted data leaves the server’s backups within 30 days. A deleted account’s random id is kept for 31 days, so that no backup can bring it back.',
     othersTitle: 'Who else sees what',
     noTracking: 'There are no ads, analytics or trackers, and nothing is sold.',
     processors:
@@ -206,7 +206,7 @@ export const accountTr: typeof accountEn = {
     basis:
       'Bunlar yalnızca istediğiniz hizmet, yani giriş ve eşitleme için kullanılır (KVKK m. 5/2-c, GDPR m. 6/1-b). Kötüye kullanımı önlemek için kodlar, e-posta ve IP adresinizin özet değeriyle sayılır (KVKK m. 5/2-f, GDPR m. 6/1-f).',
     timeTitle: 'Ne kadar süreyle?',
-    time: 'Hesabınız ve kayıtlarınız siz silene kadar durur. Silinen bir kayıttan, hesap silinene dek yalnızca kimliği ve zamanı kalır. Kod 10 dakika, sayımlar bir saat, oturum son kullanımdan sonra 180 gün tutulur. Silinen veriler sunucunun yedeklerinden 30 gün içinde çıkar.',
+    time: 'Hesabınız ve kayıtlarınız siz silene kadar durur. Silinen bir kayıttan, hesap silinene dek yalnızca kimliği ve zamanı kalır. Kod 10 dakika, sayımlar bir saat, oturum son kullanımdan sonra 180 gün tutulur. Silinen veriler sunucunun yedeklerinden 30 gün içinde çıkar. Silinen hesabın rastgele kimliği, hiçbir yedek hesabı geri getiremesin diye 31 gün saklanır.',
     othersTitle: 'Başka kim, neyi görür?',
     noTracking: 'Reklam, analiz ya da izleyici yoktur; hiçbir veri satılmaz.',
     processors:

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { getGenericPassword } from 'react-native-keychain';
 import Share from 'react-native-share';
 import { startServer } from '../../../server/testing/serverProcess';
@@ -74,6 +74,19 @@ test('a driver whom the server signs out keeps the garage, and is told once', as
   await press('Dismiss');
   await press('Back');
   expect(await screen.findByRole('button', { name: 'Account' })).toBeOnTheScreen();
+});
+
+test('a deletion that the ended session stopped is never called done', async () => {
+  await signIn('deniz@example.com');
+  const headers = { 'content-type': 'application/json' };
+  await fetch(`${server.url}/auth/sign-out`, { method: 'POST', headers, body: await vault.read() });
+  await press('Delete my data');
+  await press('Delete everything');
+  await screen.findByText(/^Your data could not be deleted/);
+  const [signedOutNotice] = await screen.findAllByRole('button', { name: 'Dismiss' });
+  await userEvent.press(signedOutNotice);
+  await waitFor(() => expect(screen.queryByText(/^You have been signed out/)).toBeNull());
+  expect(screen.getByText(/^Your data could not be deleted/)).toBeOnTheScreen();
 });
 
 test('a server on plain HTTP offers no sign-in', async () => {
