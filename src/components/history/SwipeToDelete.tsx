@@ -13,20 +13,20 @@ const FAR_ENOUGH = 2 * size.row;
 const FLICK_SECONDS = 0.05;
 const SLIDE = { duration: motion.rowMs };
 
-const Clip = styled.View`
-  overflow: hidden;
-`;
-
-// It waits beside the row, off the screen, and slides in with it.
+// Inset, so that no red shows between rows of a fractional height.
 const Bin = styled.View`
   position: absolute;
-  top: 0;
-  bottom: 0;
-  left: 100%;
+  top: ${size.hairline}px;
+  bottom: ${size.hairline}px;
   width: 100%;
+  align-items: flex-end;
   justify-content: center;
-  padding-left: ${space.xl}px;
+  padding-right: ${space.xl}px;
   background-color: ${({ theme }) => theme.colors.danger};
+`;
+
+const Front = styled.View`
+  background-color: ${({ theme }) => theme.colors.surface};
 `;
 
 interface Props {
@@ -65,14 +65,14 @@ export function SwipeToDelete({ itemId, onDelete, children }: Props) {
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
-      <Clip collapsable={false}>
+      <View collapsable={false}>
+        <Bin aria-hidden>
+          <Icon name="delete-outline" color="onStrong" scale="lg" />
+        </Bin>
         <Animated.View style={slid}>
-          <View ref={dragEatsClick}>{children}</View>
-          <Bin>
-            <Icon name="delete-outline" color="onStrong" scale="lg" />
-          </Bin>
+          <Front ref={dragEatsClick}>{children}</Front>
         </Animated.View>
-      </Clip>
+      </View>
     </GestureDetector>
   );
 }
