@@ -67,6 +67,9 @@ test('a search offers the nearest years, pages on, and is where it was on Back',
 
   await field(page, 'Search cars').fill('volvo');
   await expect(page.getByRole('button', { name: 'My car isn’t listed' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^V60 2.0 D 100 HP/ })).toBeVisible();
+  await expect(shown(page, 'Nearest years: 2017')).toHaveCount(0);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
 });
 
 test('with the server down the catalogue says so, and the common cars still work', async ({

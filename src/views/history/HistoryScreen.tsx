@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Button } from '../../components/base/Button';
 import { Stack } from '../../components/base/layout';
 import { Progress } from '../../components/base/Progress';
@@ -8,6 +8,7 @@ import { Segments } from '../../components/forms/Segments';
 import { Failure } from '../../components/home/Failure';
 import { useCsvExport } from '../../hooks/history/useCsvExport';
 import { loadHistory, useHistory } from '../../hooks/history/useHistory';
+import { useNextFrame } from '../../hooks/useNextFrame';
 import { t } from '../../utils/i18n/translate';
 import { LastDeletion } from '../LastDeletion';
 import type { ScreenProps } from '../screenProps';
@@ -21,7 +22,7 @@ const TABS = ['all', 'saved', 'spending'] as const;
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { book, hasFailed } = useHistory();
   const [tab, setTab] = useState<(typeof TABS)[number]>('all');
-  const listed = useDeferredValue(tab);
+  const listed = useNextFrame(tab);
   const onOpen = useCallback((id: string) => navigation.navigate('Entry', { id }), [navigation]);
   const csv = useCsvExport();
   const actions = {

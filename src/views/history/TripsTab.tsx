@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
@@ -6,6 +6,7 @@ import { Stack } from '../../components/base/layout';
 import { Text } from '../../components/base/Text';
 import { SearchField } from '../../components/forms/SearchField';
 import { MonthHeading } from '../../components/history/MonthHeading';
+import { useNextFrame } from '../../hooks/useNextFrame';
 import type { Book } from '../../types/history';
 import { listEntries } from '../../utils/history/listEntries';
 import { t } from '../../utils/i18n/translate';
@@ -43,7 +44,7 @@ function Nothing({ query, isSavedOnly, onPlan }: { query: string } & Pick<Props,
 export function TripsTab({ book, isSavedOnly, onOpen, onPlan }: Props) {
   const [text, setText] = useState('');
   const hasEntries = book.entries.length > 0;
-  const query = useDeferredValue(hasEntries ? text.trim() : '');
+  const query = useNextFrame(hasEntries ? text.trim() : '');
   const rows = useMemo(() => listEntries(book, query, isSavedOnly), [book, query, isSavedOnly]);
   const subject = `${isSavedOnly} ${query}`;
 

@@ -1,5 +1,6 @@
-import { type ComponentProps, useDeferredValue, useMemo, useState } from 'react';
+import { type ComponentProps, useMemo, useState } from 'react';
 import { SearchField } from '../../components/forms/SearchField';
+import { useNextFrame } from '../../hooks/useNextFrame';
 import { t } from '../../utils/i18n/translate';
 import { MAX_QUERY_LENGTH } from '../../utils/text/fold';
 import { CatalogueList } from './CatalogueList';
@@ -8,7 +9,7 @@ const NO_STEPS: string[] = [];
 
 export function CatalogueTab({ navigation }: Pick<ComponentProps<typeof CatalogueList>, 'navigation'>) {
   const [text, setText] = useState('');
-  const query = useDeferredValue(text.trim());
+  const query = useNextFrame(text.trim());
   const ask = useMemo(() => ({ query, path: NO_STEPS }), [query]);
   return (
     <>
