@@ -1,4 +1,5 @@
 import { expect, press, shown } from './app';
+import { inspector } from './inspect';
 import { test } from './server';
 
 test.use({ expectsRefusals: true });
@@ -42,7 +43,7 @@ test('make, model, year and trim lead to a car, whose missing figure is blank, a
   await press(page, 'Back');
   await expect(saab).toBeInViewport();
 
-  for (const step of [/^Saab,/, /^Turbo,/, /^2008,/, /^Turbo 1.9 TiD/]) await press(page, step);
+  for (const step of [/^Saab,/, /^Turbo,/, /^2008,/, /^1.9 TiD/]) await press(page, step);
   await expect(field(page, 'In the city')).toHaveValue('7.3');
   await expect(field(page, 'On the open road')).toHaveValue('');
   await field(page, 'On the open road').fill('5');
@@ -66,6 +67,9 @@ test('a search offers the nearest years, pages on, and is where it was on Back',
 
   await field(page, 'Search cars').fill('volvo');
   await expect(page.getByRole('button', { name: 'My car isn’t listed' })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /^V60 2.0 D 100 HP/ })).toBeVisible();
+  await expect(shown(page, 'Nearest years: 2017')).toHaveCount(0);
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
 });
 
 test('with the server down the catalogue says so, and the common cars still work', async ({
@@ -83,4 +87,16 @@ test('with the server down the catalogue says so, and the common cars still work
   await press(page, 'Try again');
   await expect(page.getByRole('button', { name: /^Turbo/ })).toBeVisible();
   await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
+test('the warning leaves room for the cars on a small screen with large text', async ({ page, server }) => {
+  const inspect = await inspector(page, { name: 'en-GB-light-320-200', fontPixels: 32 }, 40);
+  await server.stop();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.reload();
+  await press(page, /^Vehicle/);
+  await press(page, 'Catalogue', 'tab');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await inspect('catalogue-unavailable');
+  await press(page, /^Fiat,/);
 });

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { radius, size, space } from '../../theme/scales';
 import { Button } from './Button';
 import { Heading } from './Heading';
-import { Stack } from './layout';
+import { Stack, floating } from './layout';
 import { TapShield } from './TapGuard';
 import { Text } from './Text';
 
@@ -12,7 +12,7 @@ const Scrim = styled.View`
   flex: 1;
   align-items: center;
   justify-content: center;
-  padding: ${space.xl}px;
+  padding: ${space.lg}px;
   background-color: ${({ theme }) => theme.colors.scrim};
 `;
 
@@ -21,7 +21,7 @@ const Card = styled.View`
   max-width: ${size.dialog}px;
   max-height: 100%;
   border-radius: ${radius.lg}px;
-  background-color: ${({ theme }) => theme.colors.surface};
+  ${floating}
 `;
 
 interface Props {
@@ -49,7 +49,7 @@ export const ConfirmDialog = ({
     <Scrim>
       <Card>
         <ScrollView>
-          <Stack $gap="md" $padX="xl" $padY="xl">
+          <Stack $gap="md" $padX="lg" $padY="xl">
             <Heading>{title}</Heading>
             <Text color="quiet">{text}</Text>
             <Button label={cancelLabel} look="secondary" onPress={onCancel} />

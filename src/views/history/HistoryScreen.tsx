@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Button } from '../../components/base/Button';
 import { Stack } from '../../components/base/layout';
@@ -9,11 +8,12 @@ import { Segments } from '../../components/forms/Segments';
 import { Failure } from '../../components/home/Failure';
 import { useCsvExport } from '../../hooks/history/useCsvExport';
 import { loadHistory, useHistory } from '../../hooks/history/useHistory';
+import { useNextFrame } from '../../hooks/useNextFrame';
 import { t } from '../../utils/i18n/translate';
+import { LastDeletion } from '../LastDeletion';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
 import { ClearAll } from './ClearAll';
-import { LastDeletion } from './LastDeletion';
 import { SpendingTab } from './SpendingTab';
 import { TripsTab } from './TripsTab';
 
@@ -22,7 +22,7 @@ const TABS = ['all', 'saved', 'spending'] as const;
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const { book, hasFailed } = useHistory();
   const [tab, setTab] = useState<(typeof TABS)[number]>('all');
-  const isShown = useIsFocused();
+  const listed = useNextFrame(tab);
   const onOpen = useCallback((id: string) => navigation.navigate('Entry', { id }), [navigation]);
   const csv = useCsvExport();
   const actions = {
@@ -41,7 +41,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
           label={t('history.title')}
           choices={TABS.map(value => ({ value, label: t(`history.tab.${value}`) }))}
           value={tab}
-          onChange={value => setTab(value)}
+          onChange={setTab}
         />
         <StorageWarning />
         {csv.hasFailed && <Warning text={t('spending.exportFailed')} />}
@@ -60,14 +60,10 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
       )}
       <Stack $fill>
         {book &&
-          (tab === 'spending' ? (
-            <SpendingTab {...{ book, isShown, onOpen }} />
+          (listed === 'spending' ? (
+            <SpendingTab {...{ book, onOpen }} />
           ) : (
-            <TripsTab
-              {...{ book, isShown, onOpen }}
-              isSavedOnly={tab === 'saved'}
-              onPlan={navigation.goBack}
-            />
+            <TripsTab {...{ book, onOpen }} isSavedOnly={listed === 'saved'} onPlan={navigation.goBack} />
           ))}
       </Stack>
       <LastDeletion of="trip" />

@@ -1,18 +1,18 @@
 import { useState } from 'react';
 import { ScrollView } from 'react-native-gesture-handler';
 import { Button } from '../../components/base/Button';
-import { Row, Stack } from '../../components/base/layout';
+import { Stack } from '../../components/base/layout';
 import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
 import { Tip } from '../../components/base/Tip';
+import { UndoBar } from '../../components/base/UndoBar';
 import { Warning } from '../../components/base/Warning';
 import { END_LOOKS } from '../../components/home/endLooks';
 import { ReorderList } from '../../components/stops/ReorderList';
 import { StopRow } from '../../components/stops/StopRow';
 import { useBetterOrder } from '../../hooks/trip/useBetterOrder';
 import { removeStop, setStops, useJourney } from '../../hooks/trip/usePlaces';
-import { useFault } from '../../hooks/trip/usePlanner';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PlaceSlot, Stop } from '../../types/journey';
 import type { TripEnd } from '../../types/trip';
@@ -28,7 +28,6 @@ import { JourneyFooter } from './JourneyFooter';
 export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
   const journey = useJourney();
   const { stops } = journey;
-  const fault = useFault();
   const order = useBetterOrder();
   const [hasAskedForMore, setHasAskedForMore] = useState(route.params.isAdding);
   const [removed, setRemoved] = useState<{ stop: Stop; index: number }>();
@@ -38,12 +37,6 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
   useAnnouncement(refusal || stopsText(stops));
 
   const repeated = repeatedStops(journey);
-  const problemOf = (stop: Stop) =>
-    repeated.includes(stop)
-      ? t('stops.repeated')
-      : fault?.stop?.id === stop.id
-        ? t(`failure.${fault.failure}`)
-        : '';
   const search = (slot: PlaceSlot) => navigation.navigate('PlaceSearch', { slot });
   const move = (from: number, to: number) => setStops(moved(stops, from, to));
 
@@ -65,17 +58,13 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
   const footer = (
     <>
       {removed && !isFull && (
-        <Row $gap="sm" $spread role="status">
-          <Text>{t('stops.removed', { name: removed.stop.place.label })}</Text>
-          <Button
-            look="plain"
-            label={t('action.undo')}
-            onPress={() => {
-              setStops(withStopAt(stops, removed.index, removed.stop));
-              setRemoved(undefined);
-            }}
-          />
-        </Row>
+        <UndoBar
+          text={t('stops.removed', { name: removed.stop.place.label })}
+          onUndo={() => {
+            setStops(withStopAt(stops, removed.index, removed.stop));
+            setRemoved(undefined);
+          }}
+        />
       )}
       {!!refusal && <Warning text={refusal} />}
       <JourneyFooter onDone={navigation.goBack} />
@@ -92,7 +81,7 @@ export function StopsScreen({ navigation, route }: ScreenProps<'Stops'>) {
               {...{ index, pan }}
               place={stops[index].place}
               count={stops.length}
-              problem={problemOf(stops[index])}
+              isRepeated={repeated.includes(stops[index])}
               onChange={() => search(stops[index].id)}
               onMove={to => move(index, to)}
               onRemove={() => {
