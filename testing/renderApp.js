@@ -1,7 +1,7 @@
 /* eslint-env jest */
 import { act, configure, render, screen, userEvent } from '@testing-library/react-native';
 import { useAccount } from '../src/hooks/account/useAccount';
-import { useDeletion } from '../src/hooks/history/useDeletion';
+import { useDeletion } from '../src/hooks/useDeletion';
 import { useHistory } from '../src/hooks/history/useHistory';
 import { queryClient } from '../src/hooks/queryClient';
 import { useGarage } from '../src/hooks/saved/useGarage';

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Stack } from '../components/base/layout';
 import { UndoBar } from '../components/base/UndoBar';
-import { type Deletable, forgetDeletion, undoDeletion, useDeletion } from '../hooks/history/useDeletion';
+import { type Deletable, forgetDeletion, undoDeletion, useDeletion } from '../hooks/useDeletion';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 
 /** Offers to undo, until its screen is left. */

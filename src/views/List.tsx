@@ -3,11 +3,16 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { size } from '../theme/scales';
 import { Deferred } from './Deferred';
-import { SEARCH_LIST } from './searchList';
 import { WhileInFront } from './WhileInFront';
 
 // FlashList's own way is two rows at a time, with a layout after each pair.
 const A_SCREEN_AT_ONCE = { initialDrawBatchSize: 16 };
+
+// Results are replaced at each keystroke, so there is no row to hold in place.
+const REPLACED_WHOLE = { disabled: true };
+
+// Headings are plain strings.
+const typeOf = (item: unknown) => typeof item;
 
 /** A browser reports a row's size late, to its old handler. FlashList throws if that one's index has gone. */
 function Cell({ index: _index, onLayout, ...props }: ViewProps & { index: number }) {
@@ -40,7 +45,9 @@ export function List<Item>({ subject, ...props }: Props<Item>) {
           CellRendererComponent={Cell}
           drawDistance={4 * size.row}
           overrideProps={A_SCREEN_AT_ONCE}
-          {...SEARCH_LIST}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={REPLACED_WHOLE}
+          getItemType={typeOf}
           {...props}
         />
       </WhileInFront>

@@ -6,7 +6,7 @@ import { DEFAULT_HOUR_VALUE } from '../../utils/estimate/hourValue';
 import { DEFAULT_OPTIONS } from '../../utils/estimate/pricing';
 import { restartOtherTabs } from '../../utils/device/otherTabs';
 import { removeSentFiles } from '../../utils/device/sendFile';
-import { useDeletion } from '../history/useDeletion';
+import { useDeletion } from '../useDeletion';
 import { reloadHistory } from '../history/useHistory';
 import { queryClient } from '../queryClient';
 import { restoreSavedState } from '../saved/restoreSavedState';

@@ -339,7 +339,7 @@ export const tr: typeof en = {
   },
   search: {
     label: 'Yer ara',
-    hint: 'İl, ilçe, semt, havalimanı ya da konum',
+    hint: 'İl, ilçe, semt ya da konum',
     hintWithAddresses: 'İl, ilçe, adres ya da mekân',
     currentLocation: 'Mevcut konum',
     didYouMean: 'Bunu mu demek istediniz?',

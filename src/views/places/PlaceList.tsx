@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo } from 'react';
 import { Button } from '../../components/base/Button';
 import { EmptyState } from '../../components/base/EmptyState';
@@ -14,7 +13,7 @@ import type { ListedPlace, Place } from '../../types/places';
 import { placeKey } from '../../utils/history/keeping';
 import { t } from '../../utils/i18n/translate';
 import { detailOf } from '../../utils/presenters/place';
-import { SEARCH_LIST } from '../searchList';
+import { List } from '../List';
 
 const ICONS: Record<ListedPlace['kind'], IconName> = {
   province: 'city-variant-outline',
@@ -96,8 +95,8 @@ export const PlaceList = memo(
     const recents = recent.length ? [t('history.recentPlaces'), ...recent, t('history.otherPlaces')] : [];
     const towns = [...recents, ...guess, ...results.towns];
     return (
-      <FlashList<Place | string>
-        {...SEARCH_LIST}
+      <List<Place | string>
+        subject={query}
         data={addresses.length ? [...towns, t('search.addresses'), ...addresses] : towns}
         renderItem={({ item }) =>
           typeof item === 'string' ? (

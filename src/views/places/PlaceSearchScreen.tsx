@@ -1,10 +1,11 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ListRow } from '../../components/base/ListRow';
 import { Screen } from '../../components/base/Screen';
 import { SearchField } from '../../components/forms/SearchField';
 import { useHasRadar } from '../../hooks/useHasRadar';
-import { type PlaceResults, usePlaceSearch } from '../../hooks/trip/usePlaceSearch';
+import { usePlaceSearch } from '../../hooks/trip/usePlaceSearch';
 import { fillSlot, useJourney } from '../../hooks/trip/usePlaces';
+import { useNextFrame } from '../../hooks/useNextFrame';
 import type { Place } from '../../types/places';
 import { t } from '../../utils/i18n/translate';
 import type { ScreenProps } from '../screenProps';
@@ -16,8 +17,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
   const hasRadar = useHasRadar();
   const [text, setText] = useState('');
   const results = usePlaceSearch(text, slot === 'from' ? to : from);
-  // The field answers first, and its list follows.
-  const listed = useDeferredValue<PlaceResults | null>(results, null);
+  const listed = useNextFrame(results);
 
   const choose = useCallback(
     (place: Place) => {
@@ -52,7 +52,7 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
           onPress={() => navigation.replace('Along')}
         />
       )}
-      {listed && <PlaceList results={listed} onChoose={choose} />}
+      <PlaceList results={listed} onChoose={choose} />
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../components/base/ConfirmDialog';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Stack } from '../../components/base/layout';
 import { GarageCard } from '../../components/vehicles/GarageCard';
-import { deleteFromGarage } from '../../hooks/history/useDeletion';
+import { deleteFromGarage } from '../../hooks/useDeletion';
 import {
   defaultVehicleOf,
   makeDefault,

@@ -1,15 +1,15 @@
 import { create } from 'zustand';
-import type { Book } from '../../types/history';
-import type { Change } from '../../types/storage';
-import type { GarageVehicle } from '../../types/vehicles';
-import { t } from '../../utils/i18n/translate';
-import { put, remove } from '../../utils/storage/changes';
-import { deleting, trimming } from '../../utils/storage/historyChanges';
-import { commit, oldestFirst } from '../../utils/storage/records';
-import { nameIn } from '../../utils/vehicles/names';
-import { defaultVehicleOf, deleteVehicle, useGarage } from '../saved/useGarage';
-import { reportWrite } from '../saved/useStorageNotice';
-import { changeHistory } from './useHistory';
+import type { Book } from '../types/history';
+import type { Change } from '../types/storage';
+import type { GarageVehicle } from '../types/vehicles';
+import { t } from '../utils/i18n/translate';
+import { put, remove } from '../utils/storage/changes';
+import { deleting, trimming } from '../utils/storage/historyChanges';
+import { commit, oldestFirst } from '../utils/storage/records';
+import { nameIn } from '../utils/vehicles/names';
+import { defaultVehicleOf, deleteVehicle, useGarage } from './saved/useGarage';
+import { reportWrite } from './saved/useStorageNotice';
+import { changeHistory } from './history/useHistory';
 
 export type Deletable = 'trip' | 'log' | 'vehicle';
 
