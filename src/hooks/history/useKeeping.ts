@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import uuid from 'react-native-uuid';
 import type { EntrySummary } from '../../types/history';
 import type { NamedVehicle } from '../../types/vehicles';
@@ -68,7 +68,13 @@ export function useKeepOnceSettled(offer: PlannedOffer | undefined): () => void 
     const timer = setTimeout(() => keepNow(), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [isSettling, keepNow]);
-  return keepNow;
+
+  // The same function for every offer, so that a new total does not redraw the button that calls it.
+  const newest = useRef(keepNow);
+  useEffect(() => {
+    newest.current = keepNow;
+  }, [keepNow]);
+  return useCallback(() => newest.current(), []);
 }
 
 /** The entry that stands for the offer's chosen route, if there is one yet. */

@@ -4,7 +4,8 @@ import { offerRoutes } from '../estimate/offerRoutes';
 import { DEFAULT_OPTIONS } from '../estimate/pricing';
 import { journeyThrough } from '../journey/stages';
 import { searchIndexOf } from '../places/searchIndex';
-import { billSections } from '../presenters/billSections';
+import { leadWarning } from '../presenters/notices';
+import { shareText } from '../presenters/shareText';
 import { TYPICAL_CAR } from '../vehicles/figures';
 import { planTrip } from './planTrip';
 
@@ -21,5 +22,8 @@ export async function rehearseTrip(tables: Tables): Promise<void> {
   };
   searchIndexOf(tables.geometry.gazetteer);
   const { value: plan } = await planTrip(request, tables);
-  if (plan) billSections(plan, offerRoutes(plan, DEFAULT_HOUR_VALUE).chosen);
+  if (!plan) return;
+  const offer = offerRoutes(plan, DEFAULT_HOUR_VALUE);
+  shareText(plan, offer, '');
+  leadWarning(offer.chosen, plan);
 }

@@ -10,6 +10,7 @@ import { removeStop, setEnds } from '../../hooks/trip/usePlaces';
 import { planAgain, useFault } from '../../hooks/trip/usePlanner';
 import { useShownFailure } from '../../hooks/trip/useShownFailure';
 import { chooseAtlas, clearTrip, restoreAllTolls, useTrip } from '../../hooks/trip/useTrip';
+import { useSettled } from '../../hooks/useSettled';
 import { fetchTables, useTablesStore } from '../../hooks/useTables';
 import type { Entry } from '../../types/history';
 import type { ShownFailure, TripEnd } from '../../types/trip';
@@ -20,6 +21,9 @@ import { faultText } from '../../utils/presenters/journey';
 import type { ScreenProps } from '../screenProps';
 import { RecentTrips } from './RecentTrips';
 
+// The atlas answers sooner, and a spinner that only flashes would jolt the panel.
+const SPINNER_DELAY_MS = 250;
+
 /** The home screen with no total: empty, loading or failed. */
 export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation'>) {
   const fault = useFault();
@@ -29,6 +33,7 @@ export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation
   const recent = useHistory(history => history.recent);
   const keptId = useHistory(({ book }) => book?.entryById.get(keptAs?.entryId ?? '')?.id);
   const hasRadar = useHasRadar();
+  const isWaiting = useSettled(hasEnds(journey), SPINNER_DELAY_MS) && hasEnds(journey);
 
   function waysOn(cause: ShownFailure): WayOn[] {
     const retry = { label: t('action.retry'), onPress: isAtlasChosen ? () => chooseAtlas(false) : planAgain };
@@ -107,12 +112,12 @@ export function TripStatus({ navigation }: Pick<ScreenProps<'Home'>, 'navigation
       />
     );
   }
-  if (!hasEnds(journey) && recent.length) {
+  if (!isWaiting && recent.length) {
     // Without its vehicle, an entry has a question to ask first.
     const open = (entry: Entry) => openEntry(entry) || navigation.navigate('Entry', { id: entry.id });
     return <RecentTrips entries={recent} onOpen={open} />;
   }
-  if (!hasEnds(journey)) return <Welcome isReady={!!tables} onTry={tryExample} />;
+  if (!isWaiting) return <Welcome isReady={!!tables} onTry={tryExample} />;
   return (
     <Stack $padX="lg" $padY="xl">
       <Progress label={t('home.loading')} />
