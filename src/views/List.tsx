@@ -1,8 +1,8 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useLayoutEffect, useRef } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { Deferred } from '../components/base/Deferred';
 import { size } from '../theme/scales';
-import { Deferred } from './Deferred';
 import { WhileInFront } from './WhileInFront';
 
 // FlashList's own way is two rows at a time, with a layout after each pair.

@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { size } from '../../theme/scales';
 import { t } from '../../utils/i18n/translate';
+import { Deferred } from './Deferred';
 import { IconButton } from './IconButton';
 import { Column, Row, Stack } from './layout';
 import { Text } from './Text';
@@ -28,10 +29,12 @@ interface Props {
   action?: ReactNode;
   /** Stays in view under the content, and above the keyboard. */
   footer?: ReactNode;
+  /** Under the title and drawn with it, as a field that takes the keyboard must be. */
+  lead?: ReactNode;
   children: ReactNode;
 }
 
-export function Screen({ title, onBack, action, footer, children }: Props) {
+export function Screen({ title, onBack, action, footer, lead, children }: Props) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
     <Ground behavior="padding" role="main">
@@ -48,14 +51,17 @@ export function Screen({ title, onBack, action, footer, children }: Props) {
           </Stack>
           {action}
         </Row>
-        <Stack $fill>{children}</Stack>
-        {footer && (
-          <Footer keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
-            <Stack $gap="sm" $padX="lg" $padY="md">
-              {footer}
-            </Stack>
-          </Footer>
-        )}
+        {lead}
+        <Deferred>
+          <Stack $fill>{children}</Stack>
+          {footer && (
+            <Footer keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+              <Stack $gap="sm" $padX="lg" $padY="md">
+                {footer}
+              </Stack>
+            </Footer>
+          )}
+        </Deferred>
       </Column>
     </Ground>
   );

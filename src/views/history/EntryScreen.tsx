@@ -14,7 +14,6 @@ import { t } from '../../utils/i18n/translate';
 import { texts } from '../../utils/lists/lists';
 import { entryTitle, optionsText, viaText } from '../../utils/presenters/history';
 import { lengthText } from '../../utils/presenters/route';
-import { Deferred } from '../Deferred';
 import { LastDeletion } from '../LastDeletion';
 import type { ScreenProps } from '../screenProps';
 import { StorageWarning } from '../StorageWarning';
@@ -92,10 +91,8 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
               <>
                 {isJustLogged && logs}
                 <PriceToday entry={entry} navigation={navigation} />
-                <Deferred>
-                  {!isJustLogged && logs}
-                  <FrozenBreakdown entry={entry} />
-                </Deferred>
+                {!isJustLogged && logs}
+                <FrozenBreakdown entry={entry} />
               </>
             )}
           </Stack>

@@ -35,15 +35,17 @@ export function PlaceSearchScreen({ navigation, route }: ScreenProps<'PlaceSearc
     <Screen
       title={t(typeof slot === 'number' ? 'stops.change' : slot === 'newStop' ? 'stops.add' : `home.${slot}`)}
       onBack={navigation.goBack}
+      lead={
+        <SearchField
+          autoFocus
+          label={t('search.label')}
+          placeholder={t(hasRadar ? 'search.hintWithAddresses' : 'search.hint')}
+          value={text}
+          onChangeText={setText}
+          onSubmitEditing={() => text.trim() && first && choose(first)}
+        />
+      }
     >
-      <SearchField
-        autoFocus
-        label={t('search.label')}
-        placeholder={t(hasRadar ? 'search.hintWithAddresses' : 'search.hint')}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => text.trim() && first && choose(first)}
-      />
       {slot === 'newStop' && from && to && !text && (
         <ListRow
           icon="map-search-outline"
