@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import { Component, createElement } from 'react';
 import { Platform } from 'react-native';
 
@@ -45,6 +46,7 @@ const onView =
 
 export const mapModules = {
   MLRNLogModule: { onLog: () => ({ remove() {} }) },
+  MLRNOfflineModule: { getPacks: async () => [], clearAmbientCache: jest.fn(async () => {}) },
   MLRNCameraModule: { setStop: async (_tag, stop) => nativeMapView().stops.push(stop) },
   MLRNMapViewModule: {
     getZoom: onView(() => 6),

@@ -4,6 +4,7 @@ import type { TripOptions } from '../../types/trip';
 import type { GarageVehicle } from '../../types/vehicles';
 import { DEFAULT_HOUR_VALUE } from '../../utils/estimate/hourValue';
 import { DEFAULT_OPTIONS } from '../../utils/estimate/pricing';
+import { forgetMapTiles } from '../../utils/device/forgetMapTiles';
 import { restartOtherTabs } from '../../utils/device/otherTabs';
 import { removeSentFiles } from '../../utils/device/sendFile';
 import { useDeletion } from '../useDeletion';
@@ -56,6 +57,7 @@ export async function showAfresh(hasDriverLeft: boolean): Promise<void> {
     useStorageNotice.setState({ notices: {} });
     useDeletion.setState({}, true);
     queryClient.clear();
+    forgetMapTiles();
     await removeSentFiles();
   }
   await Promise.all([restoreSavedState(), reloadHistory()]);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { mapModules } from '../../../testing/fakeNativeMap';
 import { files } from '../../../testing/nativeFiles';
 import { press, renderApp } from '../../../testing/renderApp';
 import { removeSentFiles, sendFile } from './sendFile';
@@ -22,7 +23,7 @@ test.each([
   expect([...files]).toEqual([other]);
 });
 
-test('an export is gone after the next start, and at once after "Delete my data"', async () => {
+test('an export is gone after the next start, and at once after "Delete my data", with the map\'s tiles', async () => {
   await sendFile('a.csv', 'text/csv', 'a');
   await renderApp();
   expect(files.size).toBe(0);
@@ -33,4 +34,5 @@ test('an export is gone after the next start, and at once after "Delete my data"
   await press('Delete everything');
   await screen.findByText('Your data has been deleted.');
   expect(files.size).toBe(0);
+  expect(mapModules.MLRNOfflineModule.clearAmbientCache).toHaveBeenCalled();
 });

@@ -1,0 +1,2 @@
+/** A page cannot empty the browser's cache. */
+export function forgetMapTiles(): void {}
