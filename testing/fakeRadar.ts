@@ -2,7 +2,7 @@ import { type IncomingMessage, type ServerResponse, createServer } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import type { LngLat } from '../src/types/geo';
 
-export interface Asked {
+interface Asked {
   path: string;
   query: Record<string, string>;
   headers: IncomingMessage['headers'];

@@ -3,7 +3,7 @@ import { metresBetween } from '../src/utils/geo/distance';
 import { encodeLine } from '../src/utils/geo/polyline';
 import { densified } from './distortLine';
 
-export interface Stretch {
+interface Stretch {
   line: LngLat[];
   kmh: number;
   /** More fields for the step, spelt as Radar spells them. */

@@ -5,7 +5,7 @@ import { boundsOf } from '../src/utils/geo/line';
 import { layTrack, pointBefore, positionAt } from '../src/utils/geo/track';
 import { moved } from './distortLine';
 
-export interface Spot {
+interface Spot {
   position: LngLat;
   name?: string;
   brand?: string;

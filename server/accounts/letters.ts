@@ -17,7 +17,7 @@ export const LETTERS = {
   }),
 };
 
-export type Language = keyof typeof LETTERS;
+type Language = keyof typeof LETTERS;
 
 /** From Accept-Language. Turkish unless English is put before it. */
 export const languageOf = (accepted = ''): Language =>

@@ -2,7 +2,7 @@ import { type Settings, isLoopback } from '../settings';
 
 const TIMEOUT_MS = 8000;
 
-export type SendMail = (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
+type SendMail = (mail: { to: string; subject: string; text: string }) => Promise<unknown>;
 
 /** A code crosses a network only under TLS, unless the address itself says otherwise. */
 function withDefaults(smtpUrl: string): string {

@@ -12,7 +12,7 @@ import { errorLines, historyLines, printable, reportLines, statusLines } from '.
 import { type Arguments, answersIn, readArguments } from './readArguments';
 import { USAGE } from './usage';
 
-export interface Printed {
+interface Printed {
   text: string;
   isRefused: boolean;
 }

@@ -3,7 +3,7 @@ import { version } from '../../package.json';
 import { MB } from '../imports/limits';
 import { Refusal } from '../Refusal';
 
-export interface DownloadLimits {
+interface DownloadLimits {
   timeoutMs: number;
   maxBytes: number;
 }

@@ -4,7 +4,7 @@ import { gunzip, gzip, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
 /** A reply that is serialised and compressed once, and sent many times. */
-export interface Document {
+interface Document {
   etag: string;
   plain: Buffer;
   gzipped: Buffer;

@@ -13,7 +13,7 @@ const entries = (db: Database) =>
     .select(['id', 'kind', 'source', 'summary', 'imported_at as importedAt', 'undone_at as undoneAt'])
     .orderBy('id', 'desc');
 
-export interface HistoryPage {
+interface HistoryPage {
   limit: number;
   before?: number;
   kind?: string;

@@ -9,7 +9,7 @@ import type { Preview } from './reports';
 
 const MAX_SHOWN = 200;
 
-export interface Planned {
+interface Planned {
   preview: Preview;
   /** Absent when the table would stay as it is. */
   contents?: Contents;

@@ -15,7 +15,7 @@ export interface Consent {
   basedOn?: number;
 }
 
-export interface Source {
+interface Source {
   kind: string;
   /** A file's name or a feed's, for the history. */
   name: string;

@@ -64,7 +64,7 @@ export function byPrice<Item extends Pick<Price, 'area' | 'fuel'>>(items: Item[]
   return groups;
 }
 
-export interface ServedPrice extends Price {
+interface ServedPrice extends Price {
   publishers: string[];
 }
 

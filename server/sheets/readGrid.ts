@@ -20,7 +20,7 @@ export interface Grid {
   rows: GridRow[];
 }
 
-export type HeaderTest = (cells: string[]) => boolean;
+type HeaderTest = (cells: string[]) => boolean;
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const HEADER_WITHIN = 30;

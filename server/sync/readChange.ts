@@ -7,7 +7,7 @@ import type { RecordRow } from './tables';
 
 export type Offered = Omit<RecordRow, 'position' | 'pulled_back'>;
 
-export type Fault = Omit<RefusedChange, 'index'>;
+type Fault = Omit<RefusedChange, 'index'>;
 
 const MAX_VERSION = 1_000_000;
 // With no control character or half of a surrogate pair, which a database would refuse or alter.

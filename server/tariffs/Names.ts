@@ -38,7 +38,7 @@ function likelyFirst(name: string, choices: Choice[]): Choice[] {
   return choices.toSorted((a, b) => likeness(b) - likeness(a));
 }
 
-export interface Doubt {
+interface Doubt {
   name: string;
   text: string;
   choices: Choice[];

@@ -6,7 +6,7 @@ import { listDay } from '../sheets/listDay';
 import type { Columns, Sheet } from '../sheets/readSheet';
 import type { Upload } from '../subject';
 
-export type ClassColumn = `class${TollClass}`;
+type ClassColumn = `class${TollClass}`;
 
 export const classColumn = (tollClass: TollClass): ClassColumn => `class${tollClass}`;
 

@@ -73,7 +73,7 @@ const jsonEdit = fc
     return JSON.stringify(value, (_, part: unknown) => (count++ === target ? odd : part)) ?? '{}';
   });
 
-export const damagedJson = (value: unknown): fc.Arbitrary<string> => fewOf(jsonEdit, JSON.stringify(value));
+const damagedJson = (value: unknown): fc.Arbitrary<string> => fewOf(jsonEdit, JSON.stringify(value));
 
 export function damaged(file: string | Uint8Array): fc.Arbitrary<Uint8Array> {
   if (typeof file !== 'string') return fewOf(byteEdit, new Uint8Array(file));

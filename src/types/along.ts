@@ -10,7 +10,7 @@ import type { RadarFailure } from './trip';
 export type RoadsideList = Omit<RoadsideReply, 'loadedOn' | 'date'>;
 
 /** A point of a route. */
-export interface Milestone {
+interface Milestone {
   leg: number;
   /** Metres along the leg's line. */
   at: number;

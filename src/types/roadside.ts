@@ -1,7 +1,7 @@
 export type RoadsideKind = 'fuel' | 'charging' | 'food' | 'parking';
 
 /** A column for each field, all of one length. Columns parse far quicker than rows with no JIT. */
-export interface RoadsideColumns {
+interface RoadsideColumns {
   /** Whole hundred-thousandths of a degree. */
   lng: number[];
   lat: number[];

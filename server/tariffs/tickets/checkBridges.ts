@@ -9,7 +9,7 @@ import { bridgeFares, holdsBridge, tollsImpliedBy } from './bridges';
 import { endsOf, pairsOf } from './pairs';
 import { servedTariffs } from './servedTariffs';
 
-export interface BridgeFaults {
+interface BridgeFaults {
   /** The app would charge the bridge, which is more than the ticket's price. */
   belowBridge: string[];
   /** One direction would be priced from the new toll and the other from the old. */

@@ -2,7 +2,7 @@ import { standingOf } from '../../../src/utils/vehicles/catalogueMarket';
 import { searchKey } from '../../../src/utils/vehicles/catalogueWords';
 import { squeeze, withoutOpening } from './words';
 
-export interface ModelName {
+interface ModelName {
   model: string;
   /** The rest of the name, such as a body or an engine, which belongs in the trim. */
   variant: string;

@@ -9,7 +9,7 @@ export interface BreakdownLine {
   toll?: TollSwitch;
 }
 
-export interface BreakdownLeg extends Pick<BillSection, 'title' | 'details' | 'amount'> {
+interface BreakdownLeg extends Pick<BillSection, 'title' | 'details' | 'amount'> {
   lines: BreakdownLine[];
 }
 

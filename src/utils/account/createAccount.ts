@@ -116,5 +116,3 @@ export function createAccount({
         .catch(() => ({ failure: deviceFailed() })),
   };
 }
-
-export type Account = ReturnType<typeof createAccount>;

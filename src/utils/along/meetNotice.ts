@@ -9,7 +9,7 @@ import { leastBy } from '../lists/lists';
 import { BESIDE_METRES, type Course } from './course';
 import { mayBeOn } from './roadNames';
 
-export interface Meeting {
+interface Meeting {
   at: number;
   meeting: NoticeMeeting;
 }

@@ -4,7 +4,7 @@ import type { Path } from '../../types/routes';
 
 export const UNREACHED = 2 ** 31 - 1;
 
-export interface Tree {
+interface Tree {
   cost: Int32Array;
   /** The link by which each place was reached. */
   cameBy: Int32Array;

@@ -7,7 +7,7 @@ import { pointAlong } from '../geo/line';
 import { pointBetween } from '../geo/segment';
 import type { FerrySteps, Span } from '../routes/stepTrack';
 
-export interface Sailing {
+interface Sailing {
   span: Span;
   charge: FerryCharge;
 }

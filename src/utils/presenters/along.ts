@@ -17,7 +17,7 @@ const NOTED_GAP_METRES = 200;
 
 export const spotText = (km: number): string => t('along.spot', { km: formatNumber(km) });
 
-export const stretchText = ([from, to]: [number, number]): string =>
+const stretchText = ([from, to]: [number, number]): string =>
   Math.round(from) === Math.round(to)
     ? spotText(from)
     : t('along.stretch', { from: formatNumber(from), to: formatNumber(to) });

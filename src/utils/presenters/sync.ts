@@ -4,7 +4,7 @@ import { formatNumber } from '../i18n/format';
 import { language, t } from '../i18n/translate';
 import { texts } from '../lists/lists';
 
-export const pendingText = (pending: number): string =>
+const pendingText = (pending: number): string =>
   t('account.pending', { count: pending, amount: formatNumber(pending) });
 
 function stageOf({ isSyncing, failure, pending }: SyncStatus, lastSyncAt?: number) {

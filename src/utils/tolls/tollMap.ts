@@ -18,7 +18,7 @@ const gateCheckpoint = ([lng, lat, bearing, reach]: Gate, subject: Landmark): Ch
   bearing,
 });
 
-export interface TollPlaces {
+interface TollPlaces {
   systems: TollSystem[];
   crossings: Crossing[];
   gantries: Gantry[];
