@@ -26,6 +26,8 @@ const Chips = styled(Row)`
   pointer-events: box-none;
 `;
 
+const SHORT_NAME = 12;
+
 // Cheaper to bring back than what was taken out.
 const HIDDEN = { display: 'none' } as const;
 
@@ -43,8 +45,9 @@ export const TripControls = memo(({ snap, navigation, onHistory, onCover }: Prop
   const { vehicle, name } = useVehicleInUse();
   const paddingTop = useSafeAreaInsets().top + space.sm;
   const width = useWindowDimensions().width / useTheme().textScale;
-  // With five chips in a narrow row, the vehicle's name says more than its icon.
-  const isTight = hasEnds(journey) && width < size.narrowWindow;
+  // Beside four other chips, a long name says more than its icon.
+  const isTight =
+    hasEnds(journey) && width < (name.length > SHORT_NAME ? size.wideWindow : size.narrowWindow);
 
   const { passengers, ac, roofBox, avoidFerries } = options;
   const changed = [passengers > 1, ac, roofBox, avoidFerries, ownPrices[soldFuelOf(vehicle.fuelType)]].filter(
