@@ -15,7 +15,7 @@ import {
 } from '../../utils/spending/logForm';
 import { logging } from '../../utils/storage/historyChanges';
 import { localDay } from '../../utils/time/days';
-import { deleteLog } from '../useDeletion';
+import { deleteLog } from './deleteFromHistory';
 import { changeHistory } from './useHistory';
 import { useRepriced } from './useRepriced';
 

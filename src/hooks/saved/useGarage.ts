@@ -1,8 +1,11 @@
 import uuid from 'react-native-uuid';
 import { create } from 'zustand';
 import type { GarageVehicle, VehicleDetails } from '../../types/vehicles';
+import { t } from '../../utils/i18n/translate';
 import { put, remove } from '../../utils/storage/changes';
 import { commit, oldestFirst } from '../../utils/storage/records';
+import { nameIn } from '../../utils/vehicles/names';
+import { offerUndo } from '../useDeletion';
 import { reportWrite } from './useStorageNotice';
 
 interface Garage {
@@ -54,14 +57,26 @@ export async function makeDefault(id: string): Promise<void> {
   }
 }
 
-export async function deleteVehicle(id: string): Promise<void> {
-  const garage = useGarage.getState();
-  const next = garage.vehicles[garage.vehicles.findIndex(vehicle => vehicle.id === id) + 1];
-  const isPromoted = defaultVehicleOf(garage)?.id === id && next;
-  const write = commit(remove(`vehicle/${id}`), ...(isPromoted ? [put('default-vehicle', next.id)] : []));
+/** Under its old id, by which its trips know it. */
+async function restoreVehicle(vehicle: GarageVehicle, asDefault: boolean): Promise<boolean> {
+  const { id } = vehicle;
+  const write = commit(put(`vehicle/${id}`, vehicle), ...(asDefault ? [put('default-vehicle', id)] : []));
+  if (!(await reportWrite(`vehicle/${id}`, write))) return false;
+  showVehicle(id, vehicle);
+  if (asDefault) useGarage.setState({ defaultId: id });
+  return true;
+}
+
+export async function deleteVehicle(vehicle: GarageVehicle): Promise<void> {
+  const [garage, { id }] = [useGarage.getState(), vehicle];
+  const wasDefault = defaultVehicleOf(garage)?.id === id;
+  const promoted = wasDefault && garage.vehicles[garage.vehicles.findIndex(other => other.id === id) + 1];
+  const write = commit(remove(`vehicle/${id}`), ...(promoted ? [put('default-vehicle', promoted.id)] : []));
   if (!(await reportWrite(`vehicle/${id}`, write))) return;
-  useGarage.setState(({ vehicles, defaultId }) => ({
-    vehicles: vehicles.filter(vehicle => vehicle.id !== id),
-    defaultId: isPromoted ? next.id : defaultId,
-  }));
+  if (promoted) useGarage.setState({ defaultId: promoted.id });
+  showVehicle(id);
+  offerUndo('vehicle', {
+    text: t('deleted.vehicle', { name: nameIn(garage.vehicles, vehicle) }),
+    undo: () => restoreVehicle(vehicle, wasDefault),
+  });
 }

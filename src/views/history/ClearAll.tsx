@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Button } from '../../components/base/Button';
 import { ConfirmDialog } from '../../components/base/ConfirmDialog';
-import { clearHistory } from '../../hooks/useDeletion';
+import { clearHistory } from '../../hooks/history/deleteFromHistory';
 import type { Book } from '../../types/history';
 import { t } from '../../utils/i18n/translate';
 import { clearingText } from '../../utils/presenters/history';

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { SwipeToDelete } from '../../components/history/SwipeToDelete';
 import { TripRow } from '../../components/history/TripRow';
-import { deleteEntry } from '../../hooks/useDeletion';
+import { deleteEntry } from '../../hooks/history/deleteFromHistory';
 import type { EntrySummary, LogSummary } from '../../types/history';
 import { sumOfParts } from '../../utils/history/totals';
 import { formatMoney, formatTime } from '../../utils/i18n/format';

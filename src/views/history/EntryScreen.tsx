@@ -7,7 +7,7 @@ import { Screen } from '../../components/base/Screen';
 import { Text } from '../../components/base/Text';
 import { Warning } from '../../components/base/Warning';
 import { FrozenBreakdown } from '../../components/history/FrozenBreakdown';
-import { deleteEntry } from '../../hooks/useDeletion';
+import { deleteEntry } from '../../hooks/history/deleteFromHistory';
 import { amendEntry, useEntry } from '../../hooks/history/useEntry';
 import { useBook } from '../../hooks/history/useHistory';
 import { t } from '../../utils/i18n/translate';

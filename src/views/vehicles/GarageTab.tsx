@@ -5,9 +5,9 @@ import { ConfirmDialog } from '../../components/base/ConfirmDialog';
 import { EmptyState } from '../../components/base/EmptyState';
 import { Stack } from '../../components/base/layout';
 import { GarageCard } from '../../components/vehicles/GarageCard';
-import { deleteFromGarage } from '../../hooks/useDeletion';
 import {
   defaultVehicleOf,
+  deleteVehicle,
   makeDefault,
   pickVehicle,
   useGarage,
@@ -78,7 +78,7 @@ export function GarageTab({ onAdd, onEdit, onPicked }: Props) {
           cancelLabel={t('action.cancel')}
           onCancel={() => setToDelete(undefined)}
           onConfirm={() => {
-            deleteFromGarage(toDelete);
+            deleteVehicle(toDelete);
             setToDelete(undefined);
           }}
         />
