@@ -57,9 +57,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const onCompare = useCallback(() => setSnap('full'), []);
 
   // The total is drawn first, and the panel's long body follows.
-  const showsCards = snap === 'full';
+  const [billed, showsCards] = [stations ? undefined : offer, snap === 'full'];
   const body = useDeferredValue(
-    useMemo(() => ({ offer, showsCards, readingKey }), [offer, showsCards, readingKey]),
+    useMemo(() => ({ offer: billed, showsCards, readingKey }), [billed, showsCards, readingKey]),
   );
 
   return (
@@ -92,7 +92,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
         }
       >
         {offer && stations && <StationsBody {...{ offer, stations }} onSelect={list.select} />}
-        {offer && body.offer && !stations && (
+        {billed && body.offer && (
           <PanelBody
             offer={body.offer}
             showsCards={body.showsCards}
