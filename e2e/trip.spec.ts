@@ -118,6 +118,15 @@ test('the map frames the chosen route above the panel, and a tap on a grey one c
   await expect(page.getByRole('radio', { name: /Toll-free/ })).toBeChecked();
 });
 
+test('the map has its labels after coming to rest behind another screen', async ({ page }) => {
+  await press(page, 'Ankara → Antalya');
+  await press(page, 'Options');
+  await expect.poll(() => askMap(page, ({ map }) => map.loaded() && !map.isMoving())).toBe(true);
+  await askMap(page, ({ map }) => map.jumpTo({ zoom: map.getZoom() - 0.2 }) && 0);
+  await press(page, 'Back');
+  await expect(page.getByTestId('map').getByText('Antalya')).toBeVisible();
+});
+
 test('a trip with no route says why, and offers the way on', async ({ page }) => {
   await planTrip(page, 'Ankara', 'Ankara');
   await expect(page.getByRole('alert')).toContainText('different places');

@@ -33,6 +33,12 @@ function putData(map: MapLibre, id: string, data: FeatureCollection, options = {
   else map.addSource(id, { type: 'geojson', data, ...options });
 }
 
+/** The size that it draws at. Measuring it would give nothing while its screen is covered. */
+function sizeOf(map: MapLibre) {
+  const { width, height } = map.getCanvas().style;
+  return { width: parseFloat(width), height: parseFloat(height) };
+}
+
 export function MapCanvas(props: MapCanvasProps) {
   const { mapStyle, routes, layers, places, placeLayers, markers, frame, maxZoom, ...on } = props;
   const container = useRef<HTMLDivElement>(null);
@@ -44,8 +50,7 @@ export function MapCanvas(props: MapCanvasProps) {
 
   const reportViewport = useEffectEvent((created: MapLibre) => {
     const [[west, south], [east, north]] = created.getBounds().toArray();
-    const { clientWidth: width, clientHeight: height } = created.getCanvas();
-    on.onViewport({ bounds: [west, south, east, north], width, height });
+    on.onViewport({ bounds: [west, south, east, north], ...sizeOf(created) });
   });
   const reportPress = useEffectEvent((created: MapLibre, x: number, y: number) =>
     answerTap([x, y], {
@@ -98,8 +103,8 @@ export function MapCanvas(props: MapCanvasProps) {
     created.on('click', ({ point }) => reportPress(created, point.x, point.y));
     created.on('error', () => reportFailure());
     const sizes = new ResizeObserver(() => {
-      const { width, height } = created.getCanvas().style;
-      const hasChanged = width !== `${element.clientWidth}px` || height !== `${element.clientHeight}px`;
+      const { width, height } = sizeOf(created);
+      const hasChanged = width !== element.clientWidth || height !== element.clientHeight;
       if (element.clientWidth && hasChanged) created.resize();
     });
     sizes.observe(element);
