@@ -92,6 +92,7 @@ for (const timezoneId of ['Pacific/Kiritimati', 'Pacific/Pago_Pago']) {
       await press(page, 'Back');
       await press(page, 'Spending', 'tab');
       await press(page, /^July 2026: 2,500.50/, 'radio');
+      await expect(shown(page, /^(Fuel|Tolls) [\d,.]+\s₺$/)).toHaveText([/^Fuel 2,500.50/]);
       await expect(page.getByRole('button', { name: /^Beşiktaş → Bodrum, 1 Jul/ })).toBeVisible();
       const download = page.waitForEvent('download');
       await press(page, 'Export CSV');

@@ -78,8 +78,10 @@ test('acceptance 11: a route saved as a guest appears on a second device', async
   await press(tablet, 'History');
   await press(tablet, 'Saved', 'tab');
   await routeOn(tablet).click();
+  await press(page, 'History');
+  await routeOn(page).click();
 
-  // A change made offline waits, goes on reconnecting, and is on the other device when that is opened.
+  // A change made offline waits, goes on reconnecting, and is on the other device when that comes to the front.
   await tablet.context().setOffline(true);
   await press(tablet, 'Delete trip');
   await press(tablet, 'Back');
@@ -88,6 +90,9 @@ test('acceptance 11: a route saved as a guest appears on a second device', async
   await expect(shown(tablet, '1 change waiting')).toBeVisible();
   await tablet.context().setOffline(false);
   await untilSynced(tablet);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(shown(page, 'This trip has been deleted')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start log' })).toBeHidden();
   await page.reload();
   await press(page, 'History');
   await expect(shown(page, 'No trips yet')).toBeVisible();

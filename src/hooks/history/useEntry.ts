@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
-import type { Entry } from '../../types/history';
+import type { Amendment, Entry } from '../../types/history';
 import { amending } from '../../utils/storage/historyChanges';
 import { changeHistory, readEntry, useHistory } from './useHistory';
 
 export const amendEntry = (
   id: string,
-  change: Partial<Pick<Entry, 'isSaved' | 'vehicleId'>>,
+  change: Amendment,
 ): Promise<unknown> => changeHistory(`trip/${id}`, () => amending(id, change));
 
 /** One entry, whole, read again whenever it changes. Null if it cannot be read. */

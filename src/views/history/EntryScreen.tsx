@@ -47,7 +47,7 @@ export function EntryScreen({ navigation, route }: ScreenProps<'Entry'>) {
       onEdit={logId => navigation.navigate('Log', { entryId: id, logId })}
     />
   );
-  const footer = entry && (
+  const footer = entry && summary && (
     <>
       <StorageWarning />
       <Button

@@ -4,6 +4,7 @@ import { Text } from '../../components/base/Text';
 import { MonthChart } from '../../components/history/MonthChart';
 import { CostLegend } from '../../components/panel/CostLegend';
 import type { MonthSpent } from '../../types/spending';
+import type { CostPart } from '../../types/totals';
 import { sumOfParts } from '../../utils/history/totals';
 import { formatDateAs, formatMoney } from '../../utils/i18n/format';
 import { t } from '../../utils/i18n/translate';
@@ -25,8 +26,9 @@ export function MonthlySpending({ spent, month, onChoose }: Props) {
   const shown = months.find(other => other.month === month) ?? months[0];
   const earlier = logged.filter(other => other < months[0].month).pop();
   const later = logged.find(other => other > months[MONTHS_SHOWN - 1].month);
-  const legend = (part: 'fuel' | 'tolls' | 'ferries') =>
-    `${partLabel(part, 'petrol')} ${formatMoney(shown[part])}`;
+  // A line left blank in every log is not known to be 0.
+  const legend = (part: CostPart) =>
+    shown[part] > 0 && `${partLabel(part, 'petrol')} ${formatMoney(shown[part])}`;
 
   const step = (to: string | undefined, side: 'left' | 'right') => (
     <IconButton
@@ -55,7 +57,7 @@ export function MonthlySpending({ spent, month, onChoose }: Props) {
       <CostLegend
         fuel={legend('fuel')}
         tolls={legend('tolls')}
-        ferries={shown.ferries > 0 && legend('ferries')}
+        ferries={legend('ferries')}
       />
       <MonthChart months={months} chosen={month} label={t('spending.chart')} onChoose={onChoose} />
     </Stack>
