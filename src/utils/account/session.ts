@@ -12,11 +12,11 @@ const hasBoth = shape({ accessToken: isName, refreshToken: isName });
 
 export const areTokens = (value: unknown): value is Tokens => hasBoth(value);
 
-/** `sub` is the user's id, and is empty unless the token has a text there. */
+/** `sub` is the user's id. A claim of the wrong type counts as empty. */
 export function claimsOf(token: string): { sub: string; exp: number } {
   try {
-    const { sub, exp = 0 } = jwtDecode(token);
-    return { sub: textOf(sub), exp };
+    const { sub, exp } = jwtDecode(token);
+    return { sub: textOf(sub), exp: typeof exp === 'number' ? exp : 0 };
   } catch {
     return { sub: '', exp: 0 };
   }

@@ -64,6 +64,7 @@ test('no reply to a sync harms the records, or is asked for without end', async 
 
 test.each([
   ['a user id that is no text', { tokens: tokensOf({ ...CLAIMS, sub: 5 }) }],
+  ['an expiry that is no number', { tokens: tokensOf({ ...CLAIMS, exp: { toString: 0, valueOf: 0 } }) }],
   ['more to come at the same cursor', { reply: { ...EMPTY, hasMore: true } }],
   ['the last day that there is', { reply: { ...EMPTY, now: '+275760-09-13T00:00:00.000Z' } }],
 ])('%s does no harm', async (_, answers) => expectUnharmed(await phoneAfter(answers)));
