@@ -1,12 +1,14 @@
 import type { FastifyError, FastifyInstance } from 'fastify';
 import { array, object, string } from 'yup';
 import { SYNC_LIMITS } from '../../src/utils/sync/limits';
+import { isPostgres } from '../database/columns';
 import type { Database } from '../database/schema';
 import { sendJson } from '../http/documents';
 import { Refusal } from '../Refusal';
 import { CURSOR, exchange } from './exchange';
+import { postgresStore } from './postgresStore';
 import { SYNC_REPLY } from './shapes';
-import { storeOf } from './store';
+import { sqliteStore } from './sqliteStore';
 
 const body = object({
   cursor: string()
@@ -34,7 +36,8 @@ function turnsByUser() {
 }
 
 export function syncRoutes(app: FastifyInstance, db: Database): void {
-  const [store, inTurn] = [storeOf(db), turnsByUser()];
+  const store = isPostgres(db) ? postgresStore(db) : sqliteStore(db);
+  const inTurn = turnsByUser();
   app.post<{ Body: { cursor?: string; changes: unknown[] } }>(
     '/sync',
     {

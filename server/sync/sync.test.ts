@@ -38,6 +38,28 @@ test('sync', async t => {
     assert.deepEqual((await sync([], cursor)).body.changes, [change('a', 7, 'last')]);
   });
 
+  await t.test('drivers who sync at the same moment are each answered from their own account', async () => {
+    const drivers = [];
+    for (const owner of range(5)) {
+      const driver = await newDriver();
+      const own = range(owner).map(number => change(`r${number}`, 5, `of ${owner}`));
+      drivers.push({ ...driver, own, cursor: (await driver.sync(own)).body.cursor });
+    }
+    await drivers[2].signOut();
+    const sendStale = ({ sync, own, cursor }) =>
+      sync(
+        own.map(({ id }) => change(id, 4, 'old')),
+        cursor,
+      );
+    for (let round = 0; round < 20; round++) {
+      const replies = await Promise.all(drivers.map(sendStale));
+      assert.deepEqual(
+        replies.map(({ status, body }) => (status === 200 ? [body.cursor, body.changes] : status)),
+        drivers.map(({ cursor, own }, owner) => (owner === 2 ? 401 : [cursor, own])),
+      );
+    }
+  });
+
   await t.test('a tombstone has no content, and outlasts a device that was away', async () => {
     const { sync, pull } = await newDriver();
     await sync([change('a', 1, 'Gizlikoy')]);

@@ -3,10 +3,8 @@ import type { Amendment, Entry } from '../../types/history';
 import { amending } from '../../utils/storage/historyChanges';
 import { changeHistory, readEntry, useHistory } from './useHistory';
 
-export const amendEntry = (
-  id: string,
-  change: Amendment,
-): Promise<unknown> => changeHistory(`trip/${id}`, () => amending(id, change));
+export const amendEntry = (id: string, change: Amendment): Promise<unknown> =>
+  changeHistory(`trip/${id}`, () => amending(id, change));
 
 /** One entry, whole, read again whenever it changes. Null if it cannot be read. */
 export function useEntry(id: string): Entry | null | undefined {

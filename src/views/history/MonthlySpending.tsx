@@ -54,11 +54,7 @@ export function MonthlySpending({ spent, month, onChoose }: Props) {
           </Row>
         )}
       </Row>
-      <CostLegend
-        fuel={legend('fuel')}
-        tolls={legend('tolls')}
-        ferries={legend('ferries')}
-      />
+      <CostLegend fuel={legend('fuel')} tolls={legend('tolls')} ferries={legend('ferries')} />
       <MonthChart months={months} chosen={month} label={t('spending.chart')} onChoose={onChoose} />
     </Stack>
   );
