@@ -94,7 +94,6 @@ export interface Feed<List = unknown> {
 export interface Snapshot<Table> {
   /** When the table last changed, in ISO 8601. */
   changedAt: string;
-
   parse(): Table;
 }
 

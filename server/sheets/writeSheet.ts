@@ -11,7 +11,6 @@ export const writeSheet = (rows: Cell[][]): string =>
       // A reader drops the first apostrophe before a formula's sign.
       string: text => text.replace(/^'+[=+\-@]/, "'$&"),
       // "1,234" would read back as ambiguous.
-
       number: value =>
         String(value)
           .replace(/\.\d{3}$/, '$&0')

@@ -4,6 +4,7 @@ import type {
   CatalogueItem,
   CatalogueMatches,
 } from '../../src/types/catalogue';
+import { FUEL_TYPES } from '../../src/utils/fuel/unitPrice';
 import { FLAG, NUMBER, TEXT, WHOLE, fieldsOf, listOf, oneOf } from '../http/shapes';
 import { CYCLES } from './vehicle';
 
@@ -14,7 +15,7 @@ export const VEHICLE = fieldsOf<CatalogueItem>(
     model: TEXT,
     year: WHOLE,
     trim: TEXT,
-    fuelType: oneOf('petrol', 'diesel', 'lpg', 'hybrid', 'electric'),
+    fuelType: oneOf(...FUEL_TYPES),
     cycle: oneOf(...CYCLES),
     tollClass: WHOLE,
   },
